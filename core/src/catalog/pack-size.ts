@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { scaleHalfUp } from '../decimal';
+import type { Money } from '../money';
+import { positiveQuantity, toThousandths } from '../quantity';
+
+export const PACK_UNITS = ['g', 'kg', 'ml', 'l', 'pack'] as const;
+
+export const packSize = z.object({ amount: positiveQuantity, unit: z.enum(PACK_UNITS) });
+export type PackSize = z.output<typeof packSize>;
+
+const COMPARED_BY: Record<PackSize['unit'], { per: string; units: number }> = {
+  g: { per: 'kg', units: 1000 },
+  kg: { per: 'kg', units: 1 },
+  ml: { per: 'litre', units: 1000 },
+  l: { per: 'litre', units: 1 },
+  pack: { per: 'item', units: 1 },
+};
+
+export function formatPackSize({ amount, unit }: PackSize): string {
+  return `${amount} ${unit === 'l' ? 'L' : unit}`;
+}
+
+/** The price per kilogram, litre or item, by which shoppers compare packs of different sizes. */
+export function comparisonPrice(price: Money, size: PackSize): { price: Money; per: string } {
+  const { per, units } = COMPARED_BY[size.unit];
+  return { price: scaleHalfUp(price, toThousandths(units), toThousandths(size.amount)), per };
+}

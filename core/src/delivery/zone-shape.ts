@@ -1,0 +1,55 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { z } from 'zod';
+import type { Point } from '../addresses/point';
+
+/** Longitude first, as in GeoJSON. An altitude may follow. */
+const position = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)], z.number());
+
+const ring = z
+  .array(position)
+  .min(4, 'A zone needs at least three corners.')
+  .refine(
+    (corners) => String(corners[0]) === String(corners.at(-1)),
+    'The outline must end where it starts.',
+  );
+
+const rings = z.array(ring).min(1, 'Draw the zone on the map.');
+
+export const zoneShape = z.discriminatedUnion(
+  'type',
+  [
+    z.object({ type: z.literal('Polygon'), coordinates: rings }),
+    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(rings).min(1) }),
+  ],
+  'Draw the zone on the map.',
+);
+export type ZoneShape = z.output<typeof zoneShape>;
+
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** A point on the edge is inside. */
+export function shapeContains(shape: ZoneShape, { lat, lng }: Point): boolean {
+  return booleanPointInPolygon([lng, lat], shape);
+}
+
+export function shapeCorners(shape: ZoneShape): Point[] {
+  const polygons = shape.type === 'Polygon' ? [shape.coordinates] : shape.coordinates;
+  return polygons.flat(2).map(([lng, lat]) => ({ lat, lng }));
+}
+
+export function boundsOf(points: readonly Point[]): Bounds {
+  return points.reduce(
+    (bounds, { lat, lng }) => ({
+      west: Math.min(bounds.west, lng),
+      south: Math.min(bounds.south, lat),
+      east: Math.max(bounds.east, lng),
+      north: Math.max(bounds.north, lat),
+    }),
+    { west: 180, south: 90, east: -180, north: -90 },
+  );
+}

@@ -1,0 +1,51 @@
+import type { Point } from '../addresses/point';
+import type { OrderSummary } from '../orders/order';
+import type { OrderStatus } from '../orders/status';
+
+export interface StockLevel {
+  id: string;
+  branchId: string;
+  stock: number;
+  stockVersion: number;
+}
+
+export interface RiderLocation extends Point {
+  riderId: string;
+  heading: number | null;
+  at: string;
+}
+
+/** The row that each table's events carry. */
+export interface LiveRows {
+  orders: OrderSummary;
+  products: StockLevel;
+  rider_locations: RiderLocation;
+}
+
+export interface RowChange<Table extends keyof LiveRows> {
+  table: Table;
+  eventType: 'INSERT' | 'UPDATE' | 'DELETE';
+  new: LiveRows[Table] | null;
+  old: LiveRows[Table] | null;
+}
+
+/** Things that change seldom enough for clients to simply fetch them again. */
+export type Topic =
+  'store' | 'team' | 'catalog' | 'delivery' | 'payment-methods' | 'wallet' | 'cart' | 'runs' | 'assignments';
+
+export type Notice =
+  | { type: 'order_status'; orderId: string; number: number; status: OrderStatus }
+  | { type: 'assigned'; orderId: string; number: number };
+
+export type LiveMessage =
+  | { [Table in keyof LiveRows]: RowChange<Table> }[keyof LiveRows]
+  | Notice
+  | { type: 'changed'; topic: Topic }
+  /** The token was accepted, and every later change will be sent. */
+  | { type: 'ready' }
+  | { type: 'heartbeat' };
+
+export const HEARTBEAT_MS = 20_000;
+
+/** The socket's close code when its token or membership is no longer good. */
+export const CLOSE_ACCESS_ENDED = 4401;

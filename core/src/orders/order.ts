@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { categoryIcon } from '../catalog/category';
+import { calendarDate, id, instant, timeOfDay } from '../fields';
+import { PAYMENT_KINDS, PAYMENT_STATES } from '../payments/payment-state';
+import { ORDER_STATUSES } from './status';
+
+export const orderStatus = z.enum(ORDER_STATUSES);
+
+/** An order without its lines or anyone's details, as live events carry it. */
+export const orderSummary = z.object({
+  id,
+  number: z.int(),
+  /** Rises with each change, so that an older copy never replaces a newer one. */
+  version: z.int(),
+  status: orderStatus,
+  branchId: id,
+  customerId: id,
+  riderId: id.nullable(),
+  paymentKind: z.enum(PAYMENT_KINDS),
+  paymentState: z.enum(PAYMENT_STATES),
+  subtotal: z.int(),
+  fee: z.int(),
+  total: z.int(),
+  refunded: z.int(),
+  slotId: id,
+  slotDate: calendarDate,
+  slotStart: timeOfDay,
+  slotEnd: timeOfDay,
+  slotStartsAt: instant,
+  slotEndsAt: instant,
+  createdAt: instant,
+});
+export type OrderSummary = z.output<typeof orderSummary>;
+
+const orderItem = z.object({
+  id,
+  productId: id,
+  name: z.string(),
+  unit: z.string(),
+  sellByWeight: z.boolean(),
+  image: z.string().nullable(),
+  categoryIcon: categoryIcon.nullable(),
+  price: z.int(),
+  qty: z.number(),
+  amount: z.int(),
+  components: z.array(
+    z.object({
+      productId: id,
+      name: z.string(),
+      qty: z.number(),
+      unit: z.string(),
+      sellByWeight: z.boolean(),
+    }),
+  ),
+});
+export type OrderItem = z.output<typeof orderItem>;
+
+export const order = orderSummary.extend({
+  items: z.array(orderItem),
+  zoneId: id,
+  paymentMethodId: id,
+  paymentLabel: z.string(),
+  riderName: z.string().nullable(),
+  cancelReason: z.string().nullable(),
+  // A rider stops being sent the rest once the order is over.
+  contactName: z.string().nullable(),
+  phone: z.string().nullable(),
+  address: z.string().nullable(),
+  doorNote: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+export type Order = z.output<typeof order>;
+
+export const TIMELINE_KINDS = ['status', 'assigned'] as const;
+
+export const timelineEntry = z.object({
+  id,
+  kind: z.enum(TIMELINE_KINDS),
+  status: orderStatus,
+  note: z.string(),
+  at: instant,
+  /** Who did it. Only staff are told. */
+  by: z.string().nullable(),
+});
+export type TimelineEntry = z.output<typeof timelineEntry>;
