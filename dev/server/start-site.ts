@@ -1,0 +1,64 @@
+import { createServer as createHttpServer, type RequestListener, type Server as HttpServer } from 'node:http';
+import { smtpMailer } from '@grocer/server/adapters/smtp-mailer';
+import { createServer, type Server } from '@grocer/server/create-server';
+import { listen } from '@grocer/server/http/listen';
+import { createLog } from '@grocer/server/log';
+import { getRequestListener } from '@hono/node-server';
+import { instantSignIn } from './instant-sign-in';
+import { localGeocoder } from './local-geocoder';
+import { type Mailbox, openMailbox } from './mailbox';
+import { type MovableClock, movableClock } from './movable-clock';
+
+export interface SiteOptions {
+  databaseUrl: string;
+  port?: number;
+  /** Makes the listener for every request that is not the server's: the web app. */
+  web?: (http: HttpServer) => RequestListener | Promise<RequestListener>;
+}
+
+/** The product's server on loopback, with stand-ins for everything outside it. */
+export interface Site {
+  url: string;
+  server: Server;
+  clock: MovableClock;
+  mailbox: Mailbox;
+  close: () => Promise<void>;
+}
+
+const SERVER_PATHS = /^\/(api\/|dev\/|healthz$)/;
+
+export async function startSite({ databaseUrl, port = 0, web }: SiteOptions): Promise<Site> {
+  const http = createHttpServer((_request, response) => response.writeHead(503).end('Starting'));
+  const url = `http://127.0.0.1:${await listen(http, port, '127.0.0.1')}`;
+  const clock = movableClock();
+  const mailbox = await openMailbox();
+
+  const server = await createServer(
+    {
+      clock,
+      geocoder: localGeocoder,
+      log: createLog('warn'),
+      mailer: smtpMailer(mailbox.smtpUrl, 'Grocer <shop@grocer.example>'),
+    },
+    { databaseUrl, publicUrl: url, secret: 'known to all, and so only for loopback', proxyHops: 0 },
+  );
+  server.app.route('/dev/sign-in', instantSignIn(server.services));
+  server.app.route('/dev/mail', mailbox.page);
+
+  const answerApi = getRequestListener(server.app.fetch);
+  const answerWeb = await web?.(http);
+  http.removeAllListeners('request').on('request', (request, response) => {
+    if (answerWeb && !SERVER_PATHS.test(request.url ?? '')) answerWeb(request, response);
+    else void answerApi(request, response);
+  });
+  http.on('upgrade', (request, connection, head) => {
+    if (SERVER_PATHS.test(request.url ?? '')) server.upgrade(request, connection, head);
+  });
+
+  async function close(): Promise<void> {
+    http.close().closeAllConnections();
+    await server.close();
+    await mailbox.close();
+  }
+  return { url, server, clock, mailbox, close };
+}

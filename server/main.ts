@@ -1,0 +1,21 @@
+import { createServer as createHttpServer } from 'node:http';
+import { getRequestListener } from '@hono/node-server';
+import { smtpMailer } from './adapters/smtp-mailer';
+import { readEnvironment } from './read-environment';
+import { createServer } from './src/create-server';
+import { listen } from './src/http/listen';
+import { createLog } from './src/log';
+
+const env = readEnvironment();
+const log = createLog(env.LOG_LEVEL);
+const server = await createServer(
+  { log, clock: { now: () => new Date() }, mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM) },
+  { databaseUrl: env.DATABASE_URL, secret: env.SECRET, publicUrl: env.PUBLIC_URL, proxyHops: env.PROXY_HOPS },
+);
+
+const answer = getRequestListener(server.app.fetch);
+const http = createHttpServer((request, response) => void answer(request, response)).on(
+  'upgrade',
+  server.upgrade,
+);
+log.info({ port: await listen(http, env.PORT, env.HOST) }, 'Listening');

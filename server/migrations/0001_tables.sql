@@ -1,0 +1,354 @@
+CREATE SCHEMA "order_numbers";
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_challenges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "bundle_items" (
+	"store_id" uuid NOT NULL,
+	"bundle_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	CONSTRAINT "bundle_items_store_id_bundle_id_product_id_pk" PRIMARY KEY("store_id","bundle_id","product_id"),
+	CONSTRAINT "bundle_items_qty" CHECK ("bundle_items"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"icon" text DEFAULT 'basket' NOT NULL,
+	"sort" integer NOT NULL,
+	CONSTRAINT "categories_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_types" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"base_kind" text NOT NULL,
+	"sell_by_weight" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "product_types_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "product_types_kind" CHECK ("product_types"."base_kind" in ('grocery', 'produce', 'essential', 'packaged', 'bundle'))
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type_id" uuid NOT NULL,
+	"category_id" uuid,
+	"name" text NOT NULL,
+	"sku" text NOT NULL,
+	"price" bigint NOT NULL,
+	"unit" text NOT NULL,
+	"step" numeric(15, 3) DEFAULT 0.25 NOT NULL,
+	"low_stock" numeric(15, 3) DEFAULT 0 NOT NULL,
+	"images" text[] DEFAULT '{}' NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"brand" text DEFAULT '' NOT NULL,
+	"pack_size" jsonb,
+	"allergens" text[] DEFAULT '{}' NOT NULL,
+	"cost" bigint,
+	"shelf" text DEFAULT '' NOT NULL,
+	"barcodes" text[] DEFAULT '{}' NOT NULL,
+	"search_text" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "products_price" CHECK ("products"."price" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "slot_bookings" (
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"booked" integer NOT NULL,
+	CONSTRAINT "slot_bookings_store_id_date_slot_id_pk" PRIMARY KEY("store_id","date","slot_id"),
+	CONSTRAINT "slot_bookings_booked" CHECK ("slot_bookings"."booked" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"start" text NOT NULL,
+	"end" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "slots_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "slots_shape" CHECK ("slots"."weekday" between 0 and 6 and "slots"."start" < "slots"."end" and "slots"."capacity" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "zones" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"polygon" jsonb NOT NULL,
+	"west" double precision NOT NULL,
+	"south" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"fee" bigint NOT NULL,
+	"min_order" bigint NOT NULL,
+	"free_above" bigint,
+	"active" boolean DEFAULT true NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "zones_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "zones_amounts" CHECK ("zones"."fee" >= 0 and "zones"."min_order" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_events_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "order_items" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"unit" text NOT NULL,
+	"sell_by_weight" boolean NOT NULL,
+	"image" text,
+	"category_icon" text,
+	"price" bigint NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"amount" bigint NOT NULL,
+	"components" jsonb NOT NULL,
+	CONSTRAINT "order_items_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
+	CONSTRAINT "order_items_qty" CHECK ("order_items"."qty" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"status" text DEFAULT 'new' NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"zone_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"rider_id" uuid,
+	"rider_name" text,
+	"subtotal" bigint NOT NULL,
+	"fee" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"refunded" bigint DEFAULT 0 NOT NULL,
+	"payment_method_id" uuid NOT NULL,
+	"payment_kind" text NOT NULL,
+	"payment_label" text NOT NULL,
+	"payment_state" text NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"slot_date" date NOT NULL,
+	"slot_start" text NOT NULL,
+	"slot_end" text NOT NULL,
+	"slot_starts_at" timestamp (3) with time zone NOT NULL,
+	"slot_ends_at" timestamp (3) with time zone NOT NULL,
+	"contact_name" text NOT NULL,
+	"phone" text NOT NULL,
+	"address" text NOT NULL,
+	"door_note" text DEFAULT '' NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"cancel_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "orders_number" UNIQUE("store_id","number"),
+	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('new', 'preparing', 'ready', 'out', 'delivered', 'cancelled')),
+	CONSTRAINT "orders_payment_state" CHECK ("orders"."payment_state" in ('pending', 'paid', 'cod_due', 'collected', 'refunded', 'failed')),
+	CONSTRAINT "orders_total" CHECK ("orders"."total" = "orders"."subtotal" + "orders"."fee")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_methods" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"label" text NOT NULL,
+	"instructions" text DEFAULT '' NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "payment_methods_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "payment_methods_kind" CHECK ("payment_methods"."kind" in ('card', 'cod', 'wallet', 'custom'))
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
+	CONSTRAINT "ledger_entries_kind" CHECK ("ledger_entries"."kind" in ('held', 'captured', 'collected', 'refunded')),
+	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"store_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"stock" numeric(15, 3) NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "stock_levels_store_id_branch_id_product_id_pk" PRIMARY KEY("store_id","branch_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_moves" (
+	"store_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"delta" numeric(15, 3) NOT NULL,
+	"stock_after" numeric(15, 3) NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"order_id" uuid,
+	"user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_moves_store_id_branch_id_product_id_version_pk" PRIMARY KEY("store_id","branch_id","product_id","version"),
+	CONSTRAINT "stock_moves_reason" CHECK ("stock_moves"."reason" in ('sale', 'restock', 'waste', 'correction', 'cancel'))
+);
+--> statement-breakpoint
+CREATE TABLE "branches" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"open" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "branches_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stores" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"code" text NOT NULL,
+	"currency" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"logo_url" text,
+	"primary_color" text NOT NULL,
+	"layout" jsonb NOT NULL,
+	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stores_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"caller_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"answer" json,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "idempotency_keys_caller_id_key_pk" PRIMARY KEY("caller_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "live_events" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "live_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"writer" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
+	"events" json NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "live_events_writer_id_pk" PRIMARY KEY("writer","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "invitations_storeId_email_unique" UNIQUE("store_id","email")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"store_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "memberships_store_id_user_id_pk" PRIMARY KEY("store_id","user_id"),
+	CONSTRAINT "memberships_role" CHECK ("memberships"."role" in ('owner', 'staff', 'rider', 'customer'))
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_bundle" FOREIGN KEY ("store_id","bundle_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_types" ADD CONSTRAINT "product_types_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_type" FOREIGN KEY ("store_id","type_id") REFERENCES "public"."product_types"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_category" FOREIGN KEY ("store_id","category_id") REFERENCES "public"."categories"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slot_bookings" ADD CONSTRAINT "slot_bookings_slot" FOREIGN KEY ("store_id","slot_id") REFERENCES "public"."slots"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_items" ADD CONSTRAINT "order_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_zone" FOREIGN KEY ("store_id","zone_id") REFERENCES "public"."zones"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_slot" FOREIGN KEY ("store_id","slot_id") REFERENCES "public"."slots"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_customer" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_method" FOREIGN KEY ("store_id","payment_method_id") REFERENCES "public"."payment_methods"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "branches" ADD CONSTRAINT "branches_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint
+CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("store_id",lower("sku")) WHERE not "products"."archived";--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint
+CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint
+CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--> statement-breakpoint
+CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_store_id_role_index" ON "memberships" USING btree ("store_id","role");

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+const required = z.string('is not set').min(1, 'is not set');
+
+const environment = z.object({
+  DATABASE_URL: required,
+  SECRET: required.min(32, 'needs at least 32 characters'),
+  PUBLIC_URL: required.pipe(z.url('is not a web address')),
+  SMTP_URL: required.pipe(z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })),
+  MAIL_FROM: required,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().default(3000),
+  PROXY_HOPS: z.coerce.number().int().min(0).default(1),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+});
+
+/** Ends the process, naming each setting that is missing or wrong. */
+export function readEnvironment(): z.output<typeof environment> {
+  const { data, error } = environment.safeParse(process.env);
+  if (data) return data;
+  for (const { path, message } of error.issues) console.error(`${path.join('.')} ${message}.`);
+  return process.exit(1);
+}

@@ -1,0 +1,38 @@
+import { hash } from 'node:crypto';
+import { MINUTE } from '@grocer/core/clock';
+import { Refusal } from '@grocer/core/refusal';
+import { getTableName, lt, sql } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Services } from '../context';
+import { rateLimits } from '../db/tables/system';
+
+export interface RateLimit {
+  name: string;
+  tries: number;
+  perMinutes: number;
+}
+
+/** Counts one try by `who`, across all servers, and refuses it if that is too many. */
+export async function spendTry({ db }: Services, limit: RateLimit, who: string): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: db.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.tries,
+    duration: limit.perMinutes * 60,
+  });
+  try {
+    await limiter.consume(hash('sha256', who));
+  } catch (outcome) {
+    if (!(outcome instanceof RateLimiterRes)) throw outcome;
+    const minutes = Math.ceil(outcome.msBeforeNext / MINUTE);
+    throw new Refusal('rate_limited', `Too many tries. Try again in ${minutes} min.`);
+  }
+}
+
+export async function forgetOldTries({ db }: Services): Promise<void> {
+  await db.delete(rateLimits).where(lt(rateLimits.expire, sql`extract(epoch from now()) * 1000`));
+}

@@ -1,0 +1,58 @@
+import { createSessionTokens } from './access/session-tokens';
+import type { Services } from './context';
+import { connect } from './db/connect';
+import { forgetOldAnswers } from './db/idempotency';
+import { migrateUnderLock } from './db/migrate';
+import { features } from './features';
+import { createHttpApp, type HttpApp } from './http/app';
+import { openJobQueue } from './jobs/queue';
+import { startSweeps } from './jobs/sweeps';
+import { forgetOldEvents } from './live/outbox';
+import { createLiveSockets, type UpgradeListener } from './live/sockets';
+import { sendMail } from './mail/send-mail';
+import type { Ports } from './ports';
+import type { Settings } from './settings';
+
+export interface Server {
+  /** The API and the health check. An entry may add routes of its own before it listens. */
+  app: HttpApp;
+  services: Services;
+  /** For the HTTP server's `upgrade` event. */
+  upgrade: UpgradeListener;
+  /** Runs the sweeps and every waiting job now, instead of at their next turn. */
+  catchUp: () => Promise<void>;
+  close: () => Promise<void>;
+}
+
+export async function createServer(ports: Ports, settings: Settings): Promise<Server> {
+  await migrateUnderLock(settings.databaseUrl);
+  const db = connect(settings.databaseUrl, ports.log);
+  const jobs = await openJobQueue(settings.databaseUrl, ports.log);
+  const services: Services = { ...ports, db, jobs, settings, tokens: createSessionTokens(settings.secret) };
+
+  await jobs.work(services, [sendMail, ...features.flatMap((feature) => feature.jobs ?? [])]);
+  const sweeps = startSweeps(services, [
+    forgetOldAnswers,
+    forgetOldEvents,
+    ...features.flatMap((feature) => feature.sweeps ?? []),
+  ]);
+  const sockets = createLiveSockets(services);
+
+  return {
+    app: createHttpApp(
+      services,
+      features.flatMap((feature) => feature.routes),
+    ),
+    services,
+    upgrade: sockets.upgrade,
+    async catchUp() {
+      await sweeps.runNow();
+      await jobs.drain();
+    },
+    async close() {
+      await Promise.all([sockets.close(), sweeps.stop()]);
+      await jobs.stop();
+      await db.$client.end();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Pool, type PoolClient } from 'pg';
+import type { Logger } from 'pino';
+
+/** Runs queries, in a transaction or outside one. */
+export type Db = NodePgDatabase;
+export type Database = Db & { $client: Pool };
+
+export function connect(databaseUrl: string, log: Logger): Database {
+  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // The pool replaces a dropped connection by itself, but an error that nobody hears ends the process.
+  const report = (err: Error): void => log.warn({ err }, 'Lost a database connection');
+  pool.on('error', report).on('connect', (client) => client.on('error', report));
+  return queriesOn(pool);
+}
+
+export function queriesOn<Client extends Pool | PoolClient>(client: Client): Db & { $client: Client } {
+  return Object.assign(drizzle({ client, casing: 'snake_case' }), { $client: client });
+}

@@ -1,0 +1,44 @@
+import { Refusal } from '@grocer/core/refusal';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Db } from './connect';
+import { prepared } from './prepared';
+import { idempotencyKeys } from './tables/system';
+
+export interface IdempotentRequest {
+  /** Keys are the caller's own, so two callers may use the same one. */
+  callerId: string;
+  key: string;
+  /** A hash of the path and the input. */
+  fingerprint: string;
+}
+
+const insertAnswer = prepared((db) =>
+  db.insert(idempotencyKeys).values({
+    callerId: sql.placeholder('callerId'),
+    key: sql.placeholder('key'),
+    fingerprint: sql.placeholder('fingerprint'),
+    answer: sql.placeholder('answer'),
+  }),
+);
+
+export async function keepAnswer(tx: Db, request: IdempotentRequest, answer: unknown): Promise<void> {
+  await insertAnswer(tx, { ...request, answer });
+}
+
+export async function findAnswer(
+  db: Db,
+  request: IdempotentRequest,
+): Promise<{ answer: unknown } | undefined> {
+  const [earlier] = await db
+    .select()
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.callerId, request.callerId), eq(idempotencyKeys.key, request.key)));
+  if (earlier && earlier.fingerprint !== request.fingerprint) {
+    throw new Refusal('key_reused', 'This Idempotency-Key was already used for a different request.');
+  }
+  return earlier;
+}
+
+export async function forgetOldAnswers({ db }: { db: Db }): Promise<void> {
+  await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, sql`now() - interval '7 days'`));
+}

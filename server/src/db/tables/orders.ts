@@ -1,0 +1,170 @@
+import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
+import { type OrderItem, TIMELINE_KINDS } from '@grocer/core/orders/order';
+import { ORDER_STATUSES } from '@grocer/core/orders/status';
+import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, isOneOf, moneyColumn, quantityColumn } from '../columns';
+import { products } from './catalog';
+import { slots, zones } from './delivery';
+import { paymentMethods } from './payment-methods';
+import { branches } from './stores';
+import { memberships } from './team';
+
+export const orders = pgTable(
+  'orders',
+  {
+    storeId: uuid().notNull(),
+    id: idColumn(),
+    number: integer().notNull(),
+    version: integer().notNull().default(1),
+    status: text({ enum: ORDER_STATUSES }).notNull().default('new'),
+    branchId: uuid().notNull(),
+    zoneId: uuid().notNull(),
+    customerId: uuid().notNull(),
+    riderId: uuid(),
+    riderName: text(),
+    subtotal: moneyColumn().notNull(),
+    fee: moneyColumn().notNull(),
+    total: moneyColumn().notNull(),
+    refunded: moneyColumn().notNull().default(0),
+    paymentMethodId: uuid().notNull(),
+    paymentKind: text({ enum: PAYMENT_KINDS }).notNull(),
+    paymentLabel: text().notNull(),
+    paymentState: text({ enum: PAYMENT_STATES }).notNull(),
+    slotId: uuid().notNull(),
+    slotDate: date().notNull(),
+    slotStart: text().notNull(),
+    slotEnd: text().notNull(),
+    slotStartsAt: instantColumn().notNull(),
+    slotEndsAt: instantColumn().notNull(),
+    contactName: text().notNull(),
+    phone: text().notNull(),
+    address: text().notNull(),
+    doorNote: text().notNull().default(''),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    cancelReason: text(),
+    createdAt: instantColumn().notNull(),
+    deliveredAt: instantColumn(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    unique('orders_number').on(t.storeId, t.number),
+    foreignKey({
+      name: 'orders_branch',
+      columns: [t.storeId, t.branchId],
+      foreignColumns: [branches.storeId, branches.id],
+    }),
+    foreignKey({
+      name: 'orders_zone',
+      columns: [t.storeId, t.zoneId],
+      foreignColumns: [zones.storeId, zones.id],
+    }),
+    foreignKey({
+      name: 'orders_slot',
+      columns: [t.storeId, t.slotId],
+      foreignColumns: [slots.storeId, slots.id],
+    }),
+    foreignKey({
+      name: 'orders_customer',
+      columns: [t.storeId, t.customerId],
+      foreignColumns: [memberships.storeId, memberships.userId],
+    }),
+    foreignKey({
+      name: 'orders_rider',
+      columns: [t.storeId, t.riderId],
+      foreignColumns: [memberships.storeId, memberships.userId],
+    }),
+    foreignKey({
+      name: 'orders_payment_method',
+      columns: [t.storeId, t.paymentMethodId],
+      foreignColumns: [paymentMethods.storeId, paymentMethods.id],
+    }),
+    index('orders_by_status').on(t.storeId, t.status, t.number),
+    index('orders_by_customer').on(t.storeId, t.customerId, t.number),
+    index('orders_by_rider')
+      .on(t.storeId, t.riderId, t.number)
+      .where(sql`${t.riderId} is not null`),
+    index('orders_by_day').on(t.storeId, t.slotDate),
+    index('orders_by_delivery')
+      .on(t.storeId, t.deliveredAt)
+      .where(sql`${t.deliveredAt} is not null`),
+    check('orders_status', isOneOf(t.status, ORDER_STATUSES)),
+    check('orders_payment_state', isOneOf(t.paymentState, PAYMENT_STATES)),
+    check('orders_total', sql`${t.total} = ${t.subtotal} + ${t.fee}`),
+  ],
+);
+export type OrderRow = typeof orders.$inferSelect;
+
+/** A line keeps the product as it was when ordered. */
+export const orderItems = pgTable(
+  'order_items',
+  {
+    storeId: uuid().notNull(),
+    orderId: uuid().notNull(),
+    id: idColumn(),
+    productId: uuid().notNull(),
+    name: text().notNull(),
+    unit: text().notNull(),
+    sellByWeight: boolean().notNull(),
+    image: text(),
+    categoryIcon: text({ enum: CATEGORY_ICONS }),
+    price: moneyColumn().notNull(),
+    qty: quantityColumn().notNull(),
+    amount: moneyColumn().notNull(),
+    components: jsonb().$type<OrderItem['components']>().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.orderId, t.id] }),
+    foreignKey({
+      name: 'order_items_order',
+      columns: [t.storeId, t.orderId],
+      foreignColumns: [orders.storeId, orders.id],
+    }),
+    foreignKey({
+      name: 'order_items_product',
+      columns: [t.storeId, t.productId],
+      foreignColumns: [products.storeId, products.id],
+    }),
+    check('order_items_qty', sql`${t.qty} > 0`),
+  ],
+);
+export type OrderItemRow = typeof orderItems.$inferSelect;
+
+export const orderEvents = pgTable(
+  'order_events',
+  {
+    storeId: uuid().notNull(),
+    orderId: uuid().notNull(),
+    id: idColumn(),
+    kind: text({ enum: TIMELINE_KINDS }).notNull(),
+    status: text({ enum: ORDER_STATUSES }).notNull(),
+    note: text().notNull().default(''),
+    /** Null when the server acted by itself. */
+    userId: uuid(),
+    at: instantColumn().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.orderId, t.id] }),
+    foreignKey({
+      name: 'order_events_order',
+      columns: [t.storeId, t.orderId],
+      foreignColumns: [orders.storeId, orders.id],
+    }),
+  ],
+);

@@ -1,0 +1,39 @@
+import { ROLES } from '@grocer/core/team/roles';
+import { boolean, check, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, isOneOf } from '../columns';
+import { users } from './auth';
+import { stores } from './stores';
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    role: text({ enum: ROLES }).notNull(),
+    active: boolean().notNull().default(true),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.userId] }),
+    index().on(t.userId),
+    index().on(t.storeId, t.role),
+    check('memberships_role', isOneOf(t.role, ROLES)),
+  ],
+);
+
+export const invitations = pgTable(
+  'invitations',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    id: idColumn(),
+    email: text().notNull(),
+    role: text({ enum: ROLES }).notNull(),
+    expiresAt: instantColumn().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.storeId, t.id] }), unique().on(t.storeId, t.email), index().on(t.email)],
+);

@@ -1,0 +1,7 @@
+import type { RateLimit } from '../../access/rate-limit';
+
+export const GUESSES_PER_CODE = 5;
+export const CODES_PER_EMAIL: RateLimit = { name: 'codes', tries: 5, perMinutes: 15 };
+export const PASSWORDS_PER_EMAIL: RateLimit = { name: 'passwords', tries: 10, perMinutes: 15 };
+/** High enough for a whole shop, or a block of flats, behind one address. */
+export const SIGN_INS_PER_CLIENT: RateLimit = { name: 'sign-ins', tries: 200, perMinutes: 15 };

@@ -1,0 +1,66 @@
+import type { authApi, Session } from '@grocer/core/auth/api';
+import type { Input } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import type { PublicContext } from '../../context';
+import { sessions, signInChallenges, users } from '../../db/tables/auth';
+import { transact, type Tx } from '../../db/transact';
+import { disconnect } from '../../live/publish';
+import { hashCode } from './codes';
+import { GUESSES_PER_CODE } from './limits';
+import { hashPassword, refuseCommonPassword } from './passwords';
+import { startSession, userWithEmail } from './start-session';
+
+export async function signInWithCode(
+  ctx: PublicContext,
+  { challengeId, code, newPassword }: Input<typeof authApi.signInWithCode>,
+): Promise<Session> {
+  if (newPassword) refuseCommonPassword(newPassword);
+  await spendGuess(ctx, challengeId, code);
+  const passwordHash = newPassword && (await hashPassword(newPassword));
+
+  return transact(ctx, async (tx) => {
+    const [challenge] = await tx
+      .delete(signInChallenges)
+      .where(eq(signInChallenges.id, challengeId))
+      .returning();
+    if (!challenge) throw codeSpent();
+    const user = await userWithEmail(tx, challenge.email, ctx.clock.now());
+    if (passwordHash) await replacePassword(tx, user.id, passwordHash);
+    return startSession(tx, ctx, user);
+  });
+}
+
+/** Outside the transaction, so that a wrong guess still counts. */
+async function spendGuess(
+  { db, clock, settings }: PublicContext,
+  challengeId: string,
+  code: string,
+): Promise<void> {
+  const [challenge] = await db
+    .update(signInChallenges)
+    .set({ attempts: sql`${signInChallenges.attempts} + 1` })
+    .where(
+      and(
+        eq(signInChallenges.id, challengeId),
+        lt(signInChallenges.attempts, GUESSES_PER_CODE),
+        gt(signInChallenges.expiresAt, clock.now()),
+      ),
+    )
+    .returning();
+  if (!challenge) throw codeSpent();
+  if (challenge.codeHash !== hashCode(settings.secret, challengeId, code)) {
+    throw new Refusal('wrong_credentials', "That code isn't right. Check the email and try again.", 'code');
+  }
+}
+
+/** Whoever knew the old password is signed out. */
+async function replacePassword(tx: Tx, userId: string, passwordHash: string): Promise<void> {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+  await tx.delete(sessions).where(eq(sessions.userId, userId));
+  disconnect(tx, { userId });
+}
+
+function codeSpent(): Refusal {
+  return new Refusal('wrong_credentials', 'That code no longer works. Ask for a new one.', 'code');
+}

@@ -1,0 +1,24 @@
+import type { authApi, Session } from '@grocer/core/auth/api';
+import type { Input } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
+import { eq } from 'drizzle-orm';
+import { spendTry } from '../../access/rate-limit';
+import type { PublicContext } from '../../context';
+import { users } from '../../db/tables/auth';
+import { PASSWORDS_PER_EMAIL, SIGN_INS_PER_CLIENT } from './limits';
+import { isPassword } from './passwords';
+import { startSession } from './start-session';
+
+export async function signInWithPassword(
+  ctx: PublicContext,
+  { email, password }: Input<typeof authApi.signInWithPassword>,
+): Promise<Session> {
+  await spendTry(ctx, SIGN_INS_PER_CLIENT, ctx.clientAddress);
+  await spendTry(ctx, PASSWORDS_PER_EMAIL, email);
+
+  const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
+  if (!(await isPassword(password, user?.passwordHash)) || !user) {
+    throw new Refusal('wrong_credentials', "That email and password don't match.", 'password');
+  }
+  return startSession(ctx.db, ctx, user);
+}

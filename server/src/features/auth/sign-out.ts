@@ -1,0 +1,13 @@
+import { eq } from 'drizzle-orm';
+import type { UserContext } from '../../context';
+import { sessions } from '../../db/tables/auth';
+import { transact } from '../../db/transact';
+import { disconnect } from '../../live/publish';
+
+export function signOut(ctx: UserContext): Promise<Record<string, never>> {
+  return transact(ctx, async (tx) => {
+    await tx.delete(sessions).where(eq(sessions.id, ctx.sessionId));
+    disconnect(tx, { userId: ctx.userId, sessionId: ctx.sessionId });
+    return {};
+  });
+}

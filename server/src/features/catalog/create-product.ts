@@ -1,0 +1,51 @@
+import type { catalogApi } from '@grocer/core/catalog/api';
+import type { Product } from '@grocer/core/catalog/product';
+import type { Input } from '@grocer/core/endpoint';
+import { refuseFraction } from '@grocer/core/quantity';
+import { Refusal } from '@grocer/core/refusal';
+import type { MemberContext } from '../../context';
+import { inserter } from '../../db/inserter';
+import { one } from '../../db/rows';
+import { products } from '../../db/tables/catalog';
+import { transact } from '../../db/transact';
+import { announceChange } from '../../live/publish';
+import { moveStock } from '../stock/move-stock';
+import { branchToChange } from '../stores/branches';
+import { getProduct } from './get-product';
+import { findProductType, refuseDuplicateSku, searchTextOf } from './product-rules';
+import { setBundleItems } from './set-bundle-items';
+
+const insertProducts = inserter(products);
+
+export function createProduct(
+  ctx: MemberContext,
+  { stock = 0, branchId, bundleItems = [], ...fields }: Input<typeof catalogApi.createProduct>,
+): Promise<Product> {
+  const storeId = ctx.store.id;
+  const at = ctx.clock.now();
+
+  return transact(ctx, async (tx) => {
+    const type = await findProductType(tx, storeId, fields.typeId);
+    const row = { ...fields, storeId, searchText: searchTextOf(fields), updatedAt: at };
+    const product = one(await insertProducts(tx, [row]).catch(refuseDuplicateSku));
+    await setBundleItems(tx, product, type, bundleItems);
+
+    if (stock > 0) {
+      if (type.baseKind === 'bundle') {
+        throw new Refusal('invalid_input', "A bundle's stock comes from the products in it.", 'stock');
+      }
+      refuseFraction(stock, { ...type, name: product.name }, 'stock');
+      await moveStock(tx, {
+        storeId,
+        branchId: (await branchToChange(tx, storeId, branchId)).id,
+        deltas: new Map([[product.id, stock]]),
+        reason: 'restock',
+        note: 'Opening stock',
+        userId: ctx.userId,
+        at,
+      });
+    }
+    announceChange(tx, storeId, 'catalog');
+    return getProduct({ ...ctx, db: tx }, { productId: product.id, branchId });
+  });
+}

@@ -1,0 +1,70 @@
+import type { Product } from '@grocer/core/catalog/product';
+import { isStaff, type Role } from '@grocer/core/team/roles';
+import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { bundleItems, categories, products, productTypes } from '../../db/tables/catalog';
+import { stockLevels } from '../../db/tables/stock';
+
+const storeId = sql.placeholder('storeId');
+const branchId = sql.placeholder('branchId');
+
+/** An aggregate over a bundle's items, or null for any other product. */
+function overBundleItems(aggregate: SQL): SQL {
+  return sql`case when ${productTypes.baseKind} = 'bundle' then (
+    select ${aggregate}
+    from ${bundleItems} item
+    join ${products} part on (part.store_id, part.id) = (item.store_id, item.product_id)
+    join ${productTypes} part_type on (part_type.store_id, part_type.id) = (part.store_id, part.type_id)
+    left join ${stockLevels} level
+      on (level.store_id, level.branch_id, level.product_id) = (item.store_id, ${branchId}, item.product_id)
+    where (item.store_id, item.bundle_id) = (${products.storeId}, ${products.id})) end`;
+}
+
+/** A bundle's stock is the number of whole bundles that its items make. */
+export const sellableStock = sql`coalesce(
+  ${overBundleItems(sql`greatest(0, min(floor(coalesce(level.stock, 0) / item.qty)))`)},
+  ${stockLevels.stock}, 0)`;
+
+const bundleContents = overBundleItems(sql`json_agg(json_build_object(
+  'productId', part.id, 'qty', item.qty, 'name', part.name, 'unit', part.unit,
+  'sellByWeight', part_type.sell_by_weight, 'stock', coalesce(level.stock, 0),
+  'stockVersion', coalesce(level.version, 0)) order by part.name)`);
+
+/** A store's products with their stock at one branch. Fill the placeholders `storeId` and `branchId`. */
+// oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
+export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
+  return db
+    .select({
+      ...getTableColumns(products),
+      baseKind: productTypes.baseKind,
+      sellByWeight: productTypes.sellByWeight,
+      step: sql`case when ${productTypes.sellByWeight} then ${products.step} else 1 end`.mapWith(Number),
+      categoryIcon: categories.icon,
+      branchId: sql<string>`${branchId}::uuid`,
+      stock: sql`${sellableStock}`.mapWith(Number),
+      stockVersion: sql<number>`coalesce(${stockLevels.version}, 0)`,
+      bundleItems: sql<Product['bundleItems']>`coalesce(${bundleContents}, '[]')`,
+    })
+    .from(products)
+    .innerJoin(
+      productTypes,
+      and(eq(productTypes.storeId, products.storeId), eq(productTypes.id, products.typeId)),
+    )
+    .leftJoin(
+      categories,
+      and(eq(categories.storeId, products.storeId), eq(categories.id, products.categoryId)),
+    )
+    .leftJoin(
+      stockLevels,
+      and(
+        eq(stockLevels.storeId, products.storeId),
+        eq(stockLevels.branchId, branchId),
+        eq(stockLevels.productId, products.id),
+      ),
+    )
+    .where(and(eq(products.storeId, storeId), not(products.archived), ...conditions));
+}
+
+export function productAsSeenBy(role: Role, product: Product): Product {
+  return isStaff(role) ? product : { ...product, lowStock: undefined, cost: undefined, shelf: undefined };
+}

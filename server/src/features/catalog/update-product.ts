@@ -1,0 +1,42 @@
+import type { catalogApi } from '@grocer/core/catalog/api';
+import type { Product } from '@grocer/core/catalog/product';
+import type { Input } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
+import { and, eq, not } from 'drizzle-orm';
+import type { MemberContext } from '../../context';
+import { found } from '../../db/rows';
+import { products } from '../../db/tables/catalog';
+import { transact } from '../../db/transact';
+import { announceChange } from '../../live/publish';
+import { getProduct } from './get-product';
+import { findProductType, refuseDuplicateSku, searchTextOf } from './product-rules';
+import { setBundleItems } from './set-bundle-items';
+
+export function updateProduct(
+  ctx: MemberContext,
+  { productId, branchId, bundleItems, ...changes }: Input<typeof catalogApi.updateProduct>,
+): Promise<Product> {
+  const storeId = ctx.store.id;
+  const thisProduct = and(eq(products.storeId, storeId), eq(products.id, productId), not(products.archived));
+
+  return transact(ctx, async (tx) => {
+    const product = found(
+      await tx.select().from(products).where(thisProduct).for('no key update'),
+      'product',
+    );
+    const oldType = await findProductType(tx, storeId, product.typeId);
+    const type = changes.typeId ? await findProductType(tx, storeId, changes.typeId) : oldType;
+    if ((type.baseKind === 'bundle') !== (oldType.baseKind === 'bundle')) {
+      throw new Refusal('invalid_input', "A product can't become a bundle, or stop being one.", 'typeId');
+    }
+
+    await tx
+      .update(products)
+      .set({ ...changes, searchText: searchTextOf({ ...product, ...changes }), updatedAt: ctx.clock.now() })
+      .where(thisProduct)
+      .catch(refuseDuplicateSku);
+    if (bundleItems) await setBundleItems(tx, product, type, bundleItems);
+    announceChange(tx, storeId, 'catalog');
+    return getProduct({ ...ctx, db: tx }, { productId, branchId });
+  });
+}

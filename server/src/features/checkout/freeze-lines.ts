@@ -1,0 +1,53 @@
+import type { ProductQuantity } from '@grocer/core/catalog/product';
+import type { OrderItem } from '@grocer/core/orders/order';
+import { refuseFraction } from '@grocer/core/quantity';
+import { Refusal } from '@grocer/core/refusal';
+import { sumByProduct } from '@grocer/core/stock/demand';
+import { sql } from 'drizzle-orm';
+import { prepared } from '../../db/prepared';
+import { products } from '../../db/tables/catalog';
+import type { Tx } from '../../db/transact';
+import { selectProducts } from '../catalog/select-products';
+
+export type FrozenLine = Omit<OrderItem, 'id' | 'amount'>;
+
+const lockProducts = prepared((db) =>
+  selectProducts(db, sql`${products.id} = any(${sql.placeholder('productIds')})`)
+    .orderBy(products.id)
+    .for('share', { of: products }),
+);
+
+/** Turns a cart into order lines, one to a product, at prices that cannot change before the commit. */
+export async function freezeLines(
+  tx: Tx,
+  branch: { storeId: string; branchId: string },
+  items: ProductQuantity[],
+): Promise<FrozenLine[]> {
+  const quantities = sumByProduct(items);
+  const locked = await lockProducts(tx, { ...branch, productIds: [...quantities.keys()] });
+  const byId = new Map(locked.map((product) => [product.id, product]));
+
+  return [...quantities].map(([productId, qty]) => {
+    const product = byId.get(productId);
+    if (!product) throw new Refusal('not_found', 'Something in your cart is no longer sold.', 'items');
+    if (!product.active)
+      throw new Refusal('product_unavailable', `${product.name} is not on sale right now.`, 'items');
+    refuseFraction(qty, product, 'items');
+
+    const { name, unit, sellByWeight, categoryIcon, price, images, bundleItems } = product;
+    const components = bundleItems.map(
+      ({ stock: _stock, stockVersion: _version, ...component }) => component,
+    );
+    return {
+      productId,
+      name,
+      unit,
+      sellByWeight,
+      categoryIcon,
+      price,
+      qty,
+      components,
+      image: images[0] ?? null,
+    };
+  });
+}

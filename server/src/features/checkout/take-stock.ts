@@ -1,0 +1,31 @@
+import { addQuantities } from '@grocer/core/quantity';
+import { Refusal } from '@grocer/core/refusal';
+import { stockDemand } from '@grocer/core/stock/demand';
+import { describeShortage, findShortages } from '@grocer/core/stock/shortages';
+import type { OrderRow } from '../../db/tables/orders';
+import type { Tx } from '../../db/transact';
+import { moveStock } from '../stock/move-stock';
+import type { FrozenLine } from './freeze-lines';
+
+/** Takes first and looks afterwards: one statement holds the locks, and a refusal undoes it. */
+export async function takeStock(tx: Tx, order: OrderRow, lines: FrozenLine[]): Promise<void> {
+  const demand = stockDemand(lines);
+  const remaining = await moveStock(tx, {
+    storeId: order.storeId,
+    branchId: order.branchId,
+    deltas: new Map([...demand].map(([productId, qty]) => [productId, -qty])),
+    reason: 'sale',
+    orderId: order.id,
+    userId: order.customerId,
+    at: order.createdAt,
+  });
+  if ([...remaining.values()].every((stock) => stock >= 0)) return;
+
+  const before = new Map(
+    [...remaining].map(([id, stock]) => [id, addQuantities(stock, demand.get(id) ?? 0)]),
+  );
+  const sentences = findShortages(lines, before).map(
+    (short) => `${describeShortage(short)} of ${short.line.name}.`,
+  );
+  throw new Refusal('out_of_stock', sentences.join(' '), 'items');
+}

@@ -1,0 +1,53 @@
+import type { Input } from '@grocer/core/endpoint';
+import type { ordersApi } from '@grocer/core/orders/api';
+import type { Order } from '@grocer/core/orders/order';
+import { nextStatus, type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { Refusal } from '@grocer/core/refusal';
+import { isStaff } from '@grocer/core/team/roles';
+import type { MemberContext } from '../../context';
+import type { OrderRow } from '../../db/tables/orders';
+import { transact, type Tx } from '../../db/transact';
+import { collectCash } from '../payments/collect-cash';
+import { lockOrder } from './find-order';
+import { presentOrder } from './present-order';
+import { changeOrder } from './record-change';
+
+type Step = Omit<Input<typeof ordersApi.advance>, 'orderId'>;
+
+export function advanceOrder(
+  ctx: MemberContext,
+  { orderId, ...step }: Input<typeof ordersApi.advance>,
+): Promise<Order> {
+  return transact(ctx, async (tx) => {
+    const order = await lockOrder(tx, ctx, orderId);
+    return presentOrder(tx, ctx, await advanceLockedOrder(tx, ctx, order, step));
+  });
+}
+
+export async function advanceLockedOrder(
+  tx: Tx,
+  ctx: MemberContext,
+  order: OrderRow,
+  { status, cashCollected }: Step,
+): Promise<OrderRow> {
+  checkStep(ctx, order, status);
+  const arrival = status === 'delivered' && {
+    deliveredAt: ctx.clock.now(),
+    paymentState: await collectCash(tx, ctx, order, cashCollected),
+  };
+  return changeOrder(tx, ctx, order, { kind: 'status', set: { status, ...arrival } });
+}
+
+function checkStep({ role, userId, store }: MemberContext, order: OrderRow, status: OrderStatus): void {
+  const isOwnRide = order.riderId === userId && (status === 'out' || status === 'delivered');
+  if (!isStaff(role) && !isOwnRide) {
+    throw new Refusal('forbidden', 'A rider can only take out and deliver their own orders.');
+  }
+  if (status !== nextStatus(order.status, store)) {
+    const [from, to] = [STATUS_LABELS[order.status], STATUS_LABELS[status]];
+    throw new Refusal(
+      'wrong_state',
+      from === to ? `This order is already marked "${to}".` : `An order can't go from "${from}" to "${to}".`,
+    );
+  }
+}

@@ -1,0 +1,50 @@
+import type { Input } from '@grocer/core/endpoint';
+import { instant } from '@grocer/core/fields';
+import type { ordersApi } from '@grocer/core/orders/api';
+import type { Order } from '@grocer/core/orders/order';
+import { isOpen } from '@grocer/core/orders/status';
+import type { Page } from '@grocer/core/page';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { MemberContext } from '../../context';
+import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
+import { type OrderItemRow, orders } from '../../db/tables/orders';
+import { filterOrders } from './filter-orders';
+import { listItems, orderAsSeenBy } from './present-order';
+
+const sortKey = z.object({ slotStartsAt: instant, number: z.int32() });
+
+export async function listOrders(
+  ctx: MemberContext,
+  { status, mine, cursor, ...filters }: Input<typeof ordersApi.list>,
+): Promise<Page<Order>> {
+  const last = readCursor(cursor, sortKey);
+  const sort =
+    status && isOpen(status)
+      ? {
+          by: [orders.slotStartsAt, orders.number],
+          rest:
+            last && sql`(${orders.slotStartsAt}, ${orders.number}) > (${last.slotStartsAt}, ${last.number})`,
+        }
+      : { by: [desc(orders.number)], rest: last && lt(orders.number, last.number) };
+
+  const rows = await ctx.db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        filterOrders(ctx, filters),
+        status && eq(orders.status, status),
+        mine && eq(mine === 'placed' ? orders.customerId : orders.riderId, ctx.userId),
+        sort.rest,
+      ),
+    )
+    .orderBy(...sort.by)
+    .limit(PAGE_LIMIT);
+  const page = toPage(rows, ({ slotStartsAt, number }) => ({ slotStartsAt, number }));
+
+  const lines = new Map(page.items.map((row): [string, OrderItemRow[]] => [row.id, []]));
+  for (const item of await listItems(ctx.db, ctx.store.id, [...lines.keys()]))
+    lines.get(item.orderId)?.push(item);
+  return { ...page, items: page.items.map((row) => orderAsSeenBy(ctx, row, lines.get(row.id) ?? [])) };
+}

@@ -1,0 +1,68 @@
+import type { TimelineEntry } from '@grocer/core/orders/order';
+import { and, eq } from 'drizzle-orm';
+import type { Actor } from '../../context';
+import { inserter } from '../../db/inserter';
+import { one } from '../../db/rows';
+import { orderEvents, type OrderRow, orders } from '../../db/tables/orders';
+import type { Tx } from '../../db/transact';
+import { publish } from '../../live/publish';
+import { summarise } from './present-order';
+import { orderAudience } from './visibility';
+
+interface OrderChange {
+  set: Partial<OrderRow>;
+  /** What the timeline says of it. */
+  kind: TimelineEntry['kind'];
+  note?: string;
+}
+
+const insertEvents = inserter(orderEvents);
+
+export async function recordPlacement(tx: Tx, actor: Actor, order: OrderRow): Promise<void> {
+  await addToTimeline(tx, actor, order, { kind: 'status' });
+  publish(tx, orderAudience(order), {
+    table: 'orders',
+    eventType: 'INSERT',
+    new: summarise(order),
+    old: null,
+  });
+}
+
+/** The only way that a locked order changes: its row, its timeline and those watching move together. */
+export async function changeOrder(
+  tx: Tx,
+  actor: Actor,
+  before: OrderRow,
+  change: OrderChange,
+): Promise<OrderRow> {
+  const { storeId, id: orderId, number } = before;
+  const order = one(
+    await tx
+      .update(orders)
+      .set({ ...change.set, version: before.version + 1 })
+      .where(and(eq(orders.storeId, storeId), eq(orders.id, orderId)))
+      .returning(),
+  );
+  await addToTimeline(tx, actor, order, change);
+
+  const old = summarise(before);
+  publish(tx, orderAudience(order), { table: 'orders', eventType: 'UPDATE', new: summarise(order), old });
+  if (order.status !== before.status) {
+    const userIds = [order.customerId, order.riderId].filter((userId) => userId !== actor.userId);
+    publish(tx, { storeId, userIds }, { type: 'order_status', orderId, number, status: order.status });
+  }
+  if (order.riderId !== before.riderId) {
+    publish(tx, { storeId, userIds: [order.riderId] }, { type: 'assigned', orderId, number });
+    publish(tx, { storeId, userIds: [before.riderId] }, { type: 'changed', topic: 'assignments' });
+  }
+  return order;
+}
+
+async function addToTimeline(
+  tx: Tx,
+  { userId, clock }: Actor,
+  { storeId, id: orderId, status }: OrderRow,
+  { kind, note }: Omit<OrderChange, 'set'>,
+): Promise<void> {
+  await insertEvents(tx, [{ storeId, orderId, kind, status, note, userId, at: clock.now() }]);
+}

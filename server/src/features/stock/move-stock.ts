@@ -1,0 +1,84 @@
+import { addQuantities, type Quantity } from '@grocer/core/quantity';
+import type { MoveReason } from '@grocer/core/stock/move-reasons';
+import { MEMBERS } from '@grocer/core/team/roles';
+import { sql } from 'drizzle-orm';
+import { prepared } from '../../db/prepared';
+import { stockLevels, stockMoves } from '../../db/tables/stock';
+import type { Tx } from '../../db/transact';
+import { publish } from '../../live/publish';
+
+export interface Movement {
+  storeId: string;
+  branchId: string;
+  /** The change to each product, by its id. */
+  deltas: ReadonlyMap<string, Quantity>;
+  reason: MoveReason;
+  note?: string;
+  orderId?: string;
+  userId: string | null;
+  at: Date;
+}
+
+const { placeholder } = sql;
+
+const applyMovement = prepared((db) => {
+  const changes = sql`unnest(${placeholder('productIds')}::uuid[], ${placeholder('deltas')}::numeric[])
+    as change (product_id, delta)`;
+  const levels = db.$with('levels').as(
+    db
+      .insert(stockLevels)
+      .select(
+        sql`select ${placeholder('storeId')}::uuid, ${placeholder('branchId')}::uuid, product_id, delta, 1
+          from ${changes} order by product_id`,
+      )
+      .onConflictDoUpdate({
+        target: [stockLevels.storeId, stockLevels.branchId, stockLevels.productId],
+        set: { stock: sql`${stockLevels.stock} + excluded.stock`, version: sql`${stockLevels.version} + 1` },
+      })
+      .returning(),
+  );
+  return db
+    .with(levels)
+    .insert(stockMoves)
+    .select(
+      sql`select store_id, branch_id, product_id, version, delta, stock, ${placeholder('reason')},
+          ${placeholder('note')}, ${placeholder('orderId')}::uuid, ${placeholder('userId')}::uuid,
+          ${placeholder('at')}::timestamptz
+        from levels join ${changes} using (product_id)`,
+    )
+    .returning({
+      id: stockMoves.productId,
+      delta: stockMoves.delta,
+      stock: stockMoves.stockAfter,
+      stockVersion: stockMoves.version,
+    });
+});
+
+/**
+ * The only way that stock changes. Locks the levels in id order, records each movement, and gives the
+ * new stock by product. That may be below zero: a caller that forbids it refuses, and so rolls back.
+ */
+export async function moveStock(tx: Tx, movement: Movement): Promise<Map<string, Quantity>> {
+  const { storeId, branchId, deltas, note = '', orderId = null } = movement;
+  const moves = await applyMovement(tx, {
+    ...movement,
+    note,
+    orderId,
+    productIds: [...deltas.keys()],
+    deltas: [...deltas.values()],
+  });
+
+  for (const { id, delta, stock, stockVersion } of moves) {
+    publish(
+      tx,
+      { storeId, roles: MEMBERS },
+      {
+        table: 'products',
+        eventType: 'UPDATE',
+        new: { id, branchId, stock, stockVersion },
+        old: { id, branchId, stock: addQuantities(stock, -delta), stockVersion: stockVersion - 1 },
+      },
+    );
+  }
+  return new Map(moves.map(({ id, stock }) => [id, stock]));
+}

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { prepared } from '../../db/prepared';
+import { one } from '../../db/rows';
+import { orderNumbers } from '../../db/tables/stores';
+
+// A sequence may leave a gap, but a counter row would make every checkout in a store wait its turn.
+function sequenceName(storeId: string): string {
+  return `${orderNumbers.schemaName}."${storeId}"`;
+}
+
+export async function startOrderNumbers(tx: Db, storeId: string): Promise<void> {
+  await tx.execute(sql`create sequence ${sql.raw(sequenceName(storeId))} as integer start 1001`);
+}
+
+const selectNext = prepared((db) =>
+  db
+    .select({ number: sql<number>`next::integer` })
+    .from(sql`nextval(${sql.placeholder('name')}::text) as next`),
+);
+
+export async function nextOrderNumber(tx: Db, storeId: string): Promise<number> {
+  return one(await selectNext(tx, { name: sequenceName(storeId) })).number;
+}

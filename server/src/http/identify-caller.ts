@@ -1,0 +1,29 @@
+import type { Access } from '@grocer/core/endpoint';
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+import { checkMembership, checkSession, readToken } from '../access/check-access';
+import type { MemberContext, PublicContext, Services, UserContext } from '../context';
+import { readPathId } from './read-input';
+
+export async function identifyCaller(
+  c: Context,
+  access: Access,
+  services: Services,
+): Promise<PublicContext | UserContext | MemberContext> {
+  const clientAddress = readClientAddress(c, services.settings.proxyHops);
+  if (access === 'public') return { ...services, clientAddress };
+
+  const claims = readToken(services, c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '');
+  if (access === 'user') {
+    await checkSession(services, claims);
+    return { ...services, ...claims, clientAddress };
+  }
+  const { role, store } = await checkMembership(services, claims, readPathId(c, 'storeId'), access);
+  return { ...services, ...claims, clientAddress, role, store };
+}
+
+/** Counts back through our own proxies only, since a client can write the rest of the header itself. */
+function readClientAddress(c: Context, proxyHops: number): string {
+  const forwarded = proxyHops > 0 ? c.req.header('X-Forwarded-For')?.split(',').at(-proxyHops) : undefined;
+  return forwarded?.trim() ?? getConnInfo(c).remote.address ?? '';
+}

@@ -1,0 +1,13 @@
+import type { Services } from '../context';
+import type { Tx } from '../db/transact';
+
+/** Work that calls outside the database. It is retried until it succeeds, so it must be safe to repeat. */
+export interface Job<Payload extends object> {
+  name: string;
+  run: (services: Services, payload: Payload) => Promise<void>;
+}
+
+export interface JobQueue {
+  /** The job exists only if the transaction commits. */
+  enqueue: <Payload extends object>(tx: Tx, job: Job<Payload>, payload: Payload) => Promise<void>;
+}

@@ -1,0 +1,44 @@
+import type { LiveMessage } from '@grocer/core/live/messages';
+import { lt, sql } from 'drizzle-orm';
+import type { Db } from '../db/connect';
+import { prepared } from '../db/prepared';
+import { one } from '../db/rows';
+import { liveEvents } from '../db/tables/system';
+import type { Audience } from './audience';
+
+/** All of a person's sockets, or only those of one store or one session. */
+export interface Disconnection {
+  userId: string;
+  storeId?: string;
+  sessionId?: string;
+}
+
+export type LiveEvent = { audience: Audience; message: LiveMessage } | { disconnect: Disconnection };
+
+const insertEvents = prepared((db) => db.insert(liveEvents).values({ events: sql.placeholder('events') }));
+
+/** Comes last in a transaction, under its locks, so that ids follow the order of changes to any one row. */
+export async function writeOutbox(tx: Db, events: LiveEvent[]): Promise<void> {
+  if (events.length > 0) await insertEvents(tx, { events });
+}
+
+/**
+ * The events committed since an earlier read's snapshot. Reading by id would miss some, because a
+ * transaction can take a lower id and commit later.
+ */
+export async function readOutbox(
+  db: Db,
+  since: string | null,
+): Promise<{ snapshot: string; events: LiveEvent[] }> {
+  const { rows } = await db.execute<{ snapshot: string; batches: LiveEvent[][] | null }>(sql`
+    select pg_current_snapshot()::text as snapshot, json_agg(events order by id) as batches
+    from ${liveEvents}
+    where writer >= pg_snapshot_xmax(${since}::pg_snapshot)
+       or writer = any(array(select pg_snapshot_xip(${since}::pg_snapshot)))`);
+  const { snapshot, batches } = one(rows);
+  return { snapshot, events: batches?.flat() ?? [] };
+}
+
+export async function forgetOldEvents({ db }: { db: Db }): Promise<void> {
+  await db.delete(liveEvents).where(lt(liveEvents.createdAt, sql`now() - interval '10 minutes'`));
+}

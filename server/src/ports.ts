@@ -1,0 +1,27 @@
+import type { Place } from '@grocer/core/addresses/point';
+import type { Clock } from '@grocer/core/clock';
+import type { Logger } from 'pino';
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send: (mail: Mail) => Promise<void>;
+}
+
+export interface Geocoder {
+  /** Places that match what was typed, best first, favouring those near the store's branches. */
+  search: (text: string, branches: Place[]) => Promise<Place[]>;
+}
+
+/** Everything outside the server and its database. An entry point chooses each one. */
+export interface Ports {
+  clock: Clock;
+  log: Logger;
+  mailer: Mailer;
+  /** Without one, people drop a pin. */
+  geocoder?: Geocoder | undefined;
+}

@@ -1,0 +1,9 @@
+export interface Settings {
+  databaseUrl: string;
+  /** Signs session tokens and keys the hashes of sign-in codes. */
+  secret: string;
+  /** Where people open the app, for links in mail. */
+  publicUrl: string;
+  /** How many proxies stand in front, each adding to `X-Forwarded-For`. */
+  proxyHops: number;
+}

@@ -1,0 +1,5 @@
+import { members, type Samples } from '../sample';
+
+export const samples: Samples = {
+  listMethods: { who: members },
+};

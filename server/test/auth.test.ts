@@ -1,0 +1,109 @@
+import { api } from '@grocer/core/api';
+import { DAY, MINUTE } from '@grocer/core/clock';
+import { caller, newEmail, signIn } from '@grocer/dev/fixtures/person';
+import { expect, test } from 'vitest';
+import { query, site } from './support/site';
+
+const { call } = caller(site);
+const PASSWORD = 'plums in the icebox';
+const whoIs = (token: string) => call(api.auth.getAccount, {}, { token });
+
+async function mailedCode(email: string) {
+  const mailTo = () => site.mailbox.received.filter((mail) => mail.to === email.trim().toLowerCase());
+  const earlier = mailTo().length;
+  const { challengeId } = await call(api.auth.requestCode, { email });
+  await expect.poll(() => mailTo().length).toBe(earlier + 1);
+  return { challengeId, code: /\d{6}/.exec(mailTo()[0].text)![0] };
+}
+
+test('a mailed code signs a new user in, once', async () => {
+  const email = newEmail();
+  const proof = await mailedCode(` ${email.toUpperCase()} `);
+
+  const attempts = await Promise.allSettled([1, 2, 3].map(() => call(api.auth.signInWithCode, proof)));
+
+  const sessions = attempts.filter((attempt) => attempt.status === 'fulfilled');
+  expect(sessions).toHaveLength(1);
+  expect(await whoIs(sessions[0].value.token)).toMatchObject({ email, memberships: [], hasPassword: false });
+});
+
+test('a code expires after ten minutes', async () => {
+  const proof = await mailedCode(newEmail());
+  site.clock.advance(10 * MINUTE);
+  await expect(call(api.auth.signInWithCode, proof)).rejects.toThrow('no longer works');
+});
+
+test('five wrong guesses use a code up', async () => {
+  const proof = await mailedCode(newEmail());
+  const code = proof.code === '000000' ? '111111' : '000000';
+  for (let guess = 0; guess < 5; guess++) {
+    await expect(call(api.auth.signInWithCode, { ...proof, code })).rejects.toThrow("isn't right");
+  }
+  await expect(call(api.auth.signInWithCode, proof)).rejects.toThrow('no longer works');
+});
+
+test('neither a code nor a password is stored as typed', async () => {
+  const email = newEmail();
+  const proof = await mailedCode(email);
+  const [challenge] = await query('select code_hash from sign_in_challenges where email = $1', email);
+  await call(api.auth.signInWithCode, { ...proof, newPassword: PASSWORD });
+  const [user] = await query('select password_hash from users where email = $1', email);
+
+  expect(challenge.code_hash).toMatch(/^[\da-f]{64}$/);
+  expect(user.password_hash).toMatch(/^\$argon2id\$/);
+});
+
+test('a password reset by code replaces the password and ends other sessions', async () => {
+  const email = newEmail();
+  await call(api.auth.signInWithCode, { ...(await mailedCode(email)), newPassword: 'the first passphrase' });
+  const earlier = await call(api.auth.signInWithPassword, { email, password: 'the first passphrase' });
+
+  await call(api.auth.signInWithCode, { ...(await mailedCode(email)), newPassword: PASSWORD });
+
+  await expect(whoIs(earlier.token)).rejects.toMatchObject({ code: 'not_signed_in' });
+  await expect(
+    call(api.auth.signInWithPassword, { email, password: 'the first passphrase' }),
+  ).rejects.toThrow("don't match");
+  const { user } = await call(api.auth.signInWithPassword, { email, password: PASSWORD });
+  expect(user).toEqual({ id: earlier.user.id, email, name: 'person' });
+});
+
+test('a common password is refused, and the code still works', async () => {
+  const proof = await mailedCode(newEmail());
+  await expect(call(api.auth.signInWithCode, { ...proof, newPassword: 'Password1' })).rejects.toMatchObject({
+    field: 'newPassword',
+  });
+  expect(await call(api.auth.signInWithCode, proof)).toHaveProperty('token');
+});
+
+test('a wrong password reads the same whether or not the account exists', async () => {
+  for (const email of [newEmail(), (await signIn(site)).email]) {
+    await expect(call(api.auth.signInWithPassword, { email, password: PASSWORD })).rejects.toThrow(
+      "don't match",
+    );
+  }
+});
+
+test.each([
+  ['codes', 5, (email) => call(api.auth.requestCode, { email })],
+  ['password guesses', 10, (email) => call(api.auth.signInWithPassword, { email, password: PASSWORD })],
+])('%s are limited to %i for one address', async (_, allowed, attempt) => {
+  const email = newEmail();
+  const outcomes = await Promise.all(
+    Array.from({ length: 14 }, () => attempt(email).catch((error) => error.code)),
+  );
+  expect(outcomes.filter((outcome) => outcome !== 'rate_limited')).toHaveLength(allowed);
+});
+
+test('a token stops working when it is altered, signed out or thirty days old', async () => {
+  const [leaving, staying] = [await signIn(site), await signIn(site)];
+  const [header, , signature] = staying.token.split('.');
+  await expect(whoIs([header, leaving.token.split('.')[1], signature].join('.'))).rejects.toThrow('sign in');
+
+  await leaving.call(api.auth.signOut, {});
+  await expect(whoIs(leaving.token)).rejects.toThrow('sign in');
+  expect(await whoIs(staying.token)).toMatchObject({ id: staying.id });
+
+  site.clock.advance(30 * DAY);
+  await expect(whoIs(staying.token)).rejects.toThrow('sign in');
+});
