@@ -1,0 +1,11 @@
+import '@fontsource-variable/inter';
+import './page.css';
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { App, type AppPorts } from '../../src';
+
+export function mountApp(ports: AppPorts): void {
+  const root = document.body.appendChild(document.createElement('div'));
+  root.id = 'root';
+  createRoot(root).render(createElement(App, { ports }));
+}

@@ -1,0 +1,23 @@
+import type { Account } from '@grocer/core/auth/api';
+import type { Store } from '@grocer/core/stores/api';
+import type { Role } from '@grocer/core/team/roles';
+import { createContext } from 'react';
+import { requiredContext } from '../required-context';
+
+export interface CurrentAccount {
+  account: Account;
+  /** Switches the whole app to another of the user's stores. */
+  openStore: (storeId: string) => Promise<void>;
+}
+
+export interface CurrentStore {
+  store: Store;
+  role: Role;
+  userId: string;
+}
+
+export const [AccountContext, useAccount] = requiredContext<CurrentAccount>('account');
+export const [StoreContext, useStore] = requiredContext<CurrentStore>('store');
+
+/** Fills `:storeId` in every request made beneath it. */
+export const StoreIdContext = createContext<string | undefined>(undefined);

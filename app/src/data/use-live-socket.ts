@@ -1,0 +1,44 @@
+import { API_BASE } from '@grocer/core/endpoint';
+import { CLOSE_ACCESS_ENDED, HEARTBEAT_MS, type LiveMessage } from '@grocer/core/live/messages';
+import ReconnectingWebSocket from 'partysocket/ws';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { usePorts } from '../ports/ports';
+import { useConnection } from './connection';
+import { markStale, receive } from './live';
+import { useSession } from './session';
+
+/** Holds the store's socket open, and hands on what it says. */
+export function useLiveSocket(storeId: string | undefined): void {
+  const { serverUrl } = usePorts();
+  const { online } = useConnection();
+  const token = useSession().session?.token;
+
+  useEffect(() => {
+    if (!storeId || !online) return undefined;
+    const url = `${serverUrl.replace(/^http/, 'ws')}${API_BASE}/stores/${storeId}/live`;
+    const socket = new ReconnectingWebSocket(url, [], { minReconnectionDelay: 500 + Math.random() * 1500 });
+    let silence: ReturnType<typeof setTimeout> | undefined;
+
+    socket.addEventListener('open', () => socket.send(JSON.stringify({ token })));
+    socket.addEventListener('message', ({ data }) => {
+      clearTimeout(silence);
+      silence = setTimeout(() => socket.reconnect(), 2 * HEARTBEAT_MS);
+      const messages: LiveMessage | LiveMessage[] = JSON.parse(data);
+      [messages].flat().forEach(receive);
+    });
+    // Asking for the account shows whether it was the session, the role or the line that went.
+    socket.addEventListener('close', ({ code }) =>
+      markStale(code === CLOSE_ACCESS_ENDED ? 'everything' : 'team'),
+    );
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active' && socket.readyState !== socket.OPEN) socket.reconnect();
+    });
+
+    return () => {
+      clearTimeout(silence);
+      foreground.remove();
+      socket.close();
+    };
+  }, [serverUrl, storeId, token, online]);
+}

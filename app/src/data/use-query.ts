@@ -1,0 +1,71 @@
+import type { Args, Endpoint, Output } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
+import { use } from 'react';
+import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
+import { useThrottledCallback } from 'use-debounce';
+import { StoreIdContext } from './current-store';
+import { markStale, type Subject, useWhenStale } from './live';
+import { NoAnswer } from './send';
+import { showFailure } from './toast';
+import { useApi } from './use-api';
+
+export interface Query<Data> {
+  data: Data | undefined;
+  error: Error | undefined;
+  refetch: () => Promise<unknown>;
+}
+
+export interface QueryOptions {
+  /** Live changes that make the answer out of date. */
+  refetchOn?: Subject[];
+  /** Shows the last answer while new arguments load, as a search does. */
+  keepPrevious?: boolean;
+}
+
+export type QueryKey = [path: string, storeId: string | undefined, args: object];
+
+const REFETCH_GAP_MS = 500;
+
+/** Reads an endpoint, through the cache. Null arguments mean that there is nothing to ask yet. */
+export function useQuery<E extends Endpoint>(
+  endpoint: E,
+  args: Args<E> | null,
+  options?: QueryOptions,
+): Query<Output<E>> {
+  const call = useApi();
+  const storeId = use(StoreIdContext);
+  const key: QueryKey | null = args && [endpoint.path, storeId, args];
+  const response = useSWR<Output<E>, Error>(key, args && (() => call(endpoint, args)), swrOptions(options));
+  return useFreshQuery(response, options);
+}
+
+export function swrOptions(options: QueryOptions | undefined): SWRConfiguration {
+  return {
+    keepPreviousData: options?.keepPrevious,
+    dedupingInterval: 0,
+    // The socket says when to look again.
+    revalidateOnFocus: false,
+    revalidateOnReconnect: false,
+    shouldRetryOnError: (error) => !(error instanceof Refusal),
+    onError(error) {
+      if (error instanceof NoAnswer && error.kind === 'timeout')
+        showFailure(error, () => markStale('everything'));
+    },
+  };
+}
+
+/** Fetches again after the named changes, and after any gap in the socket. */
+export function useFreshQuery<Data>(
+  {
+    data,
+    error,
+    mutate,
+  }: Pick<SWRResponse<Data, Error>, 'data' | 'error'> & { mutate: () => Promise<unknown> },
+  options: QueryOptions | undefined,
+): Query<Data> {
+  const refetch = (): Promise<unknown> => mutate();
+  const refetchSoon = useThrottledCallback(refetch, REFETCH_GAP_MS);
+  useWhenStale(options?.refetchOn, () => void refetchSoon());
+  // Once the server has refused it, a saved copy must not be shown either.
+  return { data: error instanceof Refusal ? undefined : data, error, refetch };
+}

@@ -1,0 +1,27 @@
+import { authApi } from '@grocer/core/auth/api';
+import type { Args } from '@grocer/core/endpoint';
+import { useSession } from '../../data/session';
+import { type Action, useAction } from '../../data/use-action';
+import { useApi } from '../../data/use-api';
+
+type SignIn = typeof authApi.signInWithCode | typeof authApi.signInWithPassword;
+
+export function useRequestCode(): Action<typeof authApi.requestCode> {
+  return useAction(authApi.requestCode);
+}
+
+export function useSignIn<E extends SignIn>(endpoint: E): (args: Args<E>) => Promise<void> {
+  const call = useApi();
+  const { begin } = useSession();
+  return async (args) => begin(await call(endpoint, args));
+}
+
+export function useSignOut(): () => Promise<void> {
+  const call = useApi();
+  const { end } = useSession();
+  return async () => {
+    // With no network the device must still be cleared.
+    await call(authApi.signOut, {}).catch(() => undefined);
+    await end();
+  };
+}

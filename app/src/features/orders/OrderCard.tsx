@@ -1,0 +1,71 @@
+import type { Order } from '@grocer/core/orders/order';
+import { isLate, isOpen } from '@grocer/core/orders/status';
+import { plural } from '@grocer/core/words';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bike from 'lucide-react-native/icons/bike';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../data/use-format';
+import { useNow } from '../../data/use-now';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { themedStyles } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { PaymentBadge } from '../payments/PaymentBadge';
+import { NextStepButton } from './NextStepButton';
+
+interface OrderCardProps {
+  order: Order;
+  selected: boolean;
+  onOpen: () => void;
+}
+
+export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const late = isLate(order, useNow());
+
+  return (
+    <Card
+      role="article"
+      aria-label={`Order ${order.number}`}
+      pad="none"
+      gap="none"
+      style={selected && styles.selected}
+    >
+      <Touchable onPress={onOpen} style={styles.summary}>
+        <Row justify="space-between">
+          <Text bold numberOfLines={1}>
+            #{order.number} · {order.contactName}
+          </Text>
+          <Text bold figures>
+            {format.money(order.total)}
+          </Text>
+        </Row>
+        <Text size="small" muted>
+          {format.slot(order)} · {plural(order.items.length, 'item')}
+        </Text>
+        <Row wrap gap="xs" style={styles.badges}>
+          {late && <Badge label="Late" tone="red" icon={AlarmClock} />}
+          <PaymentBadge order={order} />
+          {order.riderName !== null && <Badge label={order.riderName} icon={Bike} />}
+        </Row>
+      </Touchable>
+      {isOpen(order.status) && (
+        <View style={styles.action}>
+          <NextStepButton order={order} kind="soft" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  selected: { borderColor: theme.accent },
+  summary: { gap: space.xs, padding: space.lg },
+  badges: { paddingTop: space.xs },
+  action: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+}));

@@ -1,0 +1,42 @@
+import type { Order, OrderItem } from '@grocer/core/orders/order';
+import { formatQuantity } from '@grocer/core/quantity';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { AmountRow } from '../../ui/AmountRow';
+import { RowGroup, Section } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { ProductPicture } from '../catalog/ProductPicture';
+
+export function OrderItems({ order }: { order: Order }): ReactElement {
+  return (
+    <Section title="Items">
+      <RowGroup>
+        {order.items.map((item) => (
+          <ItemRow key={item.id} item={item} />
+        ))}
+        <Stack pad="lg" gap="sm">
+          <AmountRow label="Subtotal" amount={order.subtotal} />
+          <AmountRow label="Delivery" amount={order.fee} ifZero="Free" />
+          <AmountRow label="Total" amount={order.total} total />
+        </Stack>
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ItemRow({ item }: { item: OrderItem }): ReactElement {
+  const format = useFormat();
+  const contents = item.components
+    .map((part) => `\n${formatQuantity(part.qty, part)} × ${part.name}`)
+    .join('');
+  return (
+    <ListRow
+      title={item.name}
+      subtitle={`${formatQuantity(item.qty, item)} × ${format.money(item.price)}${contents}`}
+      leading={<ProductPicture image={item.image} categoryIcon={item.categoryIcon} />}
+      trailing={<Text figures>{format.money(item.amount)}</Text>}
+    />
+  );
+}

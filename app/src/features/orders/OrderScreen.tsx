@@ -1,0 +1,46 @@
+import type { Order } from '@grocer/core/orders/order';
+import { isCancellable, isOpen } from '@grocer/core/orders/status';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stack';
+import { PaymentBadge } from '../payments/PaymentBadge';
+import { CancelOrderButton } from './CancelOrderButton';
+import { DeliveryDetails } from './DeliveryDetails';
+import { NextStepButton } from './NextStepButton';
+import { OrderItems } from './OrderItems';
+import { useOrder } from './queries';
+import { StatusBadge } from './StatusBadge';
+import { Timeline } from './Timeline';
+
+export function OrderScreen({ orderId }: { orderId: string }): ReactElement {
+  const query = useOrder(orderId);
+  const order = query.data;
+  return (
+    <Screen
+      title={order ? `Order #${order.number}` : 'Order'}
+      footer={order && isOpen(order.status) && <NextStepButton order={order} />}
+    >
+      <Loaded query={query}>{(loaded) => <OrderDetails order={loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+function OrderDetails({ order }: { order: Order }): ReactElement {
+  return (
+    <>
+      <Row wrap>
+        <StatusBadge status={order.status} />
+        <PaymentBadge order={order} />
+      </Row>
+      {order.cancelReason !== null && (
+        <Banner tone="neutral" title="Why it was cancelled" detail={order.cancelReason} />
+      )}
+      <DeliveryDetails order={order} />
+      <OrderItems order={order} />
+      <Timeline orderId={order.id} />
+      {isCancellable(order.status) && <CancelOrderButton order={order} />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { OrderFilters } from '@grocer/core/orders/api';
+import type { OrderStatus } from '@grocer/core/orders/status';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { ReactElement } from 'react';
+import { useGo } from '../../navigation/use-go';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { SplitView } from '../../ui/SplitView';
+import { useIsTablet } from '../../ui/theme';
+import { BoardFilters } from './BoardFilters';
+import { OrderList } from './OrderList';
+import { OrderScreen } from './OrderScreen';
+import { StatusTabs } from './StatusTabs';
+
+export interface BoardParams extends OrderFilters {
+  /** The status tab to open. */
+  screen?: OrderStatus;
+  /** The order beside the list, on a tablet. */
+  selected?: string;
+}
+
+export function OrdersScreen({ branchId, date, q, selected }: BoardParams): ReactElement {
+  const go = useGo();
+  const isTablet = useIsTablet();
+  const filters = { branchId, date, q };
+  const open = (orderId: string): void =>
+    isTablet ? go.setParams({ selected: orderId }) : go.to('Order', { orderId });
+
+  return (
+    <SplitView
+      list={
+        <Screen
+          title="Orders"
+          scroll={false}
+          toolbar={<BoardFilters filters={filters} onChange={go.setParams} />}
+        >
+          <StatusTabs filters={filters}>
+            {(status) => <OrderList status={status} filters={filters} selected={selected} onOpen={open} />}
+          </StatusTabs>
+        </Screen>
+      }
+      detail={
+        selected ? (
+          <OrderScreen key={selected} orderId={selected} />
+        ) : (
+          <EmptyState
+            icon={ClipboardList}
+            title="Choose an order"
+            detail="Its items, customer and timeline appear here."
+          />
+        )
+      }
+    />
+  );
+}

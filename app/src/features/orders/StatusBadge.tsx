@@ -1,0 +1,24 @@
+import { type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import type { LucideIcon } from 'lucide-react-native';
+import Bike from 'lucide-react-native/icons/bike';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Inbox from 'lucide-react-native/icons/inbox';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/Badge';
+import type { Tone } from '../../ui/tokens';
+
+export const STATUS_LOOKS: Record<OrderStatus, { icon: LucideIcon; tone: Tone }> = {
+  new: { icon: Inbox, tone: 'blue' },
+  preparing: { icon: ShoppingBasket, tone: 'amber' },
+  ready: { icon: PackageCheck, tone: 'violet' },
+  out: { icon: Bike, tone: 'teal' },
+  delivered: { icon: CircleCheck, tone: 'green' },
+  cancelled: { icon: CircleX, tone: 'neutral' },
+};
+
+export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {
+  return <Badge label={STATUS_LABELS[status]} {...STATUS_LOOKS[status]} />;
+}

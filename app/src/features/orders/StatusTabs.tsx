@@ -1,0 +1,78 @@
+import type { OrderFilters } from '@grocer/core/orders/api';
+import { ORDER_STATUSES, type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/Badge';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { useOrderCounts } from './queries';
+import { STATUS_LOOKS } from './StatusBadge';
+
+const Tab = createMaterialTopTabNavigator();
+const TAB_LABELS = { ...STATUS_LABELS, delivered: 'Done' };
+
+interface StatusTabsProps {
+  filters: OrderFilters;
+  children: (status: OrderStatus) => ReactElement;
+}
+
+export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  const counts = useOrderCounts(filters).data;
+
+  function label(status: OrderStatus, focused: boolean): ReactElement {
+    const count = counts?.[status];
+    return (
+      <Row>
+        <Text size="small" bold numberOfLines={1} color={focused ? theme.accent : theme.muted}>
+          {TAB_LABELS[status]}
+        </Text>
+        {count ? <Badge label={String(count)} tone={STATUS_LOOKS[status].tone} /> : null}
+      </Row>
+    );
+  }
+
+  return (
+    <Tab.Navigator
+      backBehavior="none"
+      screenOptions={{
+        lazy: true,
+        sceneStyle: styles.scene,
+        tabBarScrollEnabled: true,
+        tabBarStyle: styles.bar,
+        tabBarItemStyle: styles.tab,
+        tabBarIndicatorStyle: styles.indicator,
+      }}
+    >
+      {ORDER_STATUSES.map((status) => (
+        <Tab.Screen
+          key={status}
+          name={status}
+          options={{
+            title: 'Orders',
+            tabBarAccessibilityLabel: `${TAB_LABELS[status]}, ${counts?.[status] ?? 0}`,
+            tabBarLabel: ({ focused }) => label(status, focused),
+          }}
+        >
+          {() => children(status)}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scene: { paddingTop: space.sm },
+  bar: {
+    backgroundColor: theme.background,
+    borderBottomWidth: 1,
+    borderColor: theme.border,
+    elevation: 0,
+    boxShadow: 'none',
+  },
+  tab: { width: 'auto', paddingHorizontal: space.lg },
+  indicator: { height: 3, backgroundColor: theme.accent },
+}));

@@ -1,0 +1,48 @@
+import type { TimelineEntry } from '@grocer/core/orders/order';
+import { STATUS_LABELS } from '@grocer/core/orders/status';
+import type { LucideIcon } from 'lucide-react-native';
+import Bike from 'lucide-react-native/icons/bike';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { RowGroup, Section } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { Loaded } from '../../ui/Loaded';
+import { Skeleton } from '../../ui/Skeleton';
+import type { Tone } from '../../ui/tokens';
+import { useTimeline } from './queries';
+import { STATUS_LOOKS } from './StatusBadge';
+
+export function Timeline({ orderId }: { orderId: string }): ReactElement {
+  return (
+    <Section title="Timeline">
+      <Loaded query={useTimeline(orderId)} skeleton={<Skeleton rows={1} />}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((entry) => (
+              <EntryRow key={entry.id} entry={entry} />
+            ))}
+          </RowGroup>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+function EntryRow({ entry }: { entry: TimelineEntry }): ReactElement {
+  const format = useFormat();
+  const { title, ...look } = describe(entry);
+  return (
+    <ListRow
+      title={title}
+      subtitle={[format.moment(entry.at), entry.by].filter(Boolean).join(' · ')}
+      leading={<IconTile {...look} size={32} />}
+    />
+  );
+}
+
+function describe({ kind, status, note }: TimelineEntry): { title: string; icon: LucideIcon; tone?: Tone } {
+  if (kind === 'assigned') return { title: `Given to ${note}`, icon: Bike };
+  const label = status === 'new' ? 'Placed' : STATUS_LABELS[status];
+  return { title: note ? `${label}: ${note}` : label, ...STATUS_LOOKS[status] };
+}

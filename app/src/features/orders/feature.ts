@@ -1,0 +1,40 @@
+import { ORDER_STATUSES } from '@grocer/core/orders/status';
+import { STAFF } from '@grocer/core/team/roles';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import type { Feature } from '../../navigation/routes';
+import type { BoardParams } from './OrdersScreen';
+import { useNewOrderCount } from './queries';
+
+declare module '../../navigation/routes' {
+  interface TabParams {
+    Orders: BoardParams | undefined;
+  }
+  interface ScreenParams {
+    Order: { orderId: string };
+  }
+}
+
+export const orders: Feature = {
+  tabs: [
+    {
+      name: 'Orders',
+      title: 'Orders',
+      path: 'orders',
+      innerTabs: ORDER_STATUSES,
+      workspace: 'manage',
+      position: 2,
+      icon: ClipboardList,
+      useBadge: useNewOrderCount,
+      load: async () => (await import('./OrdersScreen')).OrdersScreen,
+    },
+  ],
+  screens: [
+    {
+      name: 'Order',
+      title: 'Order',
+      path: 'orders/:orderId',
+      roles: STAFF,
+      load: async () => (await import('./OrderScreen')).OrderScreen,
+    },
+  ],
+};

@@ -1,0 +1,25 @@
+import { storesApi } from '@grocer/core/stores/api';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type CurrentStore, StoreContext } from '../data/current-store';
+import { FormatContext, useFormatFor } from '../data/use-format';
+import { useQuery } from '../data/use-query';
+import { BrandColorContext } from '../ui/theme';
+import { Opening } from './Opening';
+
+type StoreProps = CurrentStore & { children: ReactNode };
+
+/** Loads the store, and gives everything beneath it the store's colour, currency and clock. */
+export function InStore(props: Omit<StoreProps, 'store'>): ReactElement {
+  const query = useQuery(storesApi.get, {}, { refetchOn: ['store'] });
+  return query.data ? <StoreProvider {...props} store={query.data} /> : <Opening query={query} />;
+}
+
+function StoreProvider({ store, role, userId, children }: StoreProps): ReactElement {
+  return (
+    <StoreContext value={useMemo(() => ({ store, role, userId }), [store, role, userId])}>
+      <FormatContext value={useFormatFor(store)}>
+        <BrandColorContext value={store.primaryColor}>{children}</BrandColorContext>
+      </FormatContext>
+    </StoreContext>
+  );
+}

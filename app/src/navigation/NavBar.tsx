@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../ui/Text';
+import { themedStyles, useTheme } from '../ui/theme';
+import { radius, size, space } from '../ui/tokens';
+import { Touchable } from '../ui/Touchable';
+import { useDestinations } from './destinations';
+import type { TabDefinition } from './routes';
+
+interface NavBarProps {
+  layout: 'bar' | 'rail';
+  activeName: string | undefined;
+  onOpen: (name: string) => void;
+}
+
+/** The tabs of the workspace in use: along the bottom of a phone, down the side of a tablet. */
+export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const { tabs } = useDestinations();
+  const active = tabs.find((tab) => tab.name === activeName) ?? tabs[0];
+  const clearance =
+    layout === 'bar'
+      ? { paddingBottom: insets.bottom }
+      : { paddingTop: insets.top + space.lg, marginStart: insets.left };
+
+  return (
+    <View role="navigation" aria-label="Main" style={[styles[layout], clearance]}>
+      {tabs
+        .filter((tab) => tab.workspace === active?.workspace)
+        .map((tab) => {
+          const color = tab === active ? theme.accent : theme.muted;
+          return (
+            <Touchable
+              key={tab.name}
+              aria-label={tab.title}
+              aria-current={tab === active ? 'page' : undefined}
+              onPress={() => onOpen(tab.name)}
+              style={[styles.tab, layout === 'bar' && styles.share]}
+            >
+              <View style={[styles.pill, tab === active && styles.activePill]}>
+                <tab.icon size={22} color={color} />
+                {tab.useBadge && <Count useBadge={tab.useBadge} />}
+              </View>
+              <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {tab.title}
+              </Text>
+            </Touchable>
+          );
+        })}
+    </View>
+  );
+}
+
+function Count({ useBadge }: Required<Pick<TabDefinition, 'useBadge'>>): ReactElement | null {
+  const styles = useStyles();
+  const { onPrimary } = useTheme();
+  const count = useBadge();
+  if (!count) return null;
+  return (
+    <View style={styles.count}>
+      <Text size="caption" bold figures align="center" color={onPrimary} maxFontSizeMultiplier={1}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: { flexDirection: 'row', backgroundColor: theme.surface, borderTopWidth: 1, borderColor: theme.border },
+  rail: {
+    width: 88,
+    gap: space.md,
+    backgroundColor: theme.surface,
+    borderEndWidth: 1,
+    borderColor: theme.border,
+  },
+  tab: { alignItems: 'center', gap: 2, minHeight: size.largeTarget, paddingVertical: space.sm },
+  share: { flex: 1 },
+  pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.card },
+  activePill: { backgroundColor: theme.accentTint },
+  count: {
+    position: 'absolute',
+    top: -space.xs,
+    start: space.xxl,
+    minWidth: 20,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: theme.surface,
+    backgroundColor: theme.primary,
+  },
+}));

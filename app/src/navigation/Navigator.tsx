@@ -1,0 +1,81 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, use, useEffect, useMemo } from 'react';
+import { StoreContext } from '../data/current-store';
+import { WelcomeScreen } from '../features/stores/WelcomeScreen';
+import { Row, Stack } from '../ui/Stack';
+import { useIsTablet, useTheme } from '../ui/theme';
+import { DestinationsContext, destinationsFor } from './destinations';
+import { features } from './features';
+import { linkingFor } from './linking';
+import { NavBar } from './NavBar';
+import { loadScreen, ScreenHost } from './ScreenHost';
+import { Tabs } from './Tabs';
+
+const Pages = createNativeStackNavigator();
+const PRELOAD_AFTER_MS = 2000;
+
+export function Navigator({ startAtHome }: { startAtHome: boolean }): ReactElement {
+  const current = use(StoreContext);
+  const { dark, background } = useTheme();
+  const isTablet = useIsTablet();
+  const destinations = useMemo(() => destinationsFor(features, current?.role), [current?.role]);
+  const linking = useMemo(() => linkingFor(destinations), [destinations]);
+  const base = dark ? DarkTheme : DefaultTheme;
+
+  // Once the first screen is up, the rest load, so that they open at once and without a network.
+  useEffect(() => {
+    const all = [...destinations.tabs, ...destinations.screens];
+    const timer = setTimeout(() => void Promise.allSettled(all.map(loadScreen)), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [destinations]);
+
+  return (
+    <DestinationsContext value={destinations}>
+      <NavigationContainer
+        initialState={startAtHome ? { routes: [{ name: current ? 'Tabs' : 'Welcome' }] } : undefined}
+        linking={linking}
+        theme={{ ...base, colors: { ...base.colors, background } }}
+        documentTitle={{
+          formatter: (options) =>
+            [options?.title, current?.store.name ?? 'Grocer'].filter(Boolean).join(' · '),
+        }}
+      >
+        <Pages.Navigator
+          screenOptions={{ headerShown: false, statusBarStyle: dark ? 'light' : 'dark' }}
+          layout={({ state, navigation, children }) => (
+            <Row fill gap="none" align="stretch">
+              {isTablet && current && (
+                <NavBar
+                  layout="rail"
+                  activeName={state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])}
+                  onOpen={(screen) => navigation.navigate('Tabs', { screen }, { pop: true })}
+                />
+              )}
+              <Stack fill role="main">
+                {children}
+              </Stack>
+            </Row>
+          )}
+        >
+          {current ? (
+            <Pages.Screen name="Tabs" component={Tabs} />
+          ) : (
+            <Pages.Screen name="Welcome" component={WelcomeScreen} />
+          )}
+          {destinations.screens.map((screen) => (
+            <Pages.Screen key={screen.name} name={screen.name} options={{ title: screen.title }}>
+              {({ route }) => <ScreenHost definition={screen} params={route.params} />}
+            </Pages.Screen>
+          ))}
+        </Pages.Navigator>
+        {current && features.map(({ Background }, index) => Background && <Background key={index} />)}
+      </NavigationContainer>
+    </DestinationsContext>
+  );
+}

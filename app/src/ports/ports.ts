@@ -1,0 +1,26 @@
+import type { Session } from '@grocer/core/auth/api';
+import type { Clock } from '@grocer/core/clock';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ComponentType } from 'react';
+import { requiredContext } from '../required-context';
+
+/** One value in the safest place that the platform has. */
+export interface SecretStore {
+  read: () => Promise<string | null>;
+  write: (value: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+/** Everything that differs between phone, web and development. An entry point chooses each one. */
+export interface AppPorts {
+  serverUrl: string;
+  clock: Clock;
+  storage: AsyncStorage;
+  secret: SecretStore;
+  /** Reports each time the device gains or loses its network, until the returned function is called. */
+  watchNetwork: (onChange: (connected: boolean) => void) => () => void;
+  /** Further ways to sign in, shown under the form. */
+  OtherSignIn?: ComponentType<{ onSession: (session: Session) => Promise<void> }>;
+}
+
+export const [PortsContext, usePorts] = requiredContext<AppPorts>('ports');

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { size, space } from './tokens';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+}
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps): ReactElement {
+  const theme = useTheme();
+  const colors = selected
+    ? { backgroundColor: theme.primary, borderColor: theme.primary }
+    : { backgroundColor: theme.surface, borderColor: theme.border };
+  return (
+    <Touchable role={role} aria-checked={selected} onPress={onPress} style={[chipStyles.chip, colors]}>
+      <Text size="small" bold color={selected ? theme.onPrimary : theme.text}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One choice among a few. The chips wrap, or with `scroll` stay on one line. */
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+}: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
+  const chips = (
+    <Row role="radiogroup" aria-label={label} wrap={!scroll}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  if (!scroll) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={chipStyles.line}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+export const chipStyles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.target,
+    paddingHorizontal: space.lg,
+    borderRadius: size.target / 2,
+    borderWidth: 1,
+  },
+  line: { flexGrow: 0, flexShrink: 0 },
+});

@@ -1,0 +1,34 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { size } from './tokens';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string | undefined;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  onBack?: (() => void) | undefined;
+}
+
+export function Header({ title, subtitle, leading, actions, onBack }: HeaderProps): ReactElement {
+  return (
+    <Row gap="md" style={{ minHeight: size.largeTarget }}>
+      {onBack && <Button label="Back" kind="secondary" icon={ArrowLeft} iconOnly onPress={onBack} />}
+      {leading}
+      <Stack fill gap="none">
+        <Text role="heading" size={onBack || leading ? 'title' : 'display'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size="small" muted numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {actions ? <Row>{actions}</Row> : null}
+    </Row>
+  );
+}

@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from './theme';
+import { radius, type Tone } from './tokens';
+
+interface IconTileProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconTile({ icon: Icon, tone = 'neutral', size = 40 }: IconTileProps): ReactElement {
+  const { ink, tint } = useTheme().tones[tone];
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: tint }]}>
+      <Icon size={size / 2} color={ink} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+});

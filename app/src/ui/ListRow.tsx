@@ -1,0 +1,62 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { size, space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | undefined;
+  leading?: ReactNode;
+  /** A chevron, unless given, when the row can be pressed. */
+  trailing?: ReactNode;
+  selected?: boolean;
+  onPress?: (() => void) | undefined;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  selected,
+  onPress,
+}: ListRowProps): ReactElement {
+  const theme = useTheme();
+  const style = [styles.row, selected && { backgroundColor: theme.accentTint }];
+  const content = (
+    <>
+      {leading}
+      <Stack fill gap="none">
+        <Text>{title}</Text>
+        {subtitle ? (
+          <Text size="small" muted>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {trailing ?? (onPress && <ChevronRight size={20} color={theme.muted} />)}
+    </>
+  );
+  return onPress ? (
+    <Touchable style={style} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.largeTarget,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+});

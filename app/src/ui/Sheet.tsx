@@ -1,0 +1,72 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { themedStyles, useIsTablet } from './theme';
+import { Toasts } from './Toasts';
+import { radius, space } from './tokens';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** The main action, which stays in view. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered: from the bottom edge on a phone, in the middle on a tablet. */
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const isTablet = useIsTablet();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isTablet && styles.centred]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text size="title" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            <Button label="Close" kind="plain" icon={X} iconOnly onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+      {/* A modal covers the app's own toasts. */}
+      <Toasts />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  centred: { justifyContent: 'center', alignItems: 'center' },
+  sheet: {
+    maxHeight: '88%',
+    backgroundColor: theme.surface,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  dialog: { width: 500, borderRadius: radius.card },
+  header: { paddingStart: space.lg, paddingEnd: space.sm, paddingTop: space.md },
+  content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  footer: { padding: space.lg, paddingTop: space.xs },
+}));

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from './theme';
+import { fontFamily, textSizes } from './tokens';
+
+export interface TextProps extends NativeTextProps {
+  size?: keyof typeof textSizes;
+  bold?: boolean;
+  muted?: boolean;
+  color?: string;
+  align?: 'center' | 'right';
+  /** Digits of equal width, for money and counts. */
+  figures?: boolean;
+}
+
+export function Text({
+  size = 'body',
+  bold,
+  muted,
+  color,
+  align,
+  figures,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.base,
+        styles[size],
+        bold && styles.bold,
+        figures && styles.figures,
+        { color: color ?? (muted ? theme.muted : theme.text), textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...textSizes,
+  base: { fontFamily, flexShrink: 1 },
+  bold: { fontWeight: '600' },
+  figures: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+});

@@ -1,0 +1,4 @@
+import { mountApp } from '../adapters/web/mount-app';
+import { webPorts } from '../adapters/web/ports';
+
+mountApp(webPorts);

@@ -1,0 +1,56 @@
+import type { Person } from '@grocer/dev/fixtures/person';
+import { startScratchSite } from '@grocer/dev/fixtures/scratch-site';
+import { openShop, type Shop } from '@grocer/dev/fixtures/shop';
+import type { Site } from '@grocer/dev/server/start-site';
+import { builtWeb } from '@grocer/dev/server/web';
+import {
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  expect,
+  type Page,
+} from '@playwright/test';
+
+interface Fixtures {
+  shop: Shop;
+  /** Opens the app on a device of its own, signed in as `person` if there is one. */
+  open: (person: Person | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+}
+
+export const test = base.extend<Fixtures, { site: Site }>({
+  site: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const site = await startScratchSite(builtWeb);
+      await provide(site);
+      await site.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  shop: async ({ site }, provide) => provide(await openShop(site)),
+
+  async open({ browser, site }, provide) {
+    const devices: BrowserContext[] = [];
+    const crashes: Error[] = [];
+    await provide(async (person, path = '/', options = {}) => {
+      const session = person && {
+        token: person.token,
+        user: { id: person.id, email: person.email, name: person.name },
+      };
+      const localStorage = session ? [{ name: 'grocer.session', value: JSON.stringify(session) }] : [];
+      const storageState = { cookies: [], origins: [{ origin: site.url, localStorage }] };
+      const device = await browser.newContext({ baseURL: site.url, storageState, ...options });
+      devices.push(device);
+      const page = await device.newPage();
+      page.on('pageerror', (error) => crashes.push(error));
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(devices.map((device) => device.close()));
+    site.clock.set(new Date());
+    expect(crashes).toEqual([]);
+  },
+});
+
+export { expect };
