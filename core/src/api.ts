@@ -1,20 +1,42 @@
+import { addressesApi } from './addresses/api';
+import { analyticsApi } from './analytics/api';
 import { authApi } from './auth/api';
+import { cardsApi } from './cards/api';
+import { cartApi } from './cart/api';
 import { catalogApi } from './catalog/api';
 import { checkoutApi } from './checkout/api';
+import { dashboardApi } from './dashboard/api';
 import { deliveryApi } from './delivery/api';
+import { imagesApi } from './images/api';
+import { noticesApi } from './notices/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
+import { ridersApi } from './riders/api';
+import { shopApi } from './shop/api';
+import { stockApi } from './stock/api';
 import { storesApi } from './stores/api';
 import { teamApi } from './team/api';
+import { walletApi } from './wallet/api';
 
 /** Every endpoint, by feature. */
 export const api = {
+  addresses: addressesApi,
+  analytics: analyticsApi,
   auth: authApi,
+  cards: cardsApi,
+  cart: cartApi,
   catalog: catalogApi,
   checkout: checkoutApi,
+  dashboard: dashboardApi,
   delivery: deliveryApi,
+  images: imagesApi,
+  notices: noticesApi,
   orders: ordersApi,
   payments: paymentsApi,
+  riders: ridersApi,
+  shop: shopApi,
+  stock: stockApi,
   stores: storesApi,
   team: teamApi,
+  wallet: walletApi,
 };

@@ -1,11 +1,42 @@
 import type { Feature } from './feature';
+import { addresses } from './features/addresses/feature';
+import { analytics } from './features/analytics/feature';
 import { auth } from './features/auth/feature';
+import { cards } from './features/cards/feature';
+import { cart } from './features/cart/feature';
 import { catalog } from './features/catalog/feature';
 import { checkout } from './features/checkout/feature';
+import { dashboard } from './features/dashboard/feature';
 import { delivery } from './features/delivery/feature';
+import { images } from './features/images/feature';
+import { notices } from './features/notices/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
+import { riders } from './features/riders/feature';
+import { shop } from './features/shop/feature';
+import { stock } from './features/stock/feature';
 import { stores } from './features/stores/feature';
 import { team } from './features/team/feature';
+import { wallet } from './features/wallet/feature';
 
-export const features: Feature[] = [auth, catalog, checkout, delivery, orders, payments, stores, team];
+export const features: Feature[] = [
+  addresses,
+  analytics,
+  auth,
+  cards,
+  cart,
+  catalog,
+  checkout,
+  dashboard,
+  delivery,
+  images,
+  notices,
+  orders,
+  payments,
+  riders,
+  shop,
+  stock,
+  stores,
+  team,
+  wallet,
+];

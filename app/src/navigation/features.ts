@@ -1,6 +1,42 @@
 import { account } from '../features/account/feature';
+import { analytics } from '../features/analytics/feature';
+import { cards } from '../features/cards/feature';
+import { cart } from '../features/cart/feature';
+import { catalog } from '../features/catalog/feature';
+import { checkout } from '../features/checkout/feature';
+import { dashboard } from '../features/dashboard/feature';
+import { delivery } from '../features/delivery/feature';
+import { monitoring } from '../features/monitoring/feature';
+import { notices } from '../features/notices/feature';
 import { orders } from '../features/orders/feature';
+import { payments } from '../features/payments/feature';
+import { purchases } from '../features/purchases/feature';
+import { riders } from '../features/riders/feature';
+import { shop } from '../features/shop/feature';
+import { stock } from '../features/stock/feature';
 import { stores } from '../features/stores/feature';
+import { team } from '../features/team/feature';
+import { wallet } from '../features/wallet/feature';
 import type { Feature } from './routes';
 
-export const features: Feature[] = [account, orders, stores];
+export const features: Feature[] = [
+  account,
+  analytics,
+  cards,
+  cart,
+  catalog,
+  checkout,
+  dashboard,
+  delivery,
+  monitoring,
+  notices,
+  orders,
+  payments,
+  purchases,
+  riders,
+  shop,
+  stock,
+  stores,
+  team,
+  wallet,
+];
