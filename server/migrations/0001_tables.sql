@@ -119,6 +119,16 @@ CREATE TABLE "zones" (
 	CONSTRAINT "zones_amounts" CHECK ("zones"."fee" >= 0 and "zones"."min_order" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "images" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"small" "bytea" NOT NULL,
+	"large" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	CONSTRAINT "images_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "order_events" (
 	"store_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -316,6 +326,7 @@ ALTER TABLE "products" ADD CONSTRAINT "products_category" FOREIGN KEY ("store_id
 ALTER TABLE "slot_bookings" ADD CONSTRAINT "slot_bookings_slot" FOREIGN KEY ("store_id","slot_id") REFERENCES "public"."slots"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +354,7 @@ CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","search_te
 CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint
+CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint

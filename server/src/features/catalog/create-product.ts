@@ -9,6 +9,7 @@ import { one } from '../../db/rows';
 import { products } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { retainImages } from '../images/retain-images';
 import { moveStock } from '../stock/move-stock';
 import { branchToChange } from '../stores/branches';
 import { getProduct } from './get-product';
@@ -29,6 +30,7 @@ export function createProduct(
     const row = { ...fields, storeId, searchText: searchTextOf(fields), updatedAt: at };
     const product = one(await insertProducts(tx, [row]).catch(refuseDuplicateSku));
     await setBundleItems(tx, product, type, bundleItems);
+    await retainImages(tx, storeId, product.images);
 
     if (stock > 0) {
       if (type.baseKind === 'bundle') {

@@ -8,6 +8,7 @@ import { found } from '../../db/rows';
 import { products } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { retainImages } from '../images/retain-images';
 import { getProduct } from './get-product';
 import { findProductType, refuseDuplicateSku, searchTextOf } from './product-rules';
 import { setBundleItems } from './set-bundle-items';
@@ -36,6 +37,7 @@ export function updateProduct(
       .where(thisProduct)
       .catch(refuseDuplicateSku);
     if (bundleItems) await setBundleItems(tx, product, type, bundleItems);
+    if (changes.images) await retainImages(tx, storeId, changes.images);
     announceChange(tx, storeId, 'catalog');
     return getProduct({ ...ctx, db: tx }, { productId, branchId });
   });

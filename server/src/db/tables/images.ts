@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+import { customType, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../columns';
+import { stores } from './stores';
+
+const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const images = pgTable(
+  'images',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    id: idColumn(),
+    contentType: text().notNull(),
+    small: bytea().notNull(),
+    large: bytea().notNull(),
+    /** Null once a row has referenced the image. It is then kept, because order lines copy image URLs. */
+    expiresAt: instantColumn(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    index('images_by_expiry')
+      .on(t.expiresAt)
+      .where(sql`${t.expiresAt} is not null`),
+  ],
+);

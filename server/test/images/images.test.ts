@@ -1,0 +1,70 @@
+import { api } from '@grocer/core/api';
+import { DAY } from '@grocer/core/clock';
+import { openShop } from '@grocer/dev/fixtures/shop';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { createImage, uploadImage } from '../support/images';
+import { site } from '../support/site';
+
+const shop = await openShop(site);
+
+async function fetchMetadata(url: string) {
+  const response = await fetch(site.url + url);
+  return sharp(await response.bytes()).metadata();
+}
+
+test('an image is served at two sizes, in its own proportions', async () => {
+  const url = await uploadImage(shop.staff, createImage(2400, 1200));
+  expect(await fetchMetadata(`${url}?size=small`)).toMatchObject({ width: 400, height: 200, format: 'jpeg' });
+  expect(await fetchMetadata(`${url}?size=large`)).toMatchObject({ width: 1200, height: 600 });
+});
+
+test('transparency is preserved', async () => {
+  const url = await uploadImage(shop.staff, createImage(8, 8, '#cc331180'));
+  expect(await fetchMetadata(url)).toMatchObject({ format: 'png', hasAlpha: true });
+});
+
+test('EXIF metadata is removed', async () => {
+  const photo = createImage()
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
+    .jpeg();
+  expect((await fetchMetadata(await uploadImage(shop.staff, photo))).exif).toBeUndefined();
+});
+
+test('EXIF orientation is applied', async () => {
+  const photo = createImage(40, 20).withMetadata({ orientation: 6 }).jpeg();
+  expect(await fetchMetadata(await uploadImage(shop.staff, photo))).toMatchObject({ width: 20, height: 40 });
+});
+
+test.for([
+  ['an SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
+  ['a text file', 'not an image'],
+  ['an empty file', ''],
+  ['a truncated PNG', new Uint8Array(await createImage(500, 500).toBuffer()).slice(0, 200)],
+] as const)('%s is refused', async ([, content]) => {
+  const file = new File([content], 'picture.png', { type: 'image/png' });
+  await expect(shop.staff.call(api.images.upload, { file })).rejects.toMatchObject({
+    code: 'unreadable_file',
+  });
+});
+
+test('an image over the pixel limit is refused', async () => {
+  await expect(uploadImage(shop.staff, createImage(8100, 8000).jpeg())).rejects.toThrow('64 megapixels');
+});
+
+test("a product cannot use another store's image", async () => {
+  const otherShop = await openShop(site);
+  const images = [await uploadImage(otherShop.owner)];
+  await expect(shop.addProduct({ images })).rejects.toMatchObject({ code: 'not_found' });
+});
+
+test('only an image that was never used expires', async () => {
+  const [usedUrl, unusedUrl] = [await uploadImage(shop.staff), await uploadImage(shop.staff)];
+  await shop.addProduct({ images: [usedUrl] });
+
+  site.clock.advance(8 * DAY);
+  await site.server.catchUp();
+
+  expect((await fetch(site.url + usedUrl)).status).toBe(200);
+  expect((await fetch(site.url + unusedUrl)).status).toBe(404);
+});
