@@ -3,21 +3,11 @@ import { point } from '../addresses/point';
 import { endpoint, nothing } from '../endpoint';
 import { id, requiredText } from '../fields';
 import { currencyCode } from '../money';
-import { MEMBERS } from '../team/roles';
+import { MEMBERS, OWNERS } from '../team/roles';
 import { layout } from './layout';
+import { branchFields, brandColor, policies, storeSettings } from './store';
 
 export const STORE_CODE_LENGTH = 6;
-
-const timeZone = z.string('Choose a time zone.').max(64).refine(isTimeZone, 'Choose a time zone.');
-const color = z
-  .string()
-  .toLowerCase()
-  .regex(/^#[\da-f]{6}$/, 'Choose a colour.');
-
-const branchFields = point.extend({
-  name: requiredText(80, 'Give the branch a name.'),
-  address: requiredText(300, "Enter the branch's address."),
-});
 
 const branch = point.extend({ id, name: z.string(), address: z.string(), open: z.boolean() });
 export type Branch = z.output<typeof branch>;
@@ -32,6 +22,8 @@ export const store = z.object({
   primaryColor: z.string(),
   layout,
   workflowSkipReady: z.boolean(),
+  contactPhone: z.string(),
+  contactEmail: z.string(),
   branches: z.array(branch),
 });
 export type Store = z.output<typeof store>;
@@ -43,11 +35,9 @@ export const storesApi = {
     path: '/stores',
     access: 'user',
     idempotent: true,
-    input: z.object({
-      name: requiredText(80, 'Give your store a name.'),
+    input: storeSettings.pick({ name: true, timeZone: true }).extend({
       currency: currencyCode,
-      timeZone,
-      primaryColor: color.optional(),
+      primaryColor: brandColor.optional(),
       branch: branchFields,
     }),
     output: store,
@@ -72,13 +62,45 @@ export const storesApi = {
     input: nothing,
     output: store,
   }),
+  update: endpoint({
+    summary: "Change a store's details, branding, layout or workflow",
+    method: 'PATCH',
+    path: '/stores/:storeId',
+    access: OWNERS,
+    input: storeSettings.partial(),
+    output: store,
+  }),
+  createBranch: endpoint({
+    summary: 'Add a branch',
+    method: 'POST',
+    path: '/stores/:storeId/branches',
+    access: OWNERS,
+    idempotent: true,
+    input: branchFields.extend({ open: z.boolean().optional() }),
+    output: branch,
+  }),
+  updateBranch: endpoint({
+    summary: 'Change, open or close a branch',
+    method: 'PATCH',
+    path: '/stores/:storeId/branches/:branchId',
+    access: OWNERS,
+    input: branchFields.extend({ open: z.boolean() }).partial(),
+    output: branch,
+  }),
+  getPolicies: endpoint({
+    summary: "Get a store's terms and privacy notice",
+    method: 'GET',
+    path: '/stores/:storeId/policies',
+    access: 'public',
+    input: nothing,
+    output: policies,
+  }),
+  updatePolicies: endpoint({
+    summary: "Replace a store's terms and privacy notice",
+    method: 'PUT',
+    path: '/stores/:storeId/policies',
+    access: OWNERS,
+    input: policies,
+    output: policies,
+  }),
 };
-
-function isTimeZone(name: string): boolean {
-  try {
-    // A bare offset, which `Intl` also takes, would ignore summer time.
-    return /^[a-z]/i.test(new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);
-  } catch {
-    return false;
-  }
-}

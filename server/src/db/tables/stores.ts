@@ -1,4 +1,5 @@
 import type { Layout } from '@grocer/core/stores/layout';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -7,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../columns';
@@ -21,9 +23,20 @@ export const stores = pgTable('stores', {
   primaryColor: text().notNull(),
   layout: jsonb().$type<Layout>().notNull(),
   workflowSkipReady: boolean().notNull().default(false),
+  contactPhone: text().notNull().default(''),
+  contactEmail: text().notNull().default(''),
   createdAt: instantColumn().notNull(),
 });
 export type StoreRow = typeof stores.$inferSelect;
+
+/** Separate from `stores`, whose row is read by every request. */
+export const storePolicies = pgTable('store_policies', {
+  storeId: uuid()
+    .primaryKey()
+    .references(() => stores.id),
+  terms: text().notNull().default(''),
+  privacyNotice: text().notNull().default(''),
+});
 
 export const branches = pgTable(
   'branches',
@@ -38,7 +51,10 @@ export const branches = pgTable(
     lng: doublePrecision().notNull(),
     open: boolean().notNull().default(true),
   },
-  (t) => [primaryKey({ columns: [t.storeId, t.id] })],
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    uniqueIndex('branches_name').on(t.storeId, sql`lower(${t.name})`),
+  ],
 );
 export type BranchRow = typeof branches.$inferSelect;
 

@@ -6,7 +6,7 @@ import { DEFAULT_COLOR, DEFAULT_LAYOUT } from '@grocer/core/stores/layout';
 import type { UserContext } from '../../context';
 import { productTypes } from '../../db/tables/catalog';
 import { paymentMethods } from '../../db/tables/payment-methods';
-import { branches, type StoreRow, stores } from '../../db/tables/stores';
+import { branches, storePolicies, type StoreRow, stores } from '../../db/tables/stores';
 import { memberships } from '../../db/tables/team';
 import { transact, type Tx } from '../../db/transact';
 import { getStore } from './get-store';
@@ -31,6 +31,7 @@ export function createStore(
 
     await tx.insert(memberships).values({ storeId, userId: ctx.userId, role: 'owner' });
     await tx.insert(branches).values({ storeId, ...branch });
+    await tx.insert(storePolicies).values({ storeId });
     await tx
       .insert(productTypes)
       .values([

@@ -1,5 +1,5 @@
 import { SHOP } from '@grocer/dev/fixtures/places';
-import { members, type Samples } from '../sample';
+import { members, owners, type Samples, unique } from '../sample';
 
 export const samples: Samples = {
   create: {
@@ -13,4 +13,9 @@ export const samples: Samples = {
   },
   join: { who: 'user', args: ({ store }) => ({ code: store.code }) },
   get: { who: members },
+  update: { who: owners, args: () => ({ name: 'Renamed' }) },
+  createBranch: { who: owners, args: () => ({ name: unique('Branch'), ...SHOP }) },
+  updateBranch: { who: owners, args: ({ branchId }) => ({ branchId, open: false }) },
+  getPolicies: { who: 'public' },
+  updatePolicies: { who: owners, args: () => ({ terms: 'Terms', privacyNotice: 'Privacy' }) },
 };
