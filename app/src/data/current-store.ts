@@ -13,7 +13,8 @@ export interface CurrentAccount {
 export interface CurrentStore {
   store: Store;
   role: Role;
-  userId: string;
+  /** Null for a guest, who has the `customer` role but can call only public endpoints. */
+  userId: string | null;
 }
 
 export const [AccountContext, useAccount] = requiredContext<CurrentAccount>('account');

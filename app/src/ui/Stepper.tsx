@@ -1,0 +1,93 @@
+import { addQuantities, type Quantity } from '@grocer/core/quantity';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { size, space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface StepperProps {
+  /** What is being counted. The buttons are labelled "Increase Milk" and "Decrease Milk". */
+  label: string;
+  value: Quantity;
+  onChange: (value: Quantity) => void;
+  step?: Quantity;
+  min?: Quantity;
+  max?: Quantity;
+  formatValue?: (value: Quantity) => string;
+  /** Collapses to a single "Add" button at zero, and labels the last decrement "Remove". */
+  collapsible?: boolean;
+}
+
+export function Stepper({
+  label,
+  value,
+  onChange,
+  step = 1,
+  min = 0,
+  max = Infinity,
+  formatValue = String,
+  collapsible = false,
+}: StepperProps): ReactElement {
+  const theme = useTheme();
+  const isCollapsed = collapsible && value === 0;
+  const isLastStep = collapsible && value <= step;
+  const DecrementIcon = isLastStep ? Trash : Minus;
+  const { color, ...surface } =
+    collapsible && !isCollapsed
+      ? { color: theme.onPrimary, backgroundColor: theme.primary, borderColor: theme.primary }
+      : { color: theme.accent, backgroundColor: theme.surface, borderColor: theme.border };
+
+  return (
+    <View style={[styles.stepper, surface]}>
+      {!isCollapsed && (
+        <>
+          <Touchable
+            aria-label={`${isLastStep ? 'Remove' : 'Decrease'} ${label}`}
+            disabled={value <= min}
+            onPress={() => onChange(Math.max(min, addQuantities(value, -step)))}
+            style={styles.button}
+          >
+            <DecrementIcon size={18} color={color} />
+          </Touchable>
+          <Text
+            size="small"
+            bold
+            figures
+            align="center"
+            color={color}
+            aria-live="polite"
+            style={styles.value}
+          >
+            {formatValue(value)}
+          </Text>
+        </>
+      )}
+      {/* The same element in both states, so that it keeps keyboard focus when the stepper expands. */}
+      <Touchable
+        aria-label={`${isCollapsed ? 'Add' : 'Increase'} ${label}`}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, addQuantities(value, step)))}
+        style={styles.button}
+      >
+        <Plus size={isCollapsed ? 22 : 18} color={color} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    maxWidth: '100%',
+    borderRadius: size.target,
+    borderWidth: 1,
+  },
+  button: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  value: { minWidth: space.lg, flexShrink: 1 },
+});
