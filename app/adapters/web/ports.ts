@@ -1,5 +1,12 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { AppPorts } from '../../src';
+import { BarcodeCamera } from './BarcodeCamera';
+import { webLocation } from './location';
+import { pickFile } from './pick-file';
+import { pickImage } from './pick-image';
+import { playAlert } from './play-alert';
+import { printHtml } from './print-html';
+import { saveFile } from './save-file';
 
 const SESSION_KEY = 'grocer.session';
 
@@ -13,9 +20,17 @@ export const webPorts: AppPorts = {
     clear: async () => localStorage.removeItem(SESSION_KEY),
   },
   watchNetwork(onChange) {
-    const watching = new AbortController();
-    const report = (): void => onChange(navigator.onLine);
-    for (const event of ['online', 'offline']) addEventListener(event, report, { signal: watching.signal });
-    return () => watching.abort();
+    const controller = new AbortController();
+    const reportStatus = (): void => onChange(navigator.onLine);
+    for (const event of ['online', 'offline'])
+      addEventListener(event, reportStatus, { signal: controller.signal });
+    return () => controller.abort();
   },
+  pickImage,
+  pickFile,
+  saveFile,
+  printHtml,
+  location: webLocation,
+  playAlert,
+  BarcodeCamera,
 };

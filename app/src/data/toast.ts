@@ -1,5 +1,6 @@
 import { Refusal } from '@grocer/core/refusal';
 import Toast from 'react-native-toast-message';
+import { DeviceError } from '../ports/device-error';
 import { NoAnswer } from './send';
 
 export interface ToastAction {
@@ -15,14 +16,14 @@ export function showNotice(message: string, action?: ToastAction): void {
   Toast.show({ type: 'info', text1: message, visibilityTime: 6000, props: { action } });
 }
 
-/** Offers `retry` only where it could help: a refusal would just be given again. */
+/** Offers `retry` only for a `NoAnswer`, because any other error would recur. */
 export function showFailure(error: unknown, retry?: () => unknown): void {
-  const expected = error instanceof Refusal || error instanceof NoAnswer;
-  if (!expected) console.error(error);
+  const isExpected = error instanceof Refusal || error instanceof NoAnswer || error instanceof DeviceError;
+  if (!isExpected) console.error(error);
   const action = retry && error instanceof NoAnswer ? { label: 'Retry', onPress: retry } : undefined;
   Toast.show({
     type: 'error',
-    text1: expected ? error.message : 'Something went wrong.',
+    text1: isExpected ? error.message : 'Something went wrong.',
     visibilityTime: 8000,
     props: { action },
   });

@@ -5,7 +5,7 @@ import { use, useCallback } from 'react';
 import { usePorts } from '../ports/ports';
 import { useConnection } from './connection';
 import { StoreIdContext } from './current-store';
-import { NoAnswer, send } from './send';
+import { NoAnswer, sendRequest } from './send';
 import { useSession } from './session';
 
 export type Call = <E extends Endpoint>(
@@ -24,9 +24,13 @@ export function useApi(): Call {
   return useCallback(
     async <E extends Endpoint>(endpoint: E, args: Args<E>, options?: RequestOptions) => {
       try {
-        const answer = await send(serverUrl, endpoint, args, { token: session?.token, storeId, ...options });
+        const body = await sendRequest(serverUrl, endpoint, args, {
+          token: session?.token,
+          storeId,
+          ...options,
+        });
         setOnline(true);
-        return answer as Output<E>;
+        return body as Output<E>;
       } catch (error) {
         if (error instanceof NoAnswer && error.kind === 'unreachable') setOnline(false);
         if (error instanceof Refusal && error.code === 'not_signed_in' && session) await end();

@@ -3,6 +3,12 @@ import type { Clock } from '@grocer/core/clock';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import { requiredContext } from '../required-context';
+import type { BarcodeCameraComponent } from './barcode-camera';
+import type { LocationPort } from './location';
+import type { PickFile } from './pick-file';
+import type { PickImage } from './pick-image';
+import type { PrintHtml } from './print-html';
+import type { SaveFile } from './save-file';
 
 /** One value in the safest place that the platform has. */
 export interface SecretStore {
@@ -19,6 +25,14 @@ export interface AppPorts {
   secret: SecretStore;
   /** Reports each time the device gains or loses its network, until the returned function is called. */
   watchNetwork: (onChange: (connected: boolean) => void) => () => void;
+  pickImage: PickImage;
+  pickFile: PickFile;
+  saveFile: SaveFile;
+  printHtml: PrintHtml;
+  location: LocationPort;
+  /** Plays the new-order chime once. It lasts about a second. */
+  playAlert: () => void;
+  BarcodeCamera: BarcodeCameraComponent;
   /** Further ways to sign in, shown under the form. */
   OtherSignIn?: ComponentType<{ onSession: (session: Session) => Promise<void> }>;
 }
