@@ -1,5 +1,6 @@
 import { createServer as createHttpServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
+import { createOsrmRouter } from './adapters/osrm-router';
 import { smtpMailer } from './adapters/smtp-mailer';
 import { readEnvironment } from './read-environment';
 import { createServer } from './src/create-server';
@@ -9,7 +10,12 @@ import { createLog } from './src/log';
 const env = readEnvironment();
 const log = createLog(env.LOG_LEVEL);
 const server = await createServer(
-  { log, clock: { now: () => new Date() }, mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM) },
+  {
+    log,
+    clock: { now: () => new Date() },
+    mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    roadRouter: env.OSRM_URL ? createOsrmRouter(env.OSRM_URL) : undefined,
+  },
   { databaseUrl: env.DATABASE_URL, secret: env.SECRET, publicUrl: env.PUBLIC_URL, proxyHops: env.PROXY_HOPS },
 );
 

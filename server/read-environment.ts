@@ -8,6 +8,7 @@ const environment = z.object({
   PUBLIC_URL: required.pipe(z.url('is not a web address')),
   SMTP_URL: required.pipe(z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })),
   MAIL_FROM: required,
+  OSRM_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().default(3000),
   PROXY_HOPS: z.coerce.number().int().min(0).default(1),

@@ -16,6 +16,7 @@ import { shopApi } from './shop/api';
 import { stockApi } from './stock/api';
 import { storesApi } from './stores/api';
 import { teamApi } from './team/api';
+import { trackingApi } from './tracking/api';
 import { walletApi } from './wallet/api';
 
 /** Every endpoint, by feature. */
@@ -38,5 +39,6 @@ export const api = {
   stock: stockApi,
   stores: storesApi,
   team: teamApi,
+  tracking: trackingApi,
   wallet: walletApi,
 };

@@ -224,6 +224,25 @@ CREATE TABLE "ledger_entries" (
 	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "runs" (
+	"store_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"location" jsonb,
+	"past_doors" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "runs_store_id_rider_id_pk" PRIMARY KEY("store_id","rider_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stops" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"sequence" integer,
+	"seen_at" timestamp (3) with time zone,
+	CONSTRAINT "stops_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "stock_levels" (
 	"store_id" uuid NOT NULL,
 	"branch_id" uuid NOT NULL,
@@ -276,6 +295,8 @@ CREATE TABLE "stores" (
 	"primary_color" text NOT NULL,
 	"layout" jsonb NOT NULL,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
+	"riding_speed_kmh" integer DEFAULT 15 NOT NULL,
+	"stop_minutes" integer DEFAULT 4 NOT NULL,
 	"contact_phone" text DEFAULT '' NOT NULL,
 	"contact_email" text DEFAULT '' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -346,6 +367,9 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_rider" FOREIGN KEY ("store_id","ride
 ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_method" FOREIGN KEY ("store_id","payment_method_id") REFERENCES "public"."payment_methods"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runs" ADD CONSTRAINT "runs_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "stops_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -369,6 +393,8 @@ CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--> statement-breakpoint
 CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
+CREATE INDEX "runs_by_session" ON "runs" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "stops_by_rider" ON "stops" USING btree ("store_id","rider_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint

@@ -17,6 +17,7 @@ import { shop } from './features/shop/feature';
 import { stock } from './features/stock/feature';
 import { stores } from './features/stores/feature';
 import { team } from './features/team/feature';
+import { tracking } from './features/tracking/feature';
 import { wallet } from './features/wallet/feature';
 
 export const features: Feature[] = [
@@ -38,5 +39,6 @@ export const features: Feature[] = [
   stock,
   stores,
   team,
+  tracking,
   wallet,
 ];

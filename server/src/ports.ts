@@ -1,4 +1,4 @@
-import type { Place } from '@grocer/core/addresses/point';
+import type { Place, Point } from '@grocer/core/addresses/point';
 import type { Clock } from '@grocer/core/clock';
 import type { Logger } from 'pino';
 
@@ -17,6 +17,13 @@ export interface Geocoder {
   search: (text: string, branches: Place[]) => Promise<Place[]>;
 }
 
+/** Seconds by `[from][to]` index. Null where no road connects the pair. */
+export type DurationMatrix = (number | null)[][];
+
+export interface RoadRouter {
+  getDurations: (points: Point[]) => Promise<DurationMatrix>;
+}
+
 /** Everything outside the server and its database. An entry point chooses each one. */
 export interface Ports {
   clock: Clock;
@@ -24,4 +31,6 @@ export interface Ports {
   mailer: Mailer;
   /** Without one, people drop a pin. */
   geocoder?: Geocoder | undefined;
+  /** If undefined, travel times are straight-line estimates. */
+  roadRouter?: RoadRouter | undefined;
 }

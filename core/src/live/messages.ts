@@ -1,18 +1,12 @@
-import type { Point } from '../addresses/point';
 import type { OrderSummary } from '../orders/order';
 import type { OrderStatus } from '../orders/status';
+import type { RiderLocation } from '../tracking/location';
 
 export interface StockLevel {
   id: string;
   branchId: string;
   stock: number;
   stockVersion: number;
-}
-
-export interface RiderLocation extends Point {
-  riderId: string;
-  heading: number | null;
-  at: string;
 }
 
 /** The row that each table's events carry. */

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
+  integer,
   jsonb,
   pgSchema,
   pgTable,
@@ -23,6 +24,9 @@ export const stores = pgTable('stores', {
   primaryColor: text().notNull(),
   layout: jsonb().$type<Layout>().notNull(),
   workflowSkipReady: boolean().notNull().default(false),
+  /** Measured along a straight line, for estimates when there is no road router. */
+  ridingSpeedKmh: integer().notNull().default(15),
+  stopMinutes: integer().notNull().default(4),
   contactPhone: text().notNull().default(''),
   contactEmail: text().notNull().default(''),
   createdAt: instantColumn().notNull(),

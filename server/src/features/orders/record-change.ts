@@ -6,6 +6,7 @@ import { one } from '../../db/rows';
 import { orderEvents, type OrderRow, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
+import { syncStop } from '../runs/sync-stop';
 import { summarise } from './present-order';
 import { orderAudience } from './visibility';
 
@@ -28,7 +29,7 @@ export async function recordPlacement(tx: Tx, actor: Actor, order: OrderRow): Pr
   });
 }
 
-/** The only way that a locked order changes: its row, its timeline and those watching move together. */
+/** The only writer of a locked order: updates its row, timeline and stop, and publishes the live events. */
 export async function changeOrder(
   tx: Tx,
   actor: Actor,
@@ -44,6 +45,7 @@ export async function changeOrder(
       .returning(),
   );
   await addToTimeline(tx, actor, order, change);
+  await syncStop(tx, before, order);
 
   const old = summarise(before);
   publish(tx, orderAudience(order), { table: 'orders', eventType: 'UPDATE', new: summarise(order), old });

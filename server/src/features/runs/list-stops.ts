@@ -1,0 +1,36 @@
+import { MAX_LISTED_STOPS } from '@grocer/core/riders/api';
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { type OrderRow, orders } from '../../db/tables/orders';
+import { stops } from '../../db/tables/runs';
+import type { RunKey } from './find-run';
+
+export interface StopRow {
+  order: OrderRow;
+  isUnseen: boolean;
+}
+
+/** The join condition between `stops` and `orders`. */
+export const stopMatchesOrder = and(eq(stops.storeId, orders.storeId), eq(stops.orderId, orders.id));
+
+/** A rider's stops in visiting order: orders that are out first, then by slot and planned sequence. */
+export function listStops(db: Db, { storeId, riderId }: RunKey): Promise<StopRow[]> {
+  return db
+    .select({ order: orders, isUnseen: isNull(stops.seenAt).mapWith(Boolean) })
+    .from(stops)
+    .innerJoin(orders, stopMatchesOrder)
+    .where(and(eq(stops.storeId, storeId), eq(stops.riderId, riderId)))
+    .orderBy(
+      desc(eq(orders.status, 'out')),
+      orders.slotStartsAt,
+      orders.slotId,
+      stops.sequence,
+      orders.number,
+    )
+    .limit(MAX_LISTED_STOPS);
+}
+
+/** The orders that the rider is carrying, which are the stops of their run while it is active. */
+export function getCarriedOrders(riderStops: StopRow[]): OrderRow[] {
+  return riderStops.map(({ order }) => order).filter(({ status }) => status === 'out');
+}
