@@ -12,6 +12,7 @@ import { noticesApi } from './notices/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
 import { ridersApi } from './riders/api';
+import { searchApi } from './search/api';
 import { shopApi } from './shop/api';
 import { stockApi } from './stock/api';
 import { storesApi } from './stores/api';
@@ -35,6 +36,7 @@ export const api = {
   orders: ordersApi,
   payments: paymentsApi,
   riders: ridersApi,
+  search: searchApi,
   shop: shopApi,
   stock: stockApi,
   stores: storesApi,

@@ -38,6 +38,7 @@ CREATE TABLE "categories" (
 	"name" text NOT NULL,
 	"icon" text DEFAULT 'basket' NOT NULL,
 	"sort" integer NOT NULL,
+	"writer" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	CONSTRAINT "categories_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
@@ -74,6 +75,7 @@ CREATE TABLE "products" (
 	"search_text" text NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
+	"writer" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
 	CONSTRAINT "products_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "products_price" CHECK ("products"."price" > 0)
 );
@@ -243,6 +245,20 @@ CREATE TABLE "stops" (
 	CONSTRAINT "stops_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
 );
 --> statement-breakpoint
+CREATE TABLE "search_misses" (
+	"store_id" uuid NOT NULL,
+	"query" text NOT NULL,
+	"search_count" integer NOT NULL,
+	"last_searched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "search_misses_store_id_query_pk" PRIMARY KEY("store_id","query")
+);
+--> statement-breakpoint
+CREATE TABLE "search_synonyms" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"groups" jsonb NOT NULL,
+	"writer" "xid8" DEFAULT pg_current_xact_id() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stock_levels" (
 	"store_id" uuid NOT NULL,
 	"branch_id" uuid NOT NULL,
@@ -370,6 +386,8 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY (
 ALTER TABLE "runs" ADD CONSTRAINT "runs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_misses" ADD CONSTRAINT "search_misses_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_synonyms" ADD CONSTRAINT "search_synonyms_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -382,10 +400,12 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "categories_by_writer" ON "categories" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("store_id",lower("sku")) WHERE not "products"."archived";--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","search_text","id");--> statement-breakpoint
-CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "products_by_price" ON "products" USING btree ("store_id","price","id");--> statement-breakpoint
+CREATE INDEX "products_by_writer" ON "products" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint
@@ -395,6 +415,7 @@ CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--
 CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
 CREATE INDEX "runs_by_session" ON "runs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stops_by_rider" ON "stops" USING btree ("store_id","rider_id");--> statement-breakpoint
+CREATE INDEX "search_misses_last_searched_at_index" ON "search_misses" USING btree ("last_searched_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint

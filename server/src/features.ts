@@ -13,6 +13,7 @@ import { notices } from './features/notices/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
 import { riders } from './features/riders/feature';
+import { search } from './features/search/feature';
 import { shop } from './features/shop/feature';
 import { stock } from './features/stock/feature';
 import { stores } from './features/stores/feature';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   orders,
   payments,
   riders,
+  search,
   shop,
   stock,
   stores,

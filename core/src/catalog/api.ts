@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { endpoint, nothing } from '../endpoint';
-import { id, text } from '../fields';
-import { pageOf, pageQuery } from '../page';
+import { id } from '../fields';
+import { pageOf } from '../page';
 import { quantity } from '../quantity';
-import { STOCK_STATUSES } from '../stock/stock-status';
 import { MEMBERS, STAFF } from '../team/roles';
 import { category, categoryFields } from './category';
 import { BASE_KINDS } from './kinds';
 import { product, productFields } from './product';
+import { productQuery } from './product-query';
 
 const productType = z.object({
   id,
@@ -49,15 +49,7 @@ export const catalogApi = {
     method: 'GET',
     path: '/stores/:storeId/products',
     access: MEMBERS,
-    input: pageQuery.extend({
-      q: text(200).optional(),
-      categoryId: id.optional(),
-      kind: z.enum(BASE_KINDS).optional(),
-      stockStatus: z.enum(STOCK_STATUSES).optional(),
-      /** Only staff can see inactive products. */
-      state: z.enum(['active', 'inactive']).optional(),
-      branchId,
-    }),
+    input: productQuery,
     output: pageOf(product),
   }),
   getProduct: endpoint({

@@ -3,6 +3,7 @@ import { lt, sql } from 'drizzle-orm';
 import type { Db } from '../db/connect';
 import { prepared } from '../db/prepared';
 import { one } from '../db/rows';
+import { currentSnapshot, isWrittenSince } from '../db/snapshots';
 import { liveEvents } from '../db/tables/system';
 import type { Audience } from './audience';
 
@@ -31,10 +32,9 @@ export async function readOutbox(
   since: string | null,
 ): Promise<{ snapshot: string; events: LiveEvent[] }> {
   const { rows } = await db.execute<{ snapshot: string; batches: LiveEvent[][] | null }>(sql`
-    select pg_current_snapshot()::text as snapshot, json_agg(events order by id) as batches
+    select ${currentSnapshot} as snapshot, json_agg(events order by id) as batches
     from ${liveEvents}
-    where writer >= pg_snapshot_xmax(${since}::pg_snapshot)
-       or writer = any(array(select pg_snapshot_xip(${since}::pg_snapshot)))`);
+    where ${isWrittenSince(liveEvents.writer, since)}`);
   const { snapshot, batches } = one(rows);
   return { snapshot, events: batches?.flat() ?? [] };
 }

@@ -16,7 +16,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, isOneOf, moneyColumn, quantityColumn } from '../columns';
+import { idColumn, instantColumn, isOneOf, moneyColumn, quantityColumn, writerColumn } from '../columns';
 import { stores } from './stores';
 
 export const productTypes = pgTable(
@@ -46,10 +46,12 @@ export const categories = pgTable(
     name: text().notNull(),
     icon: text({ enum: CATEGORY_ICONS }).notNull().default('basket'),
     sort: integer().notNull(),
+    writer: writerColumn(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),
     uniqueIndex('categories_name').on(t.storeId, sql`lower(${t.name})`),
+    index('categories_by_writer').on(t.storeId, t.writer),
   ],
 );
 
@@ -75,11 +77,12 @@ export const products = pgTable(
     cost: moneyColumn(),
     shelf: text().notNull().default(''),
     barcodes: text().array().notNull().default([]),
-    /** The name and then the SKU, folded: what lists sort by and search matches. */
+    /** The name and then the SKU, folded: the sort key of lists. */
     searchText: text().notNull(),
     /** Deleted, but kept for the orders and movements that name it. */
     archived: boolean().notNull().default(false),
     updatedAt: instantColumn().notNull(),
+    writer: writerColumn(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),
@@ -98,7 +101,8 @@ export const products = pgTable(
       .where(sql`not ${t.archived}`),
     index('products_by_name').on(t.storeId, t.searchText, t.id),
     index('products_by_category').on(t.storeId, t.categoryId, t.searchText, t.id),
-    index('products_search').using('gin', t.searchText.op('gin_trgm_ops')),
+    index('products_by_price').on(t.storeId, t.price, t.id),
+    index('products_by_writer').on(t.storeId, t.writer),
     check('products_price', sql`${t.price} > 0`),
   ],
 );

@@ -1,28 +1,12 @@
-import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  customType,
-  index,
-  integer,
-  json,
-  pgTable,
-  primaryKey,
-  text,
-  uuid,
-  varchar,
-} from 'drizzle-orm/pg-core';
-import { instantColumn } from '../columns';
-
-const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+import { bigint, index, integer, json, pgTable, primaryKey, text, uuid, varchar } from 'drizzle-orm/pg-core';
+import { instantColumn, writerColumn } from '../columns';
 
 /** One row for each transaction that has something to tell connected clients. */
 export const liveEvents = pgTable(
   'live_events',
   {
     id: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
-    writer: transactionId()
-      .notNull()
-      .default(sql`pg_current_xact_id()`),
+    writer: writerColumn(),
     events: json().notNull(),
     createdAt: instantColumn().notNull().defaultNow(),
   },

@@ -1,49 +1,46 @@
-import type { catalogApi } from '@grocer/core/catalog/api';
 import type { Product } from '@grocer/core/catalog/product';
-import type { Input } from '@grocer/core/endpoint';
+import type { ProductQuery } from '@grocer/core/catalog/product-query';
 import { id, text } from '@grocer/core/fields';
 import type { Page } from '@grocer/core/page';
-import type { StockStatus } from '@grocer/core/stock/stock-status';
-import { isStaff } from '@grocer/core/team/roles';
-import { eq, like, type SQL, sql } from 'drizzle-orm';
+import { isStaff, type Role } from '@grocer/core/team/roles';
 import { z } from 'zod';
-import type { MemberContext } from '../../context';
-import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
-import { products, productTypes } from '../../db/tables/catalog';
-import { containing, fold } from '../../db/text-match';
+import type { MemberContext, Services } from '../../context';
+import { readCursor, toPage } from '../../db/paging';
+import { loadSearchIndex } from '../search/load-index';
+import { recordSearchMiss } from '../search/search-misses';
 import { branchToShow } from '../stores/branches';
-import { productAsSeenBy, selectProducts, sellableStock } from './select-products';
+import { filterProducts, type ProductFilters } from './filter-products';
+import { pageByRelevance } from './page-by-relevance';
+import { productAsSeenBy } from './select-products';
 
-const STOCK_FILTERS: Record<StockStatus, SQL> = {
-  in: sql`${sellableStock} > 0`,
-  low: sql`${sellableStock} <= ${products.lowStock}`,
-  out: sql`${sellableStock} <= 0`,
-};
+const sortKeySchema = z.object({ id, searchText: text(4000), price: z.int() });
 
-const sortKey = z.tuple([text(2000), id]);
+export function listProducts(ctx: MemberContext, query: ProductQuery): Promise<Page<Product>> {
+  return findProducts(ctx, { storeId: ctx.store.id, role: ctx.role }, query);
+}
 
-export async function listProducts(
-  { db, store, role }: MemberContext,
-  { q = '', categoryId, kind, stockStatus, state, branchId, cursor }: Input<typeof catalogApi.listProducts>,
+/** A guest is given the `customer` role. */
+export async function findProducts(
+  services: Services,
+  { storeId, role }: { storeId: string; role: Role },
+  { q, sort, cursor, state, branchId, ...query }: ProductQuery,
 ): Promise<Page<Product>> {
-  const branch = await branchToShow(db, store.id, branchId);
-  const last = readCursor(cursor, sortKey);
-  const words = fold(q).split(/\s+/).filter(Boolean);
+  const { db } = services;
+  const branch = await branchToShow(db, storeId, branchId);
+  const active = isStaff(role) ? state && state === 'active' : true;
+  const filters: ProductFilters = { ...query, storeId, branchId: branch.id, active };
 
-  const rows = await selectProducts(
-    db,
-    isStaff(role) ? undefined : eq(products.active, true),
-    state && eq(products.active, state === 'active'),
-    categoryId ? eq(products.categoryId, categoryId) : undefined,
-    kind && eq(productTypes.baseKind, kind),
-    stockStatus && STOCK_FILTERS[stockStatus],
-    last && sql`(${products.searchText}, ${products.id}) > (${last[0]}, ${last[1]})`,
-    ...words.map((word) => like(products.searchText, containing(word))),
-  )
-    .orderBy(products.searchText, products.id)
-    .limit(PAGE_LIMIT)
-    .execute({ storeId: store.id, branchId: branch.id });
+  const productIds = q ? (await loadSearchIndex(services, storeId)).search(q) : undefined;
+  if (q && productIds?.length === 0 && !isStaff(role)) await recordSearchMiss(services, storeId, q);
 
-  const page = toPage(rows, (row) => [row.searchText, row.id]);
+  let page: Page<Product>;
+  if (productIds && !sort) {
+    page = await pageByRelevance(db, productIds, filters, cursor);
+  } else {
+    const paging = { sort: sort ?? 'name', lastKey: readCursor(cursor, sortKeySchema) };
+    page = toPage(await filterProducts(db, { ...filters, productIds }, paging), (row) =>
+      sortKeySchema.parse(row),
+    );
+  }
   return { ...page, items: page.items.map((product) => productAsSeenBy(role, product)) };
 }

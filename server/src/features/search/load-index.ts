@@ -1,0 +1,78 @@
+import { MINUTE } from '@grocer/core/clock';
+import { Mutex } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import type { Services } from '../../context';
+import type { Db } from '../../db/connect';
+import {
+  countRecentOrdersByProduct,
+  readCatalogState,
+  readProductBatches,
+  readSynonyms,
+} from './read-catalog';
+import { SearchIndex } from './search-index';
+
+interface CachedIndex {
+  index: SearchIndex;
+  mutex: Mutex;
+  /** Every write visible in this database snapshot is in the index. Null before the first load. */
+  snapshot: string | null;
+  salesExpireAt: number;
+}
+
+const MAX_CACHED_PRODUCTS = 200_000;
+const SALES_TTL_MS = 10 * MINUTE;
+
+const indexCache = new LRUCache<string, CachedIndex>({
+  maxSize: MAX_CACHED_PRODUCTS,
+  // The cap keeps one very large store from evicting all others, or being rejected itself.
+  sizeCalculation: ({ index }) => Math.min(index.size + 1, MAX_CACHED_PRODUCTS / 2),
+});
+
+/** The store's index, including every write committed before this call, by any server. */
+export async function loadSearchIndex({ db, clock }: Services, storeId: string): Promise<SearchIndex> {
+  const cached = getOrCreateCachedIndex(storeId);
+  const now = clock.now().getTime();
+  const isCurrent =
+    now < cached.salesExpireAt && !(await readCatalogState(db, storeId, cached.snapshot)).hasChanges;
+  if (isCurrent) return cached.index;
+
+  await cached.mutex.acquire();
+  try {
+    await applyCatalogChanges(db, storeId, cached);
+    if (now >= cached.salesExpireAt) {
+      cached.index.setOrderCounts(await countRecentOrdersByProduct(db, storeId));
+      cached.salesExpireAt = now + SALES_TTL_MS;
+    }
+  } finally {
+    cached.mutex.release();
+  }
+  // The cache measures an entry only on insertion.
+  indexCache.delete(storeId);
+  indexCache.set(storeId, cached);
+  return cached.index;
+}
+
+function getOrCreateCachedIndex(storeId: string): CachedIndex {
+  const cached = indexCache.get(storeId) ?? {
+    index: new SearchIndex(),
+    mutex: new Mutex(),
+    snapshot: null,
+    salesExpireAt: 0,
+  };
+  indexCache.set(storeId, cached);
+  return cached;
+}
+
+async function applyCatalogChanges(db: Db, storeId: string, cached: CachedIndex): Promise<void> {
+  const { snapshot, hasChanges } = await readCatalogState(db, storeId, cached.snapshot);
+  if (cached.snapshot !== null && !hasChanges) return;
+
+  for await (const batch of readProductBatches(db, storeId, cached.snapshot)) {
+    for (const product of batch) {
+      if (product.archived) cached.index.removeProduct(product.id);
+      else cached.index.setProduct(product);
+    }
+  }
+  cached.index.setSynonyms(await readSynonyms(db, storeId));
+  cached.snapshot = snapshot;
+}

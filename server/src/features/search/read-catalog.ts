@@ -1,0 +1,85 @@
+import { and, count, desc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { prepared } from '../../db/prepared';
+import { one } from '../../db/rows';
+import { currentSnapshot, isWrittenSince } from '../../db/snapshots';
+import { categories, products } from '../../db/tables/catalog';
+import { orderItems, orders } from '../../db/tables/orders';
+import { searchSynonyms } from '../../db/tables/search';
+import type { IndexableProduct } from './search-index';
+
+interface CatalogState {
+  snapshot: string;
+  hasChanges: boolean;
+}
+
+const BATCH_SIZE = 2000;
+const RECENT_ORDER_COUNT = 2000;
+
+const selectCatalogState = prepared((db) => {
+  const changeChecks = [products, categories, searchSynonyms].map(
+    (table) => sql`exists (select from ${table}
+      where ${table.storeId} = ${sql.placeholder('storeId')} and ${isWrittenSince(table.writer, sql.placeholder('snapshot'))})`,
+  );
+  return db
+    .select({ snapshot: currentSnapshot, hasChanges: sql<boolean>`${sql.join(changeChecks, sql` or `)}` })
+    .from(sql`(select) as single_row`);
+});
+
+/** The current snapshot, and whether any searchable row was written since `snapshot`. */
+export async function readCatalogState(
+  db: Db,
+  storeId: string,
+  snapshot: string | null,
+): Promise<CatalogState> {
+  return one(await selectCatalogState(db, { storeId, snapshot }));
+}
+
+/** Yields the products written or recategorized since `snapshot`, or all of them if it is null. */
+export async function* readProductBatches(
+  db: Db,
+  storeId: string,
+  snapshot: string | null,
+): AsyncGenerator<(IndexableProduct & { archived: boolean })[]> {
+  const conditions: (SQL | undefined)[] =
+    snapshot === null
+      ? [undefined]
+      : [products, categories].map(({ writer }) => isWrittenSince(writer, snapshot));
+  const { id, name, sku, brand, barcodes, archived } = products;
+
+  for (const condition of conditions) {
+    let lastId: string | undefined;
+    do {
+      const batch = await db
+        .select({ id, name, sku, brand, barcodes, archived, categoryName: categories.name })
+        .from(products)
+        .leftJoin(categories, and(eq(categories.storeId, storeId), eq(categories.id, products.categoryId)))
+        .where(and(eq(products.storeId, storeId), condition, lastId ? gt(id, lastId) : undefined))
+        .orderBy(id)
+        .limit(BATCH_SIZE);
+      yield batch;
+      lastId = batch[BATCH_SIZE - 1]?.id;
+    } while (lastId);
+  }
+}
+
+export async function readSynonyms(db: Db, storeId: string): Promise<string[][]> {
+  const [row] = await db.select().from(searchSynonyms).where(eq(searchSynonyms.storeId, storeId));
+  return row?.groups ?? [];
+}
+
+/** Maps each product id to the number of the store's recent orders that contain it. */
+export async function countRecentOrdersByProduct(db: Db, storeId: string): Promise<Map<string, number>> {
+  const recentOrders = db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(eq(orders.storeId, storeId))
+    .orderBy(desc(orders.number))
+    .limit(RECENT_ORDER_COUNT);
+  const rows = await db
+    .select({ productId: orderItems.productId, orderCount: count() })
+    .from(orderItems)
+    .where(and(eq(orderItems.storeId, storeId), inArray(orderItems.orderId, recentOrders)))
+    .groupBy(orderItems.productId);
+  return new Map(rows.map((row) => [row.productId, row.orderCount]));
+}
