@@ -1,26 +1,57 @@
-import { api } from '@grocer/core/api';
-import { signIn } from '../fixtures/person';
-import { openShop } from '../fixtures/shop';
-import { startSite } from '../server/start-site';
-import { demoEmail } from './people';
+import { DateTime } from 'luxon';
+import { type Site, startSite } from '../server/start-site';
+import { type Demo, TIME_ZONE } from './demo';
+import { loadOnce } from './load-once';
+import { planHistory } from './orders/plan-history';
+import { planToday } from './orders/plan-today';
+import { random } from './random';
+import { createCatalog } from './steps/create-catalog';
+import { createCustomers } from './steps/create-customers';
+import { createSlots } from './steps/create-slots';
+import { createStore } from './steps/create-store';
+import { createTeam } from './steps/create-team';
+import { createZones } from './steps/create-zones';
+import { scheduleOrders } from './steps/schedule-orders';
+import { scheduleStock } from './steps/schedule-stock';
+import { createTimeline } from './timeline';
 
-/** Makes the demo store through the API, unless the database already has it. */
-export async function loadDemo(databaseUrl: string): Promise<void> {
-  const site = await startSite({ databaseUrl });
-  const owner = await signIn(site, demoEmail('owner'));
-  if ((await owner.call(api.auth.getAccount, {})).memberships.length === 0) {
-    const shop = await openShop(site, { emailFor: demoEmail });
-    const milk = await shop.addProduct({ name: 'Whole milk', price: 129, stock: 40 });
-    const bananas = await shop.addProduct({
-      name: 'Bananas',
-      price: 99,
-      unit: 'kg',
-      typeId: shop.types.weighed,
-    });
-    await shop.placeOrder([
-      [milk, 2],
-      [bananas, 1.5],
-    ]);
-  }
-  await site.close();
+const SEED = 7;
+
+/** Creates the demo store through the API, unless the database already has it. */
+export function loadDemo(databaseUrl: string, now = new Date()): Promise<void> {
+  return loadOnce(databaseUrl, async () => {
+    const site = await startSite({ databaseUrl: withAsynchronousCommit(databaseUrl) });
+    await runSteps(site, DateTime.fromJSDate(now, { zone: TIME_ZONE })).finally(site.close);
+  });
+}
+
+/** A feature adds its own step here: one that calls the API at once, or one that schedules on `demo.timeline`. */
+async function runSteps(site: Site, now: DateTime): Promise<void> {
+  random.seed(SEED);
+  // Everyone signs in at `now`, so their sessions are valid at every earlier instant.
+  site.clock.set(now.toJSDate());
+  const demoStore = await createStore(site, now);
+  const demo: Demo = {
+    ...demoStore,
+    ...(await createTeam(demoStore)),
+    ...(await createCustomers(demoStore, await createZones(demoStore))),
+    slots: await createSlots(demoStore),
+    products: await createCatalog(demoStore),
+    timeline: createTimeline(site.clock),
+  };
+
+  const orderPlans = [...planHistory(demo), ...planToday(demo)];
+  scheduleStock(demo, orderPlans);
+  await scheduleOrders(demo, orderPlans);
+  await demo.timeline.replay();
+
+  site.clock.set(now.toJSDate());
+  await site.server.catchUp();
+}
+
+/** Safe for the load, because the completion marker's synchronous commit flushes all earlier ones. */
+function withAsynchronousCommit(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '-c synchronous_commit=off');
+  return url.href;
 }

@@ -1,0 +1,75 @@
+import assert from 'node:assert';
+import type { Place } from '@grocer/core/addresses/point';
+import { api } from '@grocer/core/api';
+import type { Zone } from '@grocer/core/delivery/api';
+import { boundsOf, shapeContains, shapeCorners } from '@grocer/core/delivery/zone-shape';
+import pMap from 'p-map';
+import { signIn } from '../../fixtures/person';
+import { HOME } from '../../fixtures/places';
+import { joinAsCustomer } from '../../fixtures/team';
+import { type Demo, type DemoCustomer, type DemoStore, HISTORY_DAYS } from '../demo';
+import { demoEmail } from '../people';
+import { random } from '../random';
+
+type Profile = Pick<DemoCustomer, 'email' | 'contact' | 'orderFrequency' | 'activeFrom'>;
+
+const CUSTOMER_COUNT = 110;
+const REGULAR_COUNT = 25;
+const STREET_NAMES = ['Albion', 'Chapel', 'Elm', 'Foundry', 'Hawthorn', 'Linden', 'Mill', 'Tanner', 'Weaver'];
+const STREET_TYPES = ['Road', 'Street', 'Lane', 'Close', 'Terrace', 'Gardens'];
+const DOOR_NOTES = ['Please knock, the baby is asleep', 'Second floor, no lift', 'Blue door, down the side'];
+
+export async function createCustomers(
+  { site, store, now }: DemoStore,
+  zones: Zone[],
+): Promise<Pick<Demo, 'customer' | 'otherCustomers'>> {
+  const openingDay = now.minus({ days: HISTORY_DAYS }).startOf('day');
+
+  async function createCustomer(profile: Profile): Promise<DemoCustomer> {
+    const zone = zones.find(({ polygon }) => shapeContains(polygon, profile.contact));
+    assert(zone, `No zone contains ${profile.contact.address}`);
+    const user = await signIn(site, profile.email);
+    await user.call(api.auth.updateAccount, { name: profile.contact.contactName });
+    return { ...(await joinAsCustomer(store, user)), ...profile, zone };
+  }
+
+  function generateProfile(index: number): Profile {
+    const isRegular = index < REGULAR_COUNT;
+    const [firstName, lastName] = [random.person.firstName(), random.person.lastName()];
+    return {
+      email: random.internet.email({ firstName, lastName, provider: 'demo.example' }).toLowerCase(),
+      contact: {
+        ...generatePlace(zones),
+        contactName: `${firstName} ${lastName}`,
+        // Ofcom reserves 07700 900000 to 900999 for fiction.
+        phone: `07700 900${random.string.numeric(3)}`,
+        doorNote: random.datatype.boolean(0.3) ? random.helpers.arrayElement(DOOR_NOTES) : '',
+      },
+      orderFrequency: isRegular ? random.number.int({ min: 2, max: 4 }) : 1,
+      activeFrom: openingDay.plus({ days: isRegular ? 0 : random.number.int(HISTORY_DAYS - 1) }),
+    };
+  }
+
+  const profiles = Array.from({ length: CUSTOMER_COUNT }, (_, index) => generateProfile(index));
+  return {
+    customer: await createCustomer({
+      email: demoEmail('customer'),
+      contact: { ...HOME, contactName: 'Alice Morgan', phone: '07700 900123', doorNote: 'Ring the top bell' },
+      orderFrequency: 3,
+      activeFrom: openingDay,
+    }),
+    otherCustomers: await pMap(profiles, createCustomer, { concurrency: 8 }),
+  };
+}
+
+/** Samples the bounding box of `zones` until a point is inside one of them. */
+function generatePlace(zones: Zone[]): Place {
+  const { south, north, west, east } = boundsOf(zones.flatMap(({ polygon }) => shapeCorners(polygon)));
+  const street = `${random.helpers.arrayElement(STREET_NAMES)} ${random.helpers.arrayElement(STREET_TYPES)}`;
+  const place = {
+    address: `${random.number.int({ min: 1, max: 120 })} ${street}`,
+    lat: random.location.latitude({ min: south, max: north }),
+    lng: random.location.longitude({ min: west, max: east }),
+  };
+  return zones.some(({ polygon }) => shapeContains(polygon, place)) ? place : generatePlace(zones);
+}
