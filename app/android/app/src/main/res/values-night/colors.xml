@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#151311</color>
+</resources>
