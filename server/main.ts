@@ -1,6 +1,7 @@
 import { createServer as createHttpServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { createOsrmRouter } from './adapters/osrm-router';
+import { createPhotonGeocoder } from './adapters/photon-geocoder';
 import { smtpMailer } from './adapters/smtp-mailer';
 import { readEnvironment } from './read-environment';
 import { createServer } from './src/create-server';
@@ -14,9 +15,19 @@ const server = await createServer(
     log,
     clock: { now: () => new Date() },
     mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    geocoder: env.PHOTON_URL ? createPhotonGeocoder(env.PHOTON_URL) : undefined,
     roadRouter: env.OSRM_URL ? createOsrmRouter(env.OSRM_URL) : undefined,
   },
-  { databaseUrl: env.DATABASE_URL, secret: env.SECRET, publicUrl: env.PUBLIC_URL, proxyHops: env.PROXY_HOPS },
+  {
+    databaseUrl: env.DATABASE_URL,
+    secret: env.SECRET,
+    publicUrl: env.PUBLIC_URL,
+    proxyHops: env.PROXY_HOPS,
+    mapStyleUrls: {
+      light: env.MAP_STYLE_URL ?? 'https://tiles.openfreemap.org/styles/positron',
+      dark: env.MAP_DARK_STYLE_URL ?? env.MAP_STYLE_URL ?? 'https://tiles.openfreemap.org/styles/dark',
+    },
+  },
 );
 
 const answer = getRequestListener(server.app.fetch);

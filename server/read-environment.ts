@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const required = z.string('is not set').min(1, 'is not set');
+const httpUrl = z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' });
 
 const environment = z.object({
   DATABASE_URL: required,
@@ -8,7 +9,10 @@ const environment = z.object({
   PUBLIC_URL: required.pipe(z.url('is not a web address')),
   SMTP_URL: required.pipe(z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })),
   MAIL_FROM: required,
-  OSRM_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
+  OSRM_URL: httpUrl.optional(),
+  PHOTON_URL: httpUrl.optional(),
+  MAP_STYLE_URL: httpUrl.optional(),
+  MAP_DARK_STYLE_URL: httpUrl.optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().default(3000),
   PROXY_HOPS: z.coerce.number().int().min(0).default(1),

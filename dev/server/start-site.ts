@@ -6,6 +6,7 @@ import { createLog } from '@grocer/server/log';
 import { getRequestListener } from '@hono/node-server';
 import { instantSignIn } from './instant-sign-in';
 import { localGeocoder } from './local-geocoder';
+import { createMapStyleRoutes } from './local-map-styles';
 import { type Mailbox, openMailbox } from './mailbox';
 import { type MovableClock, movableClock } from './movable-clock';
 
@@ -40,10 +41,17 @@ export async function startSite({ databaseUrl, port = 0, web }: SiteOptions): Pr
       log: createLog('warn'),
       mailer: smtpMailer(mailbox.smtpUrl, 'Grocer <shop@grocer.example>'),
     },
-    { databaseUrl, publicUrl: url, secret: 'known to all, and so only for loopback', proxyHops: 0 },
+    {
+      databaseUrl,
+      publicUrl: url,
+      secret: 'known to all, and so only for loopback',
+      proxyHops: 0,
+      mapStyleUrls: { light: `${url}/dev/map-styles/light`, dark: `${url}/dev/map-styles/dark` },
+    },
   );
   server.app.route('/dev/sign-in', instantSignIn(server.services));
   server.app.route('/dev/mail', mailbox.page);
+  server.app.route('/dev/map-styles', createMapStyleRoutes());
 
   const answerApi = getRequestListener(server.app.fetch);
   const answerWeb = await web?.(http);

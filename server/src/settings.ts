@@ -1,3 +1,5 @@
+import type { MapStyleUrls } from '@grocer/core/addresses/api';
+
 export interface Settings {
   databaseUrl: string;
   /** Signs session tokens and keys the hashes of sign-in codes. */
@@ -6,4 +8,5 @@ export interface Settings {
   publicUrl: string;
   /** How many proxies stand in front, each adding to `X-Forwarded-For`. */
   proxyHops: number;
+  mapStyleUrls: MapStyleUrls;
 }

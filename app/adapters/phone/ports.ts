@@ -6,6 +6,8 @@ import {
 import type { AppPorts } from '../../src';
 import { BarcodeCamera } from './BarcodeCamera';
 import { phoneLocation } from './location';
+import { PhoneDateTimeInput } from './PhoneDateTimeInput';
+import { PhoneMap } from './PhoneMap';
 import { pickFile } from './pick-file';
 import { pickImage } from './pick-image';
 import { playAlert } from './play-alert';
@@ -30,5 +32,7 @@ export function createPhonePorts(serverUrl: string): AppPorts {
     location: phoneLocation,
     playAlert,
     BarcodeCamera,
+    MapSurface: PhoneMap,
+    DateTimeInput: PhoneDateTimeInput,
   };
 }

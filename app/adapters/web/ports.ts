@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { lazy } from 'react';
 import type { AppPorts } from '../../src';
 import { BarcodeCamera } from './BarcodeCamera';
 import { webLocation } from './location';
@@ -7,6 +8,7 @@ import { pickImage } from './pick-image';
 import { playAlert } from './play-alert';
 import { printHtml } from './print-html';
 import { saveFile } from './save-file';
+import { WebDateTimeInput } from './WebDateTimeInput';
 
 const SESSION_KEY = 'grocer.session';
 
@@ -33,4 +35,6 @@ export const webPorts: AppPorts = {
   location: webLocation,
   playAlert,
   BarcodeCamera,
+  MapSurface: lazy(async () => ({ default: (await import('./WebMap')).WebMap })),
+  DateTimeInput: WebDateTimeInput,
 };

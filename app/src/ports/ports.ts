@@ -4,7 +4,9 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { ComponentType } from 'react';
 import { requiredContext } from '../required-context';
 import type { BarcodeCameraComponent } from './barcode-camera';
+import type { DateTimeInputProps } from './date-time-input';
 import type { LocationPort } from './location';
+import type { MapSurfaceProps } from './map';
 import type { PickFile } from './pick-file';
 import type { PickImage } from './pick-image';
 import type { PrintHtml } from './print-html';
@@ -33,6 +35,9 @@ export interface AppPorts {
   /** Plays the new-order chime once. It lasts about a second. */
   playAlert: () => void;
   BarcodeCamera: BarcodeCameraComponent;
+  /** May suspend while its code loads, and throws if the map cannot start. Use it through `MapView`. */
+  MapSurface: ComponentType<MapSurfaceProps>;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Further ways to sign in, shown under the form. */
   OtherSignIn?: ComponentType<{ onSession: (session: Session) => Promise<void> }>;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { point } from '../addresses/point';
 import { endpoint, nothing } from '../endpoint';
 import { calendarDate, id, instant, requiredText, timeOfDay } from '../fields';
 import { money } from '../money';
@@ -20,6 +21,9 @@ const zoneFields = z.object({
 
 const zone = zoneFields.required().extend({ id });
 export type Zone = z.output<typeof zone>;
+
+const zoneTerms = zone.omit({ polygon: true, active: true });
+export type ZoneTerms = z.output<typeof zoneTerms>;
 
 const slotFields = z.object({
   /** 0 is Sunday. */
@@ -51,6 +55,17 @@ export const deliveryApi = {
     access: MEMBERS,
     input: nothing,
     output: pageOf(zone),
+  }),
+  findZone: endpoint({
+    summary: 'Get the branch, fee and minimum order that apply at a position',
+    method: 'GET',
+    path: '/stores/:storeId/zones/match',
+    access: MEMBERS,
+    input: z.object({
+      lat: z.coerce.number<number>().pipe(point.shape.lat),
+      lng: z.coerce.number<number>().pipe(point.shape.lng),
+    }),
+    output: zoneTerms,
   }),
   createZone: endpoint({
     summary: 'Add a delivery zone',

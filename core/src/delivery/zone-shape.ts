@@ -42,6 +42,11 @@ export function shapeCorners(shape: ZoneShape): Point[] {
   return polygons.flat(2).map(([lng, lat]) => ({ lat, lng }));
 }
 
+/** The GeoJSON `bbox` order. */
+export function toBoundingBox({ west, south, east, north }: Bounds): [number, number, number, number] {
+  return [west, south, east, north];
+}
+
 export function boundsOf(points: readonly Point[]): Bounds {
   return points.reduce(
     (bounds, { lat, lng }) => ({

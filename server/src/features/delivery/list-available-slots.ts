@@ -8,7 +8,7 @@ import { branchToShow } from '../stores/branches';
 import { bookableDates, openWindow } from './slot-calendar';
 
 export async function listAvailableSlots(
-  { db, store, clock }: MemberContext,
+  { db, store, clock }: Pick<MemberContext, 'db' | 'store' | 'clock'>,
   { branchId }: Input<typeof deliveryApi.listAvailableSlots>,
 ): Promise<Page<AvailableSlot>> {
   const branch = await branchToShow(db, store.id, branchId);

@@ -1,7 +1,9 @@
+import { HOME } from '@grocer/dev/fixtures/places';
 import { members, owners, type Samples } from '../sample';
 
 export const samples: Samples = {
   listZones: { who: members },
+  findZone: { who: members, args: () => HOME },
   createZone: {
     who: owners,
     args: ({ branchId, zone }) => ({ branchId, name: 'Far', polygon: zone.polygon, fee: 500, minOrder: 0 }),

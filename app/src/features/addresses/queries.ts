@@ -1,0 +1,17 @@
+import { addressesApi, type PlaceMatches } from '@grocer/core/addresses/api';
+import { deliveryApi, type Zone } from '@grocer/core/delivery/api';
+import { use } from 'react';
+import { StoreIdContext } from '../../data/current-store';
+import { type Query, useQuery } from '../../data/use-query';
+
+/** Searches near the open store's branches, or anywhere if no store is open. */
+export function usePlaceSearch(text: string): Query<PlaceMatches> {
+  const endpoint = use(StoreIdContext) ? addressesApi.searchNearStore : addressesApi.search;
+  return useQuery(endpoint, { q: text }, { keepPrevious: true });
+}
+
+/** The open store's zones, or undefined while they load or if no store is open. */
+export function useStoreZones(): Zone[] | undefined {
+  const args = use(StoreIdContext) ? {} : null;
+  return useQuery(deliveryApi.listZones, args, { refetchOn: ['delivery'] }).data?.items;
+}

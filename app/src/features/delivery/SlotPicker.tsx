@@ -1,0 +1,131 @@
+import { MINUTE } from '@grocer/core/clock';
+import type { AvailableSlot } from '@grocer/core/delivery/api';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../data/use-format';
+import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
+import { RowGroup } from '../../ui/Card';
+import { Chips } from '../../ui/Chips';
+import { Loaded } from '../../ui/Loaded';
+import { Skeleton } from '../../ui/Skeleton';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useAvailableSlots } from './queries';
+
+interface SlotSelection {
+  value: { slotId?: string | undefined; slotDate?: string | undefined } | undefined;
+  onChange: (slot: AvailableSlot) => void;
+}
+
+interface SlotPickerProps extends SlotSelection {
+  branchId: string | undefined;
+  error?: string | undefined;
+}
+
+export function SlotPicker({ branchId, error, ...selection }: SlotPickerProps): ReactElement {
+  const { red } = useTheme().tones;
+  const query = useAvailableSlots(branchId);
+
+  // No live event reports a passed cut-off or another customer's booking.
+  const refetch = useEffectEvent(query.refetch);
+  useEffect(() => {
+    const timer = setInterval(() => void refetch(), MINUTE);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <Stack gap="sm">
+      <Loaded query={query} skeleton={<Skeleton rows={3} height={size.target} />}>
+        {({ items }) => <SlotsByDay slots={items} {...selection} />}
+      </Loaded>
+      {error ? (
+        <Text size="small" role="alert" color={red.ink}>
+          {error}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+function SlotsByDay({ slots, value, onChange }: SlotSelection & { slots: AvailableSlot[] }): ReactElement {
+  const format = useFormat();
+  const [browsedDate, setBrowsedDate] = useState<string>();
+  const dates = [...new Set(slots.map(({ date }) => date))];
+  const preferredDates = [browsedDate, value?.slotDate, slots.find(({ full }) => !full)?.date];
+  const visibleDate = preferredDates.find((date) => date && dates.includes(date)) ?? dates[0];
+
+  if (slots.length === 0) {
+    return (
+      <Banner icon={CalendarOff} title="No times to book right now" detail="Please check again later." />
+    );
+  }
+  return (
+    <>
+      <Chips
+        scroll
+        label="Day"
+        options={dates.map((date) => ({ value: date, label: format.day(date) }))}
+        value={visibleDate}
+        onChange={setBrowsedDate}
+      />
+      <View role="radiogroup" aria-label="Time">
+        <RowGroup>
+          {slots
+            .filter(({ date }) => date === visibleDate)
+            .map((slot) => (
+              <SlotOption
+                key={slot.slotId}
+                slot={slot}
+                selected={slot.slotId === value?.slotId && slot.date === value.slotDate}
+                onPress={() => onChange(slot)}
+              />
+            ))}
+        </RowGroup>
+      </View>
+    </>
+  );
+}
+
+interface SlotOptionProps {
+  slot: AvailableSlot;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function SlotOption({ slot, selected, onPress }: SlotOptionProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      disabled={slot.full}
+      onPress={onPress}
+      style={[styles.option, selected && { backgroundColor: theme.accentTint }]}
+    >
+      {selected ? <CircleCheck size={22} color={theme.accent} /> : <Circle size={22} color={theme.outline} />}
+      <Stack fill>
+        <Text figures bold={selected}>
+          {slot.start}–{slot.end}
+        </Text>
+      </Stack>
+      {slot.full && <Badge label="Full" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target + space.sm,
+    paddingHorizontal: space.lg,
+  },
+});
