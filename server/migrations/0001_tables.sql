@@ -268,6 +268,18 @@ CREATE TABLE "stock_levels" (
 	CONSTRAINT "stock_levels_store_id_branch_id_product_id_pk" PRIMARY KEY("store_id","branch_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "stock_lots" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"use_by" date NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	CONSTRAINT "stock_lots_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "stock_lots_product_date" UNIQUE("store_id","branch_id","product_id","use_by"),
+	CONSTRAINT "stock_lots_qty" CHECK ("stock_lots"."qty" >= 0)
+);
+--> statement-breakpoint
 CREATE TABLE "stock_moves" (
 	"store_id" uuid NOT NULL,
 	"branch_id" uuid NOT NULL,
@@ -280,8 +292,9 @@ CREATE TABLE "stock_moves" (
 	"order_id" uuid,
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
+	"cost" bigint,
 	CONSTRAINT "stock_moves_store_id_branch_id_product_id_version_pk" PRIMARY KEY("store_id","branch_id","product_id","version"),
-	CONSTRAINT "stock_moves_reason" CHECK ("stock_moves"."reason" in ('sale', 'restock', 'waste', 'correction', 'cancel'))
+	CONSTRAINT "stock_moves_reason" CHECK ("stock_moves"."reason" in ('sale', 'restock', 'waste', 'correction', 'cancel', 'count', 'transfer'))
 );
 --> statement-breakpoint
 CREATE TABLE "branches" (
@@ -390,6 +403,7 @@ ALTER TABLE "search_misses" ADD CONSTRAINT "search_misses_store_id_stores_id_fk"
 ALTER TABLE "search_synonyms" ADD CONSTRAINT "search_synonyms_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_lots" ADD CONSTRAINT "stock_lots_level" FOREIGN KEY ("store_id","branch_id","product_id") REFERENCES "public"."stock_levels"("store_id","branch_id","product_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "branches" ADD CONSTRAINT "branches_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_policies" ADD CONSTRAINT "store_policies_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -416,6 +430,8 @@ CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered
 CREATE INDEX "runs_by_session" ON "runs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stops_by_rider" ON "stops" USING btree ("store_id","rider_id");--> statement-breakpoint
 CREATE INDEX "search_misses_last_searched_at_index" ON "search_misses" USING btree ("last_searched_at");--> statement-breakpoint
+CREATE INDEX "stock_lots_by_date" ON "stock_lots" USING btree ("store_id","branch_id","use_by","id");--> statement-breakpoint
+CREATE INDEX "stock_moves_waste" ON "stock_moves" USING btree ("store_id","at") WHERE "stock_moves"."reason" = 'waste';--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint

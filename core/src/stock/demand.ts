@@ -12,6 +12,10 @@ export function sumByProduct(items: readonly ProductQuantity[]): Map<string, Qua
   return sums;
 }
 
+export function negateQuantities(quantities: ReadonlyMap<string, Quantity>): Map<string, Quantity> {
+  return new Map([...quantities].map(([productId, qty]) => [productId, -qty]));
+}
+
 /** What one unit of a line takes off the shelves. */
 export function partsOf({ productId, components }: DemandLine): readonly ProductQuantity[] {
   return components.length > 0 ? components : [{ productId, qty: 1 }];

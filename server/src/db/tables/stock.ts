@@ -1,6 +1,18 @@
 import { MOVE_REASONS } from '@grocer/core/stock/move-reasons';
-import { check, foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, isOneOf, quantityColumn } from '../columns';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, isOneOf, moneyColumn, quantityColumn } from '../columns';
 import { products } from './catalog';
 import { branches } from './stores';
 
@@ -45,9 +57,39 @@ export const stockMoves = pgTable(
     orderId: uuid(),
     userId: uuid(),
     at: instantColumn().notNull(),
+    /** The total value of waste at cost price. Null for other reasons, or if the product had no cost. */
+    cost: moneyColumn(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.branchId, t.productId, t.version] }),
+    index('stock_moves_waste')
+      .on(t.storeId, t.at)
+      .where(sql`${t.reason} = 'waste'`),
     check('stock_moves_reason', isOneOf(t.reason, MOVE_REASONS)),
+  ],
+);
+
+/** The goods of one product that were received with one use-by date. */
+export const stockLots = pgTable(
+  'stock_lots',
+  {
+    storeId: uuid().notNull(),
+    id: idColumn(),
+    branchId: uuid().notNull(),
+    productId: uuid().notNull(),
+    useBy: date().notNull(),
+    /** An upper bound on what remains, because sales do not update it. */
+    qty: quantityColumn().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    unique('stock_lots_product_date').on(t.storeId, t.branchId, t.productId, t.useBy),
+    foreignKey({
+      name: 'stock_lots_level',
+      columns: [t.storeId, t.branchId, t.productId],
+      foreignColumns: [stockLevels.storeId, stockLevels.branchId, stockLevels.productId],
+    }),
+    index('stock_lots_by_date').on(t.storeId, t.branchId, t.useBy, t.id),
+    check('stock_lots_qty', sql`${t.qty} >= 0`),
   ],
 );

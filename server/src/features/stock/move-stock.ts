@@ -3,13 +3,17 @@ import type { MoveReason } from '@grocer/core/stock/move-reasons';
 import { MEMBERS } from '@grocer/core/team/roles';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
+import { products } from '../../db/tables/catalog';
 import { stockLevels, stockMoves } from '../../db/tables/stock';
 import type { Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
 
-export interface Movement {
+export interface BranchKey {
   storeId: string;
   branchId: string;
+}
+
+export interface Movement extends BranchKey {
   /** The change to each product, by its id. */
   deltas: ReadonlyMap<string, Quantity>;
   reason: MoveReason;
@@ -37,13 +41,16 @@ const applyMovement = prepared((db) => {
       })
       .returning(),
   );
+  const wasteCost = sql`case when ${placeholder('reason')} = 'waste' then (
+    select round(-delta * cost) from ${products} product
+    where (product.store_id, product.id) = (levels.store_id, levels.product_id)) end`;
   return db
     .with(levels)
     .insert(stockMoves)
     .select(
       sql`select store_id, branch_id, product_id, version, delta, stock, ${placeholder('reason')},
           ${placeholder('note')}, ${placeholder('orderId')}::uuid, ${placeholder('userId')}::uuid,
-          ${placeholder('at')}::timestamptz
+          ${placeholder('at')}::timestamptz, ${wasteCost}
         from levels join ${changes} using (product_id)`,
     )
     .returning({

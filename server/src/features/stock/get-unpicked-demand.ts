@@ -1,0 +1,28 @@
+import type { Quantity } from '@grocer/core/quantity';
+import { stockDemand } from '@grocer/core/stock/demand';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { orderItems, orders } from '../../db/tables/orders';
+import type { BranchKey } from './move-stock';
+
+/** Returns, by product id, the quantity that orders have taken from stock but that is still on the shelf. */
+export async function getUnpickedDemand(
+  db: Db,
+  { storeId, branchId }: BranchKey,
+  productIds: readonly string[],
+): Promise<Map<string, Quantity>> {
+  const lines = await db
+    .select({ productId: orderItems.productId, qty: orderItems.qty, components: orderItems.components })
+    .from(orders)
+    .innerJoin(orderItems, and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, orders.id)))
+    .where(
+      and(
+        eq(orders.storeId, storeId),
+        eq(orders.branchId, branchId),
+        inArray(orders.status, ['new', 'preparing']),
+        or(inArray(orderItems.productId, productIds), sql`${orderItems.components} <> '[]'`),
+      ),
+    );
+  const demand = stockDemand(lines);
+  return new Map(productIds.map((productId) => [productId, demand.get(productId) ?? 0]));
+}
