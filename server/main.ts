@@ -2,7 +2,8 @@ import { createServer as createHttpServer } from 'node:http';
 import { getRequestListener } from '@hono/node-server';
 import { createOsrmRouter } from './adapters/osrm-router';
 import { createPhotonGeocoder } from './adapters/photon-geocoder';
-import { smtpMailer } from './adapters/smtp-mailer';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createWebPushSender } from './adapters/web-push-sender';
 import { readEnvironment } from './read-environment';
 import { createServer } from './src/create-server';
 import { listen } from './src/http/listen';
@@ -14,7 +15,10 @@ const server = await createServer(
   {
     log,
     clock: { now: () => new Date() },
-    mailer: smtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
+    pushSender: env.VAPID_PRIVATE_KEY
+      ? createWebPushSender({ subject: env.PUBLIC_URL, privateKey: env.VAPID_PRIVATE_KEY })
+      : undefined,
     geocoder: env.PHOTON_URL ? createPhotonGeocoder(env.PHOTON_URL) : undefined,
     roadRouter: env.OSRM_URL ? createOsrmRouter(env.OSRM_URL) : undefined,
   },

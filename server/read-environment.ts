@@ -13,6 +13,10 @@ const environment = z.object({
   PHOTON_URL: httpUrl.optional(),
   MAP_STYLE_URL: httpUrl.optional(),
   MAP_DARK_STYLE_URL: httpUrl.optional(),
+  VAPID_PRIVATE_KEY: z
+    .string()
+    .regex(/^[\w-]{43}$/, 'must be the private key from `npx web-push generate-vapid-keys`')
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().default(3000),
   PROXY_HOPS: z.coerce.number().int().min(0).default(1),

@@ -4,11 +4,14 @@ import { buffer } from 'node:stream/consumers';
 import { callbackify } from 'node:util';
 import { Hono } from 'hono';
 import { html } from 'hono/html';
-import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import PostalMime, { type Address } from 'postal-mime';
+import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 
 export interface ReceivedMail {
+  connectionId: string;
+  from: Address | undefined;
   to: string;
+  replyTo: string | undefined;
   subject: string;
   text: string;
   html: string | undefined;
@@ -18,18 +21,24 @@ export interface Mailbox {
   smtpUrl: string;
   /** Newest first. */
   received: ReceivedMail[];
+  /** Answers the next `RCPT TO` for `email` with this SMTP error code. */
+  failOnce: (email: string, responseCode: number) => void;
   page: Hono;
   close: () => Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps what it is sent, and a page to read it on. */
+/** Starts a real SMTP server on loopback that stores received mail, with a page that displays it. */
 export async function openMailbox(): Promise<Mailbox> {
   const received: ReceivedMail[] = [];
+  const pendingFailures = new Map<string, number>();
 
-  async function keep(message: NodeJS.ReadableStream): Promise<void> {
+  async function storeMail(message: NodeJS.ReadableStream, session: SMTPServerSession): Promise<void> {
     const mail = await PostalMime.parse(await buffer(message));
     received.unshift({
+      connectionId: session.id,
+      from: mail.from,
       to: mail.to?.[0]?.address ?? '',
+      replyTo: mail.replyTo?.[0]?.address,
       subject: mail.subject ?? '',
       text: mail.text ?? '',
       html: mail.html,
@@ -39,24 +48,36 @@ export async function openMailbox(): Promise<Mailbox> {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onData: (message, _session, done) => callbackify(keep)(message, done),
+    onRcptTo({ address }, _session, done) {
+      const responseCode = pendingFailures.get(address);
+      pendingFailures.delete(address);
+      done(responseCode ? Object.assign(new Error(`Cannot deliver to ${address}`), { responseCode }) : null);
+    },
+    onData: callbackify(storeMail),
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   return {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     received,
-    page: new Hono().get('/', (c) => c.html(renderPage(received))),
+    failOnce: (email, responseCode) => void pendingFailures.set(email, responseCode),
+    page: new Hono()
+      .get('/', (c) => c.html(renderPage(received)))
+      .get('/:number', (c) => {
+        // Mail is numbered from 1, oldest first, so that a link stays valid as more arrives.
+        const body = received.at(-Number(c.req.param('number')))?.html;
+        return body ? c.html(body) : c.notFound();
+      }),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }
 
 function renderPage(received: ReceivedMail[]): ReturnType<typeof html> {
-  const letters = received.slice(0, 50).map(
-    ({ to, subject, text }) =>
+  const articles = received.slice(0, 50).map(
+    ({ to, subject, text }, index) =>
       html`<article>
         <h2>${subject}</h2>
-        <small>To ${to}</small>
+        <small>To ${to} · <a href="/dev/mail/${received.length - index}">View as HTML</a></small>
         <p>${text}</p>
       </article>`,
   );
@@ -80,6 +101,6 @@ function renderPage(received: ReceivedMail[]): ReturnType<typeof html> {
         }
       </style>
       <h1>Mailbox</h1>
-      ${letters.length > 0 ? letters : 'Mail that the app sends appears here.'}
+      ${articles.length > 0 ? articles : 'Mail that the app sends appears here.'}
     </html>`;
 }

@@ -1,8 +1,9 @@
 import { createServer as createHttpServer, type RequestListener, type Server as HttpServer } from 'node:http';
-import { smtpMailer } from '@grocer/server/adapters/smtp-mailer';
+import { createSmtpMailer } from '@grocer/server/adapters/smtp-mailer';
 import { createServer, type Server } from '@grocer/server/create-server';
 import { listen } from '@grocer/server/http/listen';
 import { createLog } from '@grocer/server/log';
+import type { PushSender } from '@grocer/server/ports';
 import { getRequestListener } from '@hono/node-server';
 import { instantSignIn } from './instant-sign-in';
 import { localGeocoder } from './local-geocoder';
@@ -13,6 +14,7 @@ import { type MovableClock, movableClock } from './movable-clock';
 export interface SiteOptions {
   databaseUrl: string;
   port?: number;
+  pushSender?: PushSender;
   /** Makes the listener for every request that is not the server's: the web app. */
   web?: (http: HttpServer) => RequestListener | Promise<RequestListener>;
 }
@@ -28,7 +30,7 @@ export interface Site {
 
 const SERVER_PATHS = /^\/(api\/|dev\/|healthz$)/;
 
-export async function startSite({ databaseUrl, port = 0, web }: SiteOptions): Promise<Site> {
+export async function startSite({ databaseUrl, port = 0, pushSender, web }: SiteOptions): Promise<Site> {
   const http = createHttpServer((_request, response) => response.writeHead(503).end('Starting'));
   const url = `http://127.0.0.1:${await listen(http, port, '127.0.0.1')}`;
   const clock = movableClock();
@@ -39,7 +41,8 @@ export async function startSite({ databaseUrl, port = 0, web }: SiteOptions): Pr
       clock,
       geocoder: localGeocoder,
       log: createLog('warn'),
-      mailer: smtpMailer(mailbox.smtpUrl, 'Grocer <shop@grocer.example>'),
+      pushSender,
+      mailer: createSmtpMailer(mailbox.smtpUrl, 'Grocer <shop@grocer.example>'),
     },
     {
       databaseUrl,

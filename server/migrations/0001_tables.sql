@@ -131,6 +131,15 @@ CREATE TABLE "images" (
 	CONSTRAINT "images_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"store_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"endpoint" text NOT NULL,
+	"keys" jsonb NOT NULL,
+	CONSTRAINT "device_tokens_store_id_user_id_session_id_pk" PRIMARY KEY("store_id","user_id","session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "order_events" (
 	"store_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -140,6 +149,7 @@ CREATE TABLE "order_events" (
 	"note" text DEFAULT '' NOT NULL,
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
+	"notified" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "order_events_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id")
 );
 --> statement-breakpoint
@@ -385,6 +395,8 @@ ALTER TABLE "slot_bookings" ADD CONSTRAINT "slot_bookings_slot" FOREIGN KEY ("st
 ALTER TABLE "slots" ADD CONSTRAINT "slots_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_membership" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -422,6 +434,9 @@ CREATE INDEX "products_by_price" ON "products" USING btree ("store_id","price","
 CREATE INDEX "products_by_writer" ON "products" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_endpoint_index" ON "device_tokens" USING hash ("endpoint");--> statement-breakpoint
+CREATE INDEX "order_events_unnotified" ON "order_events" USING btree ("id") WHERE not "order_events"."notified";--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint

@@ -52,6 +52,7 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     async close() {
       await Promise.all([sockets.close(), sweeps.stop()]);
       await jobs.stop();
+      ports.mailer.close();
       await db.$client.end();
     },
   };

@@ -1,15 +1,31 @@
 import type { Place, Point } from '@grocer/core/addresses/point';
 import type { Clock } from '@grocer/core/clock';
+import type { DeviceToken } from '@grocer/core/notices/api';
+import type { PushMessage } from '@grocer/core/notices/notice';
 import type { Logger } from 'pino';
 
 export interface Mail {
   to: string;
+  /** Display name in `From`. The address is always the operator's, so that SPF and DKIM hold. */
+  senderName?: string | undefined;
+  replyTo?: string | undefined;
   subject: string;
   text: string;
+  html: string;
 }
 
 export interface Mailer {
-  send: (mail: Mail) => Promise<void>;
+  /** Resolves to `rejected` if the recipient is permanently refused, and throws on any other failure. */
+  send: (mail: Mail) => Promise<'accepted' | 'rejected'>;
+  close: () => void;
+}
+
+export interface PushSender {
+  /** The VAPID public key that browsers subscribe with. */
+  publicKey: string;
+  isAllowedEndpoint: (endpoint: string) => boolean;
+  /** Resolves to `expired` if the subscription no longer exists, and throws on any other failure. */
+  send: (token: DeviceToken, message: PushMessage) => Promise<'accepted' | 'expired'>;
 }
 
 export interface Geocoder {
@@ -29,6 +45,8 @@ export interface Ports {
   clock: Clock;
   log: Logger;
   mailer: Mailer;
+  /** Without one, notices are shown only while the app is open. */
+  pushSender?: PushSender | undefined;
   /** Without one, people drop a pin. */
   geocoder?: Geocoder | undefined;
   /** If undefined, travel times are straight-line estimates. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint, nothing } from '../endpoint';
-import { email, id, requiredText } from '../fields';
+import { email, id, requiredText, text } from '../fields';
 import { ROLES } from '../team/roles';
 
 export const CODE_LENGTH = 6;
@@ -33,7 +33,11 @@ export const authApi = {
     method: 'POST',
     path: '/auth/codes',
     access: 'public',
-    input: z.object({ email }),
+    input: z.object({
+      email,
+      /** Sends the mail in this store's branding. */
+      storeCode: text(20).toUpperCase().optional(),
+    }),
     output: z.object({ challengeId: id }),
   }),
   signInWithCode: endpoint({

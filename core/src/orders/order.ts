@@ -72,7 +72,7 @@ export const order = orderSummary.extend({
 });
 export type Order = z.output<typeof order>;
 
-export const TIMELINE_KINDS = ['status', 'assigned'] as const;
+export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned'] as const;
 
 export const timelineEntry = z.object({
   id,

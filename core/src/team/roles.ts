@@ -17,3 +17,10 @@ export const ROLE_LABELS: Record<Role, string> = {
   rider: 'Rider',
   customer: 'Customer',
 };
+
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  owner: 'Does everything, including settings, money and the team',
+  staff: 'Handles orders, products and stock, and can deliver',
+  rider: 'Sees and delivers only the orders given to them',
+  customer: 'Shops and tracks their own orders',
+};

@@ -4,10 +4,14 @@ import type { Tx } from '../db/transact';
 /** Work that calls outside the database. It is retried until it succeeds, so it must be safe to repeat. */
 export interface Job<Payload extends object> {
   name: string;
+  /** How many of these jobs one server runs in parallel. Defaults to 1. */
+  concurrency?: number;
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 
 export interface JobQueue {
   /** The job exists only if the transaction commits. */
   enqueue: <Payload extends object>(tx: Tx, job: Job<Payload>, payload: Payload) => Promise<void>;
+  /** Enqueues one job per payload, with a single statement. */
+  enqueueBatch: <Payload extends object>(tx: Tx, job: Job<Payload>, payloads: Payload[]) => Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss, type QueueOptions } from 'pg-boss';
+import { fromDrizzle, type JobResultStatus, PgBoss, type QueueOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Services } from '../context';
 import type { Job, JobQueue } from './job';
@@ -28,21 +28,38 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
     await boss.createQueue(job.name, QUEUE_OPTIONS);
     await boss.work<never>(
       job.name,
-      { pollingIntervalSeconds: 0.5, burstWhenBatchFull: true },
-      async (batch) => {
-        try {
-          await Promise.all(batch.map(({ data }) => job.run(services, data)));
-        } catch (err) {
-          log.warn({ err, job: job.name }, 'A job failed, and will be tried again');
-          throw err;
-        }
+      {
+        pollingIntervalSeconds: 0.5,
+        burstWhenBatchFull: true,
+        batchSize: job.concurrency ?? 1,
+        perJobResults: true,
       },
+      (batch) =>
+        Promise.all(batch.map(async ({ id, data }) => ({ id, status: await runJob(services, job, data) }))),
     );
+  }
+
+  async function runJob(services: Services, job: Job<never>, payload: never): Promise<JobResultStatus> {
+    try {
+      await job.run(services, payload);
+      return 'completed';
+    } catch (err) {
+      log.warn({ err, job: job.name }, 'A job failed and will be retried');
+      return 'failed';
+    }
   }
 
   return {
     async enqueue(tx, job, payload) {
       await boss.send(job.name, payload, { db: fromDrizzle(tx, sql) });
+    },
+    async enqueueBatch(tx, job, payloads) {
+      if (payloads.length === 0) return;
+      await boss.insert(
+        job.name,
+        payloads.map((data) => ({ data })),
+        { db: fromDrizzle(tx, sql) },
+      );
     },
     async work(services, jobs) {
       await Promise.all(jobs.map((job) => startWorker(services, job)));

@@ -31,7 +31,7 @@ export function Timeline({ orderId }: { orderId: string }): ReactElement {
 
 function EntryRow({ entry }: { entry: TimelineEntry }): ReactElement {
   const format = useFormat();
-  const { title, ...look } = describe(entry);
+  const { title, ...look } = describeEntry(entry);
   return (
     <ListRow
       title={title}
@@ -41,8 +41,13 @@ function EntryRow({ entry }: { entry: TimelineEntry }): ReactElement {
   );
 }
 
-function describe({ kind, status, note }: TimelineEntry): { title: string; icon: LucideIcon; tone?: Tone } {
+function describeEntry({ kind, status, note }: TimelineEntry): {
+  title: string;
+  icon: LucideIcon;
+  tone?: Tone;
+} {
   if (kind === 'assigned') return { title: `Given to ${note}`, icon: Bike };
+  if (kind === 'unassigned') return { title: `No longer with ${note}`, icon: Bike };
   const label = status === 'new' ? 'Placed' : STATUS_LABELS[status];
   return { title: note ? `${label}: ${note}` : label, ...STATUS_LOOKS[status] };
 }

@@ -158,9 +158,14 @@ export const orderEvents = pgTable(
     /** Null when the server acted by itself. */
     userId: uuid(),
     at: instantColumn().notNull(),
+    /** Set once the event's mail and push jobs, if it has any, are enqueued. */
+    notified: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.orderId, t.id] }),
+    index('order_events_unnotified')
+      .on(t.id)
+      .where(sql`not ${t.notified}`),
     foreignKey({
       name: 'order_events_order',
       columns: [t.storeId, t.orderId],

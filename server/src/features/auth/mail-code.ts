@@ -1,13 +1,21 @@
 import { CODE_LIFE_MINUTES } from '@grocer/core/auth/api';
 import { and, eq, gt } from 'drizzle-orm';
-import { signInChallenges } from '../../db/tables/auth';
+import type { Db } from '../../db/connect';
+import { signInChallenges, users } from '../../db/tables/auth';
+import { type StoreRow, stores } from '../../db/tables/stores';
+import { memberships } from '../../db/tables/team';
 import type { Job } from '../../jobs/job';
+import { composeMail, getMailBrand } from '../../mail/compose-mail';
+import type { MailContent } from '../../mail/mail-content';
+import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { hashCode, newCode } from './codes';
 
-/** Makes the code only as it is sent, so that it never waits in the queue unhashed. */
-export const mailCode: Job<{ challengeId: string }> = {
+/** Generates the code when it is sent, so that the queue never holds it unhashed. */
+export const mailCode: Job<{ challengeId: string; storeCode: string | undefined }> = {
   name: 'mail-code',
-  async run({ db, clock, mailer, settings }, { challengeId }) {
+  concurrency: MAIL_CONCURRENCY,
+  async run(services, { challengeId, storeCode }) {
+    const { db, clock, settings } = services;
     const code = newCode();
     const [challenge] = await db
       .update(signInChallenges)
@@ -16,10 +24,41 @@ export const mailCode: Job<{ challengeId: string }> = {
       .returning();
     if (!challenge) return;
 
-    await mailer.send({
-      to: challenge.email,
-      subject: `${code} is your sign-in code`,
-      text: `Your sign-in code is ${code}. It works once, for ${CODE_LIFE_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
-    });
+    const store = await findBrandingStore(db, challenge.email, storeCode);
+    // The contact details are left out, because a reply would disclose the code to the store.
+    const brand = store && { ...getMailBrand(store, settings), contactEmail: '', contactPhone: '' };
+    await sendMail.run(services, composeMail(challenge.email, getCodeContent(code), brand));
   },
 };
+
+/** The store with `storeCode` if given, and otherwise the only store that `email` is a member of. */
+async function findBrandingStore(
+  db: Db,
+  email: string,
+  storeCode: string | undefined,
+): Promise<StoreRow | undefined> {
+  if (storeCode) return (await db.select().from(stores).where(eq(stores.code, storeCode)))[0];
+  const rows = await db
+    .select({ store: stores })
+    .from(users)
+    .innerJoin(memberships, and(eq(memberships.userId, users.id), memberships.active))
+    .innerJoin(stores, eq(stores.id, memberships.storeId))
+    .where(eq(users.email, email))
+    .limit(2);
+  return rows.length === 1 ? rows[0]?.store : undefined;
+}
+
+function getCodeContent(code: string): MailContent {
+  return {
+    subject: `${code} is your sign-in code`,
+    heading: 'Your sign-in code',
+    blocks: [
+      { type: 'code', code },
+      {
+        type: 'paragraph',
+        text: `It works once, for ${CODE_LIFE_MINUTES} minutes. Keep it to yourself: no shop will ever ask you for it.`,
+      },
+      { type: 'paragraph', text: "If you didn't ask for it, you can ignore this email." },
+    ],
+  };
+}

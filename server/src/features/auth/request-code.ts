@@ -11,7 +11,7 @@ import { mailCode } from './mail-code';
 
 export async function requestCode(
   ctx: PublicContext,
-  { email }: Input<typeof authApi.requestCode>,
+  { email, storeCode }: Input<typeof authApi.requestCode>,
 ): Promise<{ challengeId: string }> {
   await spendTry(ctx, SIGN_INS_PER_CLIENT, ctx.clientAddress);
   await spendTry(ctx, CODES_PER_EMAIL, email);
@@ -19,7 +19,7 @@ export async function requestCode(
 
   return transact(ctx, async (tx) => {
     const challenge = one(await tx.insert(signInChallenges).values({ email, expiresAt }).returning());
-    await ctx.jobs.enqueue(tx, mailCode, { challengeId: challenge.id });
+    await ctx.jobs.enqueue(tx, mailCode, { challengeId: challenge.id, storeCode });
     return { challengeId: challenge.id };
   });
 }

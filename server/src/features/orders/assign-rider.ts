@@ -2,10 +2,10 @@ import type { Input } from '@grocer/core/endpoint';
 import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
 import { isOpen } from '@grocer/core/orders/status';
-import { notFound, Refusal } from '@grocer/core/refusal';
+import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
 import { transact } from '../../db/transact';
-import { listTeam } from '../team/list-team';
+import { lockTeamMember } from '../stores/lock-team-member';
 import { lockOrder } from './find-order';
 import { presentOrder } from './present-order';
 import { changeOrder } from './record-change';
@@ -15,10 +15,8 @@ export function assignRider(
   { orderId, riderId }: Input<typeof ordersApi.assignRider>,
 ): Promise<Order> {
   return transact(ctx, async (tx) => {
+    const rider = await lockTeamMember(tx, ctx.store.id, riderId);
     const order = await lockOrder(tx, ctx, orderId);
-    const team = await listTeam({ db: tx, store: ctx.store });
-    const rider = team.items.find((member) => member.userId === riderId);
-    if (!rider) throw notFound('rider');
     if (!isOpen(order.status))
       throw new Refusal('wrong_state', 'This order is finished, so it needs no rider.');
     if (order.riderId === riderId) return presentOrder(tx, ctx, order);

@@ -1,5 +1,4 @@
-import { API_BASE, type Input } from '@grocer/core/endpoint';
-import { notFound } from '@grocer/core/refusal';
+import type { Input } from '@grocer/core/endpoint';
 import type { Store, storesApi } from '@grocer/core/stores/api';
 import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
@@ -7,6 +6,7 @@ import { one } from '../../db/rows';
 import { stores } from '../../db/tables/stores';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { retainImages } from '../images/retain-images';
 import { getStore } from './get-store';
 
 export async function updateStore(
@@ -14,11 +14,10 @@ export async function updateStore(
   changes: Input<typeof storesApi.update>,
 ): Promise<Store> {
   const storeId = ctx.store.id;
-  if (changes.logoUrl && !changes.logoUrl.startsWith(`${API_BASE}/stores/${storeId}/`))
-    throw notFound('picture');
   if (Object.keys(changes).length === 0) return getStore(ctx);
 
   return transact(ctx, async (tx) => {
+    if (changes.logoUrl) await retainImages(tx, storeId, [changes.logoUrl]);
     const store = one(await tx.update(stores).set(changes).where(eq(stores.id, storeId)).returning());
     announceChange(tx, storeId, 'store');
     return getStore({ db: tx, store });

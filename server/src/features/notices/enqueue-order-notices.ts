@@ -1,0 +1,61 @@
+import { after, DAY } from '@grocer/core/clock';
+import { isOpen } from '@grocer/core/orders/status';
+import { STAFF } from '@grocer/core/team/roles';
+import type { Services } from '../../context';
+import { transact, type Tx } from '../../db/transact';
+import { claimOrderEvents, type OrderEvent } from './claim-order-events';
+import { isMailDue, mailOrderUpdate } from './mail-order-update';
+import { pushNotice, type PushRequest } from './push-notice';
+
+const BATCH_SIZE = 500;
+const MAX_EVENT_AGE_MS = DAY;
+
+/** Turns order events into mail and push jobs in batches, so that checkout itself enqueues nothing. */
+export async function enqueueOrderNotices(services: Services): Promise<void> {
+  let claimedCount: number;
+  do {
+    claimedCount = await transact(services, (tx) => enqueueNextBatch(tx, services));
+  } while (claimedCount === BATCH_SIZE);
+}
+
+async function enqueueNextBatch(tx: Tx, { clock, jobs, pushSender }: Services): Promise<number> {
+  const events = await claimOrderEvents(tx, BATCH_SIZE);
+  const recentEvents = events.filter(({ at }) => after(at, MAX_EVENT_AGE_MS) > clock.now());
+
+  const mailRequests = recentEvents
+    .filter(({ kind, status, order }) => kind === 'status' && isMailDue(status, order.status))
+    .map(({ storeId, orderId, status }) => ({ storeId, orderId, status }));
+  await jobs.enqueueBatch(tx, mailOrderUpdate, mailRequests);
+  if (pushSender)
+    await jobs.enqueueBatch(
+      tx,
+      pushNotice,
+      recentEvents.flatMap((event) => toPushRequest(event) ?? []),
+    );
+  return events.length;
+}
+
+/** Returns undefined for an event that has no notice, or that a later event has superseded. */
+function toPushRequest({
+  storeId,
+  orderId,
+  kind,
+  status,
+  actorId,
+  order,
+}: OrderEvent): PushRequest | undefined {
+  const { number, customerId, riderId } = order;
+  if (kind === 'assigned' && isOpen(order.status)) {
+    return {
+      audience: { storeId, userIds: [riderId] },
+      actorId,
+      notice: { type: 'assigned', orderId, number },
+    };
+  }
+  if (kind === 'status' && status === order.status) {
+    const audience =
+      status === 'new' ? { storeId, roles: STAFF } : { storeId, userIds: [customerId, riderId] };
+    return { audience, actorId, notice: { type: 'order_status', orderId, number, status } };
+  }
+  return undefined;
+}

@@ -1,0 +1,47 @@
+import { getOrderLinkPath } from '@grocer/core/notices/notice';
+import { isOpen, type OrderStatus } from '@grocer/core/orders/status';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../db/prepared';
+import { users } from '../../db/tables/auth';
+import { orders } from '../../db/tables/orders';
+import { stores } from '../../db/tables/stores';
+import type { Job } from '../../jobs/job';
+import { composeMail, getMailBrand } from '../../mail/compose-mail';
+import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
+import { listItems } from '../orders/present-order';
+import { ORDER_MAILS } from './order-mails';
+
+const selectOrder = prepared((db) =>
+  db
+    .select({ order: orders, store: stores, email: users.email })
+    .from(orders)
+    .innerJoin(stores, eq(stores.id, orders.storeId))
+    .innerJoin(users, eq(users.id, orders.customerId))
+    .where(and(eq(orders.storeId, sql.placeholder('storeId')), eq(orders.id, sql.placeholder('orderId')))),
+);
+
+/** A confirmation is due while the order is open; any other mail only while its status is current. */
+export function isMailDue(eventStatus: OrderStatus, currentStatus: OrderStatus): boolean {
+  if (eventStatus === 'new') return isOpen(currentStatus);
+  return eventStatus in ORDER_MAILS && eventStatus === currentStatus;
+}
+
+/** Has its own queue, so that a backlog of confirmations does not delay codes or invitations. */
+export const mailOrderUpdate: Job<{ storeId: string; orderId: string; status: OrderStatus }> = {
+  name: 'mail-order-update',
+  concurrency: MAIL_CONCURRENCY,
+  async run(services, { storeId, orderId, status }) {
+    const { db, settings } = services;
+    const getContent = ORDER_MAILS[status];
+    const [row] = await selectOrder(db, { storeId, orderId });
+    // Checked again, because a retry can run long after the event.
+    if (!row || !getContent || !isMailDue(status, row.order.status)) return;
+
+    const content = getContent({
+      ...row,
+      items: await listItems(db, storeId, [orderId]),
+      url: new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href,
+    });
+    await sendMail.run(services, composeMail(row.email, content, getMailBrand(row.store, settings)));
+  },
+};

@@ -1,0 +1,79 @@
+import { moneyFormatter } from '@grocer/core/money';
+import type { OrderStatus } from '@grocer/core/orders/status';
+import { DateTime } from 'luxon';
+import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
+import type { StoreRow } from '../../db/tables/stores';
+import type { MailBlock, MailContent } from '../../mail/mail-content';
+
+interface OrderMailData {
+  store: StoreRow;
+  order: OrderRow;
+  items: OrderItemRow[];
+  url: string;
+}
+
+/** The mail that a customer gets when an order reaches each status. */
+export const ORDER_MAILS: Partial<Record<OrderStatus, (data: OrderMailData) => MailContent>> = {
+  new: getConfirmationContent,
+  out: getDepartureContent,
+  cancelled: getCancellationContent,
+};
+
+function getConfirmationContent(data: OrderMailData): MailContent {
+  const { order, url } = data;
+  return {
+    subject: `We have your order #${order.number}`,
+    heading: 'Thank you for your order',
+    blocks: [getDeliveryTable(order), { type: 'button', label: 'View your order', url }, getBillTable(data)],
+  };
+}
+
+function getDepartureContent(data: OrderMailData): MailContent {
+  const { order, url } = data;
+  return {
+    subject: `Order #${order.number} is on its way`,
+    heading: 'Your order is on its way',
+    blocks: [getDeliveryTable(order), { type: 'button', label: 'Track your order', url }, getBillTable(data)],
+  };
+}
+
+function getCancellationContent({ order, url }: OrderMailData): MailContent {
+  return {
+    subject: `Order #${order.number} was cancelled`,
+    heading: 'Your order was cancelled',
+    blocks: [
+      { type: 'paragraph', text: `Reason: ${order.cancelReason}` },
+      { type: 'paragraph', text: 'Anything you paid for it will be returned.' },
+      { type: 'button', label: 'View your order', url },
+    ],
+  };
+}
+
+function getDeliveryTable(order: OrderRow): MailBlock {
+  const day = DateTime.fromISO(order.slotDate, { locale: 'en' }).toFormat('cccc d LLLL');
+  return {
+    type: 'table',
+    rows: [
+      { label: 'Order', value: `#${order.number}` },
+      { label: 'When', value: `${day}, ${order.slotStart}–${order.slotEnd}` },
+      { label: 'Where', value: order.address },
+      { label: 'Payment', value: order.paymentLabel },
+    ],
+  };
+}
+
+function getBillTable({ store, order, items }: OrderMailData): MailBlock {
+  const formatMoney = moneyFormatter(store.currency, 'en');
+  const itemRows = items.map(({ qty, unit, sellByWeight, name, amount }) => ({
+    label: `${qty} ${sellByWeight ? unit : '×'} ${name}`,
+    value: formatMoney(amount),
+  }));
+  return {
+    type: 'table',
+    rows: [
+      ...itemRows,
+      { label: 'Delivery', value: order.fee === 0 ? 'Free' : formatMoney(order.fee) },
+      { label: 'Total', value: formatMoney(order.total), bold: true },
+    ],
+  };
+}

@@ -1,0 +1,49 @@
+import type { Input, Output } from '@grocer/core/endpoint';
+import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import type { teamApi } from '@grocer/core/team/api';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { MemberContext } from '../../context';
+import { deviceTokens } from '../../db/tables/notices';
+import { type OrderRow, orders } from '../../db/tables/orders';
+import { transact, type Tx } from '../../db/transact';
+import { changeOrder } from '../orders/record-change';
+import { updateMembership } from './update-membership';
+
+/** The member's open orders keep their status and lose their rider, which also ends an active run. */
+export function removeMember(
+  ctx: MemberContext,
+  { userId }: Input<typeof teamApi.removeMember>,
+): Promise<Output<typeof teamApi.removeMember>> {
+  const storeId = ctx.store.id;
+  return transact(ctx, async (tx) => {
+    const member = await updateMembership(tx, { storeId, userId }, { active: false });
+    await tx
+      .delete(deviceTokens)
+      .where(and(eq(deviceTokens.storeId, storeId), eq(deviceTokens.userId, userId)));
+
+    const assignedOrders = await lockOpenOrders(tx, storeId, userId);
+    for (const order of assignedOrders) {
+      await changeOrder(tx, ctx, order, {
+        kind: 'unassigned',
+        note: member.name,
+        set: { riderId: null, riderName: null },
+      });
+    }
+    return { ...member, unassignedOrderCount: assignedOrders.length };
+  });
+}
+
+function lockOpenOrders(tx: Tx, storeId: string, riderId: string): Promise<OrderRow[]> {
+  return tx
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.storeId, storeId),
+        eq(orders.riderId, riderId),
+        inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
+      ),
+    )
+    .orderBy(orders.id)
+    .for('no key update');
+}
