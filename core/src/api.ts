@@ -17,6 +17,7 @@ import { shopApi } from './shop/api';
 import { stockApi } from './stock/api';
 import { storesApi } from './stores/api';
 import { teamApi } from './team/api';
+import { tillsApi } from './tills/api';
 import { trackingApi } from './tracking/api';
 import { walletApi } from './wallet/api';
 
@@ -41,6 +42,7 @@ export const api = {
   stock: stockApi,
   stores: storesApi,
   team: teamApi,
+  tills: tillsApi,
   tracking: trackingApi,
   wallet: walletApi,
 };

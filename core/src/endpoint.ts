@@ -3,8 +3,8 @@ import type { Role } from './team/roles';
 
 export const API_BASE = '/api/v1';
 
-/** Anyone, any signed-in user, or members of the store in the path who hold one of these roles. */
-export type Access = 'public' | 'user' | readonly Role[];
+/** Anyone, any signed-in user, a till key of the store in the path, or its members with one of these roles. */
+export type Access = 'public' | 'user' | 'till' | readonly Role[];
 
 export interface Endpoint {
   readonly summary: string;

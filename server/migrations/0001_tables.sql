@@ -23,6 +23,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "product_barcodes" (
+	"store_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"product_id" uuid NOT NULL,
+	CONSTRAINT "product_barcodes_store_id_code_pk" PRIMARY KEY("store_id","code")
+);
+--> statement-breakpoint
 CREATE TABLE "bundle_items" (
 	"store_id" uuid NOT NULL,
 	"bundle_id" uuid NOT NULL,
@@ -48,6 +55,8 @@ CREATE TABLE "product_types" (
 	"name" text NOT NULL,
 	"base_kind" text NOT NULL,
 	"sell_by_weight" boolean DEFAULT false NOT NULL,
+	"sort" integer DEFAULT 0 NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "product_types_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "product_types_kind" CHECK ("product_types"."base_kind" in ('grocery', 'produce', 'essential', 'packaged', 'bundle'))
 );
@@ -72,7 +81,7 @@ CREATE TABLE "products" (
 	"cost" bigint,
 	"shelf" text DEFAULT '' NOT NULL,
 	"barcodes" text[] DEFAULT '{}' NOT NULL,
-	"search_text" text NOT NULL,
+	"sort_name" text NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"writer" "xid8" DEFAULT pg_current_xact_id() NOT NULL,
@@ -384,7 +393,20 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_role" CHECK ("memberships"."role" in ('owner', 'staff', 'rider', 'customer'))
 );
 --> statement-breakpoint
+CREATE TABLE "till_keys" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "till_keys_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "till_keys_secret" UNIQUE("store_id","secret_hash")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_bundle" FOREIGN KEY ("store_id","bundle_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -421,15 +443,17 @@ ALTER TABLE "store_policies" ADD CONSTRAINT "store_policies_store_id_stores_id_f
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "till_keys" ADD CONSTRAINT "till_keys_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "categories_by_writer" ON "categories" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("store_id",lower("sku")) WHERE not "products"."archived";--> statement-breakpoint
-CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","search_text","id");--> statement-breakpoint
-CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_price" ON "products" USING btree ("store_id","price","id");--> statement-breakpoint
 CREATE INDEX "products_by_writer" ON "products" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { Role } from '@grocer/core/team/roles';
 import type { Database } from './db/connect';
 import type { IdempotentRequest } from './db/idempotency';
 import type { StoreRow } from './db/tables/stores';
+import type { TillKeyRow } from './db/tables/tills';
 import type { JobQueue } from './jobs/job';
 import type { Ports } from './ports';
 import type { SessionTokens } from './access/session-tokens';
@@ -18,6 +19,10 @@ export interface Services extends Ports {
 export interface PublicContext extends Services {
   clientAddress: string;
   idempotent?: IdempotentRequest | undefined;
+}
+
+export interface TillContext extends PublicContext {
+  tillKey: TillKeyRow;
 }
 
 export interface UserContext extends PublicContext {

@@ -18,6 +18,7 @@ import { shop } from './features/shop/feature';
 import { stock } from './features/stock/feature';
 import { stores } from './features/stores/feature';
 import { team } from './features/team/feature';
+import { tills } from './features/tills/feature';
 import { tracking } from './features/tracking/feature';
 import { wallet } from './features/wallet/feature';
 
@@ -41,6 +42,7 @@ export const features: Feature[] = [
   stock,
   stores,
   team,
+  tills,
   tracking,
   wallet,
 ];

@@ -1,21 +1,14 @@
 import { z } from 'zod';
 import { endpoint, nothing } from '../endpoint';
-import { id } from '../fields';
+import { id, requiredText } from '../fields';
 import { pageOf } from '../page';
 import { quantity } from '../quantity';
-import { MEMBERS, STAFF } from '../team/roles';
-import { category, categoryFields } from './category';
-import { BASE_KINDS } from './kinds';
+import { MEMBERS, OWNERS, STAFF } from '../team/roles';
+import { bulkUpdate } from './bulk-update';
+import { category, categoryFields, MAX_CATEGORIES } from './category';
 import { product, productFields } from './product';
 import { productQuery } from './product-query';
-
-const productType = z.object({
-  id,
-  name: z.string(),
-  baseKind: z.enum(BASE_KINDS),
-  sellByWeight: z.boolean(),
-});
-export type ProductType = z.output<typeof productType>;
+import { MAX_PRODUCT_TYPES, productType, productTypeFields } from './product-type';
 
 const branchId = id.optional();
 
@@ -27,6 +20,39 @@ export const catalogApi = {
     access: MEMBERS,
     input: nothing,
     output: pageOf(productType),
+  }),
+  createType: endpoint({
+    summary: 'Add a product type',
+    method: 'POST',
+    path: '/stores/:storeId/product-types',
+    access: OWNERS,
+    idempotent: true,
+    input: productTypeFields,
+    output: productType,
+  }),
+  updateType: endpoint({
+    summary: 'Change a product type',
+    method: 'PUT',
+    path: '/stores/:storeId/product-types/:typeId',
+    access: OWNERS,
+    input: productTypeFields,
+    output: productType,
+  }),
+  reorderTypes: endpoint({
+    summary: 'Set the order of product types',
+    method: 'PUT',
+    path: '/stores/:storeId/product-type-order',
+    access: OWNERS,
+    input: z.object({ ids: z.array(id).max(MAX_PRODUCT_TYPES) }),
+    output: pageOf(productType),
+  }),
+  deleteType: endpoint({
+    summary: 'Delete a product type that no product uses',
+    method: 'DELETE',
+    path: '/stores/:storeId/product-types/:typeId',
+    access: OWNERS,
+    input: nothing,
+    output: nothing,
   }),
   listCategories: endpoint({
     summary: 'List categories',
@@ -43,6 +69,30 @@ export const catalogApi = {
     access: STAFF,
     input: categoryFields,
     output: category,
+  }),
+  updateCategory: endpoint({
+    summary: 'Change a category',
+    method: 'PUT',
+    path: '/stores/:storeId/categories/:categoryId',
+    access: STAFF,
+    input: categoryFields,
+    output: category,
+  }),
+  reorderCategories: endpoint({
+    summary: 'Set the order of categories',
+    method: 'PUT',
+    path: '/stores/:storeId/category-order',
+    access: STAFF,
+    input: z.object({ ids: z.array(id).max(MAX_CATEGORIES) }),
+    output: pageOf(category),
+  }),
+  deleteCategory: endpoint({
+    summary: 'Delete a category. Its products are kept, with no category',
+    method: 'DELETE',
+    path: '/stores/:storeId/categories/:categoryId',
+    access: STAFF,
+    input: nothing,
+    output: nothing,
   }),
   listProducts: endpoint({
     summary: 'List or search products',
@@ -76,5 +126,30 @@ export const catalogApi = {
     access: STAFF,
     input: productFields.partial().extend({ branchId }),
     output: product,
+  }),
+  bulkUpdateProducts: endpoint({
+    summary: 'Change the price, category or active flag of many products',
+    method: 'PATCH',
+    path: '/stores/:storeId/products',
+    access: STAFF,
+    idempotent: true,
+    input: bulkUpdate,
+    output: z.object({ updatedCount: z.int() }),
+  }),
+  deleteProduct: endpoint({
+    summary: 'Delete a product. Existing orders keep it',
+    method: 'DELETE',
+    path: '/stores/:storeId/products/:productId',
+    access: STAFF,
+    input: nothing,
+    output: nothing,
+  }),
+  lookUpProduct: endpoint({
+    summary: 'Find the product with a barcode or, failing that, a SKU',
+    method: 'GET',
+    path: '/stores/:storeId/product-lookup',
+    access: STAFF,
+    input: z.object({ code: requiredText(100, 'Enter a barcode or SKU.'), branchId }),
+    output: z.object({ product: product.nullable() }),
   }),
 };

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id, requiredText } from '../fields';
 
+export const MAX_CATEGORIES = 2000;
+
 export const CATEGORY_ICONS = [
   'basket',
   'fruit',

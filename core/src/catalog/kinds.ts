@@ -8,3 +8,7 @@ export const BASE_KIND_LABELS: Record<BaseKind, string> = {
   packaged: 'Packaged goods',
   bundle: 'Bundles',
 };
+
+export function isBundle({ baseKind }: { baseKind: BaseKind }): boolean {
+  return baseKind === 'bundle';
+}

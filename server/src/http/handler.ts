@@ -17,6 +17,8 @@ export function handlerFor({ endpoint, action }: Route, services: Services): Han
     const input = await readInput(c);
     if (endpoint.idempotent && 'userId' in context) {
       context.idempotent = readIdempotency(c, context.userId, input);
+    } else if (endpoint.idempotent && 'tillKey' in context) {
+      context.idempotent = readIdempotency(c, context.tillKey.id, input);
     }
     const result = await action(context, input);
     if (endpoint.output === download) return sendFile(c, result as Download);

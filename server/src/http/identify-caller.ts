@@ -2,18 +2,25 @@ import type { Access } from '@grocer/core/endpoint';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context } from 'hono';
 import { checkMembership, checkSession, readToken } from '../access/check-access';
-import type { MemberContext, PublicContext, Services, UserContext } from '../context';
+import { authenticateTill } from '../access/till-keys';
+import type { MemberContext, PublicContext, Services, TillContext, UserContext } from '../context';
 import { readPathId } from './read-input';
 
 export async function identifyCaller(
   c: Context,
   access: Access,
   services: Services,
-): Promise<PublicContext | UserContext | MemberContext> {
+): Promise<PublicContext | TillContext | UserContext | MemberContext> {
   const clientAddress = readClientAddress(c, services.settings.proxyHops);
   if (access === 'public') return { ...services, clientAddress };
 
-  const claims = readToken(services, c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '');
+  const token = c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
+  if (access === 'till') {
+    const tillKey = await authenticateTill(services, readPathId(c, 'storeId'), token);
+    return { ...services, clientAddress, tillKey };
+  }
+
+  const claims = readToken(services, token);
   if (access === 'user') {
     await checkSession(services, claims);
     return { ...services, ...claims, clientAddress };

@@ -1,11 +1,15 @@
 import type { Endpoint, Input, Output } from '@grocer/core/endpoint';
-import type { MemberContext, PublicContext, UserContext } from '../context';
+import type { MemberContext, PublicContext, TillContext, UserContext } from '../context';
 
-type ContextFor<E extends Endpoint> = E['access'] extends 'public'
-  ? PublicContext
-  : E['access'] extends 'user'
-    ? UserContext
-    : MemberContext;
+interface ContextByAccess {
+  public: PublicContext;
+  user: UserContext;
+  till: TillContext;
+}
+
+type ContextFor<E extends Endpoint> = E['access'] extends keyof ContextByAccess
+  ? ContextByAccess[E['access']]
+  : MemberContext;
 
 export interface Route {
   endpoint: Endpoint;

@@ -34,22 +34,25 @@ describe.concurrent('every endpoint', () => {
     const { who, args } = sample;
     const shop = await openShop(site);
     const storeId = shop.store.id;
+    const { secret } = await shop.owner.call(api.tills.createKey, { name: 'Till' });
     const callers = {
       nobody: caller(site, { storeId }),
+      till: caller(site, { storeId, token: secret }),
       stranger: (await signIn(site)).at(storeId),
       ...Object.fromEntries(ROLES.map((role) => [role, shop[role]])),
     };
-    const expected = (name: string) => {
+    const getExpectedStatus = (name: string) => {
       if (who === 'public') return 200;
-      if (name === 'nobody') return 401;
+      if (who === 'till') return name === 'till' ? 200 : 401;
+      if (name === 'nobody' || name === 'till') return 401;
       if (who === 'user' || who.includes(name)) return 200;
       return name === 'stranger' ? 404 : 403;
     };
 
     for (const [name, person] of Object.entries(callers)) {
-      const actor = expected(name) === 200 && 'id' in person ? person : shop.owner;
+      const actor = getExpectedStatus(name) === 200 && 'id' in person ? person : shop.owner;
       const response = await person.send(endpoint, (await args?.(shop, actor)) ?? {});
-      expect(response.status, `${name}: ${await response.text()}`).toBe(expected(name));
+      expect(response.status, `${name}: ${await response.text()}`).toBe(getExpectedStatus(name));
     }
   });
 

@@ -2,7 +2,7 @@ import type { Person } from '@grocer/dev/fixtures/person';
 import type { Shop } from '@grocer/dev/fixtures/shop';
 
 export interface Sample {
-  who: 'public' | 'user' | string[];
+  who: 'public' | 'user' | 'till' | string[];
   /** Sets up and gives a request that succeeds for `person`. It is called again for each caller. */
   args?: (shop: Shop, person: Person) => object | Promise<object>;
 }

@@ -29,6 +29,8 @@ export const productTypes = pgTable(
     name: text().notNull(),
     baseKind: text({ enum: BASE_KINDS }).notNull(),
     sellByWeight: boolean().notNull().default(false),
+    sort: integer().notNull().default(0),
+    archived: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),
@@ -77,8 +79,8 @@ export const products = pgTable(
     cost: moneyColumn(),
     shelf: text().notNull().default(''),
     barcodes: text().array().notNull().default([]),
-    /** The name and then the SKU, folded: the sort key of lists. */
-    searchText: text().notNull(),
+    /** The folded name: the sort key of lists. */
+    sortName: text().notNull(),
     /** Deleted, but kept for the orders and movements that name it. */
     archived: boolean().notNull().default(false),
     updatedAt: instantColumn().notNull(),
@@ -99,8 +101,8 @@ export const products = pgTable(
     uniqueIndex('products_sku')
       .on(t.storeId, sql`lower(${t.sku})`)
       .where(sql`not ${t.archived}`),
-    index('products_by_name').on(t.storeId, t.searchText, t.id),
-    index('products_by_category').on(t.storeId, t.categoryId, t.searchText, t.id),
+    index('products_by_name').on(t.storeId, t.sortName, t.id),
+    index('products_by_category').on(t.storeId, t.categoryId, t.sortName, t.id),
     index('products_by_price').on(t.storeId, t.price, t.id),
     index('products_by_writer').on(t.storeId, t.writer),
     check('products_price', sql`${t.price} > 0`),

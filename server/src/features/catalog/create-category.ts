@@ -1,13 +1,15 @@
 import type { catalogApi } from '@grocer/core/catalog/api';
-import type { Category } from '@grocer/core/catalog/category';
+import { type Category, MAX_CATEGORIES } from '@grocer/core/catalog/category';
 import type { Input } from '@grocer/core/endpoint';
-import { sql } from 'drizzle-orm';
+import { Refusal } from '@grocer/core/refusal';
+import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { one } from '../../db/rows';
 import { categories } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
-import { refuseDuplicate } from '../../db/violations';
 import { announceChange } from '../../live/publish';
+import { refuseDuplicateCategoryName } from './refuse-duplicates';
+import { getNextSort } from './sort-order';
 
 export function createCategory(
   ctx: MemberContext,
@@ -15,12 +17,14 @@ export function createCategory(
 ): Promise<Category> {
   const storeId = ctx.store.id;
   return transact(ctx, async (tx) => {
-    const last = sql`(select coalesce(max(sort), 0) + 1 from ${categories} where store_id = ${storeId})`;
+    if ((await tx.$count(categories, eq(categories.storeId, storeId))) >= MAX_CATEGORIES) {
+      throw new Refusal('limit_reached', `A store can have at most ${MAX_CATEGORIES} categories.`);
+    }
     const rows = await tx
       .insert(categories)
-      .values({ ...input, storeId, sort: last })
+      .values({ ...input, storeId, sort: getNextSort(categories, storeId) })
       .returning()
-      .catch(refuseDuplicate('categories_name', 'You already have a category with this name.', 'name'));
+      .catch(refuseDuplicateCategoryName);
     announceChange(tx, storeId, 'catalog');
     return one(rows);
   });

@@ -2,18 +2,21 @@ import type { catalogApi } from '@grocer/core/catalog/api';
 import type { Product } from '@grocer/core/catalog/product';
 import type { Input } from '@grocer/core/endpoint';
 import { refuseFraction } from '@grocer/core/quantity';
-import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
 import { inserter } from '../../db/inserter';
 import { one } from '../../db/rows';
 import { products } from '../../db/tables/catalog';
+import { fold } from '../../db/text-match';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
 import { retainImages } from '../images/retain-images';
 import { moveStock } from '../stock/move-stock';
+import { refuseBundle } from '../stock/stock-lines';
 import { branchToChange } from '../stores/branches';
 import { getProduct } from './get-product';
-import { findProductType, refuseDuplicateSku, searchTextOf } from './product-rules';
+import { indexBarcodes } from './index-barcodes';
+import { lockProductType } from './lock-product-type';
+import { refuseDuplicateSku } from './refuse-duplicates';
 import { setBundleItems } from './set-bundle-items';
 
 const insertProducts = inserter(products);
@@ -26,16 +29,15 @@ export function createProduct(
   const at = ctx.clock.now();
 
   return transact(ctx, async (tx) => {
-    const type = await findProductType(tx, storeId, fields.typeId);
-    const row = { ...fields, storeId, searchText: searchTextOf(fields), updatedAt: at };
+    const type = await lockProductType(tx, storeId, fields.typeId, 'share');
+    const row = { ...fields, storeId, sortName: fold(fields.name), updatedAt: at };
     const product = one(await insertProducts(tx, [row]).catch(refuseDuplicateSku));
     await setBundleItems(tx, product, type, bundleItems);
     await retainImages(tx, storeId, product.images);
+    if (fields.barcodes) await indexBarcodes(tx, product, fields.barcodes);
 
     if (stock > 0) {
-      if (type.baseKind === 'bundle') {
-        throw new Refusal('invalid_input', "A bundle's stock comes from the products in it.", 'stock');
-      }
+      refuseBundle(type, 'stock');
       refuseFraction(stock, { ...type, name: product.name }, 'stock');
       await moveStock(tx, {
         storeId,

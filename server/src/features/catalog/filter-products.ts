@@ -23,7 +23,7 @@ export interface ProductFilters extends Pick<
 /** The columns of a row that any sort order depends on. */
 export interface SortKey {
   id: string;
-  searchText: string;
+  sortName: string;
   price: number;
 }
 
@@ -55,7 +55,7 @@ const STOCK_FILTERS: Record<StockStatus, SQL> = {
 };
 
 const SORTS: Record<ProductSort, { key: keyof SortKey; isDescending: boolean }> = {
-  name: { key: 'searchText', isDescending: false },
+  name: { key: 'sortName', isDescending: false },
   'price-low': { key: 'price', isDescending: false },
   'price-high': { key: 'price', isDescending: true },
   newest: { key: 'id', isDescending: true },

@@ -13,7 +13,7 @@ import { filterProducts, type ProductFilters } from './filter-products';
 import { pageByRelevance } from './page-by-relevance';
 import { productAsSeenBy } from './select-products';
 
-const sortKeySchema = z.object({ id, searchText: text(4000), price: z.int() });
+const sortKeySchema = z.object({ id, sortName: text(4000), price: z.int() });
 
 export function listProducts(ctx: MemberContext, query: ProductQuery): Promise<Page<Product>> {
   return findProducts(ctx, { storeId: ctx.store.id, role: ctx.role }, query);

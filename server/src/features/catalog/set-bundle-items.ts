@@ -1,5 +1,5 @@
-import type { ProductType } from '@grocer/core/catalog/api';
 import type { ProductQuantity } from '@grocer/core/catalog/product';
+import type { ProductType } from '@grocer/core/catalog/product-type';
 import { refuseFraction } from '@grocer/core/quantity';
 import { notFound, Refusal } from '@grocer/core/refusal';
 import { sumByProduct } from '@grocer/core/stock/demand';

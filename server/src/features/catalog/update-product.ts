@@ -1,4 +1,5 @@
 import type { catalogApi } from '@grocer/core/catalog/api';
+import { isBundle } from '@grocer/core/catalog/kinds';
 import type { Product } from '@grocer/core/catalog/product';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
@@ -6,11 +7,14 @@ import { and, eq, not } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { found } from '../../db/rows';
 import { products } from '../../db/tables/catalog';
+import { fold } from '../../db/text-match';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
 import { retainImages } from '../images/retain-images';
 import { getProduct } from './get-product';
-import { findProductType, refuseDuplicateSku, searchTextOf } from './product-rules';
+import { indexBarcodes } from './index-barcodes';
+import { lockProductType } from './lock-product-type';
+import { refuseDuplicateSku } from './refuse-duplicates';
 import { setBundleItems } from './set-bundle-items';
 
 export function updateProduct(
@@ -25,19 +29,20 @@ export function updateProduct(
       await tx.select().from(products).where(thisProduct).for('no key update'),
       'product',
     );
-    const oldType = await findProductType(tx, storeId, product.typeId);
-    const type = changes.typeId ? await findProductType(tx, storeId, changes.typeId) : oldType;
-    if ((type.baseKind === 'bundle') !== (oldType.baseKind === 'bundle')) {
+    const oldType = await lockProductType(tx, storeId, product.typeId, 'share');
+    const type = changes.typeId ? await lockProductType(tx, storeId, changes.typeId, 'share') : oldType;
+    if (isBundle(type) !== isBundle(oldType)) {
       throw new Refusal('invalid_input', "A product can't become a bundle, or stop being one.", 'typeId');
     }
 
     await tx
       .update(products)
-      .set({ ...changes, searchText: searchTextOf({ ...product, ...changes }), updatedAt: ctx.clock.now() })
+      .set({ ...changes, sortName: fold(changes.name ?? product.name), updatedAt: ctx.clock.now() })
       .where(thisProduct)
       .catch(refuseDuplicateSku);
     if (bundleItems) await setBundleItems(tx, product, type, bundleItems);
     if (changes.images) await retainImages(tx, storeId, changes.images);
+    if (changes.barcodes) await indexBarcodes(tx, product, changes.barcodes);
     announceChange(tx, storeId, 'catalog');
     return getProduct({ ...ctx, db: tx }, { productId, branchId });
   });

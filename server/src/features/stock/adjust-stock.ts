@@ -15,7 +15,8 @@ export function adjustStock(
   return transact(ctx, async (tx) => {
     const source = await getMovementSource(tx, ctx, input);
     const lines = await resolveStockLines(tx, source.storeId, [{ productId, qty: delta }], () => 'delta');
-    if (reason === 'restock') return one(await applyReceipt(tx, source, lines));
-    return one(await recordMovement(tx, { ...source, deltas: sumByProduct(lines), reason }));
+    const deltas = sumByProduct(lines);
+    if (reason === 'restock') return one(await applyReceipt(tx, source, deltas));
+    return one(await recordMovement(tx, { ...source, deltas, reason }));
   });
 }

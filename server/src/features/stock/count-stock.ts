@@ -1,4 +1,3 @@
-import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
 import { addQuantities, type Quantity } from '@grocer/core/quantity';
@@ -17,17 +16,17 @@ export function countStock(
 ): Promise<Page<StockChange>> {
   return transact(ctx, async (tx) => {
     const source = await getMovementSource(tx, ctx, input);
-    return wholeList(await applyCount(tx, source, await resolveStockLines(tx, source.storeId, items)));
+    const lines = await resolveStockLines(tx, source.storeId, items);
+    return wholeList(await applyCount(tx, source, sumByProduct(lines)));
   });
 }
 
-/** Sets stock to the counted quantity less unpicked demand. Lines for one product are summed. */
+/** Sets each product's stock to its quantity in `counts`, less unpicked demand. */
 export async function applyCount(
   tx: Tx,
   source: MovementSource,
-  lines: readonly ProductQuantity[],
+  counts: ReadonlyMap<string, Quantity>,
 ): Promise<StockChange[]> {
-  const counts = sumByProduct(lines);
   const productIds = [...counts.keys()];
   // Locking first means that a concurrent order or cancellation is in both figures, or in neither.
   const stock = await lockStockLevels(tx, source, productIds);

@@ -1,6 +1,6 @@
-import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
+import type { Quantity } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import type { stockApi, StockChange } from '@grocer/core/stock/api';
 import { sumByProduct } from '@grocer/core/stock/demand';
@@ -23,7 +23,8 @@ export function receiveStock(
       throw new Refusal('invalid_input', 'That date has passed.', `items.${expiredIndex}.useBy`);
     }
     const source = await getMovementSource(tx, ctx, input);
-    const changes = await applyReceipt(tx, source, await resolveStockLines(tx, source.storeId, items));
+    const lines = await resolveStockLines(tx, source.storeId, items);
+    const changes = await applyReceipt(tx, source, sumByProduct(lines));
     const lots = items.flatMap(({ useBy, ...item }) => (useBy ? [{ ...item, useBy }] : []));
     await addLots(tx, source, lots);
     return wholeList(changes);
@@ -33,9 +34,8 @@ export function receiveStock(
 export async function applyReceipt(
   tx: Tx,
   source: MovementSource,
-  lines: readonly ProductQuantity[],
+  deltas: ReadonlyMap<string, Quantity>,
 ): Promise<StockChange[]> {
-  const deltas = sumByProduct(lines);
   await settleLots(tx, source, [...deltas.keys()]);
   return recordMovement(tx, { ...source, deltas, reason: 'restock' });
 }

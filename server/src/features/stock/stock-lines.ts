@@ -1,4 +1,4 @@
-import type { BaseKind } from '@grocer/core/catalog/kinds';
+import { type BaseKind, isBundle } from '@grocer/core/catalog/kinds';
 import type { ProductQuantity } from '@grocer/core/catalog/product';
 import { refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
@@ -52,8 +52,8 @@ export async function resolveStockLines(
   return rows.map((row) => ({ ...row, qty: quantities.get(row.productId) ?? 0 }));
 }
 
-export function refuseBundle({ baseKind }: { baseKind: BaseKind }, field: string): void {
-  if (baseKind === 'bundle') {
+export function refuseBundle(product: { baseKind: BaseKind }, field: string): void {
+  if (isBundle(product)) {
     throw new Refusal('invalid_input', "A bundle's stock comes from the products in it.", field);
   }
 }
