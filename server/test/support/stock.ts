@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api } from '@grocer/core/api';
 import { DAY } from '@grocer/core/clock';
 import { SHOP } from '@grocer/dev/fixtures/places';
@@ -19,5 +20,5 @@ export async function listMoves(shop: Shop, product: { id: string }, branchId = 
 }
 
 export async function createSecondBranch(shop: Shop) {
-  return (await shop.owner.call(api.stores.createBranch, { ...SHOP, name: 'Station Road' })).id;
+  return (await shop.owner.call(api.stores.createBranch, { ...SHOP, name: `Branch ${randomUUID()}` })).id;
 }
