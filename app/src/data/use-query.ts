@@ -20,6 +20,8 @@ export interface QueryOptions {
   refetchOn?: Subject[];
   /** Shows the last answer while new arguments load, as a search does. */
   keepPrevious?: boolean;
+  /** Also polls, for a response that changes with time alone. */
+  refetchIntervalMs?: number;
 }
 
 export type QueryKey = [path: string, storeId: string | undefined, args: object];
@@ -42,6 +44,7 @@ export function useQuery<E extends Endpoint>(
 export function swrOptions(options: QueryOptions | undefined): SWRConfiguration {
   return {
     keepPreviousData: options?.keepPrevious,
+    refreshInterval: options?.refetchIntervalMs,
     dedupingInterval: 0,
     // The socket says when to look again.
     revalidateOnFocus: false,

@@ -1,22 +1,42 @@
-import { money } from '@grocer/core/money';
+import { type Money, money } from '@grocer/core/money';
 import type { Order } from '@grocer/core/orders/order';
+import { splitTenderedCash, suggestTenderedAmounts } from '@grocer/core/riders/cash';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { AmountRow } from '../../ui/AmountRow';
+import { useStore } from '../../data/current-store';
+import { useFormat } from '../../data/use-format';
+import { Banner } from '../../ui/Banner';
+import { Chips } from '../../ui/Chips';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { MoneyField } from '../../ui/form/NumberField';
+import { ToggleField } from '../../ui/form/ToggleField';
 import { useForm } from '../../ui/form/use-form';
-import { useAdvanceOrder } from './queries';
+import { LargeAmount, PaymentDue } from './PaymentDue';
 
-const cashTaken = z.object({ cashCollected: money });
+const cashForm = z.object({ tendered: money, isChangeKept: z.boolean() });
 
-export function CollectCashSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
-  const advance = useAdvanceOrder();
+interface CollectCashSheetProps {
+  order: Order;
+  onSubmit: (cashCollected: Money) => Promise<void>;
+  onClose: () => void;
+}
+
+export function CollectCashSheet({ order, onSubmit, onClose }: CollectCashSheetProps): ReactElement {
+  const format = useFormat();
+  const due = order.total;
   const form = useForm({
-    schema: cashTaken,
-    defaults: { cashCollected: order.total },
-    onSubmit: (cash) => advance({ ...cash, orderId: order.id, status: 'delivered' }).then(onClose),
+    schema: cashForm,
+    defaults: { tendered: due, isChangeKept: false },
+    onSubmit: (values) =>
+      onSubmit(values.isChangeKept ? values.tendered : splitTenderedCash(due, values.tendered).collected),
   });
+  const tendered = money.safeParse(useWatch({ control: form.control, name: 'tendered' })).data;
+  const { change, shortfall } = splitTenderedCash(due, tendered ?? due);
+  const suggestions = suggestTenderedAmounts(due, useStore().store.currency).map((value) => ({
+    value,
+    label: value === due ? 'Exact' : format.money(value),
+  }));
 
   return (
     <FormSheet
@@ -25,13 +45,30 @@ export function CollectCashSheet({ order, onClose }: { order: Order; onClose: ()
       submit={{ label: 'Mark delivered', large: true }}
       onClose={onClose}
     >
-      <AmountRow label="Cash to collect" amount={order.total} total />
-      <MoneyField
-        form={form}
-        name="cashCollected"
-        label="Cash collected"
-        hint="What you keep, after giving change."
+      <PaymentDue order={order} />
+      <MoneyField form={form} name="tendered" label="Cash received" />
+      <Chips
+        label="Usual amounts"
+        options={suggestions}
+        value={tendered}
+        onChange={(amount) => form.setValue('tendered', amount, { shouldValidate: true })}
       />
+      {shortfall > 0 ? (
+        <Banner
+          title={`${format.money(shortfall)} short`}
+          detail="Only the cash received is recorded as paid."
+        />
+      ) : (
+        <LargeAmount label="Change to give" amount={change} />
+      )}
+      {change > 0 && (
+        <ToggleField
+          form={form}
+          name="isChangeKept"
+          label="No change given"
+          hint={`Records all ${format.money(due + change)} as collected.`}
+        />
+      )}
     </FormSheet>
   );
 }

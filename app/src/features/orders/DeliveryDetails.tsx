@@ -1,20 +1,30 @@
 import type { Order } from '@grocer/core/orders/order';
-import { isOpen } from '@grocer/core/orders/status';
+import { isOpen, nextStatus } from '@grocer/core/orders/status';
 import Bike from 'lucide-react-native/icons/bike';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapIcon from 'lucide-react-native/icons/map';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { useOrderTracking } from '../tracking/queries';
+import { UnseenBadge } from '../tracking/UnseenBadge';
 import { AssignRiderButton } from './AssignRiderButton';
+import { CallButton } from './CallButton';
+import { DeliverButton } from './DeliverButton';
 
 export function DeliveryDetails({ order }: { order: Order }): ReactElement {
+  const go = useGo();
   const format = useFormat();
   const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
+  const isUnseen = useOrderTracking(order.id).data?.isUnseen;
+
   return (
     <Section title="Delivery">
       <RowGroup>
@@ -27,15 +37,37 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
           title={order.contactName ?? ''}
           subtitle={order.phone ?? ''}
           leading={<IconTile icon={User} />}
+          trailing={order.phone !== null && <CallButton phone={order.phone} iconOnly />}
         />
         <ListRow
           title={order.address ?? ''}
           subtitle={order.doorNote ?? ''}
           leading={<IconTile icon={MapPin} />}
+          trailing={
+            <Button
+              label="Open the map"
+              kind="secondary"
+              icon={MapIcon}
+              iconOnly
+              onPress={() => go.to('OrderMap', { orderId: order.id })}
+            />
+          }
         />
-        <ListRow title={order.riderName ?? 'No rider yet'} leading={<IconTile icon={Bike} />} />
+        <ListRow
+          title={order.riderName ?? 'No rider yet'}
+          leading={<IconTile icon={Bike} />}
+          trailing={isUnseen && <UnseenBadge />}
+        />
       </RowGroup>
-      {isOpen(order.status) && <AssignRiderButton order={order} kind="secondary" />}
+      <SecondaryAction order={order} />
     </Section>
   );
+}
+
+/** The delivery action that `NextStepButton` does not already offer. */
+function SecondaryAction({ order }: { order: Order }): ReactElement | null {
+  const status = nextStatus(order.status, useStore().store);
+  if (!isOpen(order.status) || (!order.riderId && status === 'out')) return null;
+  if (!order.riderId && status === 'delivered') return <DeliverButton order={order} kind="secondary" />;
+  return <AssignRiderButton order={order} kind="secondary" />;
 }

@@ -1,39 +1,37 @@
 import type { Order } from '@grocer/core/orders/order';
 import { type ForwardStatus, nextStatus } from '@grocer/core/orders/status';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { AssignRiderButton } from './AssignRiderButton';
-import { CollectCashSheet } from './CollectCashSheet';
+import { DeliverButton } from './DeliverButton';
 import { useAdvanceOrder } from './queries';
 
-const STEP_LABELS: Record<ForwardStatus, string> = {
+const STEP_LABELS: Record<Exclude<ForwardStatus, 'delivered'>, string> = {
   preparing: 'Accept',
   ready: 'Mark ready',
   out: 'Send out',
-  delivered: 'Delivered',
 };
 
-type NextStepButtonProps = { order: Order } & Pick<ButtonProps, 'kind' | 'large'>;
+type NextStepButtonProps = { order: Order } & Pick<ButtonProps, 'kind'>;
 
-/** The one thing to do next with an order. */
-export function NextStepButton({ order, ...look }: NextStepButtonProps): ReactElement | null {
-  const advance = useAdvanceOrder();
-  const [collecting, setCollecting] = useState(false);
+/** The action that advances `order` to its next status. */
+export function NextStepButton({ order, kind }: NextStepButtonProps): ReactElement | null {
+  const advanceOrder = useAdvanceOrder();
   const status = nextStatus(order.status, useStore().store);
 
   if (!status) return null;
-  if (status === 'out' && !order.riderId) return <AssignRiderButton order={order} {...look} />;
-  const takesCash = status === 'delivered' && order.paymentState === 'cod_due';
+  if ((status === 'out' || status === 'delivered') && !order.riderId)
+    return <AssignRiderButton order={order} kind={kind} />;
+  if (status === 'delivered') return <DeliverButton order={order} kind={kind} />;
+  const isCardUnpaid = order.paymentKind === 'card' && order.paymentState === 'pending';
   return (
-    <>
-      <Button
-        {...look}
-        writes
-        label={STEP_LABELS[status]}
-        onPress={() => (takesCash ? setCollecting(true) : advance({ orderId: order.id, status }))}
-      />
-      {collecting && <CollectCashSheet order={order} onClose={() => setCollecting(false)} />}
-    </>
+    <Button
+      kind={kind}
+      writes
+      disabled={isCardUnpaid}
+      label={isCardUnpaid ? 'Accept once paid' : STEP_LABELS[status]}
+      onPress={() => advanceOrder({ orderId: order.id, status })}
+    />
   );
 }

@@ -1,12 +1,10 @@
 import type { Order } from '@grocer/core/orders/order';
-import { isLate, isOpen } from '@grocer/core/orders/status';
+import { isOpen } from '@grocer/core/orders/status';
 import { plural } from '@grocer/core/words';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../data/use-format';
-import { useNow } from '../../data/use-now';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stack';
@@ -15,6 +13,7 @@ import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { PaymentBadge } from '../payments/PaymentBadge';
+import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { NextStepButton } from './NextStepButton';
 
 interface OrderCardProps {
@@ -26,7 +25,6 @@ interface OrderCardProps {
 export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const late = isLate(order, useNow());
 
   return (
     <Card
@@ -48,8 +46,11 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
         <Text size="small" muted>
           {format.slot(order)} · {plural(order.items.length, 'item')}
         </Text>
+        <Text size="small" muted numberOfLines={1}>
+          {order.cancelReason ?? order.address}
+        </Text>
         <Row wrap gap="xs" style={styles.badges}>
-          {late && <Badge label="Late" tone="red" icon={AlarmClock} />}
+          <ArrivalBadge order={order} />
           <PaymentBadge order={order} />
           {order.riderName !== null && <Badge label={order.riderName} icon={Bike} />}
         </Row>

@@ -6,6 +6,8 @@ import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { PaymentBadge } from '../payments/PaymentBadge';
+import { ArrivalBadge } from '../tracking/ArrivalBadge';
+import { OrderMap } from '../tracking/OrderMap';
 import { CancelOrderButton } from './CancelOrderButton';
 import { DeliveryDetails } from './DeliveryDetails';
 import { NextStepButton } from './NextStepButton';
@@ -33,10 +35,12 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <Row wrap>
         <StatusBadge status={order.status} />
         <PaymentBadge order={order} />
+        <ArrivalBadge order={order} />
       </Row>
       {order.cancelReason !== null && (
         <Banner tone="neutral" title="Why it was cancelled" detail={order.cancelReason} />
       )}
+      <OrderMap order={order} />
       <DeliveryDetails order={order} />
       <OrderItems order={order} />
       <Timeline orderId={order.id} />

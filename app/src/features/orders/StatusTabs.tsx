@@ -2,6 +2,7 @@ import type { OrderFilters } from '@grocer/core/orders/api';
 import { ORDER_STATUSES, type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
+import { useStore } from '../../data/current-store';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -22,15 +23,18 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
   const theme = useTheme();
   const styles = useStyles();
   const counts = useOrderCounts(filters).data;
+  // Orders that were ready before the store began to skip the step keep the tab until they leave.
+  const isReadyHidden = useStore().store.workflowSkipReady && !counts?.ready;
+  const statuses = ORDER_STATUSES.filter((status) => status !== 'ready' || !isReadyHidden);
 
-  function label(status: OrderStatus, focused: boolean): ReactElement {
+  function renderLabel(status: OrderStatus, focused: boolean): ReactElement {
     const count = counts?.[status];
     return (
       <Row>
         <Text size="small" bold numberOfLines={1} color={focused ? theme.accent : theme.muted}>
           {TAB_LABELS[status]}
         </Text>
-        {count ? <Badge label={String(count)} tone={STATUS_LOOKS[status].tone} /> : null}
+        {count ? <Badge label={count.toLocaleString('en')} tone={STATUS_LOOKS[status].tone} /> : null}
       </Row>
     );
   }
@@ -47,14 +51,14 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
         tabBarIndicatorStyle: styles.indicator,
       }}
     >
-      {ORDER_STATUSES.map((status) => (
+      {statuses.map((status) => (
         <Tab.Screen
           key={status}
           name={status}
           options={{
             title: 'Orders',
             tabBarAccessibilityLabel: `${TAB_LABELS[status]}, ${counts?.[status] ?? 0}`,
-            tabBarLabel: ({ focused }) => label(status, focused),
+            tabBarLabel: ({ focused }) => renderLabel(status, focused),
           }}
         >
           {() => children(status)}

@@ -11,6 +11,7 @@ declare module '../../navigation/routes' {
   }
   interface ScreenParams {
     Order: { orderId: string };
+    OrderMap: { orderId: string };
   }
 }
 
@@ -35,6 +36,13 @@ export const orders: Feature = {
       path: 'orders/:orderId',
       roles: STAFF,
       load: async () => (await import('./OrderScreen')).OrderScreen,
+    },
+    {
+      name: 'OrderMap',
+      title: 'Map',
+      path: 'orders/:orderId/map',
+      roles: STAFF,
+      load: async () => (await import('./OrderMapScreen')).OrderMapScreen,
     },
   ],
 };

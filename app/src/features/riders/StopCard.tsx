@@ -1,0 +1,73 @@
+import type { Stop } from '@grocer/core/riders/api';
+import { plural } from '@grocer/core/words';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { Card, Divider } from '../../ui/Card';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
+import { CallButton } from '../orders/CallButton';
+import { PaymentDue } from '../orders/PaymentDue';
+import { ArrivalBadge } from '../tracking/ArrivalBadge';
+import { NavigateButton } from './NavigateButton';
+
+/** Everything that a rider needs to reach one door. */
+export function StopCard({
+  stop: { order, expectedAt },
+  title,
+}: {
+  stop: Stop;
+  title: string;
+}): ReactElement {
+  const format = useFormat();
+  const styles = useStyles();
+  const noteColor = useTheme().tones.blue.ink;
+  const { lat, lng, phone, doorNote } = order;
+
+  return (
+    <Card role="region" aria-label={title}>
+      <Row justify="space-between" wrap>
+        <Text bold muted>
+          {title} · #{order.number}
+        </Text>
+        <ArrivalBadge order={order} expectedAt={expectedAt} />
+      </Row>
+      <Stack gap="xs">
+        <Text size="display">{order.address}</Text>
+        <Text bold>{order.contactName}</Text>
+        <Text muted>
+          {format.slot(order)} · {plural(order.items.length, 'item')}
+        </Text>
+      </Stack>
+      {doorNote ? (
+        <Row pad="md" gap="md" style={styles.doorNote}>
+          <DoorOpen size={24} color={noteColor} />
+          <Text bold color={noteColor}>
+            {doorNote}
+          </Text>
+        </Row>
+      ) : null}
+      <Row wrap>
+        {lat !== null && lng !== null && (
+          <Stack style={styles.action}>
+            <NavigateButton destination={{ lat, lng }} />
+          </Stack>
+        )}
+        {phone !== null && (
+          <Stack style={styles.action}>
+            <CallButton phone={phone} large />
+          </Stack>
+        )}
+      </Row>
+      <Divider />
+      <PaymentDue order={order} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  doorNote: { borderRadius: radius.control, backgroundColor: theme.tones.blue.tint },
+  action: { flexGrow: 1 },
+}));

@@ -1,0 +1,29 @@
+import { getMinutesLate } from '@grocer/core/dispatch/lateness';
+import type { OrderSummary } from '@grocer/core/orders/order';
+import { isLate } from '@grocer/core/orders/status';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { useNow } from '../../data/use-now';
+import { Badge } from '../../ui/Badge';
+
+interface ArrivalBadgeProps {
+  order: Pick<OrderSummary, 'status' | 'slotStartsAt' | 'slotEndsAt'>;
+  expectedAt?: string | null;
+}
+
+/** Shows `expectedAt`, in red if it misses the slot. Without it, shows only that an order is already late. */
+export function ArrivalBadge({ order, expectedAt }: ArrivalBadgeProps): ReactElement | null {
+  const format = useFormat();
+  const now = useNow();
+  if (!expectedAt) return isLate(order, now) ? <Badge label="Late" tone="red" icon={AlarmClock} /> : null;
+
+  const time = format.time(expectedAt);
+  const minutesLate = getMinutesLate(expectedAt, order.slotEndsAt);
+  return minutesLate > 0 ? (
+    <Badge label={`${time} · ${minutesLate} min late`} tone="red" icon={AlarmClock} />
+  ) : (
+    <Badge label={`About ${time}`} icon={Clock} />
+  );
+}
