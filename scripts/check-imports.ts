@@ -1,6 +1,6 @@
 import { cruise, format, type IForbiddenRuleType } from 'dependency-cruiser';
 
-const WORKSPACES = ['core', 'server', 'app', 'dev', 'e2e'];
+const WORKSPACES = ['core', 'server', 'app', 'dev', 'e2e', 'bench'];
 
 const rules: IForbiddenRuleType[] = [
   { name: 'core-stands-alone', from: { path: '^core/' }, to: { path: '^(server|app|dev|e2e|bench)/' } },

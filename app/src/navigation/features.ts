@@ -12,6 +12,7 @@ import { orders } from '../features/orders/feature';
 import { payments } from '../features/payments/feature';
 import { purchases } from '../features/purchases/feature';
 import { riders } from '../features/riders/feature';
+import { search } from '../features/search/feature';
 import { shop } from '../features/shop/feature';
 import { stock } from '../features/stock/feature';
 import { stores } from '../features/stores/feature';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   payments,
   purchases,
   riders,
+  search,
   shop,
   stock,
   stores,

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import type { IndexedCategory, Term } from './document';
 import type { Match } from './match-documents';
 import type { Expansion } from './vocabulary';
@@ -10,8 +11,8 @@ interface CategoryTally {
 
 const CATEGORY_WEIGHT = 2;
 const SALES_WEIGHT = 0.5;
-const TERM_FREQUENCY_WEIGHT = 1;
-const REPEAT_PENALTY = 6;
+const READING_WEIGHT = 0.7;
+const REPEAT_PENALTY = 4;
 
 /** Adds the signals that depend on the whole result set to each score in `matches`. */
 export function rankMatches(
@@ -25,7 +26,7 @@ export function rankMatches(
     match.score +=
       (categoryScores.get(category) ?? 0) + SALES_WEIGHT * Math.log1p(orderCounts.get(productId) ?? 0);
   }
-  interleaveInferredTerms(matches);
+  interleaveInferredTerms(matches, expansions);
 }
 
 export function compareByScore(a: Match, b: Match): number {
@@ -59,15 +60,25 @@ function scoreCategories(matches: Match[], expansions: Expansion[]): Map<Indexed
   return scores;
 }
 
-/** A prefix or a typo is ambiguous, so the first results cover several of its readings. */
-function interleaveInferredTerms(matches: Match[]): void {
-  const repeatCounts = new Map<Term, number>();
+/**
+ * A prefix or a typo is ambiguous, so the first results cover several of its readings. The best match of
+ * each reading is scored mostly by how likely that reading is, and each further match is penalized.
+ */
+function interleaveInferredTerms(matches: Match[], expansions: Expansion[]): void {
+  const readings = new Map<Term, { offset: number; matchCount: number }>();
   for (const match of matches.sort(compareByScore)) {
     const term = match.inferredTerm;
     if (!term) continue;
-    const repeatCount = repeatCounts.get(term) ?? 0;
-    repeatCounts.set(term, repeatCount + 1);
-    match.score +=
-      TERM_FREQUENCY_WEIGHT * Math.log(term.documents.length) - REPEAT_PENALTY * Math.log1p(repeatCount);
+    const reading = readings.get(term) ?? {
+      offset: READING_WEIGHT * (scoreReading(term, expansions) - match.score),
+      matchCount: 0,
+    };
+    readings.set(term, reading);
+    reading.matchCount++;
+    match.score += reading.offset - REPEAT_PENALTY * Math.log(reading.matchCount);
   }
+}
+
+function scoreReading(term: Term, expansions: Expansion[]): number {
+  return Math.log(term.documents.length) - sumBy(expansions, (expansion) => expansion.get(term) ?? 0);
 }

@@ -1,4 +1,5 @@
 import measureDistance from 'damerau-levenshtein';
+import { doubleMetaphone } from 'double-metaphone';
 import type { Term } from './document';
 import { isCode } from './tokenize';
 
@@ -18,8 +19,12 @@ interface Entry {
 const MIN_LENGTH = 3;
 const MAX_LENGTH = 30;
 const MAX_COST_PER_LETTER = 0.5;
+/** A correction that costs this much more than the best one is noise. */
+const MAX_COST_SPREAD = 1.1;
 /** Swapped and doubled letters are common typos. */
 const SAME_LETTERS_DISCOUNT = 0.3;
+/** So is spelling by sound. */
+const SAME_SOUND_FACTOR = 0.65;
 /** A wrong first letter is a rare typo. */
 const FIRST_LETTER_COST = 0.4;
 
@@ -35,15 +40,20 @@ export class SpellChecker {
   findCorrections(token: string, maxEdits: number): Correction[] {
     if (!isCorrectable(token)) return [];
     const tokenMask = getLetterMask(token);
-    return this.#findCandidates(token, maxEdits).flatMap(({ spelling, term, letterMask }) => {
+    const [tokenSound] = doubleMetaphone(token);
+    const corrections = this.#findCandidates(token, maxEdits).flatMap(({ spelling, term, letterMask }) => {
       const editCount = measureDistance(token, spelling).steps;
+      if (editCount === 0 || editCount > maxEdits) return [];
+      const soundsAlike = tokenSound !== '' && doubleMetaphone(spelling).includes(tokenSound);
       const cost =
-        editCount -
+        editCount * (soundsAlike ? SAME_SOUND_FACTOR : 1) -
         (letterMask === tokenMask ? SAME_LETTERS_DISCOUNT : 0) +
         (spelling[0] === token[0] ? 0 : FIRST_LETTER_COST);
-      const isClose = editCount > 0 && editCount <= maxEdits && cost <= token.length * MAX_COST_PER_LETTER;
-      return isClose ? [{ spelling, term, cost }] : [];
+      return [{ spelling, term, cost }];
     });
+    const bestCost = Math.min(...corrections.map(({ cost }) => cost));
+    const maxCost = Math.min(token.length * MAX_COST_PER_LETTER, bestCost + MAX_COST_SPREAD);
+    return corrections.filter(({ cost }) => cost <= maxCost);
   }
 
   /** A cheap lower bound: each surplus character, and each letter absent from the other word, takes an edit. */
