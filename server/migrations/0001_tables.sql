@@ -1,5 +1,68 @@
 CREATE SCHEMA "order_numbers";
 --> statement-breakpoint
+CREATE TABLE "customer_rollups" (
+	"store_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"date" date NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	CONSTRAINT "customer_rollups_pk" PRIMARY KEY("store_id","period","date","branch_id","customer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "first_deliveries" (
+	"store_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "first_deliveries_store_id_customer_id_pk" PRIMARY KEY("store_id","customer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "placement_rollups" (
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"hour" integer NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"order_count" integer NOT NULL,
+	CONSTRAINT "placement_rollups_pk" PRIMARY KEY("store_id","date","hour","branch_id","status")
+);
+--> statement-breakpoint
+CREATE TABLE "product_rollups" (
+	"store_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"date" date NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "product_rollups_pk" PRIMARY KEY("store_id","product_id","period","date","branch_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rollup_queue" (
+	"store_id" uuid NOT NULL,
+	"id" bigserial NOT NULL,
+	"order_id" uuid NOT NULL,
+	"is_closing" boolean NOT NULL,
+	"revenue_delta" bigint NOT NULL,
+	"refunded_delta" bigint NOT NULL,
+	CONSTRAINT "rollup_queue_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rollup_states" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"time_zone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sales_rollups" (
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	"revenue" bigint NOT NULL,
+	"refunded" bigint NOT NULL,
+	CONSTRAINT "sales_rollups_store_id_date_branch_id_pk" PRIMARY KEY("store_id","date","branch_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -405,6 +468,7 @@ CREATE TABLE "till_keys" (
 	CONSTRAINT "till_keys_secret" UNIQUE("store_id","secret_hash")
 );
 --> statement-breakpoint
+ALTER TABLE "rollup_states" ADD CONSTRAINT "rollup_states_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_bundle" FOREIGN KEY ("store_id","bundle_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,6 +508,7 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOR
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "till_keys" ADD CONSTRAINT "till_keys_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "product_rollups_by_amount" ON "product_rollups" USING btree ("store_id","period","date","branch_id","amount");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint

@@ -1,1 +1,67 @@
-export const dashboardApi = {};
+import { z } from 'zod';
+import { endpoint, nothing } from '../endpoint';
+import { calendarDate, id } from '../fields';
+import { orderStatus } from '../orders/order';
+import { pageOf } from '../page';
+import { STAFF } from '../team/roles';
+
+const branchFilter = z.object({ branchId: id.optional() });
+const countsByStatus = z.partialRecord(orderStatus, z.int());
+
+const overview = z.object({
+  /** Today in the store's time zone. */
+  date: calendarDate,
+  /** New orders for any date. */
+  newCount: z.int(),
+  lateByStatus: countsByStatus,
+  /** Orders whose slot is today. */
+  todayByStatus: countsByStatus,
+  /** The totals of the orders delivered today, less their refunds. */
+  revenue: z.int(),
+  /** The revenue of the same weekday last week, up to the same time of day. */
+  lastWeekRevenue: z.int(),
+  /** The totals of the open orders whose slot is today. */
+  openTotal: z.int(),
+});
+export type Overview = z.output<typeof overview>;
+
+/** Counts active products. `lowCount` includes `outCount`. */
+const stockAlert = z.object({ branchId: id, branchName: z.string(), lowCount: z.int(), outCount: z.int() });
+export type StockAlert = z.output<typeof stockAlert>;
+
+const setupProgress = z.object({
+  hasProductInStock: z.boolean(),
+  hasZone: z.boolean(),
+  hasSlot: z.boolean(),
+  isOpen: z.boolean(),
+  hasPaymentMethod: z.boolean(),
+  hasOrder: z.boolean(),
+});
+export type SetupProgress = z.output<typeof setupProgress>;
+
+export const dashboardApi = {
+  getOverview: endpoint({
+    summary: "Get today's orders and revenue, and the orders that need attention",
+    method: 'GET',
+    path: '/stores/:storeId/dashboard',
+    access: STAFF,
+    input: branchFilter,
+    output: overview,
+  }),
+  listStockAlerts: endpoint({
+    summary: 'Count the products that are low or out of stock, for each branch that has any',
+    method: 'GET',
+    path: '/stores/:storeId/dashboard/stock',
+    access: STAFF,
+    input: branchFilter,
+    output: pageOf(stockAlert),
+  }),
+  getSetupProgress: endpoint({
+    summary: 'Get which requirements for taking an order are met, at the branch that meets the most',
+    method: 'GET',
+    path: '/stores/:storeId/dashboard/setup',
+    access: STAFF,
+    input: nothing,
+    output: setupProgress,
+  }),
+};

@@ -48,7 +48,7 @@ const FILTERS = {
 };
 const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];
 
-const STOCK_FILTERS: Record<StockStatus, SQL> = {
+export const STOCK_FILTERS: Record<StockStatus, SQL> = {
   in: sql`${sellableStock} > 0`,
   low: sql`${sellableStock} <= ${products.lowStock}`,
   out: sql`${sellableStock} <= 0`,

@@ -6,6 +6,7 @@ import { one } from '../../db/rows';
 import { orderEvents, type OrderRow, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
+import { queueRollupChange } from '../analytics/queue-rollup-change';
 import { syncStop } from '../runs/sync-stop';
 import { summarise } from './present-order';
 import { orderAudience } from './visibility';
@@ -46,6 +47,7 @@ export async function changeOrder(
   );
   await addToTimeline(tx, actor, order, change);
   await syncStop(tx, before, order);
+  await queueRollupChange(tx, before, order);
 
   const old = summarise(before);
   publish(tx, orderAudience(order), { table: 'orders', eventType: 'UPDATE', new: summarise(order), old });

@@ -5,12 +5,12 @@ import { one } from '../../db/rows';
 import { orderNumbers } from '../../db/tables/stores';
 
 // A sequence may leave a gap, but a counter row would make every checkout in a store wait its turn.
-function sequenceName(storeId: string): string {
+export function getSequenceName(storeId: string): string {
   return `${orderNumbers.schemaName}."${storeId}"`;
 }
 
 export async function startOrderNumbers(tx: Db, storeId: string): Promise<void> {
-  await tx.execute(sql`create sequence ${sql.raw(sequenceName(storeId))} as integer start 1001`);
+  await tx.execute(sql`create sequence ${sql.raw(getSequenceName(storeId))} as integer start 1001`);
 }
 
 const selectNext = prepared((db) =>
@@ -20,5 +20,5 @@ const selectNext = prepared((db) =>
 );
 
 export async function nextOrderNumber(tx: Db, storeId: string): Promise<number> {
-  return one(await selectNext(tx, { name: sequenceName(storeId) })).number;
+  return one(await selectNext(tx, { name: getSequenceName(storeId) })).number;
 }

@@ -1,0 +1,70 @@
+import { sql } from 'drizzle-orm';
+import {
+  customerRollups,
+  firstDeliveries,
+  placementRollups,
+  productRollups,
+  type rollupQueue,
+  salesRollups,
+} from '../../db/tables/analytics';
+import { orderItems, type OrderRow } from '../../db/tables/orders';
+import type { Tx } from '../../db/transact';
+import { getLocalTime } from './calendar';
+
+export type RollupChange = Omit<typeof rollupQueue.$inferSelect, 'storeId' | 'id'> &
+  Pick<OrderRow, 'status' | 'branchId' | 'customerId' | 'createdAt' | 'deliveredAt'>;
+
+/** Adds `changes` to every rollup. An order's lines are read once, when it closes. */
+export async function applyRollupChanges(
+  tx: Tx,
+  { storeId, timeZone }: { storeId: string; timeZone: string },
+  changes: RollupChange[],
+): Promise<void> {
+  const records = changes.map(({ createdAt, deliveredAt, ...change }) => {
+    const { date: placedDate, hour: placedHour } = getLocalTime(createdAt, timeZone);
+    const deliveredDate = deliveredAt && getLocalTime(deliveredAt, timeZone).date;
+    return { ...change, storeId, placedDate, placedHour, deliveredDate };
+  });
+
+  await tx.execute(sql`
+    with change as (
+      select * from json_to_recordset(${JSON.stringify(records)}) as record (
+        "storeId" uuid, "orderId" uuid, "branchId" uuid, "customerId" uuid, status text, "isClosing" boolean,
+        "revenueDelta" bigint, "refundedDelta" bigint, "placedDate" date, "placedHour" int, "deliveredDate" date)
+    ), delivery as (
+      select * from change where "isClosing" and status = 'delivered'
+    ), delivery_period as (
+      select delivery.*, period, date_trunc(period, "deliveredDate"::timestamp)::date as start
+      from delivery, (values ('day'), ('month')) as periods (period)
+    ), placements as (
+      insert into ${placementRollups} as existing (store_id, date, hour, branch_id, status, order_count)
+      select "storeId", "placedDate", "placedHour", "branchId", status, count(*)
+      from change where "isClosing" group by 1, 2, 3, 4, 5
+      on conflict (store_id, date, hour, branch_id, status) do update
+      set order_count = existing.order_count + excluded.order_count
+    ), sales as (
+      insert into ${salesRollups} as existing (store_id, date, branch_id, order_count, revenue, refunded)
+      select "storeId", "deliveredDate", "branchId",
+        count(*) filter (where "isClosing"), sum("revenueDelta"), sum("refundedDelta")
+      from change where status = 'delivered' group by 1, 2, 3
+      on conflict (store_id, date, branch_id) do update
+      set order_count = existing.order_count + excluded.order_count,
+        revenue = existing.revenue + excluded.revenue, refunded = existing.refunded + excluded.refunded
+    ), product_sales as (
+      insert into ${productRollups} as existing (store_id, product_id, period, date, branch_id, qty, amount)
+      select "storeId", item.product_id, period, start, "branchId", sum(item.qty), sum(item.amount)
+      from delivery_period join ${orderItems} item on (item.store_id, item.order_id) = ("storeId", "orderId")
+      group by 1, 2, 3, 4, 5
+      on conflict (store_id, product_id, period, date, branch_id) do update
+      set qty = existing.qty + excluded.qty, amount = existing.amount + excluded.amount
+    ), customer_orders as (
+      insert into ${customerRollups} as existing (store_id, period, date, branch_id, customer_id, order_count)
+      select "storeId", period, start, "branchId", "customerId", count(*)
+      from delivery_period where "customerId" is not null group by 1, 2, 3, 4, 5
+      on conflict (store_id, period, date, branch_id, customer_id) do update
+      set order_count = existing.order_count + excluded.order_count
+    )
+    insert into ${firstDeliveries} as existing (store_id, customer_id, date)
+    select "storeId", "customerId", min("deliveredDate") from delivery where "customerId" is not null group by 1, 2
+    on conflict (store_id, customer_id) do update set date = excluded.date where excluded.date < existing.date`);
+}

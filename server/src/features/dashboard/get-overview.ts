@@ -1,0 +1,66 @@
+import type { dashboardApi, Overview } from '@grocer/core/dashboard/api';
+import type { Input } from '@grocer/core/endpoint';
+import type { Money } from '@grocer/core/money';
+import { isOpen, ORDER_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
+import { and, between, count, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import { DateTime } from 'luxon';
+import type { MemberContext } from '../../context';
+import { orders } from '../../db/tables/orders';
+import { getBranchScope, isInBranches } from '../analytics/report-scope';
+
+interface StatusTotal {
+  status: OrderStatus;
+  orderCount: number;
+  netTotal: Money;
+}
+
+export async function getOverview(
+  ctx: MemberContext,
+  { branchId }: Input<typeof dashboardApi.getOverview>,
+): Promise<Overview> {
+  const scope = await getBranchScope(ctx, branchId);
+  const now = DateTime.fromJSDate(ctx.clock.now(), { zone: scope.timeZone });
+  const date = now.toFormat('yyyy-MM-dd');
+
+  function sumByStatus(condition: SQL | undefined): Promise<StatusTotal[]> {
+    return ctx.db
+      .select({
+        status: orders.status,
+        orderCount: count(),
+        netTotal: sql`sum(${orders.total} - ${orders.refunded})`.mapWith(Number),
+      })
+      .from(orders)
+      .where(and(isInBranches(orders, scope), condition))
+      .groupBy(orders.status);
+  }
+
+  const dueToday = await sumByStatus(eq(orders.slotDate, date));
+  return {
+    date,
+    todayByStatus: getCounts(dueToday),
+    openTotal: getNetTotal(dueToday.filter(({ status }) => isOpen(status))),
+    newCount: getCounts(await sumByStatus(eq(orders.status, 'new'))).new ?? 0,
+    lateByStatus: getCounts(await sumByStatus(isLateAt(now))),
+    revenue: getNetTotal(await sumByStatus(isDeliveredSinceMidnight(now))),
+    lastWeekRevenue: getNetTotal(await sumByStatus(isDeliveredSinceMidnight(now.minus({ weeks: 1 })))),
+  };
+}
+
+/** The SQL form of `isLate`. */
+function isLateAt(now: DateTime): SQL | undefined {
+  const deadline = sql`case when ${orders.status} = 'out' then ${orders.slotEndsAt} else ${orders.slotStartsAt} end`;
+  return and(inArray(orders.status, ORDER_STATUSES.filter(isOpen)), lt(deadline, now.toJSDate()));
+}
+
+function isDeliveredSinceMidnight(end: DateTime): SQL {
+  return between(orders.deliveredAt, end.startOf('day').toJSDate(), end.toJSDate());
+}
+
+function getCounts(totals: StatusTotal[]): Overview['todayByStatus'] {
+  return Object.fromEntries(totals.map(({ status, orderCount }) => [status, orderCount]));
+}
+
+function getNetTotal(totals: StatusTotal[]): Money {
+  return sumBy(totals, ({ netTotal }) => netTotal);
+}

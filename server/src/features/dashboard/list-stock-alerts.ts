@@ -1,0 +1,43 @@
+import type { dashboardApi, StockAlert } from '@grocer/core/dashboard/api';
+import type { Input } from '@grocer/core/endpoint';
+import { type Page, wholeList } from '@grocer/core/page';
+import { and, count, eq, not, sql } from 'drizzle-orm';
+import type { MemberContext } from '../../context';
+import type { Db } from '../../db/connect';
+import { one } from '../../db/rows';
+import { products, productTypes } from '../../db/tables/catalog';
+import { stockLevels } from '../../db/tables/stock';
+import type { BranchRow } from '../../db/tables/stores';
+import { getBranchScope } from '../analytics/report-scope';
+import { STOCK_FILTERS } from '../catalog/filter-products';
+
+export async function listStockAlerts(
+  ctx: MemberContext,
+  { branchId }: Input<typeof dashboardApi.listStockAlerts>,
+): Promise<Page<StockAlert>> {
+  const { branches } = await getBranchScope(ctx, branchId);
+  const alerts = await Promise.all(branches.map((branch) => countLowStock(ctx.db, branch)));
+  return wholeList(alerts.filter(({ lowCount }) => lowCount > 0));
+}
+
+/** Uses the product list's own filters, so that each count equals the length of the list that it opens. */
+async function countLowStock(db: Db, { storeId, id: branchId, name }: BranchRow): Promise<StockAlert> {
+  const rows = await db
+    .select({
+      lowCount: count(),
+      outCount: sql`count(*) filter (where ${STOCK_FILTERS.out})`.mapWith(Number),
+    })
+    .from(products)
+    .innerJoin(productTypes, and(eq(productTypes.storeId, storeId), eq(productTypes.id, products.typeId)))
+    .leftJoin(
+      stockLevels,
+      and(
+        eq(stockLevels.storeId, storeId),
+        eq(stockLevels.branchId, branchId),
+        eq(stockLevels.productId, products.id),
+      ),
+    )
+    .where(and(eq(products.storeId, storeId), products.active, not(products.archived), STOCK_FILTERS.low))
+    .execute({ branchId });
+  return { branchId, branchName: name, ...one(rows) };
+}
