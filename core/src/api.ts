@@ -1,6 +1,7 @@
 import { addressesApi } from './addresses/api';
 import { analyticsApi } from './analytics/api';
 import { authApi } from './auth/api';
+import { billingApi } from './billing/api';
 import { cardsApi } from './cards/api';
 import { cartApi } from './cart/api';
 import { catalogApi } from './catalog/api';
@@ -26,6 +27,7 @@ export const api = {
   addresses: addressesApi,
   analytics: analyticsApi,
   auth: authApi,
+  billing: billingApi,
   cards: cardsApi,
   cart: cartApi,
   catalog: catalogApi,

@@ -17,3 +17,20 @@ export function scaleHalfUp(value: number, numerator: number, denominator: numbe
 export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+/** Splits the integer `total` among `items` in proportion to their weights. The shares add up to `total` exactly. */
+export function allocateProportionally<Item>(
+  total: number,
+  items: readonly Item[],
+  getWeight: (item: Item) => number,
+): [item: Item, share: number][] {
+  let remainingTotal = total;
+  let remainingWeight = sum(items.map(getWeight));
+  return items.map((item) => {
+    const weight = getWeight(item);
+    const share = weight === 0 ? 0 : scaleHalfUp(remainingTotal, weight, remainingWeight);
+    remainingTotal -= share;
+    remainingWeight -= weight;
+    return [item, share];
+  });
+}

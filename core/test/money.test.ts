@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { DEFAULT_BILLING_SETTINGS } from '../src/billing/settings';
 import { priceOrder } from '../src/checkout/price-order';
 import { MAX_MONEY, moneyFigure, moneyFormatter, parseMoney } from '../src/money';
 
@@ -39,7 +40,11 @@ test('any amount survives being shown in a field and read back', async () => {
 test("a line's amount is its exact value, rounded half-up", async () => {
   await fc.assert(
     fc.property(fc.integer({ min: 1, max: 1e9 }), fc.integer({ min: 1, max: 1e7 }), (price, thousandths) => {
-      const { subtotal } = priceOrder([{ price, qty: thousandths / 1000 }], null);
+      const { subtotal } = priceOrder(
+        [{ price, qty: thousandths / 1000, sellByWeight: true, taxRate: null }],
+        null,
+        DEFAULT_BILLING_SETTINGS,
+      );
       const error = Number(BigInt(subtotal) * 1000n - BigInt(price) * BigInt(thousandths));
       expect(error).toBeGreaterThan(-500);
       expect(error).toBeLessThanOrEqual(500);

@@ -1,10 +1,13 @@
 import { createServer as createHttpServer, type RequestListener, type Server as HttpServer } from 'node:http';
 import { createSmtpMailer } from '@grocer/server/adapters/smtp-mailer';
 import { createServer, type Server } from '@grocer/server/create-server';
+import { requestChargeSync } from '@grocer/server/features/cards/request-sync';
 import { listen } from '@grocer/server/http/listen';
 import { createLog } from '@grocer/server/log';
 import type { PushSender } from '@grocer/server/ports';
 import { getRequestListener } from '@hono/node-server';
+import { type FakeGateway, openFakeGateway } from './fake-gateway/fake-gateway';
+import { createPaymentPageRoutes } from './fake-gateway/payment-page';
 import { instantSignIn } from './instant-sign-in';
 import { localGeocoder } from './local-geocoder';
 import { createMapStyleRoutes } from './local-map-styles';
@@ -25,6 +28,7 @@ export interface Site {
   server: Server;
   clock: MovableClock;
   mailbox: Mailbox;
+  gateway: FakeGateway;
   close: () => Promise<void>;
 }
 
@@ -35,12 +39,19 @@ export async function startSite({ databaseUrl, port = 0, pushSender, web }: Site
   const url = `http://127.0.0.1:${await listen(http, port, '127.0.0.1')}`;
   const clock = movableClock();
   const mailbox = await openMailbox();
+  const gateway = await openFakeGateway({
+    databaseUrl,
+    clock,
+    pageUrl: `${url}/dev/gateway`,
+    onNotification: (chargeKey): Promise<void> => requestChargeSync(server.services, chargeKey),
+  });
 
   const server = await createServer(
     {
       clock,
       geocoder: localGeocoder,
       log: createLog('warn'),
+      paymentGateway: gateway.port,
       pushSender,
       mailer: createSmtpMailer(mailbox.smtpUrl, 'Grocer <shop@grocer.example>'),
     },
@@ -54,6 +65,7 @@ export async function startSite({ databaseUrl, port = 0, pushSender, web }: Site
   );
   server.app.route('/dev/sign-in', instantSignIn(server.services));
   server.app.route('/dev/mail', mailbox.page);
+  server.app.route('/dev/gateway', createPaymentPageRoutes(gateway));
   server.app.route('/dev/map-styles', createMapStyleRoutes());
 
   const answerApi = getRequestListener(server.app.fetch);
@@ -69,7 +81,7 @@ export async function startSite({ databaseUrl, port = 0, pushSender, web }: Site
   async function close(): Promise<void> {
     http.close().closeAllConnections();
     await server.close();
-    await mailbox.close();
+    await Promise.all([mailbox.close(), gateway.close()]);
   }
-  return { url, server, clock, mailbox, close };
+  return { url, server, clock, mailbox, gateway, close };
 }

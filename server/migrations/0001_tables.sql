@@ -93,6 +93,40 @@ CREATE TABLE "product_barcodes" (
 	CONSTRAINT "product_barcodes_store_id_code_pk" PRIMARY KEY("store_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "card_charges" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"order_id" uuid,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"description" text NOT NULL,
+	"return_to" text DEFAULT 'web' NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"capture_amount" bigint DEFAULT 0 NOT NULL,
+	"cancel_requested" boolean DEFAULT false NOT NULL,
+	"gateway_charge_id" text,
+	"payment_url" text,
+	"pay_by" timestamp (3) with time zone NOT NULL,
+	"hold_expires_at" timestamp (3) with time zone,
+	"next_sync_at" timestamp (3) with time zone,
+	CONSTRAINT "card_charges_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "card_charges_one_per_order" UNIQUE("store_id","order_id"),
+	CONSTRAINT "card_charges_status" CHECK ("card_charges"."status" in ('pending', 'held', 'captured', 'cancelled')),
+	CONSTRAINT "card_charges_capture_amount" CHECK ("card_charges"."capture_amount" between 0 and "card_charges"."amount")
+);
+--> statement-breakpoint
+CREATE TABLE "card_refunds" (
+	"store_id" uuid NOT NULL,
+	"charge_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"status" text DEFAULT 'requested' NOT NULL,
+	CONSTRAINT "card_refunds_store_id_charge_id_id_pk" PRIMARY KEY("store_id","charge_id","id"),
+	CONSTRAINT "card_refunds_status" CHECK ("card_refunds"."status" in ('requested', 'pending', 'succeeded', 'failed')),
+	CONSTRAINT "card_refunds_amount" CHECK ("card_refunds"."amount" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "bundle_items" (
 	"store_id" uuid NOT NULL,
 	"bundle_id" uuid NOT NULL,
@@ -132,6 +166,7 @@ CREATE TABLE "products" (
 	"name" text NOT NULL,
 	"sku" text NOT NULL,
 	"price" bigint NOT NULL,
+	"tax_rate" numeric(6, 3),
 	"unit" text NOT NULL,
 	"step" numeric(15, 3) DEFAULT 0.25 NOT NULL,
 	"low_stock" numeric(15, 3) DEFAULT 0 NOT NULL,
@@ -237,7 +272,13 @@ CREATE TABLE "order_items" (
 	"category_icon" text,
 	"price" bigint NOT NULL,
 	"qty" numeric(15, 3) NOT NULL,
+	"supplied_qty" numeric(15, 3) NOT NULL,
+	"billed_qty" numeric(15, 3) NOT NULL,
 	"amount" bigint NOT NULL,
+	"max_amount" bigint NOT NULL,
+	"tax_rate" numeric(6, 3) NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
 	"components" jsonb NOT NULL,
 	CONSTRAINT "order_items_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
 	CONSTRAINT "order_items_qty" CHECK ("order_items"."qty" > 0)
@@ -256,8 +297,19 @@ CREATE TABLE "orders" (
 	"rider_name" text,
 	"subtotal" bigint NOT NULL,
 	"fee" bigint NOT NULL,
+	"fee_tax_rate" numeric(6, 3) NOT NULL,
+	"prices_include_tax" boolean NOT NULL,
+	"tax" bigint NOT NULL,
 	"total" bigint NOT NULL,
+	"estimated_total" bigint NOT NULL,
+	"max_total" bigint NOT NULL,
+	"held" bigint DEFAULT 0 NOT NULL,
+	"paid" bigint DEFAULT 0 NOT NULL,
+	"repaid" bigint DEFAULT 0 NOT NULL,
 	"refunded" bigint DEFAULT 0 NOT NULL,
+	"due" bigint NOT NULL,
+	"to_repay" bigint DEFAULT 0 NOT NULL,
+	"receipt_number" integer,
 	"payment_method_id" uuid NOT NULL,
 	"payment_kind" text NOT NULL,
 	"payment_label" text NOT NULL,
@@ -281,7 +333,9 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_number" UNIQUE("store_id","number"),
 	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('new', 'preparing', 'ready', 'out', 'delivered', 'cancelled')),
 	CONSTRAINT "orders_payment_state" CHECK ("orders"."payment_state" in ('pending', 'paid', 'cod_due', 'collected', 'refunded', 'failed')),
-	CONSTRAINT "orders_total" CHECK ("orders"."total" = "orders"."subtotal" + "orders"."fee")
+	CONSTRAINT "orders_total" CHECK ("orders"."total" = "orders"."subtotal" + "orders"."fee" + case when "orders"."prices_include_tax" then 0 else "orders"."tax" end),
+	CONSTRAINT "orders_max_total" CHECK ("orders"."total" <= "orders"."max_total"),
+	CONSTRAINT "orders_refunded" CHECK ("orders"."refunded" between 0 and "orders"."total")
 );
 --> statement-breakpoint
 CREATE TABLE "payment_methods" (
@@ -291,6 +345,8 @@ CREATE TABLE "payment_methods" (
 	"label" text NOT NULL,
 	"instructions" text DEFAULT '' NOT NULL,
 	"enabled" boolean NOT NULL,
+	"gateway_failing" boolean DEFAULT false NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "payment_methods_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "payment_methods_kind" CHECK ("payment_methods"."kind" in ('card', 'cod', 'wallet', 'custom'))
 );
@@ -301,11 +357,37 @@ CREATE TABLE "ledger_entries" (
 	"id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"amount" bigint NOT NULL,
+	"payment_kind" text NOT NULL,
+	"payment_label" text NOT NULL,
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ledger_entries_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
-	CONSTRAINT "ledger_entries_kind" CHECK ("ledger_entries"."kind" in ('held', 'captured', 'collected', 'refunded')),
-	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" >= 0)
+	CONSTRAINT "ledger_entries_kind" CHECK ("ledger_entries"."kind" in ('held', 'released', 'captured', 'collected', 'refunded', 'capture_failed', 'refund_failed')),
+	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_counters" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"receipt_count" integer DEFAULT 0 NOT NULL,
+	"credit_note_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"number" integer NOT NULL,
+	"reason" text NOT NULL,
+	"seller_details" text NOT NULL,
+	"payment_label" text NOT NULL,
+	"total" bigint NOT NULL,
+	"tax_totals" jsonb NOT NULL,
+	"lines" jsonb NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "receipts_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
+	CONSTRAINT "receipts_number" UNIQUE("store_id","kind","number"),
+	CONSTRAINT "receipts_kind" CHECK ("receipts"."kind" in ('receipt', 'credit_note'))
 );
 --> statement-breakpoint
 CREATE TABLE "runs" (
@@ -405,6 +487,7 @@ CREATE TABLE "stores" (
 	"logo_url" text,
 	"primary_color" text NOT NULL,
 	"layout" jsonb NOT NULL,
+	"billing" jsonb DEFAULT '{"pricesIncludeTax":true,"defaultTaxRate":0,"feeTaxRate":0,"weightMargin":15,"sellerDetails":""}'::jsonb NOT NULL,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
 	"riding_speed_kmh" integer DEFAULT 15 NOT NULL,
 	"stop_minutes" integer DEFAULT 4 NOT NULL,
@@ -468,9 +551,35 @@ CREATE TABLE "till_keys" (
 	CONSTRAINT "till_keys_secret" UNIQUE("store_id","secret_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "wallet_entries" (
+	"store_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"balance_after" bigint NOT NULL,
+	"order_id" uuid,
+	"note" text NOT NULL,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wallet_entries_store_id_user_id_id_pk" PRIMARY KEY("store_id","user_id","id"),
+	CONSTRAINT "wallet_entries_kind" CHECK ("wallet_entries"."kind" in ('topup', 'spend', 'refund', 'withdrawal'))
+);
+--> statement-breakpoint
+CREATE TABLE "wallets" (
+	"store_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"balance" bigint NOT NULL,
+	CONSTRAINT "wallets_store_id_user_id_pk" PRIMARY KEY("store_id","user_id"),
+	CONSTRAINT "wallets_balance" CHECK ("wallets"."balance" >= 0)
+);
+--> statement-breakpoint
 ALTER TABLE "rollup_states" ADD CONSTRAINT "rollup_states_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_charge" FOREIGN KEY ("store_id","charge_id") REFERENCES "public"."card_charges"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_bundle" FOREIGN KEY ("store_id","bundle_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -494,6 +603,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_rider" FOREIGN KEY ("store_id","ride
 ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_method" FOREIGN KEY ("store_id","payment_method_id") REFERENCES "public"."payment_methods"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_counters" ADD CONSTRAINT "receipt_counters_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -508,11 +619,14 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOR
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "till_keys" ADD CONSTRAINT "till_keys_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_entries" ADD CONSTRAINT "wallet_entries_wallet" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."wallets"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallets" ADD CONSTRAINT "wallets_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "product_rollups_by_amount" ON "product_rollups" USING btree ("store_id","period","date","branch_id","amount");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE INDEX "card_charges_to_sync" ON "card_charges" USING btree ("next_sync_at") WHERE "card_charges"."next_sync_at" is not null;--> statement-breakpoint
 CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "categories_by_writer" ON "categories" USING btree ("store_id","writer");--> statement-breakpoint
@@ -531,6 +645,11 @@ CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--> statement-breakpoint
 CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
+CREATE INDEX "orders_unsettled" ON "orders" USING btree ("store_id","number") WHERE ("orders"."to_repay" > 0 and "orders"."payment_kind" <> 'wallet' or "orders"."due" > 0 and "orders"."status" = 'delivered');--> statement-breakpoint
+CREATE UNIQUE INDEX "payment_methods_label" ON "payment_methods" USING btree ("store_id",lower("label")) WHERE not "payment_methods"."archived";--> statement-breakpoint
+CREATE INDEX "payment_methods_failing" ON "payment_methods" USING btree ("store_id") WHERE "payment_methods"."gateway_failing";--> statement-breakpoint
+CREATE INDEX "ledger_entries_by_time" ON "ledger_entries" USING btree ("store_id","at");--> statement-breakpoint
+CREATE INDEX "receipts_by_time" ON "receipts" USING btree ("store_id","issued_at");--> statement-breakpoint
 CREATE INDEX "runs_by_session" ON "runs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stops_by_rider" ON "stops" USING btree ("store_id","rider_id");--> statement-breakpoint
 CREATE INDEX "search_misses_last_searched_at_index" ON "search_misses" USING btree ("last_searched_at");--> statement-breakpoint
@@ -540,4 +659,5 @@ CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower(
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "memberships_store_id_role_index" ON "memberships" USING btree ("store_id","role");
+CREATE INDEX "memberships_store_id_role_index" ON "memberships" USING btree ("store_id","role");--> statement-breakpoint
+CREATE INDEX "wallet_entries_by_time" ON "wallet_entries" USING btree ("store_id","at");

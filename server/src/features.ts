@@ -2,6 +2,7 @@ import type { Feature } from './feature';
 import { addresses } from './features/addresses/feature';
 import { analytics } from './features/analytics/feature';
 import { auth } from './features/auth/feature';
+import { billing } from './features/billing/feature';
 import { cards } from './features/cards/feature';
 import { cart } from './features/cart/feature';
 import { catalog } from './features/catalog/feature';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   addresses,
   analytics,
   auth,
+  billing,
   cards,
   cart,
   catalog,

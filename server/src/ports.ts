@@ -3,6 +3,7 @@ import type { Clock } from '@grocer/core/clock';
 import type { DeviceToken } from '@grocer/core/notices/api';
 import type { PushMessage } from '@grocer/core/notices/notice';
 import type { Logger } from 'pino';
+import type { PaymentGateway } from './payment-gateway';
 
 export interface Mail {
   to: string;
@@ -49,6 +50,8 @@ export interface Ports {
   pushSender?: PushSender | undefined;
   /** Without one, people drop a pin. */
   geocoder?: Geocoder | undefined;
+  /** If undefined, stores cannot take cards. */
+  paymentGateway?: PaymentGateway | undefined;
   /** If undefined, travel times are straight-line estimates. */
   roadRouter?: RoadRouter | undefined;
 }

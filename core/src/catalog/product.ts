@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { percent } from '../billing/settings';
 import { id, requiredText, text } from '../fields';
 import { imageUrl } from '../images/image-url';
 import { money, positiveMoney } from '../money';
@@ -26,6 +27,8 @@ export const productFields = z.object({
   name: requiredText(200, 'Give the product a name.'),
   sku: requiredText(64, 'Enter a SKU.'),
   price: positiveMoney,
+  /** Null selects the store's default rate. */
+  taxRate: percent.nullable().optional(),
   unit: requiredText(20, 'Enter a unit, like "each" or "kg".'),
   categoryId: id.nullable().optional(),
   /** How much one tap adds to the cart, for goods sold by weight. */
@@ -54,6 +57,7 @@ export const product = z.object({
   name: z.string(),
   sku: z.string(),
   price: z.int(),
+  taxRate: z.number().nullable(),
   unit: z.string(),
   step: z.number(),
   images: z.array(z.string()),

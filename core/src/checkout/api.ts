@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { point } from '../addresses/point';
+import { RETURN_TARGETS } from '../cards/charge';
 import { productQuantity } from '../catalog/product';
 import { endpoint } from '../endpoint';
 import { calendarDate, id, phoneNumber, requiredText, text } from '../fields';
@@ -28,6 +29,8 @@ export const checkoutApi = {
       phone: phoneNumber,
       doorNote: text(500).optional(),
       paymentMethodId: id,
+      /** For a card order. Defaults to `web`. */
+      returnTo: z.enum(RETURN_TARGETS).optional(),
       /** The total that the customer was shown. If it has changed, they are asked again. */
       expectedTotal: money.optional(),
     }),

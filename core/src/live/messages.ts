@@ -25,7 +25,16 @@ export interface RowChange<Table extends keyof LiveRows> {
 
 /** Things that change seldom enough for clients to simply fetch them again. */
 export type Topic =
-  'store' | 'team' | 'catalog' | 'delivery' | 'payment-methods' | 'wallet' | 'cart' | 'runs' | 'assignments';
+  | 'store'
+  | 'team'
+  | 'catalog'
+  | 'delivery'
+  | 'payment-methods'
+  | 'wallet'
+  | 'charges'
+  | 'cart'
+  | 'runs'
+  | 'assignments';
 
 export type Notice =
   | { type: 'order_status'; orderId: string; number: number; status: OrderStatus }

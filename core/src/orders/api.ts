@@ -12,6 +12,8 @@ const orderFilters = z.object({
   date: calendarDate.optional(),
   /** An order number, or part of the customer's name. */
   q: text(100).optional(),
+  /** Only orders with money to repay, or that were delivered with money still due. */
+  payment: z.literal('unsettled').optional(),
 });
 export type OrderFilters = z.output<typeof orderFilters>;
 

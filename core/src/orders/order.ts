@@ -21,7 +21,12 @@ export const orderSummary = z.object({
   subtotal: z.int(),
   fee: z.int(),
   total: z.int(),
+  /** The sum of the credit notes, including any part that is still in `toRepay`. */
   refunded: z.int(),
+  /** What the customer still owes. In the state `cod_due`, this is the cash to collect. */
+  due: z.int(),
+  /** What the store still owes the customer. */
+  toRepay: z.int(),
   slotId: id,
   slotDate: calendarDate,
   slotStart: timeOfDay,
@@ -42,7 +47,11 @@ const orderItem = z.object({
   categoryIcon: categoryIcon.nullable(),
   price: z.int(),
   qty: z.number(),
+  /** Equals `qty`, the quantity ordered, until picking or a refusal changes it. */
+  suppliedQty: z.number(),
   amount: z.int(),
+  maxAmount: z.int(),
+  taxRate: z.number(),
   components: z.array(
     z.object({
       productId: id,
@@ -60,6 +69,18 @@ export const order = orderSummary.extend({
   zoneId: id,
   paymentMethodId: id,
   paymentLabel: z.string(),
+  pricesIncludeTax: z.boolean(),
+  tax: z.int(),
+  /** `total` at checkout. */
+  estimatedTotal: z.int(),
+  maxTotal: z.int(),
+  /** The amount of the current card hold. */
+  held: z.int(),
+  /** All money received, according to the ledger. */
+  paid: z.int(),
+  /** All money given back, according to the ledger. */
+  repaid: z.int(),
+  receiptNumber: z.int().nullable(),
   riderName: z.string().nullable(),
   cancelReason: z.string().nullable(),
   // A rider stops being sent the rest once the order is over.
@@ -72,7 +93,7 @@ export const order = orderSummary.extend({
 });
 export type Order = z.output<typeof order>;
 
-export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned'] as const;
+export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned', 'payment'] as const;
 
 export const timelineEntry = z.object({
   id,

@@ -1,9 +1,16 @@
 import { z } from 'zod';
+import { billLine } from '../billing/bill-line';
 import { endpoint, nothing } from '../endpoint';
-import { id } from '../fields';
+import { id, instant, requiredText, text } from '../fields';
+import { positiveMoney } from '../money';
+import { order } from '../orders/order';
 import { pageOf } from '../page';
-import { MEMBERS } from '../team/roles';
+import { positiveQuantity } from '../quantity';
+import { MEMBERS, OWNERS, STAFF } from '../team/roles';
+import { LEDGER_KINDS } from './ledger';
 import { PAYMENT_KINDS } from './payment-state';
+
+const MAX_REFUND_LINES = 1000;
 
 const paymentMethod = z.object({
   id,
@@ -11,8 +18,26 @@ const paymentMethod = z.object({
   label: z.string(),
   instructions: z.string(),
   enabled: z.boolean(),
+  /** False for the card method while the gateway is failing or is not configured. */
+  available: z.boolean(),
 });
 export type PaymentMethod = z.output<typeof paymentMethod>;
+
+const methodFields = z.object({
+  label: requiredText(60, 'Give the method a name.'),
+  instructions: text(1000).optional(),
+  enabled: z.boolean().optional(),
+});
+
+const ledgerEntry = z.object({
+  id,
+  kind: z.enum(LEDGER_KINDS),
+  amount: z.int(),
+  paymentKind: z.enum(PAYMENT_KINDS),
+  paymentLabel: z.string(),
+  at: instant,
+});
+export type LedgerEntry = z.output<typeof ledgerEntry>;
 
 export const paymentsApi = {
   listMethods: endpoint({
@@ -22,5 +47,91 @@ export const paymentsApi = {
     access: MEMBERS,
     input: nothing,
     output: pageOf(paymentMethod),
+  }),
+  createMethod: endpoint({
+    summary: 'Add a custom payment method, which staff mark as paid',
+    method: 'POST',
+    path: '/stores/:storeId/payment-methods',
+    access: OWNERS,
+    idempotent: true,
+    input: methodFields,
+    output: paymentMethod,
+  }),
+  updateMethod: endpoint({
+    summary: 'Change a payment method, or switch it on or off',
+    method: 'PATCH',
+    path: '/stores/:storeId/payment-methods/:methodId',
+    access: OWNERS,
+    input: methodFields.partial(),
+    output: paymentMethod,
+  }),
+  deleteMethod: endpoint({
+    summary: 'Delete a custom payment method. Orders that used it keep its name',
+    method: 'DELETE',
+    path: '/stores/:storeId/payment-methods/:methodId',
+    access: OWNERS,
+    input: nothing,
+    output: nothing,
+  }),
+  listLedger: endpoint({
+    summary: "List the movements of an order's money, oldest first",
+    method: 'GET',
+    path: '/stores/:storeId/orders/:orderId/ledger',
+    access: MEMBERS,
+    input: nothing,
+    output: pageOf(ledgerEntry),
+  }),
+  recordPayment: endpoint({
+    summary: 'Record money that the store received directly, up to the amount due',
+    method: 'POST',
+    path: '/stores/:storeId/orders/:orderId/payments',
+    access: STAFF,
+    idempotent: true,
+    input: z.object({ amount: positiveMoney }),
+    output: order,
+  }),
+  recordRepayment: endpoint({
+    summary: 'Record money that the store paid back directly, up to the amount to repay',
+    method: 'POST',
+    path: '/stores/:storeId/orders/:orderId/repayments',
+    access: STAFF,
+    idempotent: true,
+    input: z.object({ amount: positiveMoney }),
+    output: order,
+  }),
+  listRefundableLines: endpoint({
+    summary: 'List what remains to be refunded of each line and of the delivery fee',
+    method: 'GET',
+    path: '/stores/:storeId/orders/:orderId/refundable-lines',
+    access: STAFF,
+    input: nothing,
+    output: pageOf(billLine),
+  }),
+  refund: endpoint({
+    summary: 'Refund either an amount or some lines, with a credit note. Nothing is restocked',
+    method: 'POST',
+    path: '/stores/:storeId/orders/:orderId/refunds',
+    access: STAFF,
+    idempotent: true,
+    input: z
+      .object({
+        amount: positiveMoney.optional(),
+        /** A null `itemId` selects the delivery fee, whose `qty` is 1. */
+        lines: z
+          .array(z.object({ itemId: id.nullable(), qty: positiveQuantity }))
+          .min(1, 'Choose what to refund.')
+          .max(MAX_REFUND_LINES)
+          .refine(
+            (lines) => new Set(lines.map((line) => line.itemId)).size === lines.length,
+            'List each item only once.',
+          )
+          .optional(),
+        reason: requiredText(300, 'Give a reason.'),
+      })
+      .refine(({ amount, lines }) => (amount === undefined) !== (lines === undefined), {
+        error: 'Enter either an amount or the items to refund.',
+        path: ['amount'],
+      }),
+    output: order,
   }),
 };

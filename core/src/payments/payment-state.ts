@@ -1,7 +1,80 @@
+import type { Money } from '../money';
+import { isOpen, type OrderStatus } from '../orders/status';
+
 export const PAYMENT_KINDS = ['card', 'cod', 'wallet', 'custom'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
 
 export const PAYMENT_STATES = ['pending', 'paid', 'cod_due', 'collected', 'refunded', 'failed'] as const;
 export type PaymentState = (typeof PAYMENT_STATES)[number];
 
-export const LEDGER_KINDS = ['held', 'captured', 'collected', 'refunded'] as const;
+interface PayableOrder {
+  status: OrderStatus;
+  paymentKind: PaymentKind;
+  /** The state before the change that is being summarized. */
+  paymentState: PaymentState;
+  total: Money;
+  held: Money;
+  paid: Money;
+  repaid: Money;
+  refunded: Money;
+}
+
+interface PaymentSummary {
+  paymentState: PaymentState;
+  due: Money;
+  toRepay: Money;
+}
+
+/** Compares the bill, less its credit notes, with the money that the store has received and kept. */
+export function summarizePayment(order: PayableOrder): PaymentSummary {
+  // A card hold covers the maximum total, and only the final total is captured.
+  if (order.held > 0) return { paymentState: 'paid', due: 0, toRepay: 0 };
+
+  const payable = isUnfulfilled(order) ? 0 : order.total - order.refunded;
+  const balance = payable - (order.paid - order.repaid);
+  return {
+    paymentState: getPaymentState(order, balance > 0),
+    due: Math.max(balance, 0),
+    toRepay: Math.max(-balance, 0),
+  };
+}
+
+function getPaymentState(order: PayableOrder, hasAmountDue: boolean): PaymentState {
+  if (order.refunded > 0 && order.refunded === order.total) return 'refunded';
+  if (isUnfulfilled(order)) return ['paid', 'refunded'].includes(order.paymentState) ? 'refunded' : 'failed';
+
+  const isDelivered = order.status === 'delivered';
+  if (order.paymentKind === 'cod' && isDelivered) return 'collected';
+  if (!hasAmountDue) return 'paid';
+  switch (order.paymentKind) {
+    case 'cod':
+    case 'wallet':
+      return isDelivered ? 'pending' : 'cod_due';
+    case 'card':
+      return order.paymentState === 'pending' ? 'pending' : 'failed';
+    case 'custom':
+      return 'pending';
+  }
+}
+
+function isUnfulfilled({ status }: PayableOrder): boolean {
+  return !isOpen(status) && status !== 'delivered';
+}
+
+export function isAwaitingCardPayment(order: Pick<PayableOrder, 'paymentKind' | 'paymentState'>): boolean {
+  return order.paymentKind === 'card' && order.paymentState === 'pending';
+}
+
+/** Refunds exceed neither the bill nor what was paid. A card hold counts as paid. */
+export function getRefundableAmount(
+  order: Pick<PayableOrder, 'total' | 'held' | 'paid' | 'refunded'>,
+): Money {
+  return Math.max(Math.min(order.total, order.held + order.paid) - order.refunded, 0);
+}
+
+/** A bill is final once its receipt is issued or its card is captured. Later reductions are refunds. */
+export function isBillFinal(
+  order: Pick<PayableOrder, 'paymentKind' | 'paid'> & { receiptNumber: number | null },
+): boolean {
+  return order.receiptNumber !== null || (order.paymentKind === 'card' && order.paid > 0);
+}

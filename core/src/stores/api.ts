@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { point } from '../addresses/point';
+import { billingSettings } from '../billing/settings';
 import { endpoint, nothing } from '../endpoint';
 import { id, requiredText } from '../fields';
 import { currencyCode } from '../money';
@@ -21,6 +22,7 @@ export const store = z.object({
   logoUrl: z.string().nullable(),
   primaryColor: z.string(),
   layout,
+  billing: billingSettings,
   workflowSkipReady: z.boolean(),
   contactPhone: z.string(),
   contactEmail: z.string(),

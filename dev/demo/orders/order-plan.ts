@@ -1,3 +1,4 @@
+import { DEFAULT_BILLING_SETTINGS } from '@grocer/core/billing/settings';
 import { priceOrder } from '@grocer/core/checkout/price-order';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import type { Quantity } from '@grocer/core/quantity';
@@ -55,5 +56,6 @@ function getSubtotal(basket: BasketLine[]): number {
   return priceOrder(
     basket.map(({ product, qty }) => ({ ...product, qty })),
     null,
+    DEFAULT_BILLING_SETTINGS,
   ).subtotal;
 }

@@ -10,6 +10,7 @@ export const idColumn = () =>
     .$defaultFn(() => newId());
 export const moneyColumn = () => bigint({ mode: 'number' });
 export const quantityColumn = () => numeric({ precision: 15, scale: 3, mode: 'number' });
+export const percentColumn = () => numeric({ precision: 6, scale: 3, mode: 'number' });
 export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
 
 const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });

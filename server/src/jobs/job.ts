@@ -9,9 +9,12 @@ export interface Job<Payload extends object> {
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 
+/** A job without its handler, for a feature that enqueues work which a feature that imports it will run. */
+export type Queue<Payload extends object> = Pick<Job<Payload>, 'name'> & Partial<Job<Payload>>;
+
 export interface JobQueue {
   /** The job exists only if the transaction commits. */
-  enqueue: <Payload extends object>(tx: Tx, job: Job<Payload>, payload: Payload) => Promise<void>;
+  enqueue: <Payload extends object>(tx: Tx, job: Queue<Payload>, payload: Payload) => Promise<void>;
   /** Enqueues one job per payload, with a single statement. */
   enqueueBatch: <Payload extends object>(tx: Tx, job: Job<Payload>, payloads: Payload[]) => Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { TimelineEntry } from '@grocer/core/orders/order';
 import { STATUS_LABELS } from '@grocer/core/orders/status';
 import type { LucideIcon } from 'lucide-react-native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
@@ -48,6 +49,7 @@ function describeEntry({ kind, status, note }: TimelineEntry): {
 } {
   if (kind === 'assigned') return { title: `Given to ${note}`, icon: Bike };
   if (kind === 'unassigned') return { title: `No longer with ${note}`, icon: Bike };
+  if (kind === 'payment') return { title: note, icon: Banknote };
   const label = status === 'new' ? 'Placed' : STATUS_LABELS[status];
   return { title: note ? `${label}: ${note}` : label, ...STATUS_LOOKS[status] };
 }

@@ -16,7 +16,15 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, isOneOf, moneyColumn, quantityColumn, writerColumn } from '../columns';
+import {
+  idColumn,
+  instantColumn,
+  isOneOf,
+  moneyColumn,
+  percentColumn,
+  quantityColumn,
+  writerColumn,
+} from '../columns';
 import { stores } from './stores';
 
 export const productTypes = pgTable(
@@ -67,6 +75,8 @@ export const products = pgTable(
     name: text().notNull(),
     sku: text().notNull(),
     price: moneyColumn().notNull(),
+    /** Null selects the store's default rate. */
+    taxRate: percentColumn(),
     unit: text().notNull(),
     step: quantityColumn().notNull().default(0.25),
     lowStock: quantityColumn().notNull().default(0),

@@ -2,8 +2,9 @@ import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
 import { type OrderItem, TIMELINE_KINDS } from '@grocer/core/orders/order';
 import { ORDER_STATUSES } from '@grocer/core/orders/status';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   check,
   date,
@@ -18,12 +19,17 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn, isOneOf, moneyColumn, quantityColumn } from '../columns';
+import { idColumn, instantColumn, isOneOf, moneyColumn, percentColumn, quantityColumn } from '../columns';
 import { products } from './catalog';
 import { slots, zones } from './delivery';
 import { paymentMethods } from './payment-methods';
 import { branches } from './stores';
 import { memberships } from './team';
+
+/** The predicate of the `orders_unsettled` index. A query must repeat it to use that index. */
+export function isUnsettled(t: Record<'status' | 'paymentKind' | 'due' | 'toRepay', AnyPgColumn>): SQL {
+  return sql`(${t.toRepay} > 0 and ${t.paymentKind} <> 'wallet' or ${t.due} > 0 and ${t.status} = 'delivered')`;
+}
 
 export const orders = pgTable(
   'orders',
@@ -40,8 +46,19 @@ export const orders = pgTable(
     riderName: text(),
     subtotal: moneyColumn().notNull(),
     fee: moneyColumn().notNull(),
+    feeTaxRate: percentColumn().notNull(),
+    pricesIncludeTax: boolean().notNull(),
+    tax: moneyColumn().notNull(),
     total: moneyColumn().notNull(),
+    estimatedTotal: moneyColumn().notNull(),
+    maxTotal: moneyColumn().notNull(),
+    held: moneyColumn().notNull().default(0),
+    paid: moneyColumn().notNull().default(0),
+    repaid: moneyColumn().notNull().default(0),
     refunded: moneyColumn().notNull().default(0),
+    due: moneyColumn().notNull(),
+    toRepay: moneyColumn().notNull().default(0),
+    receiptNumber: integer(),
     paymentMethodId: uuid().notNull(),
     paymentKind: text({ enum: PAYMENT_KINDS }).notNull(),
     paymentLabel: text().notNull(),
@@ -104,9 +121,15 @@ export const orders = pgTable(
     index('orders_by_delivery')
       .on(t.storeId, t.deliveredAt)
       .where(sql`${t.deliveredAt} is not null`),
+    index('orders_unsettled').on(t.storeId, t.number).where(isUnsettled(t)),
     check('orders_status', isOneOf(t.status, ORDER_STATUSES)),
     check('orders_payment_state', isOneOf(t.paymentState, PAYMENT_STATES)),
-    check('orders_total', sql`${t.total} = ${t.subtotal} + ${t.fee}`),
+    check(
+      'orders_total',
+      sql`${t.total} = ${t.subtotal} + ${t.fee} + case when ${t.pricesIncludeTax} then 0 else ${t.tax} end`,
+    ),
+    check('orders_max_total', sql`${t.total} <= ${t.maxTotal}`),
+    check('orders_refunded', sql`${t.refunded} between 0 and ${t.total}`),
   ],
 );
 export type OrderRow = typeof orders.$inferSelect;
@@ -126,7 +149,14 @@ export const orderItems = pgTable(
     categoryIcon: text({ enum: CATEGORY_ICONS }),
     price: moneyColumn().notNull(),
     qty: quantityColumn().notNull(),
+    suppliedQty: quantityColumn().notNull(),
+    /** The `suppliedQty` that `amount` was priced at. The two differ only once the bill is final. */
+    billedQty: quantityColumn().notNull(),
     amount: moneyColumn().notNull(),
+    maxAmount: moneyColumn().notNull(),
+    taxRate: percentColumn().notNull(),
+    tax: moneyColumn().notNull(),
+    total: moneyColumn().notNull(),
     components: jsonb().$type<OrderItem['components']>().notNull(),
   },
   (t) => [

@@ -1,5 +1,6 @@
 import { PAYMENT_KINDS } from '@grocer/core/payments/payment-state';
-import { boolean, check, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, isOneOf } from '../columns';
 import { stores } from './stores';
 
@@ -14,9 +15,19 @@ export const paymentMethods = pgTable(
     label: text().notNull(),
     instructions: text().notNull().default(''),
     enabled: boolean().notNull(),
+    /** Set on the card method after a gateway failure, and cleared once the gateway responds again. */
+    gatewayFailing: boolean().notNull().default(false),
+    /** Deleted, but still referenced by orders. */
+    archived: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),
+    uniqueIndex('payment_methods_label')
+      .on(t.storeId, sql`lower(${t.label})`)
+      .where(sql`not ${t.archived}`),
+    index('payment_methods_failing')
+      .on(t.storeId)
+      .where(sql`${t.gatewayFailing}`),
     check('payment_methods_kind', isOneOf(t.kind, PAYMENT_KINDS)),
   ],
 );

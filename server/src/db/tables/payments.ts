@@ -1,10 +1,11 @@
-import { LEDGER_KINDS } from '@grocer/core/payments/payment-state';
+import { LEDGER_KINDS } from '@grocer/core/payments/ledger';
+import { PAYMENT_KINDS } from '@grocer/core/payments/payment-state';
 import { sql } from 'drizzle-orm';
-import { check, foreignKey, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { check, foreignKey, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, isOneOf, moneyColumn } from '../columns';
 import { orders } from './orders';
 
-/** Every movement of an order's money. Rows are only ever added. */
+/** Every movement of an order's money. Append-only. */
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
@@ -13,6 +14,8 @@ export const ledgerEntries = pgTable(
     id: idColumn(),
     kind: text({ enum: LEDGER_KINDS }).notNull(),
     amount: moneyColumn().notNull(),
+    paymentKind: text({ enum: PAYMENT_KINDS }).notNull(),
+    paymentLabel: text().notNull(),
     userId: uuid(),
     at: instantColumn().notNull(),
   },
@@ -23,7 +26,8 @@ export const ledgerEntries = pgTable(
       columns: [t.storeId, t.orderId],
       foreignColumns: [orders.storeId, orders.id],
     }),
+    index('ledger_entries_by_time').on(t.storeId, t.at),
     check('ledger_entries_kind', isOneOf(t.kind, LEDGER_KINDS)),
-    check('ledger_entries_amount', sql`${t.amount} >= 0`),
+    check('ledger_entries_amount', sql`${t.amount} > 0`),
   ],
 );

@@ -1,3 +1,4 @@
+import { type BillingSettings, DEFAULT_BILLING_SETTINGS } from '@grocer/core/billing/settings';
 import type { Layout } from '@grocer/core/stores/layout';
 import { sql } from 'drizzle-orm';
 import {
@@ -23,6 +24,7 @@ export const stores = pgTable('stores', {
   logoUrl: text(),
   primaryColor: text().notNull(),
   layout: jsonb().$type<Layout>().notNull(),
+  billing: jsonb().$type<BillingSettings>().notNull().default(DEFAULT_BILLING_SETTINGS),
   workflowSkipReady: boolean().notNull().default(false),
   /** Measured along a straight line, for estimates when there is no road router. */
   ridingSpeedKmh: integer().notNull().default(15),

@@ -1,3 +1,4 @@
+import type { OrderTotals } from '@grocer/core/checkout/price-order';
 import { MAX_MONEY, type Money, moneyFormatter } from '@grocer/core/money';
 import { Refusal } from '@grocer/core/refusal';
 
@@ -8,21 +9,21 @@ interface Expectations {
 }
 
 export function checkTotals(
-  { subtotal, total }: { subtotal: Money; total: Money },
+  { subtotal, total, maxTotal }: OrderTotals,
   { currency, minOrder, expectedTotal = total }: Expectations,
 ): void {
-  const show = (amount: Money): string => moneyFormatter(currency, 'en')(amount);
-  if (total > MAX_MONEY) throw new Refusal('invalid_input', 'This order is too large.', 'items');
+  const formatMoney = (amount: Money): string => moneyFormatter(currency, 'en')(amount);
+  if (maxTotal > MAX_MONEY) throw new Refusal('invalid_input', 'This order is too large.', 'items');
   if (subtotal < minOrder) {
     throw new Refusal(
       'below_minimum',
-      `The minimum order here is ${show(minOrder)}. Add ${show(minOrder - subtotal)} more.`,
+      `The minimum order here is ${formatMoney(minOrder)}. Add ${formatMoney(minOrder - subtotal)} more.`,
     );
   }
   if (total !== expectedTotal) {
     throw new Refusal(
       'total_changed',
-      `The total is now ${show(total)}. Check your order and place it again.`,
+      `The total is now ${formatMoney(total)}. Check your order and place it again.`,
     );
   }
 }

@@ -1,4 +1,5 @@
 import type { ProductQuantity } from '@grocer/core/catalog/product';
+import type { PriceableLine } from '@grocer/core/checkout/price-order';
 import type { OrderItem } from '@grocer/core/orders/order';
 import { refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
@@ -9,7 +10,8 @@ import { products } from '../../db/tables/catalog';
 import type { Tx } from '../../db/transact';
 import { selectProducts } from '../catalog/select-products';
 
-export type FrozenLine = Omit<OrderItem, 'id' | 'amount'>;
+export type FrozenLine = PriceableLine &
+  Pick<OrderItem, 'productId' | 'name' | 'unit' | 'image' | 'categoryIcon' | 'components'>;
 
 const lockProducts = prepared((db) =>
   selectProducts(db, sql`${products.id} = any(${sql.placeholder('productIds')})`)
@@ -34,7 +36,7 @@ export async function freezeLines(
       throw new Refusal('product_unavailable', `${product.name} is not on sale right now.`, 'items');
     refuseFraction(qty, product, 'items');
 
-    const { name, unit, sellByWeight, categoryIcon, price, images, bundleItems } = product;
+    const { name, unit, sellByWeight, categoryIcon, price, taxRate, images, bundleItems } = product;
     const components = bundleItems.map(
       ({ stock: _stock, stockVersion: _version, ...component }) => component,
     );
@@ -45,6 +47,7 @@ export async function freezeLines(
       sellByWeight,
       categoryIcon,
       price,
+      taxRate,
       qty,
       components,
       image: images[0] ?? null,

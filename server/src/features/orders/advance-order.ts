@@ -2,12 +2,13 @@ import type { Input } from '@grocer/core/endpoint';
 import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
 import { nextStatus, type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
-import { collectCash } from '../payments/collect-cash';
+import { settleStatusChange } from '../billing/settle-status-change';
 import { lockOrder } from './find-order';
 import { presentOrder } from './present-order';
 import { changeOrder } from './record-change';
@@ -31,11 +32,12 @@ export async function advanceLockedOrder(
   { status, cashCollected }: Step,
 ): Promise<OrderRow> {
   checkStep(ctx, order, status);
-  const arrival = status === 'delivered' && {
-    deliveredAt: ctx.clock.now(),
-    paymentState: await collectCash(tx, ctx, order, cashCollected),
-  };
-  return changeOrder(tx, ctx, order, { kind: 'status', set: { status, ...arrival } });
+  if (isAwaitingCardPayment(order)) {
+    throw new Refusal('wrong_state', "This card order hasn't been paid yet, so it can't be accepted.");
+  }
+  const settled = await settleStatusChange(tx, ctx, order, { status, cashCollected });
+  const deliveredAt = status === 'delivered' ? ctx.clock.now() : null;
+  return changeOrder(tx, ctx, order, { kind: 'status', set: { ...settled, deliveredAt } });
 }
 
 function checkStep({ role, userId, store }: MemberContext, order: OrderRow, status: OrderStatus): void {

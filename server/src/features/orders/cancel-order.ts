@@ -8,6 +8,7 @@ import { isStaff } from '@grocer/core/team/roles';
 import type { Actor, Member, MemberContext } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
+import { returnPayment } from '../billing/refund-lines';
 import { releaseSlot } from '../delivery/book-slot';
 import { moveStock } from '../stock/move-stock';
 import { lockOrder } from './find-order';
@@ -31,6 +32,7 @@ export async function cancelLockedOrder(
   order: OrderRow,
   reason: string,
 ): Promise<OrderRow> {
+  const cancelled = await returnPayment(tx, actor, { ...order, status: 'cancelled' }, reason);
   await moveStock(tx, {
     storeId: order.storeId,
     branchId: order.branchId,
@@ -44,7 +46,7 @@ export async function cancelLockedOrder(
   return changeOrder(tx, actor, order, {
     kind: 'status',
     note: reason,
-    set: { status: 'cancelled', cancelReason: reason },
+    set: { ...cancelled, cancelReason: reason },
   });
 }
 

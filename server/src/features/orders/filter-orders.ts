@@ -1,16 +1,20 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import { and, eq, ilike, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { orders } from '../../db/tables/orders';
+import { isUnsettled, orders } from '../../db/tables/orders';
 import { containing } from '../../db/text-match';
 import { visibleOrders } from './visibility';
 
-export function filterOrders(ctx: MemberContext, { branchId, date, q }: OrderFilters): SQL | undefined {
+export function filterOrders(
+  ctx: MemberContext,
+  { branchId, date, q, payment }: OrderFilters,
+): SQL | undefined {
   return and(
     visibleOrders(ctx),
     branchId ? eq(orders.branchId, branchId) : undefined,
     date ? eq(orders.slotDate, date) : undefined,
     q ? byNumberOrName(q) : undefined,
+    payment && isUnsettled(orders),
   );
 }
 

@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { found } from '../../db/rows';
+import { found, one } from '../../db/rows';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { visibleOrders } from './visibility';
@@ -24,5 +24,16 @@ export async function lockOrder(tx: Tx, ctx: MemberContext, orderId: string): Pr
       .where(and(visibleOrders(ctx), eq(orders.id, orderId)))
       .for('no key update'),
     'order',
+  );
+}
+
+/** For jobs and sweeps, which have no caller whose access could be checked. */
+export async function lockOrderById(tx: Tx, storeId: string, orderId: string): Promise<OrderRow> {
+  return one(
+    await tx
+      .select()
+      .from(orders)
+      .where(and(eq(orders.storeId, storeId), eq(orders.id, orderId)))
+      .for('no key update'),
   );
 }

@@ -1,5 +1,52 @@
-import { members, type Samples } from '../sample';
+import { api } from '@grocer/core/api';
+import { members, owners, type Samples, staff, unique } from '../sample';
+
+async function createMethod(shop) {
+  const method = await shop.owner.call(api.payments.createMethod, { label: unique('Transfer') });
+  return { methodId: method.id };
+}
+
+async function placeUnpaidOrder(shop, person = shop.customer) {
+  const { methodId: paymentMethodId } = await createMethod(shop);
+  return person.call(
+    api.checkout.placeOrder,
+    shop.orderArgs([[await shop.addProduct(), 1]], { paymentMethodId }),
+  );
+}
+
+async function placePaidOrder(shop, person = shop.customer) {
+  const order = await placeUnpaidOrder(shop, person);
+  return shop.owner.call(api.payments.recordPayment, { orderId: order.id, amount: order.due });
+}
+
+export async function placeRefundedOrder(shop, person = shop.customer) {
+  const order = await placePaidOrder(shop, person);
+  return shop.owner.call(api.payments.refund, { orderId: order.id, amount: 100, reason: 'Late' });
+}
 
 export const samples: Samples = {
   listMethods: { who: members },
+  createMethod: { who: owners, args: () => ({ label: unique('Voucher') }) },
+  updateMethod: { who: owners, args: async (shop) => ({ ...(await createMethod(shop)), enabled: false }) },
+  deleteMethod: { who: owners, args: createMethod },
+  listLedger: {
+    who: members,
+    args: async (shop, person) => ({ orderId: (await placeUnpaidOrder(shop, person)).id }),
+  },
+  recordPayment: {
+    who: staff,
+    args: async (shop) => ({ orderId: (await placeUnpaidOrder(shop)).id, amount: 100 }),
+  },
+  recordRepayment: {
+    who: staff,
+    args: async (shop) => ({ orderId: (await placeRefundedOrder(shop)).id, amount: 100 }),
+  },
+  listRefundableLines: { who: staff, args: async (shop) => ({ orderId: (await placePaidOrder(shop)).id }) },
+  refund: {
+    who: staff,
+    async args(shop) {
+      const order = await placePaidOrder(shop);
+      return { orderId: order.id, lines: [{ itemId: order.items[0].id, qty: 1 }], reason: 'Sour' };
+    },
+  },
 };

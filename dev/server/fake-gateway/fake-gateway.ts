@@ -1,0 +1,65 @@
+import { after, type Clock, DAY } from '@grocer/core/clock';
+import type { ChargeKey } from '@grocer/server/features/billing/queues';
+import type { PaymentGateway } from '@grocer/server/payment-gateway';
+import { type ChargeStore, openChargeStore } from './charge-store';
+import { type GatewayFaults, NO_FAULTS } from './faults';
+import { createMerchantApi } from './merchant-api';
+
+const HOLD_LIFETIME_MS = 7 * DAY;
+
+/** A card processor that moves no money. The methods after `getCharge` act as the shopper or their bank. */
+export interface FakeGateway {
+  port: PaymentGateway;
+  faults: GatewayFaults;
+  close: () => Promise<void>;
+  getCharge: ChargeStore['get'];
+  /** Submits the payment page without an outcome yet. From then on the page cannot be expired. */
+  startPayment: (chargeId: string) => Promise<void>;
+  /** Places the hold, unless the payment page has expired. */
+  approvePayment: (chargeId: string) => Promise<void>;
+  expireHold: (chargeId: string) => Promise<void>;
+  failRefunds: (chargeId: string) => Promise<void>;
+}
+
+interface FakeGatewayOptions {
+  databaseUrl: string;
+  /** Where `createPaymentPageRoutes` is mounted. */
+  pageUrl: string;
+  clock: Clock;
+  onNotification: (chargeKey: ChargeKey) => Promise<void>;
+}
+
+export async function openFakeGateway(options: FakeGatewayOptions): Promise<FakeGateway> {
+  const charges = await openChargeStore(options.databaseUrl);
+  const faults = { ...NO_FAULTS };
+
+  async function updateAndNotify(
+    ...[chargeId, getChanges]: Parameters<ChargeStore['update']>
+  ): Promise<void> {
+    const { storeId } = await charges.update(chargeId, getChanges);
+    await Promise.all(
+      Array.from({ length: faults.notificationCount }, () => options.onNotification({ storeId, chargeId })),
+    );
+  }
+
+  return {
+    port: createMerchantApi(charges, faults, options.pageUrl),
+    faults,
+    close: charges.close,
+    getCharge: charges.get,
+    startPayment: (chargeId) =>
+      updateAndNotify(chargeId, ({ status }) => (status === 'pending' ? { status: 'processing' } : {})),
+    approvePayment(chargeId) {
+      const holdExpiresAt = after(options.clock.now(), HOLD_LIFETIME_MS).toISOString();
+      return updateAndNotify(chargeId, ({ status }) =>
+        status === 'pending' || status === 'processing' ? { status: 'held', holdExpiresAt } : {},
+      );
+    },
+    expireHold: (chargeId) =>
+      updateAndNotify(chargeId, ({ status }) => (status === 'held' ? { status: 'cancelled' } : {})),
+    failRefunds: (chargeId) =>
+      updateAndNotify(chargeId, ({ refunds }) => ({
+        refunds: refunds.map((refund) => ({ ...refund, status: 'failed' })),
+      })),
+  };
+}

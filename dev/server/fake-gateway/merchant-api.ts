@@ -1,0 +1,68 @@
+import { sum } from '@grocer/core/decimal';
+import type { Money } from '@grocer/core/money';
+import type { ChargeReference, GatewayCharge, PaymentGateway } from '@grocer/server/payment-gateway';
+import type { ChargeStore, FakeCharge } from './charge-store';
+import { type GatewayFaults, runRead, runWrite } from './faults';
+
+/** The side of the fake gateway that the server calls. Every store has an account. */
+export function createMerchantApi(
+  charges: ChargeStore,
+  faults: GatewayFaults,
+  pageUrl: string,
+): PaymentGateway {
+  async function updateCharge(
+    { chargeId }: ChargeReference,
+    requiredStatus: FakeCharge['status'],
+    getChanges: (charge: FakeCharge) => Partial<FakeCharge>,
+  ): Promise<GatewayCharge> {
+    const updated = await runWrite(faults, () =>
+      charges.update(chargeId, (charge) => (charge.status === requiredStatus ? getChanges(charge) : {})),
+    );
+    return toGatewayCharge(updated);
+  }
+
+  return {
+    checkAccount: () => runRead(faults, async () => true),
+    async createCharge({ payBy: _payBy, ...request }) {
+      await runWrite(faults, () =>
+        charges.insert({
+          ...request,
+          status: 'pending',
+          capturedAmount: 0,
+          holdExpiresAt: null,
+          refunds: [],
+        }),
+      );
+      return { gatewayChargeId: request.chargeId, paymentUrl: `${pageUrl}/${request.chargeId}` };
+    },
+    confirm: async ({ chargeId }) => toGatewayCharge(await runRead(faults, () => charges.get(chargeId))),
+    expire: (reference) => updateCharge(reference, 'pending', () => ({ status: 'cancelled' })),
+    void: (reference) => updateCharge(reference, 'held', () => ({ status: 'cancelled' })),
+    capture: (reference, amount) =>
+      updateCharge(reference, 'held', (charge) =>
+        amount <= charge.amount ? { status: 'captured', capturedAmount: amount } : {},
+      ),
+    refund: (reference, amount, refundId) =>
+      updateCharge(reference, 'captured', (charge) => {
+        if (charge.refunds.some((refund) => refund.refundId === refundId)) return {};
+        const status = amount <= getNetAmount(charge) ? 'succeeded' : 'failed';
+        return { refunds: [...charge.refunds, { refundId, amount, status }] };
+      }),
+  };
+}
+
+/** Returns the captured amount less the refunds that did not fail. */
+export function getNetAmount({ capturedAmount, refunds }: FakeCharge): Money {
+  return (
+    capturedAmount - sum(refunds.filter(({ status }) => status !== 'failed').map(({ amount }) => amount))
+  );
+}
+
+function toGatewayCharge({ status, capturedAmount, holdExpiresAt, refunds }: FakeCharge): GatewayCharge {
+  return {
+    status: status === 'processing' ? 'pending' : status,
+    capturedAmount,
+    holdExpiresAt: status === 'held' && holdExpiresAt ? new Date(holdExpiresAt) : null,
+    refunds: refunds.map((refund) => ({ refundId: refund.refundId, status: refund.status })),
+  };
+}

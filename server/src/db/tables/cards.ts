@@ -1,0 +1,89 @@
+import { CHARGE_STATUSES, RETURN_TARGETS } from '@grocer/core/cards/charge';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn, isOneOf, moneyColumn } from '../columns';
+import { orders } from './orders';
+import { memberships } from './team';
+
+/** A refund only moves forward through this list. `requested` has not yet been accepted by the gateway. */
+export const CARD_REFUND_STATUSES = ['requested', 'pending', 'succeeded', 'failed'] as const;
+
+/**
+ * `status` is what the gateway last reported. `captureAmount` and `cancelRequested` are the desired outcome,
+ * which `syncCharge` brings about.
+ */
+export const cardCharges = pgTable(
+  'card_charges',
+  {
+    storeId: uuid().notNull(),
+    id: idColumn(),
+    userId: uuid().notNull(),
+    /** Null for a wallet top-up. */
+    orderId: uuid(),
+    amount: moneyColumn().notNull(),
+    currency: text().notNull(),
+    description: text().notNull(),
+    returnTo: text({ enum: RETURN_TARGETS }).notNull().default('web'),
+    status: text({ enum: CHARGE_STATUSES }).notNull().default('pending'),
+    captureAmount: moneyColumn().notNull().default(0),
+    cancelRequested: boolean().notNull().default(false),
+    gatewayChargeId: text(),
+    paymentUrl: text(),
+    payBy: instantColumn().notNull(),
+    holdExpiresAt: instantColumn(),
+    /** When the sweep next polls the gateway. Null when nothing is outstanding. */
+    nextSyncAt: instantColumn(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    unique('card_charges_one_per_order').on(t.storeId, t.orderId),
+    foreignKey({
+      name: 'card_charges_order',
+      columns: [t.storeId, t.orderId],
+      foreignColumns: [orders.storeId, orders.id],
+    }),
+    foreignKey({
+      name: 'card_charges_member',
+      columns: [t.storeId, t.userId],
+      foreignColumns: [memberships.storeId, memberships.userId],
+    }),
+    index('card_charges_to_sync')
+      .on(t.nextSyncAt)
+      .where(sql`${t.nextSyncAt} is not null`),
+    check('card_charges_status', isOneOf(t.status, CHARGE_STATUSES)),
+    check('card_charges_capture_amount', sql`${t.captureAmount} between 0 and ${t.amount}`),
+  ],
+);
+export type ChargeRow = typeof cardCharges.$inferSelect;
+
+export const cardRefunds = pgTable(
+  'card_refunds',
+  {
+    storeId: uuid().notNull(),
+    chargeId: uuid().notNull(),
+    id: idColumn(),
+    amount: moneyColumn().notNull(),
+    status: text({ enum: CARD_REFUND_STATUSES }).notNull().default('requested'),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.chargeId, t.id] }),
+    foreignKey({
+      name: 'card_refunds_charge',
+      columns: [t.storeId, t.chargeId],
+      foreignColumns: [cardCharges.storeId, cardCharges.id],
+    }),
+    check('card_refunds_status', isOneOf(t.status, CARD_REFUND_STATUSES)),
+    check('card_refunds_amount', sql`${t.amount} > 0`),
+  ],
+);
+export type CardRefundRow = typeof cardRefunds.$inferSelect;

@@ -1,0 +1,60 @@
+import { type BillLine, sumLineTotals } from '@grocer/core/billing/bill-line';
+import { getRefundableLines } from '@grocer/core/billing/credit-lines';
+import { sum } from '@grocer/core/decimal';
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
+import { type ReceiptRow, receipts } from '../../db/tables/receipts';
+
+export function listOrderItems(db: Db, order: OrderRow): Promise<OrderItemRow[]> {
+  return db
+    .select()
+    .from(orderItems)
+    .where(and(eq(orderItems.storeId, order.storeId), eq(orderItems.orderId, order.id)))
+    .orderBy(orderItems.id);
+}
+
+/** Returns the order's receipt, if it has one, followed by its credit notes. */
+export function listOrderReceipts(db: Db, order: OrderRow): Promise<ReceiptRow[]> {
+  return db
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.storeId, order.storeId), eq(receipts.orderId, order.id)))
+    .orderBy(receipts.id);
+}
+
+/** Returns the billed items and the delivery fee. Their totals add up to `order.total`. */
+export async function listBillLines(db: Db, order: OrderRow): Promise<BillLine[]> {
+  const items = await listOrderItems(db, order);
+  const itemLines = items
+    .filter((item) => item.billedQty > 0)
+    .map(({ id, name, billedQty, unit, sellByWeight, taxRate, tax, total }) => ({
+      itemId: id,
+      name,
+      qty: billedQty,
+      unit,
+      sellByWeight,
+      taxRate,
+      tax,
+      total,
+    }));
+  const feeLine: BillLine = {
+    itemId: null,
+    name: 'Delivery',
+    qty: 1,
+    unit: 'each',
+    sellByWeight: false,
+    taxRate: order.feeTaxRate,
+    tax: order.tax - sum(items.map((item) => item.tax)),
+    total: order.total - sumLineTotals(items),
+  };
+  return feeLine.total > 0 ? [...itemLines, feeLine] : itemLines;
+}
+
+/** Returns the bill's lines less those of its credit notes. */
+export async function listUncreditedLines(db: Db, order: OrderRow): Promise<BillLine[]> {
+  const creditedLines = (await listOrderReceipts(db, order))
+    .filter((receipt) => receipt.kind === 'credit_note')
+    .flatMap((creditNote) => creditNote.lines);
+  return getRefundableLines(await listBillLines(db, order), creditedLines);
+}

@@ -1,0 +1,27 @@
+import type { Money } from '@grocer/core/money';
+import { Refusal } from '@grocer/core/refusal';
+import type { Actor } from '../../context';
+import type { OrderRow } from '../../db/tables/orders';
+import type { Tx } from '../../db/transact';
+import { type EntryMethod, recordEntry } from './ledger';
+
+const CASH: EntryMethod = { paymentKind: 'cod', paymentLabel: 'Cash on delivery' };
+
+/** Records the cash taken on delivery. An `amount` other than `order.due` leaves `due` or `toRepay` above 0. */
+export function collectCash(
+  tx: Tx,
+  actor: Actor,
+  order: OrderRow,
+  amount: Money | undefined,
+): Promise<OrderRow> {
+  const isCashDue = order.paymentState === 'cod_due';
+  const isCashOrder = order.paymentKind === 'cod';
+  if (amount && !isCashDue) {
+    throw new Refusal('invalid_input', 'There is no cash to collect for this order.', 'cashCollected');
+  }
+  if (amount === undefined && isCashDue && isCashOrder) {
+    throw new Refusal('invalid_input', 'Enter the cash collected.', 'cashCollected');
+  }
+  const method = isCashOrder ? order : CASH;
+  return recordEntry(tx, actor, order, { kind: 'collected', amount: amount ?? 0, method });
+}

@@ -1,0 +1,27 @@
+import type { Money } from '@grocer/core/money';
+import type { OrderStatus } from '@grocer/core/orders/status';
+import type { Actor } from '../../context';
+import type { OrderRow } from '../../db/tables/orders';
+import type { Tx } from '../../db/transact';
+import { captureCardHold } from './card-payment';
+import { collectCash } from './collect-cash';
+import { issueReceipt } from './issue-receipt';
+import { settleBill } from './settle-bill';
+
+/** Returns the order in its next `status`, after moving the money that this step requires. */
+export async function settleStatusChange(
+  tx: Tx,
+  actor: Actor,
+  lockedOrder: OrderRow,
+  { status, cashCollected }: { status: OrderStatus; cashCollected?: Money | undefined },
+): Promise<OrderRow> {
+  let order = lockedOrder;
+  // The bill is settled as of `ready`, also when the workflow skips that status.
+  if (order.status === 'preparing')
+    order = await settleBill(tx, actor, { ...order, status: 'ready' }, 'Not supplied');
+  if (status === 'out' || status === 'delivered') order = await captureCardHold(tx, actor, order);
+  order = { ...order, status };
+  if (status !== 'delivered') return order;
+
+  return issueReceipt(tx, actor, await collectCash(tx, actor, order, cashCollected));
+}

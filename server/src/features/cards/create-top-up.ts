@@ -1,0 +1,38 @@
+import type { cardsApi } from '@grocer/core/cards/api';
+import type { Charge } from '@grocer/core/cards/charge';
+import type { Input } from '@grocer/core/endpoint';
+import { and, eq } from 'drizzle-orm';
+import { type RateLimit, spendTry } from '../../access/rate-limit';
+import type { MemberContext } from '../../context';
+import { one } from '../../db/rows';
+import { cardCharges } from '../../db/tables/cards';
+import { paymentMethods } from '../../db/tables/payment-methods';
+import { transact } from '../../db/transact';
+import { presentCharge } from './charge-rows';
+import { createPaymentPage, insertCharge } from './create-charge';
+import { createCardUnavailableRefusal, isMethodAvailable } from './gateway-health';
+import { findOwnCharge } from './get-charge';
+
+const TOP_UP_RATE_LIMIT: RateLimit = { name: 'top-up', tries: 20, perMinutes: 15 };
+
+export async function createTopUp(
+  ctx: MemberContext,
+  { amount, returnTo }: Input<typeof cardsApi.createTopUp>,
+): Promise<Charge> {
+  await spendTry(ctx, TOP_UP_RATE_LIMIT, ctx.userId);
+  const { chargeId } = await transact(ctx, async (tx) => {
+    const method = one(
+      await tx
+        .select()
+        .from(paymentMethods)
+        .where(and(eq(paymentMethods.storeId, ctx.store.id), eq(paymentMethods.kind, 'card'))),
+    );
+    if (!method.enabled || !isMethodAvailable(ctx, method)) throw createCardUnavailableRefusal();
+
+    const description = `${ctx.store.name} wallet top-up`;
+    const charge = await insertCharge(tx, ctx, { amount, captureAmount: amount, description, returnTo });
+    return { chargeId: charge.id };
+  });
+  const charge = await findOwnCharge(ctx, eq(cardCharges.id, chargeId));
+  return presentCharge(await createPaymentPage(ctx, charge));
+}

@@ -1,0 +1,55 @@
+import { CARD_UNAVAILABLE_MESSAGE } from '@grocer/core/cards/charge';
+import { Refusal } from '@grocer/core/refusal';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Services } from '../../context';
+import { type PaymentMethodRow, paymentMethods } from '../../db/tables/payment-methods';
+import { transact } from '../../db/transact';
+import { announceChange } from '../../live/publish';
+import type { PaymentGateway } from '../../payment-gateway';
+
+export function createCardUnavailableRefusal(): Refusal {
+  return new Refusal('payment_unavailable', CARD_UNAVAILABLE_MESSAGE, 'paymentMethodId');
+}
+
+export function requireGateway({ paymentGateway }: Services): PaymentGateway {
+  if (!paymentGateway) throw createCardUnavailableRefusal();
+  return paymentGateway;
+}
+
+export function isMethodAvailable({ paymentGateway }: Services, method: PaymentMethodRow): boolean {
+  return method.kind !== 'card' || (paymentGateway !== undefined && !method.gatewayFailing);
+}
+
+export async function setGatewayFailing(
+  { db }: Services,
+  storeId: string,
+  gatewayFailing: boolean,
+): Promise<void> {
+  await transact({ db }, async (tx) => {
+    const { rowCount } = await tx
+      .update(paymentMethods)
+      .set({ gatewayFailing })
+      .where(
+        and(
+          eq(paymentMethods.storeId, storeId),
+          eq(paymentMethods.kind, 'card'),
+          ne(paymentMethods.gatewayFailing, gatewayFailing),
+        ),
+      );
+    if (rowCount) announceChange(tx, storeId, 'payment-methods');
+  });
+}
+
+/** Hides or restores a store's card method, according to whether its gateway account responds. */
+export async function probeGateway(services: Services, storeId: string): Promise<void> {
+  const isHealthy = await services.paymentGateway?.checkAccount(storeId).catch(() => false);
+  await setGatewayFailing(services, storeId, !isHealthy);
+}
+
+export async function probeFailingGateways(services: Services): Promise<void> {
+  const methods = await services.db
+    .select()
+    .from(paymentMethods)
+    .where(and(paymentMethods.gatewayFailing, paymentMethods.enabled));
+  for (const { storeId } of methods) await probeGateway(services, storeId);
+}
