@@ -13,6 +13,7 @@ import { payments } from '../features/payments/feature';
 import { purchases } from '../features/purchases/feature';
 import { riders } from '../features/riders/feature';
 import { search } from '../features/search/feature';
+import { settings } from '../features/settings/feature';
 import { shop } from '../features/shop/feature';
 import { stock } from '../features/stock/feature';
 import { stores } from '../features/stores/feature';
@@ -36,6 +37,7 @@ export const features: Feature[] = [
   purchases,
   riders,
   search,
+  settings,
   shop,
   stock,
   stores,

@@ -22,7 +22,15 @@ export type Session = z.output<typeof session>;
 const role = z.enum(ROLES);
 const account = user.extend({
   hasPassword: z.boolean(),
-  memberships: z.array(z.object({ storeId: id, storeName: z.string(), role })),
+  memberships: z.array(
+    z.object({
+      storeId: id,
+      storeName: z.string(),
+      logoUrl: z.string().nullable(),
+      primaryColor: z.string(),
+      role,
+    }),
+  ),
   invitations: z.array(z.object({ id, storeName: z.string(), role })),
 });
 export type Account = z.output<typeof account>;

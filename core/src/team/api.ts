@@ -8,6 +8,7 @@ import { OWNERS, ROLES, STAFF } from './roles';
 export const INVITATION_DAYS = 14;
 
 export const teamRole = z.enum(ROLES).exclude(['customer'], 'Choose a role.');
+export type TeamRole = z.output<typeof teamRole>;
 
 const teamMember = z.object({ userId: id, name: z.string(), email: z.string(), role: z.enum(ROLES) });
 export type TeamMember = z.output<typeof teamMember>;

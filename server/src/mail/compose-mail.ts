@@ -8,7 +8,7 @@ import { renderHtml } from './render-html';
 const DEFAULT_BRAND: MailBrand = { name: 'Grocer', primaryColor: DEFAULT_COLOR, logoUrl: null };
 
 export function getMailBrand(store: StoreRow, { publicUrl }: Settings): MailBrand {
-  return { ...store, logoUrl: store.logoUrl && new URL(store.logoUrl, publicUrl).href };
+  return { ...store, logoUrl: store.logoUrl && new URL(`${store.logoUrl}?size=small`, publicUrl).href };
 }
 
 /** Renders `content` as text and as HTML. Leave out `brand` for mail that belongs to no store. */

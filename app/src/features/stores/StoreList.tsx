@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from '@grocer/core/team/roles';
 import Plus from 'lucide-react-native/icons/plus';
-import Store from 'lucide-react-native/icons/store';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useAccount, useStore } from '../../data/current-store';
 import { useGo } from '../../navigation/use-go';
@@ -9,6 +9,7 @@ import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { useTask } from '../../ui/use-task';
+import { StoreLogo } from './StoreLogo';
 
 export function StoreList(): ReactElement {
   const go = useGo();
@@ -19,12 +20,12 @@ export function StoreList(): ReactElement {
   return (
     <Section title="Your stores">
       <RowGroup>
-        {account.memberships.map(({ storeId, storeName, role }) => (
+        {account.memberships.map(({ storeId, storeName, role, logoUrl, primaryColor }) => (
           <ListRow
             key={storeId}
             title={storeName}
             subtitle={ROLE_LABELS[role]}
-            leading={<IconTile icon={Store} />}
+            leading={<StoreLogo store={{ name: storeName, logoUrl, primaryColor }} />}
             {...(storeId === store.id
               ? { trailing: <Badge label="You are here" /> }
               : { onPress: () => switchTo(storeId) })}
@@ -32,8 +33,13 @@ export function StoreList(): ReactElement {
         ))}
         <ListRow
           title="Shop at another store"
-          leading={<IconTile icon={Plus} />}
+          leading={<IconTile icon={ShoppingBasket} />}
           onPress={() => go.to('JoinStore')}
+        />
+        <ListRow
+          title="Create store"
+          leading={<IconTile icon={Plus} />}
+          onPress={() => go.to('CreateStore')}
         />
       </RowGroup>
     </Section>

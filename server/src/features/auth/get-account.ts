@@ -12,7 +12,13 @@ export async function getAccount({ db, clock, userId }: UserContext): Promise<Ac
     ...user,
     hasPassword: user.passwordHash !== null,
     memberships: await db
-      .select({ storeId: stores.id, storeName: stores.name, role: memberships.role })
+      .select({
+        storeId: stores.id,
+        storeName: stores.name,
+        logoUrl: stores.logoUrl,
+        primaryColor: stores.primaryColor,
+        role: memberships.role,
+      })
       .from(memberships)
       .innerJoin(stores, eq(stores.id, memberships.storeId))
       .where(and(eq(memberships.userId, userId), memberships.active))

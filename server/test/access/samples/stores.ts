@@ -1,4 +1,5 @@
 import { SHOP } from '@grocer/dev/fixtures/places';
+import { uploadImage } from '../../support/images';
 import { members, owners, type Samples, unique } from '../sample';
 
 export const samples: Samples = {
@@ -13,7 +14,7 @@ export const samples: Samples = {
   },
   join: { who: 'user', args: ({ store }) => ({ code: store.code }) },
   get: { who: members },
-  update: { who: owners, args: () => ({ name: 'Renamed' }) },
+  update: { who: owners, args: async ({ owner }) => ({ logoUrl: await uploadImage(owner) }) },
   createBranch: { who: owners, args: () => ({ name: unique('Branch'), ...SHOP }) },
   updateBranch: { who: owners, args: ({ branchId }) => ({ branchId, open: false }) },
   getPolicies: { who: 'public' },

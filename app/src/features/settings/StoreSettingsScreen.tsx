@@ -1,0 +1,70 @@
+import { storeSettings } from '@grocer/core/stores/store';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useStore } from '../../data/current-store';
+import { Card, Section } from '../../ui/Card';
+import { SelectField } from '../../ui/form/SelectField';
+import { EmailField, TextField } from '../../ui/form/TextField';
+import { ToggleField } from '../../ui/form/ToggleField';
+import { Text } from '../../ui/Text';
+import { getTimeZoneOptions } from '../stores/region';
+import { useUpdateStore } from './queries';
+import { SettingsScreen } from './SettingsScreen';
+import { StoreCodeCard } from './StoreCodeCard';
+import { useSettingsForm } from './use-settings-form';
+import { WorkflowSteps } from './WorkflowSteps';
+
+const schema = storeSettings.pick({
+  contactPhone: true,
+  contactEmail: true,
+  workflowSkipReady: true,
+  timeZone: true,
+});
+
+export function StoreSettingsScreen(): ReactElement {
+  const { store } = useStore();
+  const form = useSettingsForm({ schema, saved: store, save: useUpdateStore() });
+  const workflowSkipReady = useWatch({ control: form.control, name: 'workflowSkipReady' });
+
+  return (
+    <SettingsScreen title="Store settings" form={form}>
+      <StoreCodeCard />
+      <Section title="Contact details">
+        <Card gap="lg">
+          <TextField form={form} name="contactPhone" label="Phone" inputMode="tel" autoComplete="tel" />
+          <EmailField
+            form={form}
+            name="contactEmail"
+            label="Email"
+            hint="Customers see both. Replies to your emails come here."
+          />
+        </Card>
+      </Section>
+      <Section title="Order steps">
+        <Card>
+          <ToggleField
+            form={form}
+            name="workflowSkipReady"
+            label="Skip the Ready step"
+            hint="For shops where orders leave as soon as they are packed. Orders already in Ready carry on as usual."
+          />
+          <WorkflowSteps workflow={{ workflowSkipReady }} />
+        </Card>
+      </Section>
+      <Section title="Time and currency">
+        <Card gap="lg">
+          <SelectField
+            form={form}
+            name="timeZone"
+            label="Time zone"
+            hint="Time slots and each day's figures follow it."
+            options={getTimeZoneOptions(store.timeZone)}
+          />
+          <Text size="small" muted>
+            Your prices are in {store.currency}. A store keeps the currency that it was created with.
+          </Text>
+        </Card>
+      </Section>
+    </SettingsScreen>
+  );
+}
