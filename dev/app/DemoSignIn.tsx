@@ -5,7 +5,7 @@ import { Row } from '@grocer/app/src/ui/Stack';
 import type { Session } from '@grocer/core/auth/api';
 import { type Role, ROLE_LABELS, ROLES } from '@grocer/core/team/roles';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { demoEmail } from '../demo/people';
 
 export function DemoSignIn({ onSession }: { onSession: (session: Session) => Promise<void> }): ReactElement {
@@ -26,15 +26,13 @@ export function DemoSignIn({ onSession }: { onSession: (session: Session) => Pro
     >
       <Row wrap>
         {ROLES.map((role) => (
-          <Button
-            key={role}
-            label={ROLE_LABELS[role]}
-            kind="secondary"
-            writes
-            onPress={() => signInAs(role)}
-          />
+          <View key={role} style={styles.cell}>
+            <Button label={ROLE_LABELS[role]} kind="secondary" writes onPress={() => signInAs(role)} />
+          </View>
         ))}
       </Row>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '40%' } });

@@ -13,6 +13,7 @@ import { createTeam } from './steps/create-team';
 import { createZones } from './steps/create-zones';
 import { scheduleOrders } from './steps/schedule-orders';
 import { scheduleStock } from './steps/schedule-stock';
+import { writePolicies } from './steps/write-policies';
 import { createTimeline } from './timeline';
 
 const SEED = 7;
@@ -31,6 +32,7 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
   // Everyone signs in at `now`, so their sessions are valid at every earlier instant.
   site.clock.set(now.toJSDate());
   const demoStore = await createStore(site, now);
+  await writePolicies(demoStore);
   const demo: Demo = {
     ...demoStore,
     ...(await createTeam(demoStore)),

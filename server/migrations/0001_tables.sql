@@ -247,6 +247,12 @@ CREATE TABLE "device_tokens" (
 	CONSTRAINT "device_tokens_store_id_user_id_session_id_pk" PRIMARY KEY("store_id","user_id","session_id")
 );
 --> statement-breakpoint
+CREATE TABLE "seen_orders" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	CONSTRAINT "seen_orders_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
+);
+--> statement-breakpoint
 CREATE TABLE "order_events" (
 	"store_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,

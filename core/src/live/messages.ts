@@ -34,6 +34,8 @@ export type Topic =
   | 'charges'
   | 'cart'
   | 'runs'
+  | 'unseen-orders'
+  | 'device-token'
   | 'assignments';
 
 export type Notice =

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint, nothing } from '../endpoint';
 import { text } from '../fields';
-import { MEMBERS } from '../team/roles';
+import { MEMBERS, STAFF } from '../team/roles';
 
 /** A Web Push subscription, in the form that a browser serializes it. */
 export const deviceToken = z.object({
@@ -19,7 +19,26 @@ const pushStatus = z.object({
 });
 export type PushStatus = z.output<typeof pushStatus>;
 
+const unseenOrders = z.object({ count: z.int(), latestNumber: z.int().nullable() });
+export type UnseenOrders = z.output<typeof unseenOrders>;
+
 export const noticesApi = {
+  countUnseenOrders: endpoint({
+    summary: 'Count the new orders that no staff member has seen',
+    method: 'GET',
+    path: '/stores/:storeId/unseen-orders',
+    access: STAFF,
+    input: nothing,
+    output: unseenOrders,
+  }),
+  markOrdersSeen: endpoint({
+    summary: 'Mark the new orders up to an order number as seen',
+    method: 'POST',
+    path: '/stores/:storeId/unseen-orders/seen',
+    access: STAFF,
+    input: z.object({ latestNumber: z.int32().positive() }),
+    output: unseenOrders,
+  }),
   getPushStatus: endpoint({
     summary: 'Get whether this device receives push notices from the store',
     method: 'GET',

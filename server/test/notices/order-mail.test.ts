@@ -1,5 +1,6 @@
 import { api } from '@grocer/core/api';
 import { DAY } from '@grocer/core/clock';
+import { enableCard, payByCard } from '@grocer/dev/fixtures/payments';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { expect, test } from 'vitest';
 import { enqueueOrderNotices } from '../../src/features/notices/enqueue-order-notices';
@@ -74,6 +75,17 @@ test('an order that is already cancelled is not confirmed', async () => {
   await cancelOrder();
 
   expect(await listSubjects()).toEqual(['Order #1001 was cancelled']);
+});
+
+test('a card order is confirmed only once it is paid', async () => {
+  const shop = await openShop(site);
+  await enableCard(shop);
+  const order = await shop.placeOrder([[await shop.addProduct(), 1]], { paymentMethodId: shop.methods.card });
+  expect(await listMailTo(shop.customer.email)).toEqual([]);
+
+  await payByCard(site, shop.customer, order.id);
+
+  expect(await listMailTo(shop.customer.email)).toMatchObject([{ subject: 'We have your order #1001' }]);
 });
 
 test('events older than a day send no mail', async () => {

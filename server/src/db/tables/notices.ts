@@ -27,3 +27,10 @@ export const deviceTokens = pgTable(
     index().using('hash', t.endpoint),
   ],
 );
+
+/** New orders that staff have seen. `markOrdersSeen` prunes the rows of orders that are no longer new. */
+export const seenOrders = pgTable(
+  'seen_orders',
+  { storeId: uuid().notNull(), orderId: uuid().notNull() },
+  (t) => [primaryKey({ columns: [t.storeId, t.orderId] })],
+);

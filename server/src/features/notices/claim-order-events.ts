@@ -1,8 +1,9 @@
 import type { TimelineEntry } from '@grocer/core/orders/order';
 import type { OrderStatus } from '@grocer/core/orders/status';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { orderEvents, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
+import { isAwaitingCard } from './awaiting-card';
 
 export interface OrderEvent {
   storeId: string;
@@ -14,8 +15,6 @@ export interface OrderEvent {
   /** The order as it is now, which may be later than the event. */
   order: { number: number; status: OrderStatus; customerId: string; riderId: string | null };
 }
-
-const isAwaitingCard = sql`(${orders.status} = 'new' and ${orders.paymentKind} = 'card' and ${orders.paymentState} in ('pending', 'failed'))`;
 
 /**
  * Marks up to `limit` events as notified, and returns them. An unpaid card order's events stay
