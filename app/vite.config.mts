@@ -1,13 +1,45 @@
+import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 // React Native's libraries ship `.web` files of their own, and JSX in `.js` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+// Absolute, because the dev entry reuses this configuration with another root.
+const webDirectory = fileURLToPath(new URL('web', import.meta.url));
+
+const pwaPlugin = VitePWA({
+  strategies: 'injectManifest',
+  srcDir: webDirectory,
+  filename: 'service-worker.ts',
+  injectRegister: 'script-defer',
+  injectManifest: {
+    rollupFormat: 'iife',
+    globPatterns: ['**/*.{html,js,css,svg}', 'assets/inter-latin-wght-*.woff2'],
+    // The service worker caches these large chunks on first use instead.
+    globIgnores: ['assets/{datadog,WebMap,barcode-detector}*'],
+  },
+  devOptions: { enabled: true, type: 'module', navigateFallback: 'index.html' },
+  manifest: {
+    name: 'Grocer',
+    short_name: 'Grocer',
+    description: 'Order groceries from your local shop, or run the shop.',
+    theme_color: '#f7f5f1',
+    background_color: '#f7f5f1',
+    icons: [
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+});
+
 export default defineConfig({
   root: 'web',
-  plugins: [react()],
+  publicDir: `${webDirectory}/public`,
+  plugins: [react(), pwaPlugin],
   define: { global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },

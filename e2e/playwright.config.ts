@@ -8,7 +8,14 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { launchOptions, locale: 'en-GB', actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions,
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // Precaching would download the whole app for every test. Tests of the service worker allow it.
+    serviceWorkers: 'block',
+  },
   projects: [
     { name: 'phone', use: { viewport: { width: 390, height: 844 }, hasTouch: true } },
     // A test runs at tablet size too if it is tagged so.

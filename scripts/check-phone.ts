@@ -35,11 +35,17 @@ function createBundle(
     `--config=${join(ROOT_DIRECTORY, config)}`,
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,
+    `--assets-dest=${outputDirectory}`,
     '--dev=false',
     '--minify=false',
   );
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${path}.map`, 'utf8'));
-  return { path, sources: sources.map((source) => relative(ROOT_DIRECTORY, source)) };
+  const { sections }: { sections: { map: { sources: string[] } }[] } = JSON.parse(
+    readFileSync(`${path}.map`, 'utf8'),
+  );
+  return {
+    path,
+    sources: sections.flatMap(({ map }) => map.sources).map((source) => relative(ROOT_DIRECTORY, source)),
+  };
 }
 
 function checkReleaseBundle(platform: Platform): void {

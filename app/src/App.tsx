@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConnectionProvider } from './data/connection';
 import { SessionProvider } from './data/session';
+import { MonitorProvider } from './features/monitoring/MonitorProvider';
 import { Root } from './navigation/Root';
 import { type AppPorts, PortsContext } from './ports/ports';
 import { Toasts } from './ui/Toasts';
@@ -11,9 +12,11 @@ export function App({ ports }: { ports: AppPorts }): ReactElement {
     <PortsContext value={ports}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ConnectionProvider>
-          <SessionProvider>
-            <Root />
-          </SessionProvider>
+          <MonitorProvider>
+            <SessionProvider>
+              <Root />
+            </SessionProvider>
+          </MonitorProvider>
           <Toasts />
         </ConnectionProvider>
       </SafeAreaProvider>

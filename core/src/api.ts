@@ -9,6 +9,7 @@ import { checkoutApi } from './checkout/api';
 import { dashboardApi } from './dashboard/api';
 import { deliveryApi } from './delivery/api';
 import { imagesApi } from './images/api';
+import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
@@ -35,6 +36,7 @@ export const api = {
   dashboard: dashboardApi,
   delivery: deliveryApi,
   images: imagesApi,
+  monitoring: monitoringApi,
   notices: noticesApi,
   orders: ordersApi,
   payments: paymentsApi,

@@ -10,6 +10,7 @@ import { checkout } from './features/checkout/feature';
 import { dashboard } from './features/dashboard/feature';
 import { delivery } from './features/delivery/feature';
 import { images } from './features/images/feature';
+import { monitoring } from './features/monitoring/feature';
 import { notices } from './features/notices/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
@@ -35,6 +36,7 @@ export const features: Feature[] = [
   dashboard,
   delivery,
   images,
+  monitoring,
   notices,
   orders,
   payments,

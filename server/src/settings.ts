@@ -1,4 +1,5 @@
 import type { MapStyleUrls } from '@grocer/core/addresses/api';
+import type { DatadogSettings } from '@grocer/core/monitoring/api';
 
 export interface Settings {
   databaseUrl: string;
@@ -9,4 +10,6 @@ export interface Settings {
   /** How many proxies stand in front, each adding to `X-Forwarded-For`. */
   proxyHops: number;
   mapStyleUrls: MapStyleUrls;
+  /** Passed to the phone and web apps. Monitoring is off without it. */
+  datadog?: DatadogSettings;
 }

@@ -42,9 +42,10 @@ async function trackUntilAborted(options: TrackingOptions, signal: AbortSignal):
   const aborted = new Promise<void>((resolve) => signal.addEventListener('abort', () => resolve()));
   // Android throws if a location service starts before the permission is granted.
   if (!(await requestPermission('location'))) return options.onUnavailable();
-  if (Platform.OS === 'android') await startForegroundService(aborted);
+  if (Platform.OS === 'android') await requestNotifications();
   if (signal.aborted) return;
 
+  if (Platform.OS === 'android') await startForegroundService(aborted);
   const watchId = watchPosition(options);
   await aborted;
   Geolocation.clearWatch(watchId);
@@ -52,7 +53,6 @@ async function trackUntilAborted(options: TrackingOptions, signal: AbortSignal):
 
 /** Keeps the process and its location access alive with the screen off, until `aborted` resolves. */
 async function startForegroundService(aborted: Promise<void>): Promise<void> {
-  await requestNotifications();
   await BackgroundService.start(() => aborted, {
     taskName: 'LocationTracking',
     taskTitle: 'On a delivery run',

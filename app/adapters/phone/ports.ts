@@ -32,6 +32,7 @@ export function createPhonePorts(serverUrl: string): AppPorts {
     location: phoneLocation,
     playAlert,
     BarcodeCamera,
+    startMonitor: async (settings) => (await import('./datadog')).startDatadog(settings),
     MapSurface: PhoneMap,
     DateTimeInput: PhoneDateTimeInput,
   };

@@ -35,6 +35,7 @@ export const webPorts: AppPorts = {
   location: webLocation,
   playAlert,
   BarcodeCamera,
+  startMonitor: async (settings) => (await import('./datadog')).startDatadog(settings),
   MapSurface: lazy(async () => ({ default: (await import('./WebMap')).WebMap })),
   DateTimeInput: WebDateTimeInput,
 };

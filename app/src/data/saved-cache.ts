@@ -1,41 +1,47 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Cache, State } from 'swr';
 
-// For each endpoint, so that a long browse cannot push out the account or the orders.
-const MAX_SAVED_ANSWERS = 30;
+// Per endpoint, so that browsing many products cannot evict the account or the orders.
+const MAX_ENTRIES_PER_ENDPOINT = 30;
+// A list is rewritten whole on every change, and Android cannot read a row larger than 2 MB.
+const MAX_PAGES_PER_ENTRY = 4;
 
-interface SavedAnswer {
+interface CacheEntry {
   key: string;
   data: unknown;
-  at: number;
+  savedAt: number;
 }
 
 export interface SavedCache extends Cache {
-  /** Stops saving, so that a late answer cannot bring back what a sign-out wiped. */
+  /** Stops persisting, so that a late response cannot restore data that sign-out deleted. */
   close: () => void;
 }
 
-/** An SWR cache that keeps one user's latest answers on the device, to show when there is no network. */
+/** An SWR cache that persists one user's latest responses on the device, for use offline. */
 export async function openSavedCache(storage: AsyncStorage, userId: string): Promise<SavedCache> {
   const prefix = `cache:${userId}:`;
-  const names = (await storage.getAllKeys()).filter((name) => name.startsWith(prefix));
-  const saved = Object.values(await storage.getMany(names))
-    .flatMap((json): SavedAnswer[] => (json ? [JSON.parse(json)] : []))
-    .sort((a, b) => a.at - b.at);
+  const storageKeys = (await storage.getAllKeys()).filter((storageKey) => storageKey.startsWith(prefix));
+  const entries = Object.values(await storage.getMany(storageKeys))
+    .flatMap((json): CacheEntry[] => (json ? [JSON.parse(json)] : []))
+    .sort((a, b) => a.savedAt - b.savedAt);
 
-  const states = new Map<string, State>(saved.map(({ key, data }) => [key, { data }]));
-  const oldestFirst = new Set(states.keys());
-  let open = true;
+  const states = new Map<string, State>(entries.map(({ key, data }) => [key, { data }]));
+  const keysOldestFirst = new Set(states.keys());
+  let isOpen = true;
 
-  async function save(key: string, data: unknown): Promise<void> {
-    oldestFirst.delete(key);
-    const siblings = [...oldestFirst.add(key)].filter(
-      (other) => endpointPathIn(other) === endpointPathIn(key),
-    );
-    const surplus = siblings.slice(0, -MAX_SAVED_ANSWERS);
-    for (const old of surplus) oldestFirst.delete(old);
-    await storage.setItem(prefix + key, JSON.stringify({ key, data, at: Date.now() }));
-    await storage.removeMany(surplus.map((old) => prefix + old));
+  async function saveEntry(key: string, data: unknown): Promise<void> {
+    keysOldestFirst.delete(key);
+    keysOldestFirst.add(key);
+    const evictedKeys = [...keysOldestFirst]
+      .filter((otherKey) => getEndpointPath(otherKey) === getEndpointPath(key))
+      .slice(0, -MAX_ENTRIES_PER_ENDPOINT);
+    for (const evictedKey of evictedKeys) keysOldestFirst.delete(evictedKey);
+
+    // A response is always an object, so an array holds the pages of a paged query.
+    const persistedData = Array.isArray(data) ? data.slice(0, MAX_PAGES_PER_ENTRY) : data;
+    const entry: CacheEntry = { key, data: persistedData, savedAt: Date.now() };
+    await storage.setItem(prefix + key, JSON.stringify(entry));
+    await storage.removeMany(evictedKeys.map((evictedKey) => prefix + evictedKey));
   }
 
   return {
@@ -44,16 +50,16 @@ export async function openSavedCache(storage: AsyncStorage, userId: string): Pro
     delete: (key) => states.delete(key),
     set(key, state) {
       states.set(key, state);
-      const isAnswer = endpointPathIn(key) && state.data !== undefined && !state.isValidating;
-      // A full disk costs only the offline copy.
-      if (open && isAnswer) save(key, state.data).catch(() => undefined);
+      const isResponse = getEndpointPath(key) && state.data !== undefined && !state.isValidating;
+      // If storage is full, only the offline copy is lost.
+      if (isOpen && isResponse) saveEntry(key, state.data).catch(() => undefined);
     },
     close() {
-      open = false;
+      isOpen = false;
     },
   };
 }
 
-function endpointPathIn(key: string): string | undefined {
+function getEndpointPath(key: string): string | undefined {
   return /"(\/[^"]*)"/.exec(key)?.[1];
 }

@@ -7,6 +7,7 @@ import type { BarcodeCameraComponent } from './barcode-camera';
 import type { DateTimeInputProps } from './date-time-input';
 import type { LocationPort } from './location';
 import type { MapSurfaceProps } from './map';
+import type { StartMonitor } from './monitor';
 import type { PickFile } from './pick-file';
 import type { PickImage } from './pick-image';
 import type { PrintHtml } from './print-html';
@@ -35,6 +36,7 @@ export interface AppPorts {
   /** Plays the new-order chime once. It lasts about a second. */
   playAlert: () => void;
   BarcodeCamera: BarcodeCameraComponent;
+  startMonitor: StartMonitor;
   /** May suspend while its code loads, and throws if the map cannot start. Use it through `MapView`. */
   MapSurface: ComponentType<MapSurfaceProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;

@@ -1,3 +1,4 @@
 import type { Feature } from '../../navigation/routes';
+import { StoreMonitoring } from './StoreMonitoring';
 
-export const monitoring: Feature = {};
+export const monitoring: Feature = { Background: StoreMonitoring };

@@ -1,0 +1,6 @@
+const events = require('node:events');
+
+module.exports = async function stopServer() {
+  globalThis.serverProcess.disconnect();
+  await events.once(globalThis.serverProcess, 'exit');
+};

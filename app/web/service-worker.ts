@@ -1,0 +1,48 @@
+/// <reference lib="webworker" />
+import { clientsClaim } from 'workbox-core';
+import { ExpirationPlugin } from 'workbox-expiration';
+import { addRoute, precache, PrecacheFallbackPlugin } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
+
+declare const self: ServiceWorkerGlobalScope;
+
+const NAVIGATION_TIMEOUT_SECONDS = 3;
+const MAX_RUNTIME_ENTRIES = 2000;
+const CODE_DESTINATIONS: RequestDestination[] = ['script', 'worker', 'style', 'font'];
+
+// This worker caches only the app's own files. API responses are cached per user, in saved-cache.ts.
+
+void self.skipWaiting();
+clientsClaim();
+precache(self.__WB_MANIFEST);
+
+// The page comes from the network when possible, so a new release applies on the next load.
+registerRoute(
+  new NavigationRoute(
+    new NetworkOnly({
+      networkTimeoutSeconds: NAVIGATION_TIMEOUT_SECONDS,
+      plugins: [
+        { fetchDidSucceed: rejectServerError },
+        new PrecacheFallbackPlugin({ fallbackURL: '/index.html' }),
+      ],
+    }),
+    { denylist: [/^\/api\//] },
+  ),
+);
+addRoute();
+
+// Large chunks are not precached. They are cached when first used.
+registerRoute(
+  ({ sameOrigin, request }) => sameOrigin && CODE_DESTINATIONS.includes(request.destination),
+  new NetworkFirst({
+    cacheName: 'code',
+    plugins: [new ExpirationPlugin({ maxEntries: MAX_RUNTIME_ENTRIES })],
+  }),
+);
+
+/** A proxy responds with a 5xx page while the server is down, and the cached app is more useful. */
+async function rejectServerError({ response }: { response: Response }): Promise<Response> {
+  if (response.status >= 500) throw new Error(`Navigation failed with status ${response.status}`);
+  return response;
+}
