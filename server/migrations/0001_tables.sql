@@ -187,11 +187,25 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_price" CHECK ("products"."price" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "closures" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid,
+	"start_date" date NOT NULL,
+	"start_time" text,
+	"end_date" date NOT NULL,
+	"end_time" text,
+	"reason" text NOT NULL,
+	CONSTRAINT "closures_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "closures_dates" CHECK ("closures"."start_date" <= "closures"."end_date")
+);
+--> statement-breakpoint
 CREATE TABLE "slot_bookings" (
 	"store_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"slot_id" uuid NOT NULL,
 	"booked" integer NOT NULL,
+	"date_capacity" integer,
 	CONSTRAINT "slot_bookings_store_id_date_slot_id_pk" PRIMARY KEY("store_id","date","slot_id"),
 	CONSTRAINT "slot_bookings_booked" CHECK ("slot_bookings"."booked" >= 0)
 );
@@ -215,6 +229,8 @@ CREATE TABLE "zones" (
 	"branch_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"polygon" jsonb NOT NULL,
+	"polygon_hash" text NOT NULL,
+	"vertex_count" integer NOT NULL,
 	"west" double precision NOT NULL,
 	"south" double precision NOT NULL,
 	"east" double precision NOT NULL,
@@ -495,6 +511,8 @@ CREATE TABLE "stores" (
 	"layout" jsonb NOT NULL,
 	"billing" jsonb DEFAULT '{"pricesIncludeTax":true,"defaultTaxRate":0,"feeTaxRate":0,"weightMargin":15,"sellerDetails":""}'::jsonb NOT NULL,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
+	"cut_off_minutes" integer DEFAULT 30 NOT NULL,
+	"booking_days_ahead" integer DEFAULT 7 NOT NULL,
 	"riding_speed_kmh" integer DEFAULT 15 NOT NULL,
 	"stop_minutes" integer DEFAULT 4 NOT NULL,
 	"contact_phone" text DEFAULT '' NOT NULL,
@@ -592,6 +610,8 @@ ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREI
 ALTER TABLE "product_types" ADD CONSTRAINT "product_types_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_type" FOREIGN KEY ("store_id","type_id") REFERENCES "public"."product_types"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category" FOREIGN KEY ("store_id","category_id") REFERENCES "public"."categories"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closures" ADD CONSTRAINT "closures_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closures" ADD CONSTRAINT "closures_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slot_bookings" ADD CONSTRAINT "slot_bookings_slot" FOREIGN KEY ("store_id","slot_id") REFERENCES "public"."slots"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -641,6 +661,7 @@ CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name
 CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_price" ON "products" USING btree ("store_id","price","id");--> statement-breakpoint
 CREATE INDEX "products_by_writer" ON "products" USING btree ("store_id","writer");--> statement-breakpoint
+CREATE INDEX "closures_by_end_date" ON "closures" USING btree ("store_id","end_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint

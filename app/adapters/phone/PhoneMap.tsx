@@ -90,8 +90,8 @@ function Annotation({
 }: MapAnnotation): ReactElement {
   const annotationRef = useRef<ViewAnnotationRef>(null);
 
-  // Android draws a draggable annotation as a bitmap, which does not follow changes to its content.
-  useEffect(() => annotationRef.current?.refresh(), [content]);
+  // Android draws a draggable annotation as a bitmap, which must be redrawn when its state, and so its label, changes.
+  useEffect(() => annotationRef.current?.refresh(), [label]);
 
   function handlePress(event: { stopPropagation: () => void }): void {
     event.stopPropagation();

@@ -2,8 +2,12 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { z } from 'zod';
 import type { Point } from '../addresses/point';
 
+const NOT_WGS84 = 'Positions must be longitude and latitude (WGS 84).';
+const longitude = z.number().min(-180, NOT_WGS84).max(180, NOT_WGS84);
+const latitude = z.number().min(-90, NOT_WGS84).max(90, NOT_WGS84);
+
 /** Longitude first, as in GeoJSON. An altitude may follow. */
-const position = z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)], z.number());
+const position = z.tuple([longitude, latitude], z.number());
 
 const ring = z
   .array(position)

@@ -6,6 +6,7 @@ import {
   date,
   doublePrecision,
   foreignKey,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -15,7 +16,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, moneyColumn } from '../columns';
-import { branches } from './stores';
+import { branches, stores } from './stores';
 
 export const zones = pgTable(
   'zones',
@@ -25,6 +26,8 @@ export const zones = pgTable(
     branchId: uuid().notNull(),
     name: text().notNull(),
     polygon: jsonb().$type<ZoneShape>().notNull(),
+    polygonHash: text().notNull(),
+    vertexCount: integer().notNull(),
     // The polygon's bounds, so that checkout reads only the outlines that could hold an address.
     west: doublePrecision().notNull(),
     south: doublePrecision().notNull(),
@@ -83,6 +86,8 @@ export const slotBookings = pgTable(
     date: date().notNull(),
     slotId: uuid().notNull(),
     booked: integer().notNull(),
+    /** Overrides the slot's capacity on this date. */
+    dateCapacity: integer(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.date, t.slotId] }),
@@ -94,3 +99,31 @@ export const slotBookings = pgTable(
     check('slot_bookings_booked', sql`${t.booked} >= 0`),
   ],
 );
+
+/** Dates and times are in the store's time zone. A null branch means every branch. */
+export const closures = pgTable(
+  'closures',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    id: idColumn(),
+    branchId: uuid(),
+    startDate: date().notNull(),
+    startTime: text(),
+    endDate: date().notNull(),
+    endTime: text(),
+    reason: text().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    foreignKey({
+      name: 'closures_branch',
+      columns: [t.storeId, t.branchId],
+      foreignColumns: [branches.storeId, branches.id],
+    }),
+    index('closures_by_end_date').on(t.storeId, t.endDate),
+    check('closures_dates', sql`${t.startDate} <= ${t.endDate}`),
+  ],
+);
+export type ClosureRow = typeof closures.$inferSelect;

@@ -26,6 +26,8 @@ export const stores = pgTable('stores', {
   layout: jsonb().$type<Layout>().notNull(),
   billing: jsonb().$type<BillingSettings>().notNull().default(DEFAULT_BILLING_SETTINGS),
   workflowSkipReady: boolean().notNull().default(false),
+  cutOffMinutes: integer().notNull().default(30),
+  bookingDaysAhead: integer().notNull().default(7),
   /** Measured along a straight line, for estimates when there is no road router. */
   ridingSpeedKmh: integer().notNull().default(15),
   stopMinutes: integer().notNull().default(4),

@@ -10,7 +10,7 @@ import { orderItems, orders } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
 import { createPaymentPage } from '../cards/create-charge';
 import { findOrderCharge } from '../cards/get-charge';
-import { bookSlot, offeredWindow } from '../delivery/book-slot';
+import { bookSlot, getOfferedWindow } from '../delivery/book-slot';
 import { findZone } from '../delivery/find-zone';
 import { orderAsSeenBy } from '../orders/present-order';
 import { recordPlacement } from '../orders/record-change';
@@ -43,7 +43,7 @@ function createOrder(ctx: MemberContext, input: OrderInput): Promise<Order> {
     const method = await selectPaymentMethod(tx, ctx, input.paymentMethodId);
     const frozenLines = await freezeLines(tx, { storeId, branchId }, input.items);
     const { lines, ...totals } = priceOrder(frozenLines, zone, store.billing);
-    const window = await offeredWindow(tx, store, { ...input, branchId }, now);
+    const window = await getOfferedWindow(tx, store, { ...input, branchId }, now);
     checkTotals(totals, { currency: store.currency, minOrder, expectedTotal: input.expectedTotal });
 
     const order = one(

@@ -1,11 +1,11 @@
 import { Refusal } from '@grocer/core/refusal';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, lte, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
 import { found } from '../../db/rows';
-import { slotBookings, slots } from '../../db/tables/delivery';
+import { closures, slotBookings, slots } from '../../db/tables/delivery';
 import type { StoreRow } from '../../db/tables/stores';
 import type { Tx } from '../../db/transact';
-import { bookableDates, openWindow, type SlotWindow } from './slot-calendar';
+import { findOpenWindow, listBookableDates, type SlotWindow } from './slot-calendar';
 
 interface SlotChoice {
   slotId: string;
@@ -14,12 +14,21 @@ interface SlotChoice {
 
 const { placeholder } = sql;
 
-const lockSlot = prepared((db) =>
+/** One row for each closure on `slotDate`, or one row with a null closure. The join saves a round trip. */
+const lockSlotWithClosures = prepared((db) =>
   db
-    .select()
+    .select({ slot: slots, closure: closures })
     .from(slots)
+    .leftJoin(
+      closures,
+      and(
+        eq(closures.storeId, slots.storeId),
+        lte(closures.startDate, placeholder('slotDate')),
+        gte(closures.endDate, placeholder('slotDate')),
+      ),
+    )
     .where(and(eq(slots.storeId, placeholder('storeId')), eq(slots.id, placeholder('slotId'))))
-    .for('share'),
+    .for('share', { of: slots }),
 );
 
 const addBooking = prepared((db) =>
@@ -34,22 +43,27 @@ const addBooking = prepared((db) =>
     .onConflictDoUpdate({
       target: [slotBookings.storeId, slotBookings.date, slotBookings.slotId],
       set: { booked: sql`${slotBookings.booked} + 1` },
-      setWhere: lt(slotBookings.booked, placeholder('capacity')),
+      setWhere: lt(
+        slotBookings.booked,
+        sql`coalesce(${slotBookings.dateCapacity}, ${placeholder('capacity')})`,
+      ),
     })
     .returning({ booked: slotBookings.booked }),
 );
 
-/** The chosen slot's window, if this branch still offers it. */
-export async function offeredWindow(
+/** Share-locks the slot, and refuses it unless `branchId` still offers it on `slotDate`. */
+export async function getOfferedWindow(
   tx: Tx,
   store: StoreRow,
   { slotId, slotDate, branchId }: SlotChoice & { branchId: string },
   now: Date,
 ): Promise<SlotWindow> {
-  const slot = found(await lockSlot(tx, { storeId: store.id, slotId }), 'slot');
-  const offered =
-    !slot.archived && slot.branchId === branchId && bookableDates(now, store.timeZone).includes(slotDate);
-  const window = offered && openWindow(slot, slotDate, now, store.timeZone);
+  const rows = await lockSlotWithClosures(tx, { storeId: store.id, slotId, slotDate });
+  const { slot } = found(rows, 'slot');
+  const dateClosures = rows.flatMap(({ closure }) => closure ?? []);
+  const isOffered =
+    !slot.archived && slot.branchId === branchId && listBookableDates(store, now).includes(slotDate);
+  const window = isOffered && findOpenWindow(slot, slotDate, { store, closures: dateClosures, now });
   if (!window)
     throw new Refusal(
       'slot_unavailable',

@@ -1,11 +1,12 @@
 import type { AvailableSlot, deliveryApi } from '@grocer/core/delivery/api';
+import { getEffectiveCapacity } from '@grocer/core/delivery/slot';
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
-import { and, eq, inArray, not } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { slotBookings, slots } from '../../db/tables/delivery';
 import { branchToShow } from '../stores/branches';
-import { bookableDates, openWindow } from './slot-calendar';
+import { selectUpcomingClosures } from './list-closures';
+import { findOpenWindow, listBookableDates } from './slot-calendar';
+import { selectSlotUsage } from './slot-usage';
 
 export async function listAvailableSlots(
   { db, store, clock }: Pick<MemberContext, 'db' | 'store' | 'clock'>,
@@ -15,29 +16,16 @@ export async function listAvailableSlots(
   if (!branch.open) return wholeList([]);
 
   const now = clock.now();
-  const dates = bookableDates(now, store.timeZone);
-  const weekly = await db
-    .select()
-    .from(slots)
-    .where(and(eq(slots.storeId, store.id), eq(slots.branchId, branch.id), not(slots.archived)))
-    .orderBy(slots.start, slots.end);
-  const bookings = await db
-    .select()
-    .from(slotBookings)
-    .where(and(eq(slotBookings.storeId, store.id), inArray(slotBookings.date, dates)));
-  const booked = new Map(bookings.map((booking) => [booking.date + booking.slotId, booking.booked]));
+  const closures = await selectUpcomingClosures(db, store, now);
+  const datedSlots = await selectSlotUsage(db, branch, listBookableDates(store, now));
 
-  const windows = dates.flatMap((date) =>
-    weekly.flatMap((slot) => openWindow(slot, date, now, store.timeZone) ?? []),
-  );
   return wholeList(
-    windows.map(({ slot, date, startsAt }) => ({
-      slotId: slot.id,
-      date,
-      start: slot.start,
-      end: slot.end,
-      startsAt: startsAt.toISOString(),
-      full: (booked.get(date + slot.id) ?? 0) >= slot.capacity,
-    })),
+    datedSlots.flatMap((slot) => {
+      const { id: slotId, date, start, end } = slot;
+      const window = findOpenWindow(slot, date, { store, closures, now });
+      if (!window) return [];
+      const full = slot.booked >= getEffectiveCapacity(slot);
+      return { slotId, date, start, end, startsAt: window.startsAt.toISOString(), full };
+    }),
   );
 }

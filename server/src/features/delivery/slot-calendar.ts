@@ -1,9 +1,10 @@
-import { after, MINUTE } from '@grocer/core/clock';
+import { after, DAY, MINUTE } from '@grocer/core/clock';
+import { type ClosurePeriod, overlapsClosure } from '@grocer/core/delivery/closure';
+import type { BookingRules } from '@grocer/core/delivery/slot';
 import { DateTime } from 'luxon';
 import type { SlotRow } from '../../db/tables/delivery';
 
-const CUT_OFF = 30 * MINUTE;
-const DAYS_AHEAD = 7;
+type StoreCalendar = BookingRules & { timeZone: string };
 
 /** A weekly slot on one date. */
 export interface SlotWindow {
@@ -13,16 +14,43 @@ export interface SlotWindow {
   endsAt: Date;
 }
 
-/** Today and the days after it that can be booked, by the store's calendar. */
-export function bookableDates(now: Date, timeZone: string): string[] {
-  const today = DateTime.fromJSDate(now, { zone: timeZone }).setZone('utc', { keepLocalTime: true });
-  return Array.from({ length: DAYS_AHEAD + 1 }, (_, days) => today.plus({ days }).toFormat('yyyy-MM-dd'));
+interface BookingContext {
+  store: StoreCalendar;
+  closures: ClosurePeriod[];
+  now: Date;
 }
 
-/** The slot's window on this date, unless it is for another weekday or its cut-off has passed. */
-export function openWindow(slot: SlotRow, date: string, now: Date, timeZone: string): SlotWindow | undefined {
-  if (new Date(date).getUTCDay() !== slot.weekday) return undefined;
-  const at = (time: string): Date => DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate();
-  const startsAt = at(slot.start);
-  return startsAt > after(now, CUT_OFF) ? { slot, date, startsAt, endsAt: at(slot.end) } : undefined;
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+/** The store's local date and the `bookingDaysAhead` dates after it. */
+export function listBookableDates({ timeZone, bookingDaysAhead }: StoreCalendar, now: Date): string[] {
+  const todayUtc = new Date(getLocalDate(now, timeZone));
+  return Array.from({ length: bookingDaysAhead + 1 }, (_, dayOffset) =>
+    after(todayUtc, dayOffset * DAY)
+      .toISOString()
+      .slice(0, 10),
+  );
+}
+
+/** Undefined if `date` is another weekday, a closure overlaps the slot, or its cut-off has passed. */
+export function findOpenWindow(
+  slot: SlotRow,
+  date: string,
+  { store, closures, now }: BookingContext,
+): SlotWindow | undefined {
+  if (getWeekday(date) !== slot.weekday) return undefined;
+  if (closures.some((closure) => overlapsClosure({ ...slot, date }, closure))) return undefined;
+
+  const toInstant = (time: string): Date =>
+    DateTime.fromISO(`${date}T${time}`, { zone: store.timeZone }).toJSDate();
+  const startsAt = toInstant(slot.start);
+  if (startsAt <= after(now, store.cutOffMinutes * MINUTE)) return undefined;
+  return { slot, date, startsAt, endsAt: toInstant(slot.end) };
 }
