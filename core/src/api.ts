@@ -13,6 +13,7 @@ import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
+import { receiptsApi } from './receipts/api';
 import { ridersApi } from './riders/api';
 import { searchApi } from './search/api';
 import { shopApi } from './shop/api';
@@ -40,6 +41,7 @@ export const api = {
   notices: noticesApi,
   orders: ordersApi,
   payments: paymentsApi,
+  receipts: receiptsApi,
   riders: ridersApi,
   search: searchApi,
   shop: shopApi,

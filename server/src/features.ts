@@ -14,6 +14,7 @@ import { monitoring } from './features/monitoring/feature';
 import { notices } from './features/notices/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
+import { receipts } from './features/receipts/feature';
 import { riders } from './features/riders/feature';
 import { search } from './features/search/feature';
 import { shop } from './features/shop/feature';
@@ -40,6 +41,7 @@ export const features: Feature[] = [
   notices,
   orders,
   payments,
+  receipts,
   riders,
   search,
   shop,

@@ -52,7 +52,10 @@ export interface GatewayCharge {
 export interface PaymentGateway {
   /** Resolves to whether the store has connected an account. Rejects if that account cannot be used. */
   checkAccount: (storeId: string) => Promise<boolean>;
-  /** Creates a payment page that places a hold of `amount` on the shopper's card. */
+  /**
+   * Creates a payment page that places a hold of `amount` on the shopper's card. Reject with a `Refusal` if the
+   * shopper can fix the cause, such as an amount below the minimum. Any other error hides the card method.
+   */
   createCharge: (request: ChargeRequest) => Promise<{ gatewayChargeId: string; paymentUrl: string }>;
   /** Reads the charge's current state. */
   confirm: (charge: ChargeReference) => Promise<GatewayCharge>;

@@ -1,5 +1,6 @@
 import { account } from '../features/account/feature';
 import { analytics } from '../features/analytics/feature';
+import { billing } from '../features/billing/feature';
 import { cards } from '../features/cards/feature';
 import { cart } from '../features/cart/feature';
 import { catalog } from '../features/catalog/feature';
@@ -9,8 +10,10 @@ import { delivery } from '../features/delivery/feature';
 import { monitoring } from '../features/monitoring/feature';
 import { notices } from '../features/notices/feature';
 import { orders } from '../features/orders/feature';
+import { paymentMethods } from '../features/payment-methods/feature';
 import { payments } from '../features/payments/feature';
 import { purchases } from '../features/purchases/feature';
+import { receipts } from '../features/receipts/feature';
 import { riders } from '../features/riders/feature';
 import { search } from '../features/search/feature';
 import { settings } from '../features/settings/feature';
@@ -24,6 +27,7 @@ import type { Feature } from './routes';
 export const features: Feature[] = [
   account,
   analytics,
+  billing,
   cards,
   cart,
   catalog,
@@ -33,8 +37,10 @@ export const features: Feature[] = [
   monitoring,
   notices,
   orders,
+  paymentMethods,
   payments,
   purchases,
+  receipts,
   riders,
   search,
   settings,

@@ -39,6 +39,11 @@ export function isOpen(status: OrderStatus): boolean {
   return STEPS[status].next !== null;
 }
 
+/** Whether the order is past the statuses in which its quantities are still being picked. */
+export function isPicked(status: OrderStatus): boolean {
+  return status !== 'new' && status !== 'preparing';
+}
+
 /** Still in the shop when its slot has begun, or still on the road when the slot is over. */
 export function isLate(
   order: { status: OrderStatus; slotStartsAt: string; slotEndsAt: string },

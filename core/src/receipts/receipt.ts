@@ -18,12 +18,21 @@ export const receipt = z.object({
   lines: z.array(billLine),
   total: z.int(),
   issuedAt: instant,
+  /** `issuedAt` in the store's time zone. */
+  issuedAtLabel: z.string(),
+  orderNumber: z.int(),
+  /** The `number` of the order's receipt, which a credit note refers to. */
+  orderReceiptNumber: z.int(),
+  customerName: z.string(),
+  paymentLabel: z.string(),
 });
 export type Receipt = z.output<typeof receipt>;
 
-const TITLE_PREFIXES: Record<ReceiptKind, string> = { receipt: 'Receipt R-', credit_note: 'Credit note C-' };
+export function formatReceiptNumber(kind: ReceiptKind, number: number): string {
+  return `${kind === 'receipt' ? 'R' : 'C'}-${String(number).padStart(6, '0')}`;
+}
 
 /** Returns, for example, "Receipt R-000042". */
-export function getReceiptTitle({ kind, number }: Pick<Receipt, 'kind' | 'number'>): string {
-  return TITLE_PREFIXES[kind] + String(number).padStart(6, '0');
+export function getReceiptTitle({ kind, number }: Receipt): string {
+  return `${kind === 'receipt' ? 'Receipt' : 'Credit note'} ${formatReceiptNumber(kind, number)}`;
 }

@@ -39,6 +39,13 @@ export async function findAnswer(
   return earlier;
 }
 
+/** Makes a key reusable, for a request that committed but was then undone and refused. */
+export async function deleteIdempotencyKey(db: Db, { callerId, key }: IdempotentRequest): Promise<void> {
+  await db
+    .delete(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.callerId, callerId), eq(idempotencyKeys.key, key)));
+}
+
 export async function forgetOldAnswers({ db }: { db: Db }): Promise<void> {
   await db.delete(idempotencyKeys).where(lt(idempotencyKeys.createdAt, sql`now() - interval '7 days'`));
 }

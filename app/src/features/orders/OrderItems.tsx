@@ -2,12 +2,12 @@ import type { Order, OrderItem } from '@grocer/core/orders/order';
 import { formatQuantity } from '@grocer/core/quantity';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
-import { AmountRow } from '../../ui/AmountRow';
 import { RowGroup, Section } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ProductPicture } from '../catalog/ProductPicture';
+import { OrderTotals } from '../payments/OrderTotals';
 
 export function OrderItems({ order }: { order: Order }): ReactElement {
   return (
@@ -16,10 +16,8 @@ export function OrderItems({ order }: { order: Order }): ReactElement {
         {order.items.map((item) => (
           <ItemRow key={item.id} item={item} />
         ))}
-        <Stack pad="lg" gap="sm">
-          <AmountRow label="Subtotal" amount={order.subtotal} />
-          <AmountRow label="Delivery" amount={order.fee} ifZero="Free" />
-          <AmountRow label="Total" amount={order.total} total />
+        <Stack pad="lg">
+          <OrderTotals totals={order} />
         </Stack>
       </RowGroup>
     </Section>

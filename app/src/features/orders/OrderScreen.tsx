@@ -5,7 +5,9 @@ import { Banner } from '../../ui/Banner';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
+import { PaymentActions } from '../payments/PaymentActions';
 import { PaymentBadge } from '../payments/PaymentBadge';
+import { PaymentSection } from '../payments/PaymentSection';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { OrderMap } from '../tracking/OrderMap';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -43,6 +45,9 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <OrderMap order={order} />
       <DeliveryDetails order={order} />
       <OrderItems order={order} />
+      <PaymentSection order={order}>
+        <PaymentActions order={order} />
+      </PaymentSection>
       <Timeline orderId={order.id} />
       {isCancellable(order.status) && <CancelOrderButton order={order} />}
     </>

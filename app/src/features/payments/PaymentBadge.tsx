@@ -1,10 +1,12 @@
 import type { OrderSummary } from '@grocer/core/orders/order';
+import { getManualSettlement } from '@grocer/core/payments/manual-settlement';
 import type { PaymentState } from '@grocer/core/payments/payment-state';
 import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
 import { Badge } from '../../ui/Badge';
 import type { Tone } from '../../ui/tokens';
 
-const LOOKS: Record<PaymentState, { label: string; tone: Tone }> = {
+const STATE_BADGES: Record<PaymentState, { label: string; tone: Tone }> = {
   pending: { label: 'Waiting for payment', tone: 'amber' },
   paid: { label: 'Paid', tone: 'green' },
   cod_due: { label: 'Cash to collect', tone: 'amber' },
@@ -14,5 +16,15 @@ const LOOKS: Record<PaymentState, { label: string; tone: Tone }> = {
 };
 
 export function PaymentBadge({ order }: { order: OrderSummary }): ReactElement {
-  return <Badge {...LOOKS[order.paymentState]} />;
+  const format = useFormat();
+  const { due, toRepay } = getManualSettlement(order);
+  return (
+    <>
+      {!(order.paymentState === 'refunded' && toRepay > 0) && <Badge {...STATE_BADGES[order.paymentState]} />}
+      {toRepay > 0 && <Badge label={`${format.money(toRepay)} to repay`} tone="red" />}
+      {due > 0 && order.paymentState !== 'pending' && (
+        <Badge label={`${format.money(due)} owed`} tone="red" />
+      )}
+    </>
+  );
 }

@@ -9,6 +9,7 @@ import { stores } from '../../db/tables/stores';
 import type { Tx } from '../../db/transact';
 import { listBillLines } from './bill-lines';
 import { updatePaymentSummary } from './ledger';
+import { mailReceiptQueue } from './queues';
 
 const COUNTER_COLUMNS = { receipt: 'receiptCount', credit_note: 'creditNoteCount' } as const;
 
@@ -56,6 +57,7 @@ async function insertReceipt(
       })
       .returning(),
   );
+  await actor.jobs.enqueue(tx, mailReceiptQueue, { storeId, orderId, receiptId: receipt.id });
   return receipt;
 }
 

@@ -1,4 +1,5 @@
 import { creditQuantity } from '@grocer/core/billing/credit-lines';
+import { isPicked } from '@grocer/core/orders/status';
 import { isBillFinal } from '@grocer/core/payments/payment-state';
 import { addQuantities } from '@grocer/core/quantity';
 import type { Actor } from '../../context';
@@ -18,12 +19,11 @@ import { settleWallet } from './wallet-payment';
  */
 export async function settleBill(tx: Tx, actor: Actor, order: OrderRow, reason: string): Promise<OrderRow> {
   const items = await listOrderItems(tx, order);
-  const isPicked = order.status !== 'new' && order.status !== 'preparing';
   if (isBillFinal(order))
-    return isPicked ? refundUnsuppliedItems(tx, actor, order, { items, reason }) : order;
+    return isPicked(order.status) ? refundUnsuppliedItems(tx, actor, order, { items, reason }) : order;
 
   const repriced = await repriceOrder(tx, order, items);
-  return isPicked ? settleWallet(tx, actor, repriced) : repriced;
+  return isPicked(order.status) ? settleWallet(tx, actor, repriced) : repriced;
 }
 
 async function refundUnsuppliedItems(

@@ -1,3 +1,4 @@
+import { getTotalRows } from '@grocer/core/checkout/total-rows';
 import { moneyFormatter } from '@grocer/core/money';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import { DateTime } from 'luxon';
@@ -68,12 +69,13 @@ function getBillTable({ store, order, items }: OrderMailData): MailBlock {
     label: `${qty} ${sellByWeight ? unit : '×'} ${name}`,
     value: formatMoney(amount),
   }));
+  const totalRows = getTotalRows(order).map(({ label, amount, ifZero, total }) => ({
+    label,
+    value: amount === 0 && ifZero ? ifZero : formatMoney(amount),
+    bold: total,
+  }));
   return {
     type: 'table',
-    rows: [
-      ...itemRows,
-      { label: 'Delivery', value: order.fee === 0 ? 'Free' : formatMoney(order.fee) },
-      { label: 'Total', value: formatMoney(order.total), bold: true },
-    ],
+    rows: [...itemRows, ...totalRows],
   };
 }

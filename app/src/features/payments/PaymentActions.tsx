@@ -1,0 +1,47 @@
+import type { Order } from '@grocer/core/orders/order';
+import { getManualSettlement } from '@grocer/core/payments/manual-settlement';
+import { getRefundableAmount } from '@grocer/core/payments/payment-state';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../ui/Button';
+import { useRecordPayment, useRecordRepayment } from './queries';
+import { RefundSheet } from './RefundSheet';
+import { SettlementSheet } from './SettlementSheet';
+
+/** What staff can do with an order's money. */
+export function PaymentActions({ order }: { order: Order }): ReactElement {
+  const recordPayment = useRecordPayment();
+  const recordRepayment = useRecordRepayment();
+  const [sheet, setSheet] = useState<'payment' | 'repayment' | 'refund'>();
+  const closeSheet = (): void => setSheet(undefined);
+  const { due, toRepay } = getManualSettlement(order);
+
+  return (
+    <>
+      {due > 0 && <Button label="Mark paid" kind="soft" writes onPress={() => setSheet('payment')} />}
+      {toRepay > 0 && <Button label="Mark repaid" kind="soft" writes onPress={() => setSheet('repayment')} />}
+      {getRefundableAmount(order) > 0 && (
+        <Button label="Refund" kind="secondary" icon={Undo} writes onPress={() => setSheet('refund')} />
+      )}
+      {sheet === 'payment' && (
+        <SettlementSheet
+          title="Mark paid"
+          label="Amount received"
+          amount={due}
+          onSubmit={(amount) => recordPayment({ orderId: order.id, amount })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'repayment' && (
+        <SettlementSheet
+          title="Mark repaid"
+          label="Amount paid back"
+          amount={toRepay}
+          onSubmit={(amount) => recordRepayment({ orderId: order.id, amount })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'refund' && <RefundSheet order={order} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { sumLineTotals } from '@grocer/core/billing/bill-line';
+import { creditQuantity } from '@grocer/core/billing/credit-lines';
+import type { Order } from '@grocer/core/orders/order';
+import { paymentsApi } from '@grocer/core/payments/api';
+import { getRefundableAmount, isBillFinal, type PaymentKind } from '@grocer/core/payments/payment-state';
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { showDone } from '../../data/toast';
+import { useFormat } from '../../data/use-format';
+import { Banner } from '../../ui/Banner';
+import { Chips } from '../../ui/Chips';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { MoneyField } from '../../ui/form/NumberField';
+import { TextField } from '../../ui/form/TextField';
+import { useForm } from '../../ui/form/use-form';
+import { Loaded } from '../../ui/Loaded';
+import { Skeleton } from '../../ui/Skeleton';
+import { Text } from '../../ui/Text';
+import { useRefundableLines, useRefundOrder } from './queries';
+import { RefundLinesField, type RefundValues } from './RefundLinesField';
+
+const MODES = [
+  { value: 'lines', label: 'Items' },
+  { value: 'amount', label: 'An amount' },
+] as const;
+
+const MANUAL_REPAYMENT = 'You pay it back yourself, then mark it repaid.';
+const DESTINATIONS: Record<PaymentKind, string> = {
+  card: "It goes back to the customer's card.",
+  wallet: "It goes back to the customer's wallet.",
+  cod: MANUAL_REPAYMENT,
+  custom: MANUAL_REPAYMENT,
+};
+
+export function RefundSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
+  const format = useFormat();
+  const refundOrder = useRefundOrder();
+  const linesQuery = useRefundableLines(order.id);
+  const [mode, setMode] = useState<(typeof MODES)[number]['value']>('lines');
+  const maxAmount = getRefundableAmount(order);
+  const form = useForm({
+    // The form keeps both `lines` and `amount`, and submits only the field of the selected mode.
+    schema: z
+      .custom<RefundValues>()
+      .transform((values): RefundValues => ({ reason: values.reason, [mode]: values[mode] }))
+      .pipe(paymentsApi.refund.input),
+    defaults: { lines: [], amount: maxAmount, reason: '' },
+    async onSubmit(values) {
+      await refundOrder({ ...values, orderId: order.id });
+      onClose();
+      showDone('Refund recorded');
+    },
+  });
+  const [selections, enteredAmount] = useWatch({ control: form.control, name: ['lines', 'amount'] });
+  const selectedLines = (linesQuery.data?.items ?? []).flatMap((line) => {
+    const selection = selections?.find(({ itemId }) => itemId === line.itemId);
+    return selection ? [creditQuantity(line, selection.qty)] : [];
+  });
+  const amount = mode === 'lines' ? sumLineTotals(selectedLines) : enteredAmount;
+
+  return (
+    <FormSheet
+      title={`Refund order #${order.number}`}
+      form={form}
+      submit={{ label: amount ? `Refund ${format.money(amount)}` : 'Refund' }}
+      onClose={onClose}
+    >
+      <Chips label="What to refund" options={MODES} value={mode} onChange={setMode} />
+      {mode === 'lines' ? (
+        <Loaded query={linesQuery} skeleton={<Skeleton rows={3} height={44} />}>
+          {({ items }) => <RefundLinesField form={form} refundableLines={items} />}
+        </Loaded>
+      ) : (
+        <MoneyField form={form} name="amount" label="Amount" hint={`Up to ${format.money(maxAmount)}.`} />
+      )}
+      <TextField form={form} name="reason" label="Reason" hint="The customer sees it on the credit note." />
+      {!isBillFinal(order) && (
+        <Banner
+          title="This makes the bill final"
+          detail="Missing items will still be refunded, but extra weight and substitutes won't be charged."
+        />
+      )}
+      <Text size="small" muted>
+        {DESTINATIONS[order.paymentKind]} Nothing is restocked.
+      </Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import type { BillLine } from '@grocer/core/billing/bill-line';
+import { ordersApi } from '@grocer/core/orders/api';
+import type { Order } from '@grocer/core/orders/order';
+import type { Page } from '@grocer/core/page';
+import { type LedgerEntry, paymentsApi } from '@grocer/core/payments/api';
+import { type Action, useAction } from '../../data/use-action';
+import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
+import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
+
+const REFETCH_ON_ORDERS: QueryOptions = { refetchOn: ['orders'] };
+
+export function useLedger(orderId: string): Query<Page<LedgerEntry>> {
+  return useQuery(paymentsApi.listLedger, { orderId }, REFETCH_ON_ORDERS);
+}
+
+export function useRefundableLines(orderId: string): Query<Page<BillLine>> {
+  return useQuery(paymentsApi.listRefundableLines, { orderId }, REFETCH_ON_ORDERS);
+}
+
+export function useUnsettledOrders(): PagedQuery<Order> {
+  return usePagedQuery(ordersApi.list, { payment: 'unsettled' }, REFETCH_ON_ORDERS);
+}
+
+export function useRecordPayment(): Action<typeof paymentsApi.recordPayment> {
+  return useAction(paymentsApi.recordPayment, ['orders']);
+}
+
+export function useRecordRepayment(): Action<typeof paymentsApi.recordRepayment> {
+  return useAction(paymentsApi.recordRepayment, ['orders']);
+}
+
+export function useRefundOrder(): Action<typeof paymentsApi.refund> {
+  return useAction(paymentsApi.refund, ['orders']);
+}

@@ -1,0 +1,50 @@
+import { type BillLine, sumByTaxRate } from '../billing/bill-line';
+import type { Money } from '../money';
+import { formatReceiptNumber, type Receipt } from './receipt';
+
+export interface ReceiptSection {
+  name: 'Details' | 'Items' | 'Tax';
+  rows: { label: string; value: string; bold?: boolean }[];
+}
+
+/** Returns the content of a receipt or credit note, for the screen, the mail and the printed page alike. */
+export function getReceiptSections(
+  receipt: Receipt,
+  formatMoney: (amount: Money) => string,
+): ReceiptSection[] {
+  const isCreditNote = receipt.kind === 'credit_note';
+  const details = [
+    { label: 'Date', value: receipt.issuedAtLabel },
+    { label: 'Order', value: `#${receipt.orderNumber}` },
+    {
+      label: 'Receipt',
+      value: isCreditNote ? formatReceiptNumber('receipt', receipt.orderReceiptNumber) : '',
+    },
+    { label: 'Customer', value: receipt.customerName },
+    { label: 'Payment', value: receipt.paymentLabel },
+    { label: 'Reason', value: receipt.reason },
+  ];
+  const items = receipt.lines.map((line) => ({ label: getLineLabel(line), value: formatMoney(line.total) }));
+  const total = {
+    label: isCreditNote ? 'Total refunded' : 'Total',
+    value: formatMoney(receipt.total),
+    bold: true,
+  };
+  const sections: ReceiptSection[] = [
+    { name: 'Details', rows: details.filter((row) => row.value !== '') },
+    { name: 'Items', rows: [...items, total] },
+  ];
+  if (receipt.lines.every((line) => line.taxRate === 0)) return sections;
+
+  const taxRows = sumByTaxRate(receipt.lines).map((rate) => ({
+    label: `Includes ${rate.taxRate}% tax on ${formatMoney(rate.total - rate.tax)}`,
+    value: formatMoney(rate.tax),
+  }));
+  return [...sections, { name: 'Tax', rows: taxRows }];
+}
+
+function getLineLabel({ itemId, name, qty, unit, sellByWeight, taxRate }: BillLine): string {
+  const label = taxRate > 0 ? `${name} (${taxRate}% tax)` : name;
+  if (qty === 0) return `Part of ${label}`;
+  return itemId === null ? label : `${qty} ${sellByWeight ? unit : '×'} ${label}`;
+}
