@@ -1,3 +1,4 @@
+import { addressBookApi } from './address-book/api';
 import { addressesApi } from './addresses/api';
 import { analyticsApi } from './analytics/api';
 import { authApi } from './auth/api';
@@ -26,6 +27,7 @@ import { walletApi } from './wallet/api';
 
 /** Every endpoint, by feature. */
 export const api = {
+  addressBook: addressBookApi,
   addresses: addressesApi,
   analytics: analyticsApi,
   auth: authApi,

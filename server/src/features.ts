@@ -1,4 +1,5 @@
 import type { Feature } from './feature';
+import { addressBook } from './features/address-book/feature';
 import { addresses } from './features/addresses/feature';
 import { analytics } from './features/analytics/feature';
 import { auth } from './features/auth/feature';
@@ -26,6 +27,7 @@ import { tracking } from './features/tracking/feature';
 import { wallet } from './features/wallet/feature';
 
 export const features: Feature[] = [
+  addressBook,
   addresses,
   analytics,
   auth,

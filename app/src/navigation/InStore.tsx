@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { type CurrentStore, StoreContext } from '../data/current-store';
 import { FormatContext, useFormatFor } from '../data/use-format';
 import { useQuery } from '../data/use-query';
+import { CartProvider } from '../features/cart/CartProvider';
 import { BrandColorContext } from '../ui/theme';
 import { Opening } from './Opening';
 
@@ -14,11 +15,13 @@ export function InStore(props: Omit<StoreProps, 'store'>): ReactElement {
   return query.data ? <StoreProvider {...props} store={query.data} /> : <Opening query={query} />;
 }
 
-function StoreProvider({ store, role, userId, children }: StoreProps): ReactElement {
+export function StoreProvider({ store, role, userId, children }: StoreProps): ReactElement {
   return (
     <StoreContext value={useMemo(() => ({ store, role, userId }), [store, role, userId])}>
       <FormatContext value={useFormatFor(store)}>
-        <BrandColorContext value={store.primaryColor}>{children}</BrandColorContext>
+        <BrandColorContext value={store.primaryColor}>
+          <CartProvider>{children}</CartProvider>
+        </BrandColorContext>
       </FormatContext>
     </StoreContext>
   );

@@ -8,6 +8,8 @@ import { Touchable } from '../ui/Touchable';
 import { useDestinations } from './destinations';
 import type { TabDefinition } from './routes';
 
+export const RAIL_WIDTH = 88;
+
 interface NavBarProps {
   layout: 'bar' | 'rail';
   activeName: string | undefined;
@@ -71,7 +73,7 @@ function Count({ useBadge }: Required<Pick<TabDefinition, 'useBadge'>>): ReactEl
 const useStyles = themedStyles((theme) => ({
   bar: { flexDirection: 'row', backgroundColor: theme.surface, borderTopWidth: 1, borderColor: theme.border },
   rail: {
-    width: 88,
+    width: RAIL_WIDTH,
     gap: space.md,
     backgroundColor: theme.surface,
     borderEndWidth: 1,

@@ -8,11 +8,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, use, useEffect, useMemo } from 'react';
 import { StoreContext } from '../data/current-store';
 import { WelcomeScreen } from '../features/stores/WelcomeScreen';
+import { usePorts } from '../ports/ports';
 import { Row, Stack } from '../ui/Stack';
 import { useIsTablet, useTheme } from '../ui/theme';
-import { DestinationsContext, destinationsFor } from './destinations';
+import { DestinationsContext, getDestinations } from './destinations';
 import { features } from './features';
-import { linkingFor } from './linking';
+import { INITIAL_STATES, type StartScreen } from './initial-state';
+import { createLinkingOptions } from './linking';
 import { NavBar } from './NavBar';
 import { loadScreen, ScreenHost } from './ScreenHost';
 import { Tabs } from './Tabs';
@@ -20,12 +22,16 @@ import { Tabs } from './Tabs';
 const Pages = createNativeStackNavigator();
 const PRELOAD_AFTER_MS = 2000;
 
-export function Navigator({ startAtHome }: { startAtHome: boolean }): ReactElement {
+/** Without `startScreen`, the first screen is the one that the URL names. */
+export function Navigator({ startScreen }: { startScreen?: StartScreen | undefined }): ReactElement {
+  const { serverUrl } = usePorts();
   const current = use(StoreContext);
   const { dark, background } = useTheme();
   const isTablet = useIsTablet();
-  const destinations = useMemo(() => destinationsFor(features, current?.role), [current?.role]);
-  const linking = useMemo(() => linkingFor(destinations), [destinations]);
+  const role = current?.role;
+  const isGuest = current?.userId === null;
+  const destinations = useMemo(() => getDestinations(features, { role, isGuest }), [role, isGuest]);
+  const linking = useMemo(() => createLinkingOptions(destinations, serverUrl), [destinations, serverUrl]);
   const base = dark ? DarkTheme : DefaultTheme;
 
   // Once the first screen is up, the rest load, so that they open at once and without a network.
@@ -38,7 +44,7 @@ export function Navigator({ startAtHome }: { startAtHome: boolean }): ReactEleme
   return (
     <DestinationsContext value={destinations}>
       <NavigationContainer
-        initialState={startAtHome ? { routes: [{ name: current ? 'Tabs' : 'Welcome' }] } : undefined}
+        initialState={startScreen && INITIAL_STATES[current ? startScreen : 'welcome']}
         linking={linking}
         theme={{ ...base, colors: { ...base.colors, background } }}
         documentTitle={{
@@ -74,7 +80,9 @@ export function Navigator({ startAtHome }: { startAtHome: boolean }): ReactEleme
             </Pages.Screen>
           ))}
         </Pages.Navigator>
-        {current && features.map(({ Background }, index) => Background && <Background key={index} />)}
+        {current &&
+          !isGuest &&
+          features.map(({ Background }, index) => Background && <Background key={index} />)}
       </NavigationContainer>
     </DestinationsContext>
   );

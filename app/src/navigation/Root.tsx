@@ -1,9 +1,25 @@
 import type { ReactElement } from 'react';
 import { useSession } from '../data/session';
 import { SignInScreen } from '../features/auth/SignInScreen';
+import { GuestShop } from './GuestShop';
+import { LinkedStore } from './LinkedStore';
+import { ShopVisitProvider, useShopVisit } from './shop-visit';
 import { SignedIn } from './SignedIn';
 
-/** Sign-in leaves the address alone, so a link opens its screen afterwards. */
+/** Sign-in leaves the URL unchanged, so a deep link opens its screen afterwards. */
 export function Root(): ReactElement {
-  return useSession().session ? <SignedIn /> : <SignInScreen />;
+  return (
+    <ShopVisitProvider>
+      <RootScreen />
+    </ShopVisitProvider>
+  );
+}
+
+function RootScreen(): ReactElement {
+  const { session } = useSession();
+  const { storeCode } = useShopVisit();
+
+  if (session) return <SignedIn />;
+  if (storeCode === null) return <SignInScreen />;
+  return <LinkedStore storeCode={storeCode}>{(store) => <GuestShop store={store} />}</LinkedStore>;
 }

@@ -1,4 +1,5 @@
 import { account } from '../features/account/feature';
+import { addressBook } from '../features/address-book/feature';
 import { analytics } from '../features/analytics/feature';
 import { billing } from '../features/billing/feature';
 import { cards } from '../features/cards/feature';
@@ -26,6 +27,7 @@ import type { Feature } from './routes';
 
 export const features: Feature[] = [
   account,
+  addressBook,
   analytics,
   billing,
   cards,

@@ -10,11 +10,14 @@ import type { Destination } from './routes';
 type Nested = Record<string, NavigatorScreenParams<ParamListBase>>;
 type Routes = Record<string, NavigatorScreenParams<Nested>>;
 
-export function linkingFor({ tabs, screens }: Destinations): LinkingOptions<Routes> {
+export function createLinkingOptions(
+  { tabs, screens }: Destinations,
+  serverUrl: string,
+): LinkingOptions<Routes> {
   const home: PathConfigMap<Routes> =
     tabs.length > 0 ? { Tabs: { screens: pathsOf(tabs) } } : { Welcome: 'welcome' };
   return {
-    prefixes: ['grocer://'],
+    prefixes: ['grocer://', serverUrl],
     config: { initialRouteName: Object.keys(home)[0], screens: { ...home, ...pathsOf(screens) } },
   };
 }

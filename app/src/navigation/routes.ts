@@ -36,6 +36,8 @@ export interface Destination<Name extends string = string, Params = never> {
   innerTabs?: readonly string[];
   /** Who may open it. Left out, any signed-in user may, even with no store. */
   roles?: readonly Role[];
+  /** Whether a guest, who opened a shop link without signing in, may open it. Left out, they may not. */
+  guestAccess?: 'allowed' | 'only';
   /** The screen gets its parameters as props. */
   load: () => Promise<ComponentType<Params extends object ? Params : object>>;
 }

@@ -1,5 +1,7 @@
 import { authApi } from '@grocer/core/auth/api';
 import type { Args } from '@grocer/core/endpoint';
+import { use } from 'react';
+import { StoreContext } from '../../data/current-store';
 import { useSession } from '../../data/session';
 import { type Action, useAction } from '../../data/use-action';
 import { useApi } from '../../data/use-api';
@@ -7,7 +9,10 @@ import { useApi } from '../../data/use-api';
 type SignIn = typeof authApi.signInWithCode | typeof authApi.signInWithPassword;
 
 export function useRequestCode(): Action<typeof authApi.requestCode> {
-  return useAction(authApi.requestCode);
+  // In a guest shop, `storeCode` gives the mail that store's branding.
+  const storeCode = use(StoreContext)?.store.code;
+  const requestCode = useAction(authApi.requestCode);
+  return (args) => requestCode({ ...args, storeCode });
 }
 
 export function useSignIn<E extends SignIn>(endpoint: E): (args: Args<E>) => Promise<void> {

@@ -1,3 +1,27 @@
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { Feature } from '../../navigation/routes';
+import { useCartItemCount } from './cart-store';
+import { CartSync } from './CartSync';
 
-export const cart: Feature = {};
+declare module '../../navigation/routes' {
+  interface TabParams {
+    Cart: undefined;
+  }
+}
+
+export const cart: Feature = {
+  tabs: [
+    {
+      name: 'Cart',
+      title: 'Cart',
+      path: 'shop/cart',
+      workspace: 'shop',
+      position: 3,
+      guestAccess: 'allowed',
+      icon: ShoppingCart,
+      useBadge: useCartItemCount,
+      load: async () => (await import('./CartScreen')).CartScreen,
+    },
+  ],
+  Background: CartSync,
+};

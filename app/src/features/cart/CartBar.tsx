@@ -1,0 +1,51 @@
+import { plural } from '@grocer/core/words';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { radius, size, space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useCartItemCount } from './cart-store';
+import { useCurrentDeliveryArea } from './use-delivery-area';
+import { usePricedCart } from './use-priced-cart';
+
+export function CartBar(): ReactElement {
+  const styles = useStyles();
+  const { onPrimary } = useTheme();
+  const go = useGo();
+  const format = useFormat();
+  const itemsLabel = plural(useCartItemCount(), 'item');
+  const cart = usePricedCart(useCurrentDeliveryArea()).data;
+  const subtotal = cart ? format.money(cart.subtotal) : '';
+
+  return (
+    <Touchable
+      aria-label={`View cart: ${itemsLabel}, ${subtotal}`}
+      onPress={() => go.toTab('Cart')}
+      style={styles.bar}
+    >
+      <ShoppingCart size={20} color={onPrimary} />
+      <Text bold color={onPrimary} numberOfLines={1} style={styles.label}>
+        View cart · {itemsLabel}
+      </Text>
+      <Text bold figures color={onPrimary}>
+        {subtotal}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: theme.primary,
+  },
+  label: { flexGrow: 1 },
+}));

@@ -1,0 +1,62 @@
+import type { PricedCart } from '@grocer/core/cart/price-cart';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { RowGroup } from '../../ui/Card';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { ProductPicture } from '../catalog/ProductPicture';
+import { CartStepper } from './CartStepper';
+
+export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
+  if (cart.lines.length === 0) return null;
+  return (
+    <RowGroup>
+      {cart.lines.map((line) => (
+        <CartLineRow key={line.id} line={line} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const unitPrice = `${format.money(line.price)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
+
+  return (
+    <Row role="group" aria-label={line.name} pad="md">
+      <Touchable
+        role="link"
+        onPress={() => go.to('ShopProduct', { productId: line.id })}
+        style={styles.product}
+      >
+        <ProductPicture image={line.images[0]} categoryIcon={line.categoryIcon} width={56} />
+        <Stack fill gap="none">
+          <Text size="small" numberOfLines={2}>
+            {line.name}
+          </Text>
+          <Row wrap gap="none" align="baseline" style={styles.prices}>
+            <Text bold figures>
+              {format.money(line.amount)}
+            </Text>
+            {line.qty !== 1 && (
+              <Text size="caption" muted>
+                {unitPrice}
+              </Text>
+            )}
+          </Row>
+        </Stack>
+      </Touchable>
+      <CartStepper product={line} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  prices: { columnGap: space.sm },
+});

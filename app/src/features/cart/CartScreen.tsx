@@ -1,0 +1,83 @@
+import type { PricedCart } from '@grocer/core/cart/price-cart';
+import { plural } from '@grocer/core/words';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Button } from '../../ui/Button';
+import { ConfirmButton } from '../../ui/Confirm';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { useCart } from './cart-store';
+import { CartLines } from './CartLines';
+import { CartProblems } from './CartProblems';
+import { CartTotals } from './CartTotals';
+import { DeliveryProgress } from './DeliveryProgress';
+import { EmptyCart } from './EmptyCart';
+import { SummaryScreen } from './SummaryScreen';
+import { useCurrentDeliveryArea } from './use-delivery-area';
+import { usePricedCart } from './use-priced-cart';
+
+export function CartScreen(): ReactElement {
+  const area = useCurrentDeliveryArea();
+  const query = usePricedCart(area);
+  const { items, applyChanges } = useCart((state) => state);
+  const cart = query.data;
+
+  if (!cart || items.length === 0) {
+    return (
+      <Screen title="Cart" width="page">
+        <Loaded query={query}>{() => <EmptyCart />}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <SummaryScreen
+      title="Cart"
+      subtitle={plural(items.length, 'item')}
+      actions={
+        <ConfirmButton
+          label="Empty cart"
+          icon={Trash}
+          iconOnly
+          kind="secondary"
+          writes={false}
+          question="Empty your cart?"
+          consequence="Everything in it is removed."
+          onPress={() => applyChanges(items.map((item) => ({ ...item, qty: 0 })))}
+        />
+      }
+      summary={<CartTotals cart={cart} area={area} />}
+      mainAction={<CheckoutButton cart={cart} />}
+    >
+      <Stack>
+        <CartProblems problems={cart.problems} />
+        <DeliveryProgress cart={cart} />
+        <CartLines cart={cart} />
+      </Stack>
+    </SummaryScreen>
+  );
+}
+
+/** Stays enabled below the minimum, because the address given at checkout may have a lower one. */
+function CheckoutButton({ cart }: { cart: PricedCart }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const applyChanges = useCart((state) => state.applyChanges);
+
+  function openCheckout(): void {
+    applyChanges(cart.problems.map((problem) => problem.change));
+    go.to('Checkout');
+  }
+  return (
+    <Button
+      label={
+        cart.problems.length > 0 ? "Check out what's available" : `Check out · ${format.money(cart.total)}`
+      }
+      writes
+      disabled={cart.lines.length === 0}
+      onPress={openCheckout}
+    />
+  );
+}

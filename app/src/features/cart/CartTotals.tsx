@@ -1,0 +1,24 @@
+import type { PricedCart } from '@grocer/core/cart/price-cart';
+import type { ReactElement } from 'react';
+import { AmountRow } from '../../ui/AmountRow';
+import { Card } from '../../ui/Card';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import type { DeliveryArea } from './use-delivery-area';
+
+export function CartTotals({ cart, area }: { cart: PricedCart; area: DeliveryArea }): ReactElement {
+  return (
+    <Stack gap="sm">
+      <Card>
+        <AmountRow label="Subtotal" amount={cart.subtotal} />
+        <AmountRow label="Delivery" amount={cart.fee} ifZero="Free" />
+        <AmountRow label="Total" amount={cart.total} total />
+      </Card>
+      {!area.hasZone && (
+        <Text size="small" muted align="center">
+          The delivery fee and the minimum order depend on your address.
+        </Text>
+      )}
+    </Stack>
+  );
+}

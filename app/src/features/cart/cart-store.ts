@@ -1,0 +1,64 @@
+import type { CartItem } from '@grocer/core/cart/api';
+import { type LocalCart, recordCartChanges } from '@grocer/core/cart/cart-changes';
+import type { Quantity } from '@grocer/core/quantity';
+import type { ShopProduct } from '@grocer/core/shop/shop-product';
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import { nanoid } from 'nanoid/non-secure';
+import { createStore, type StoreApi, useStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { requiredContext } from '../../required-context';
+
+/** A null value marks a product that is no longer on sale. */
+export type ProductsById = Record<string, ShopProduct | null | undefined>;
+
+interface CartState extends LocalCart {
+  /** The last known details of each item's product, so that the cart can be priced offline. */
+  products: ProductsById;
+  /** The `Idempotency-Key` of this cart's order. It is persisted, so that a retry after a restart reuses it. */
+  checkoutKey: string;
+  applyChanges: (changes: readonly CartItem[]) => void;
+  cacheProducts: (products: ProductsById) => void;
+  renewCheckoutKey: () => void;
+}
+
+export type CartStore = StoreApi<CartState>;
+
+export const [CartStoreContext, useCartStore] = requiredContext<CartStore>('cart store');
+
+/** The storage key has no user id, so a guest's cart survives sign-in. Sign-out clears the storage. */
+export async function loadCartStore(storage: AsyncStorage, storeId: string): Promise<CartStore> {
+  const cartStore = createStore<CartState>()(
+    persist(
+      (set) => ({
+        items: [],
+        pendingChanges: [],
+        products: {},
+        checkoutKey: nanoid(),
+        applyChanges: (changes) => set((cart) => recordCartChanges(cart, changes)),
+        cacheProducts: (products) =>
+          set((cart) => ({ products: pickItemProducts({ ...cart.products, ...products }, cart.items) })),
+        renewCheckoutKey: () => set({ checkoutKey: nanoid() }),
+      }),
+      { name: `cart:${storeId}`, storage: createJSONStorage(() => storage), skipHydration: true },
+    ),
+  );
+  await cartStore.persist.rehydrate();
+  return cartStore;
+}
+
+/** Re-renders the caller only when the selected value changes. */
+export function useCart<Selected>(selector: (cart: CartState) => Selected): Selected {
+  return useStore(useCartStore(), selector);
+}
+
+export function useCartItemCount(): number {
+  return useCart((cart) => cart.items.length);
+}
+
+export function getCartQuantity(cart: LocalCart, productId: string): Quantity {
+  return cart.items.find((item) => item.productId === productId)?.qty ?? 0;
+}
+
+function pickItemProducts(products: ProductsById, items: CartItem[]): ProductsById {
+  return Object.fromEntries(items.map(({ productId }) => [productId, products[productId]]));
+}

@@ -1,0 +1,86 @@
+import { point } from '@grocer/core/addresses/point';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useFormat } from '../../data/use-format';
+import { Card, Section } from '../../ui/Card';
+import { LeaveGuard } from '../../ui/form/LeaveGuard';
+import { SubmitButton } from '../../ui/form/SubmitButton';
+import { TextField } from '../../ui/form/TextField';
+import { type Form, useForm } from '../../ui/form/use-form';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { useCartItemCount } from '../cart/cart-store';
+import { CartProblems } from '../cart/CartProblems';
+import { DeliveryProgress } from '../cart/DeliveryProgress';
+import { EmptyCart } from '../cart/EmptyCart';
+import { SummaryScreen } from '../cart/SummaryScreen';
+import { useDeliveryArea } from '../cart/use-delivery-area';
+import { usePricedCart } from '../cart/use-priced-cart';
+import { AddressSection } from './AddressSection';
+import { type CheckoutValues, checkoutValues } from './checkout-values';
+import { OrderReview } from './OrderReview';
+import { PaymentChoice } from './PaymentChoice';
+import { SlotSection } from './SlotSection';
+import { usePlaceOrder } from './use-place-order';
+
+export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }): ReactElement {
+  const format = useFormat();
+  const placeOrder = usePlaceOrder();
+  const form: Form<CheckoutValues> = useForm({
+    schema: checkoutValues,
+    defaults,
+    onSubmit: async (values) => cart && placeOrder(values, cart),
+  });
+  const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
+  const area = useDeliveryArea(point.safeParse({ lat, lng }).data ?? null);
+  const branchId = area.branchArgs?.branchId;
+  const itemCount = useCartItemCount();
+  const cartQuery = usePricedCart(area);
+  const cart = cartQuery.data;
+
+  if (!cart || itemCount === 0) {
+    return (
+      <Screen title="Checkout" width="page">
+        <Loaded query={cartQuery}>{() => <EmptyCart />}</Loaded>
+      </Screen>
+    );
+  }
+
+  const isBelowMinimum = area.hasZone && cart.amountToMinimum > 0;
+  const isBlocked = isBelowMinimum || cart.problems.length > 0 || area.refusalMessage !== undefined;
+  return (
+    <SummaryScreen
+      title="Checkout"
+      summary={<OrderReview cart={cart} area={area} />}
+      mainAction={
+        <>
+          <CartProblems problems={cart.problems} />
+          {isBelowMinimum && <DeliveryProgress cart={cart} />}
+          <SubmitButton
+            form={form}
+            label={`Place order · ${format.money(cart.total)}`}
+            disabled={isBlocked}
+          />
+        </>
+      }
+    >
+      <AddressSection form={form} refusalMessage={area.refusalMessage} />
+      <SlotSection form={form} branchId={branchId} />
+      <Section title="Contact">
+        <Card gap="lg">
+          <TextField form={form} name="contactName" label="Your name" autoComplete="name" />
+          <TextField
+            form={form}
+            name="phone"
+            label="Phone"
+            hint="So the rider can reach you."
+            inputMode="tel"
+            autoComplete="tel"
+          />
+        </Card>
+      </Section>
+      <PaymentChoice form={form} />
+      <LeaveGuard form={form} />
+    </SummaryScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { SavedAddress } from '@grocer/core/address-book/api';
+import { checkoutApi } from '@grocer/core/checkout/api';
+import type { Order } from '@grocer/core/orders/order';
+import type { z } from 'zod';
+
+/** The fields that the customer fills in. The cart supplies the rest of the request. */
+export const checkoutValues = checkoutApi.placeOrder.input.omit({ items: true, expectedTotal: true });
+export type CheckoutValues = z.input<typeof checkoutValues>;
+
+export function getCheckoutDefaults(
+  accountName: string,
+  currentAddress: SavedAddress | undefined,
+  lastOrder: Order | undefined,
+): Partial<CheckoutValues> {
+  const destination = currentAddress ?? lastOrder;
+  return {
+    address: destination?.address ?? '',
+    lat: destination?.lat ?? undefined,
+    lng: destination?.lng ?? undefined,
+    doorNote: destination?.doorNote ?? '',
+    contactName: lastOrder?.contactName ?? accountName,
+    phone: lastOrder?.phone ?? '',
+    paymentMethodId: lastOrder?.paymentMethodId,
+    slotId: '',
+    slotDate: '',
+  };
+}

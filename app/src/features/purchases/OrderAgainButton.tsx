@@ -1,0 +1,29 @@
+import type { Order } from '@grocer/core/orders/order';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { useGo } from '../../navigation/use-go';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { getCartQuantity, useCartStore } from '../cart/cart-store';
+
+/** Adds an order's items to the cart, which then reports any that are short or no longer sold. */
+export function OrderAgainButton({
+  order,
+  kind,
+}: { order: Order } & Pick<ButtonProps, 'kind'>): ReactElement {
+  const go = useGo();
+  const cartStore = useCartStore();
+
+  function addItemsToCart(): void {
+    const cart = cartStore.getState();
+    // The larger quantity wins instead of the sum, so that a second tap changes nothing.
+    cart.applyChanges(
+      order.items.map(({ productId, name, qty }) => ({
+        productId,
+        name,
+        qty: Math.max(qty, getCartQuantity(cart, productId)),
+      })),
+    );
+    go.toTab('Cart');
+  }
+  return <Button label="Order again" icon={Repeat} kind={kind} writes onPress={addItemsToCart} />;
+}

@@ -1,0 +1,62 @@
+import type { OrderStatus } from '@grocer/core/orders/status';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from '../../data/current-store';
+import { Row, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { STATUS_LOOKS } from '../orders/StatusBadge';
+
+const STEPS: { status: OrderStatus; label: string }[] = [
+  { status: 'new', label: 'Placed' },
+  { status: 'preparing', label: 'Preparing' },
+  { status: 'ready', label: 'Ready' },
+  { status: 'out', label: 'On its way' },
+  { status: 'delivered', label: 'Arrived' },
+];
+
+export function StepBar({
+  status,
+  showLabels,
+}: {
+  status: OrderStatus;
+  showLabels?: boolean;
+}): ReactElement | null {
+  const theme = useTheme();
+  const skipsReady = useStore().store.workflowSkipReady && status !== 'ready';
+  const steps = skipsReady ? STEPS.filter((step) => step.status !== 'ready') : STEPS;
+  const currentIndex = steps.findIndex((step) => step.status === status);
+  const { ink } = theme.tones[STATUS_LOOKS[status].tone];
+
+  if (currentIndex === -1) return null;
+  return (
+    <Row
+      accessible
+      role="progressbar"
+      aria-label="Order progress"
+      aria-valuemin={1}
+      aria-valuemax={steps.length}
+      aria-valuenow={currentIndex + 1}
+      aria-valuetext={steps[currentIndex]?.label}
+      gap="xs"
+      align="flex-start"
+    >
+      {steps.map((step, index) => (
+        <Stack key={step.status} gap="sm" style={styles.step}>
+          <View style={[styles.segment, { backgroundColor: index <= currentIndex ? ink : theme.sunken }]} />
+          {showLabels && (
+            <Text size="caption" align="center" bold={index === currentIndex} muted={index !== currentIndex}>
+              {step.label}
+            </Text>
+          )}
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, flexShrink: 1 },
+  segment: { height: 6, borderRadius: space.xs },
+});

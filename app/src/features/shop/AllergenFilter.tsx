@@ -1,0 +1,84 @@
+import { type Allergen, ALLERGENS } from '@grocer/core/catalog/allergens';
+import WheatOff from 'lucide-react-native/icons/wheat-off';
+import { type ReactElement, useState } from 'react';
+import { Button } from '../../ui/Button';
+import { Chip, chipStyles } from '../../ui/Chips';
+import { Sheet } from '../../ui/Sheet';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useExcludedAllergens } from './queries';
+
+export function AllergenFilter(): ReactElement {
+  const theme = useTheme();
+  const [allergens = [], updateAllergens] = useExcludedAllergens();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isActive = allergens.length > 0;
+  const { color, ...surface } = isActive
+    ? { color: theme.accent, backgroundColor: theme.accentTint, borderColor: theme.accent }
+    : { color: theme.text, backgroundColor: theme.surface, borderColor: theme.border };
+
+  async function applySelection(selection: Allergen[]): Promise<void> {
+    setIsSheetOpen(false);
+    await updateAllergens(() => selection);
+  }
+
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)} style={[chipStyles.chip, surface, { flexShrink: 1 }]}>
+        <WheatOff size={16} color={color} />
+        <Text size="small" bold color={color} numberOfLines={1}>
+          {isActive ? `No ${allergens.join(', ')}` : 'Allergens'}
+        </Text>
+      </Touchable>
+      {isSheetOpen && (
+        <AllergenSheet
+          initialSelection={allergens}
+          onApply={applySelection}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface AllergenSheetProps {
+  initialSelection: Allergen[];
+  onApply: (selection: Allergen[]) => Promise<void>;
+  onClose: () => void;
+}
+
+function AllergenSheet({ initialSelection, onApply, onClose }: AllergenSheetProps): ReactElement {
+  const [selection, setSelection] = useState(initialSelection);
+
+  function toggleAllergen(allergen: Allergen): void {
+    setSelection(
+      selection.includes(allergen)
+        ? selection.filter((other) => other !== allergen)
+        : [...selection, allergen],
+    );
+  }
+
+  return (
+    <Sheet
+      title="Hide products with"
+      onClose={onClose}
+      footer={<Button label="Show products" onPress={() => onApply(selection)} />}
+    >
+      <Row wrap>
+        {ALLERGENS.map((allergen) => (
+          <Chip
+            key={allergen}
+            label={allergen}
+            selected={selection.includes(allergen)}
+            onPress={() => toggleAllergen(allergen)}
+          />
+        ))}
+      </Row>
+      <Text size="small" muted>
+        This goes by what the shop has entered for each product. Always check the label.
+      </Text>
+    </Sheet>
+  );
+}

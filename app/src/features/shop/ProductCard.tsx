@@ -1,0 +1,75 @@
+import type { ShopProduct } from '@grocer/core/shop/shop-product';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from '../../data/current-store';
+import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { CartStepper } from '../cart/CartStepper';
+import { ProductPicture } from '../catalog/ProductPicture';
+import { describeSize } from './describe-size';
+import { Price } from './Price';
+
+const PICTURE_WIDTHS = { grid: '100%', list: 72 } as const;
+
+/** A tile or a row, as the store's layout says. */
+export const ProductCard = memo(function ProductCard({ product }: { product: ShopProduct }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const { productView } = useStore().store.layout;
+  const styles = productView === 'grid' ? gridStyles : listStyles;
+
+  return (
+    <Card role="article" aria-label={product.name} pad="none" gap="none" style={styles.card}>
+      <Touchable
+        role="link"
+        onPress={() => go.to('ShopProduct', { productId: product.id })}
+        style={styles.link}
+      >
+        <ProductPicture
+          image={product.images[0]}
+          categoryIcon={product.categoryIcon}
+          width={PICTURE_WIDTHS[productView]}
+        />
+        <View style={styles.details}>
+          <Price product={product} />
+          <Text size="small" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text size="caption" muted numberOfLines={1}>
+            {describeSize(product, format)}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.stepper}>
+        <CartStepper product={product} />
+      </View>
+    </Card>
+  );
+});
+
+const gridStyles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  link: { flexGrow: 1, padding: space.xs },
+  details: { gap: 2, padding: space.sm },
+  // Covers the square picture, so that the stepper sits in the picture's bottom corner.
+  stepper: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 1,
+    padding: space.sm,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});
+
+const listStyles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  details: { flex: 1 },
+  stepper: { paddingEnd: space.md },
+});

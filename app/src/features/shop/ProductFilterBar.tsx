@@ -1,0 +1,41 @@
+import type { ProductSort } from '@grocer/core/catalog/product-query';
+import type { ReactElement } from 'react';
+import { useGo } from '../../navigation/use-go';
+import type { Option } from '../../ui/Chips';
+import { FilterChip } from '../../ui/FilterChip';
+import { Row } from '../../ui/Stack';
+import { AllergenFilter } from './AllergenFilter';
+
+const SORT_OPTIONS: Option<ProductSort>[] = [
+  { value: 'name', label: 'A to Z' },
+  { value: 'price-low', label: 'Lowest price' },
+  { value: 'price-high', label: 'Highest price' },
+  { value: 'newest', label: 'Newest' },
+];
+
+interface ProductFilterBarProps {
+  /** The screen's `sort` parameter, which the bar updates. */
+  sort: ProductSort | undefined;
+  /** Left out for a search, whose default order is relevance. */
+  defaultSort?: ProductSort;
+}
+
+export function ProductFilterBar({ sort, defaultSort }: ProductFilterBarProps): ReactElement {
+  const go = useGo();
+  const defaultLabel = SORT_OPTIONS.find(({ value }) => value === defaultSort)?.label ?? 'Best match';
+  const options = [
+    { value: undefined, label: defaultLabel },
+    ...SORT_OPTIONS.filter(({ value }) => value !== defaultSort),
+  ];
+  return (
+    <Row>
+      <FilterChip
+        label="Sort by"
+        options={options}
+        value={sort}
+        onChange={(value) => go.setParams({ sort: value })}
+      />
+      <AllergenFilter />
+    </Row>
+  );
+}

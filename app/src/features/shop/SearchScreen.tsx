@@ -1,0 +1,58 @@
+import type { ProductSort } from '@grocer/core/catalog/product-query';
+import { useIsFocused } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useGo } from '../../navigation/use-go';
+import { EmptyState } from '../../ui/EmptyState';
+import { SearchBox } from '../../ui/SearchBox';
+import { AllCategories } from './CategoriesScreen';
+import { ProductFilterBar } from './ProductFilterBar';
+import { ProductList } from './ProductList';
+import { useShopProducts } from './queries';
+import { ShopScreen } from './ShopScreen';
+
+export interface SearchParams {
+  q?: string | undefined;
+  sort?: ProductSort;
+}
+
+export function SearchScreen({ q, sort }: SearchParams): ReactElement {
+  const go = useGo();
+  const isFocused = useIsFocused();
+  return (
+    <ShopScreen
+      title="Search"
+      scroll={!q}
+      toolbar={
+        <SearchBox
+          // The tab stays mounted, and `autoFocus` acts only on mount.
+          key={String(isFocused)}
+          label="Search the shop"
+          initialText={q}
+          autoFocus={isFocused && !q}
+          onSearch={(text) => go.setParams({ q: text || undefined })}
+        />
+      }
+    >
+      {q ? <SearchResults q={q} sort={sort} /> : <AllCategories />}
+    </ShopScreen>
+  );
+}
+
+function SearchResults({ q, sort }: SearchParams): ReactElement {
+  return (
+    <ProductList
+      // A new key scrolls the list back to the top.
+      key={`${q}:${sort}`}
+      query={useShopProducts({ q, sort })}
+      header={<ProductFilterBar sort={sort} />}
+      empty={
+        <EmptyState
+          icon={SearchX}
+          title={`Nothing found for “${q}”`}
+          detail="Try a shorter or more general word."
+        />
+      }
+    />
+  );
+}

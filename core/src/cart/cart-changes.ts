@@ -1,0 +1,43 @@
+import { MAX_ORDER_LINES } from '../checkout/api';
+import { Refusal } from '../refusal';
+import type { CartItem } from './api';
+
+/** A device's copy of the cart. */
+export interface LocalCart {
+  items: CartItem[];
+  /** Edits that the server has not acknowledged, at most one per product. A `qty` of 0 is a removal. */
+  pendingChanges: CartItem[];
+}
+
+/** Applies `changes` per product, so that edits from two devices merge instead of overwriting each other. */
+export function applyCartChanges(items: readonly CartItem[], changes: readonly CartItem[]): CartItem[] {
+  return mergeByProduct(items, changes).filter((item) => item.qty > 0);
+}
+
+export function recordCartChanges(cart: LocalCart, changes: readonly CartItem[]): LocalCart {
+  return {
+    items: applyCartChanges(cart.items, changes),
+    pendingChanges: mergeByProduct(cart.pendingChanges, changes),
+  };
+}
+
+/** Adopts `serverItems`, the response to `sentChanges`, and keeps the edits made while it was in flight. */
+export function mergeServerCart(
+  cart: LocalCart,
+  serverItems: readonly CartItem[],
+  sentChanges: readonly CartItem[],
+): LocalCart {
+  const pendingChanges = cart.pendingChanges.filter((change) => !sentChanges.includes(change));
+  return { items: applyCartChanges(serverItems, pendingChanges), pendingChanges };
+}
+
+/** Refuses only growth, so that a cart that two devices overfilled together can still be reduced. */
+export function checkCartSize(previousItems: readonly CartItem[], nextItems: readonly CartItem[]): void {
+  if (nextItems.length > Math.max(MAX_ORDER_LINES, previousItems.length)) {
+    throw new Refusal('limit_reached', `A cart holds at most ${MAX_ORDER_LINES} products.`);
+  }
+}
+
+function mergeByProduct(items: readonly CartItem[], overrides: readonly CartItem[]): CartItem[] {
+  return [...new Map([...items, ...overrides].map((item) => [item.productId, item])).values()];
+}

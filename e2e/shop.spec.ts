@@ -1,0 +1,88 @@
+import { api } from '@grocer/core/api';
+import { newEmail, signIn } from '@grocer/dev/fixtures/person';
+import { openShop } from '@grocer/dev/fixtures/shop';
+import { fillCheckoutForm, getPlaceOrderButton, getSlotOption } from './support/checkout';
+import { button, openTab, signInByCode, text } from './support/screen';
+import { expect, test } from './support/test';
+
+test('the cart works offline and syncs to the account afterwards', async ({ shop, open }) => {
+  await shop.addProduct({ name: 'Bananas', price: 200, unit: 'kg', step: 0.25, typeId: shop.types.weighed });
+  const page = await open(shop.customer, '/shop/products');
+  const getAccountCart = async () => (await shop.customer.call(api.cart.get, {})).items;
+  await expect(button(page, 'Add Bananas')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await button(page, 'Add Bananas').click();
+  await button(page, 'Increase Bananas').click();
+  await expect(button(page, 'View cart: 1 item, £1.00')).toBeVisible();
+  expect(await getAccountCart()).toEqual([]);
+
+  await page.context().setOffline(false);
+  await expect.poll(getAccountCart).toMatchObject([{ name: 'Bananas', qty: 0.5 }]);
+});
+
+test('a guest fills a cart from the shop link and signs in at checkout', async ({ site, shop, open }) => {
+  await shop.addProduct({ name: 'Whole milk' });
+  const email = newEmail();
+  const page = await open(null, `/s/${shop.store.code}`);
+  await button(page, 'Search the shop').click();
+  await page.getByRole('searchbox').fill('milk');
+  await page.getByRole('link', { name: 'Whole milk' }).click();
+  await button(page, 'Add to cart').click();
+  await button(page, /^View cart/).click();
+  await button(page, /^Check out/).click();
+
+  await signInByCode(page, site, email);
+  await fillCheckoutForm(page);
+  await getPlaceOrderButton(page).click();
+
+  await expect(page.getByRole('heading', { name: 'Order received' })).toBeVisible();
+  const customer = (await signIn(site, email)).at(shop.store.id);
+  const { items: orders } = await customer.call(api.orders.list, {});
+  expect(orders).toMatchObject([{ total: 420, items: [{ name: 'Whole milk', qty: 1 }] }]);
+});
+
+test("a shop link takes another store's owner into the shop as a customer", async ({ site, shop, open }) => {
+  const deli = await openShop(site, { store: { name: 'The Deli' } });
+  await deli.addProduct({ name: 'Olives' });
+  const page = await open(shop.owner, `/s/${deli.store.code}`);
+
+  await button(page, 'Start shopping').click();
+
+  await expect(button(page, 'Add Olives')).toBeVisible();
+  await expect(page).toHaveURL('/shop');
+});
+
+test('a past order is placed again in five taps, naming what is no longer there', async ({ shop, open }) => {
+  const milk = await shop.addProduct({ name: 'Milk' });
+  const eggs = await shop.addProduct({ name: 'Eggs', stock: 3 });
+  const figs = await shop.addProduct({ name: 'Figs' });
+  const { id: orderId, total } = await shop.placeOrder([
+    [milk, 2],
+    [eggs, 2],
+    [figs, 1],
+  ]);
+  await shop.staff.call(api.orders.assignRider, { orderId, riderId: shop.rider.id });
+  for (const status of ['preparing', 'ready', 'out'] as const) {
+    await shop.staff.call(api.orders.advance, { orderId, status });
+  }
+  await shop.staff.call(api.orders.advance, { orderId, status: 'delivered', cashCollected: total });
+  await shop.owner.call(api.catalog.updateProduct, { productId: figs.id, active: false });
+  const page = await open(shop.customer, '/shop');
+
+  await openTab(page, 'Orders');
+  await button(page, 'Order again').click();
+  await expect(page.getByRole('status', { name: 'Not available' })).toContainText(
+    /Figs.*No longer sold.*Eggs.*Only 1 left/,
+  );
+  await button(page, "Check out what's available").click();
+  await getSlotOption(page).click();
+  await getPlaceOrderButton(page).click();
+
+  await expect(text(page, 'Order #1002')).toBeVisible();
+  const [newOrder] = (await shop.customer.call(api.orders.list, {})).items;
+  expect(newOrder.items).toMatchObject([
+    { name: 'Milk', qty: 2 },
+    { name: 'Eggs', qty: 1 },
+  ]);
+});
