@@ -4,6 +4,7 @@ import { createOsrmRouter } from './adapters/osrm-router';
 import { createPhotonGeocoder } from './adapters/photon-geocoder';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createWebPushSender } from './adapters/web-push-sender';
+import { createWorkerRouteSolver } from './adapters/worker-route-solver';
 import { readEnvironment } from './read-environment';
 import { createServer } from './src/create-server';
 import { listen } from './src/http/listen';
@@ -14,6 +15,7 @@ const log = createLog(env.LOG_LEVEL);
 const server = await createServer(
   {
     log,
+    routeSolver: createWorkerRouteSolver(new URL('route-worker.js', import.meta.url)),
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     pushSender: env.VAPID_PRIVATE_KEY

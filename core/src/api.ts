@@ -9,6 +9,7 @@ import { catalogApi } from './catalog/api';
 import { checkoutApi } from './checkout/api';
 import { dashboardApi } from './dashboard/api';
 import { deliveryApi } from './delivery/api';
+import { dispatchApi } from './dispatch/api';
 import { imagesApi } from './images/api';
 import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
@@ -38,6 +39,7 @@ export const api = {
   checkout: checkoutApi,
   dashboard: dashboardApi,
   delivery: deliveryApi,
+  dispatch: dispatchApi,
   images: imagesApi,
   monitoring: monitoringApi,
   notices: noticesApi,

@@ -1,5 +1,6 @@
 import { createServer as createHttpServer, type RequestListener, type Server as HttpServer } from 'node:http';
 import { createSmtpMailer } from '@grocer/server/adapters/smtp-mailer';
+import { createWorkerRouteSolver } from '@grocer/server/adapters/worker-route-solver';
 import { createServer, type Server } from '@grocer/server/create-server';
 import { requestChargeSync } from '@grocer/server/features/cards/request-sync';
 import { listen } from '@grocer/server/http/listen';
@@ -32,6 +33,7 @@ export interface Site {
   close: () => Promise<void>;
 }
 
+const ROUTE_WORKER_URL = new URL('../../server/route-worker.ts', import.meta.url);
 const SERVER_PATHS = /^\/(api\/|dev\/|healthz$)/;
 
 export async function startSite({ databaseUrl, port = 0, pushSender, web }: SiteOptions): Promise<Site> {
@@ -50,6 +52,7 @@ export async function startSite({ databaseUrl, port = 0, pushSender, web }: Site
     {
       clock,
       geocoder: localGeocoder,
+      routeSolver: createWorkerRouteSolver(ROUTE_WORKER_URL, ['--import', 'tsx']),
       log: createLog('warn'),
       paymentGateway: gateway.port,
       pushSender,

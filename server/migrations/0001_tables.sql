@@ -445,6 +445,18 @@ CREATE TABLE "search_synonyms" (
 	"writer" "xid8" DEFAULT pg_current_xact_id() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "shifts" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"load_limit" integer NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	CONSTRAINT "shifts_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "shifts_load_limit" CHECK ("shifts"."load_limit" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "carts" (
 	"store_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -665,6 +677,8 @@ ALTER TABLE "runs" ADD CONSTRAINT "runs_rider" FOREIGN KEY ("store_id","rider_id
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_misses" ADD CONSTRAINT "search_misses_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_synonyms" ADD CONSTRAINT "search_synonyms_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "carts" ADD CONSTRAINT "carts_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -713,6 +727,8 @@ CREATE INDEX "receipts_by_time" ON "receipts" USING btree ("store_id","issued_at
 CREATE INDEX "runs_by_session" ON "runs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stops_by_rider" ON "stops" USING btree ("store_id","rider_id");--> statement-breakpoint
 CREATE INDEX "search_misses_last_searched_at_index" ON "search_misses" USING btree ("last_searched_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "shifts_open" ON "shifts" USING btree ("store_id","rider_id") WHERE "shifts"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "shifts_by_rider" ON "shifts" USING btree ("store_id","rider_id","started_at");--> statement-breakpoint
 CREATE INDEX "favourites_by_product" ON "favourites" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE INDEX "stock_lots_by_date" ON "stock_lots" USING btree ("store_id","branch_id","use_by","id");--> statement-breakpoint
 CREATE INDEX "stock_moves_waste" ON "stock_moves" USING btree ("store_id","at") WHERE "stock_moves"."reason" = 'waste';--> statement-breakpoint

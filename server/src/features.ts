@@ -10,6 +10,7 @@ import { catalog } from './features/catalog/feature';
 import { checkout } from './features/checkout/feature';
 import { dashboard } from './features/dashboard/feature';
 import { delivery } from './features/delivery/feature';
+import { dispatch } from './features/dispatch/feature';
 import { images } from './features/images/feature';
 import { monitoring } from './features/monitoring/feature';
 import { notices } from './features/notices/feature';
@@ -38,6 +39,7 @@ export const features: Feature[] = [
   checkout,
   dashboard,
   delivery,
+  dispatch,
   images,
   monitoring,
   notices,

@@ -2,6 +2,7 @@ import type { Place, Point } from '@grocer/core/addresses/point';
 import type { Clock } from '@grocer/core/clock';
 import type { DeviceToken } from '@grocer/core/notices/api';
 import type { PushMessage } from '@grocer/core/notices/notice';
+import type { RoutingProblem, RoutingResult } from '@grocer/core/routing/problem';
 import type { Logger } from 'pino';
 import type { PaymentGateway } from './payment-gateway';
 
@@ -41,11 +42,17 @@ export interface RoadRouter {
   getDurations: (points: Point[]) => Promise<DurationMatrix>;
 }
 
+export interface RouteSolver {
+  /** Runs `solveRoutes` off the request thread. */
+  solve: (problem: RoutingProblem) => Promise<RoutingResult>;
+}
+
 /** Everything outside the server and its database. An entry point chooses each one. */
 export interface Ports {
   clock: Clock;
   log: Logger;
   mailer: Mailer;
+  routeSolver: RouteSolver;
   /** Without one, notices are shown only while the app is open. */
   pushSender?: PushSender | undefined;
   /** Without one, people drop a pin. */

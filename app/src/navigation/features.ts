@@ -8,6 +8,7 @@ import { catalog } from '../features/catalog/feature';
 import { checkout } from '../features/checkout/feature';
 import { dashboard } from '../features/dashboard/feature';
 import { delivery } from '../features/delivery/feature';
+import { dispatch } from '../features/dispatch/feature';
 import { monitoring } from '../features/monitoring/feature';
 import { notices } from '../features/notices/feature';
 import { orders } from '../features/orders/feature';
@@ -36,6 +37,7 @@ export const features: Feature[] = [
   checkout,
   dashboard,
   delivery,
+  dispatch,
   monitoring,
   notices,
   orders,

@@ -24,16 +24,22 @@ interface ChipProps {
   selected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  large?: boolean;
 }
 
-export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps): ReactElement {
+export function Chip({ label, selected, onPress, role = 'checkbox', large }: ChipProps): ReactElement {
   const theme = useTheme();
   const colors = selected
     ? { backgroundColor: theme.primary, borderColor: theme.primary }
     : { backgroundColor: theme.surface, borderColor: theme.border };
   return (
-    <Touchable role={role} aria-checked={selected} onPress={onPress} style={[chipStyles.chip, colors]}>
-      <Text size="small" bold color={selected ? theme.onPrimary : theme.text}>
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[chipStyles.chip, large && chipStyles.large, colors]}
+    >
+      <Text size={large ? 'body' : 'small'} bold color={selected ? theme.onPrimary : theme.text}>
         {label}
       </Text>
     </Touchable>
@@ -47,13 +53,15 @@ export function Chips<Value>({
   value,
   onChange,
   scroll,
-}: ChoiceProps<Value> & { scroll?: boolean }): ReactElement {
+  large,
+}: ChoiceProps<Value> & { scroll?: boolean; large?: boolean }): ReactElement {
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scroll}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
           role="radio"
+          large={large}
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
@@ -84,5 +92,6 @@ export const chipStyles = StyleSheet.create({
     borderRadius: size.target / 2,
     borderWidth: 1,
   },
+  large: { minHeight: size.largeTarget, paddingHorizontal: space.md },
   line: { flexGrow: 0, flexShrink: 0 },
 });

@@ -1,15 +1,17 @@
+import { z } from 'zod';
 import type { Point } from '../addresses/point';
 import { MINUTE } from '../clock';
 import { getDistanceMetres } from '../tracking/distance';
 
-export interface TravelTimes {
+export const travelTimes = z.object({
   /** `seconds[from][to]`, where index 0 is the origin. */
-  seconds: number[][];
+  seconds: z.array(z.array(z.number())),
   /** The time spent at each stop. */
-  stopMinutes: number;
+  stopMinutes: z.number(),
   /** At least one value comes from straight-line distance instead of a road. */
-  isEstimate: boolean;
-}
+  isEstimate: z.boolean(),
+});
+export type TravelTimes = z.output<typeof travelTimes>;
 
 export interface Visit {
   /** The stop's row and column in `TravelTimes.seconds`. */

@@ -1,6 +1,7 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { FilterChip } from '../../ui/FilterChip';
 import { SearchBox } from '../../ui/SearchBox';
@@ -8,6 +9,10 @@ import { Row } from '../../ui/Stack';
 import { BranchFilter } from '../stores/BranchFilter';
 
 const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6, 7, -1, -2, -3, -4, -5, -6];
+const PAYMENT_OPTIONS = [
+  { value: undefined, label: 'Any payment' },
+  { value: 'unsettled', label: 'To settle', detail: 'Money to repay, or delivered with money still due' },
+] as const;
 
 interface BoardFiltersProps {
   filters: OrderFilters;
@@ -29,10 +34,23 @@ export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactEle
         initialText={filters.q}
         onSearch={(q) => onChange({ q: q || undefined })}
       />
-      <Row wrap>
-        <FilterChip label="Day" options={days} value={filters.date} onChange={(date) => onChange({ date })} />
-        <BranchFilter value={filters.branchId} onChange={(branchId) => onChange({ branchId })} />
-      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <Row>
+          <FilterChip
+            label="Day"
+            options={days}
+            value={filters.date}
+            onChange={(date) => onChange({ date })}
+          />
+          <BranchFilter value={filters.branchId} onChange={(branchId) => onChange({ branchId })} />
+          <FilterChip
+            label="Payment"
+            options={PAYMENT_OPTIONS}
+            value={filters.payment}
+            onChange={(payment) => onChange({ payment })}
+          />
+        </Row>
+      </ScrollView>
     </>
   );
 }

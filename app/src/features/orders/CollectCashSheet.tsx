@@ -24,7 +24,7 @@ interface CollectCashSheetProps {
 
 export function CollectCashSheet({ order, onSubmit, onClose }: CollectCashSheetProps): ReactElement {
   const format = useFormat();
-  const due = order.total;
+  const { due } = order;
   const form = useForm({
     schema: cashForm,
     defaults: { tendered: due, isChangeKept: false },
@@ -48,6 +48,7 @@ export function CollectCashSheet({ order, onSubmit, onClose }: CollectCashSheetP
       <PaymentDue order={order} />
       <MoneyField form={form} name="tendered" label="Cash received" />
       <Chips
+        large
         label="Usual amounts"
         options={suggestions}
         value={tendered}

@@ -1,5 +1,6 @@
 import type { Order } from '@grocer/core/orders/order';
 import { type ForwardStatus, nextStatus } from '@grocer/core/orders/status';
+import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { Button, type ButtonProps } from '../../ui/Button';
@@ -24,7 +25,7 @@ export function NextStepButton({ order, kind }: NextStepButtonProps): ReactEleme
   if ((status === 'out' || status === 'delivered') && !order.riderId)
     return <AssignRiderButton order={order} kind={kind} />;
   if (status === 'delivered') return <DeliverButton order={order} kind={kind} />;
-  const isCardUnpaid = order.paymentKind === 'card' && order.paymentState === 'pending';
+  const isCardUnpaid = isAwaitingCardPayment(order);
   return (
     <Button
       kind={kind}

@@ -1,8 +1,10 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
@@ -19,10 +21,10 @@ export interface BoardParams extends OrderFilters {
   selected?: string;
 }
 
-export function OrdersScreen({ branchId, date, q, selected }: BoardParams): ReactElement {
+export function OrdersScreen({ branchId, date, q, payment, selected }: BoardParams): ReactElement {
   const go = useGo();
   const isTablet = useIsTablet();
-  const filters = { branchId, date, q };
+  const filters = { branchId, date, q, payment };
   const open = (orderId: string): void =>
     isTablet ? go.setParams({ selected: orderId }) : go.to('Order', { orderId });
 
@@ -31,6 +33,9 @@ export function OrdersScreen({ branchId, date, q, selected }: BoardParams): Reac
       list={
         <Screen
           title="Orders"
+          actions={
+            <Button label="Dispatch" kind="secondary" icon={Route} onPress={() => go.to('Dispatch')} />
+          }
           scroll={false}
           toolbar={<BoardFilters filters={filters} onChange={go.setParams} />}
         >

@@ -8,7 +8,7 @@ import { PaymentBadge } from '../payments/PaymentBadge';
 
 /** The cash to collect at the door, or else how the order is paid. */
 export function PaymentDue({ order }: { order: Order }): ReactElement {
-  if (order.paymentState === 'cod_due') return <LargeAmount label="Cash to collect" amount={order.total} />;
+  if (order.paymentState === 'cod_due') return <LargeAmount label="Cash to collect" amount={order.due} />;
   return (
     <Row justify="space-between" wrap>
       <Text bold>{order.paymentState === 'pending' ? order.paymentLabel : 'No cash to collect'}</Text>

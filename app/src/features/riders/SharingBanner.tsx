@@ -1,4 +1,5 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
@@ -16,7 +17,7 @@ export function SharingBanner({ isOnThisDevice }: { isOnThisDevice: boolean }): 
       <Banner
         tone="blue"
         icon={Smartphone}
-        title="Another device is sharing your location"
+        title="Sharing from another device"
         action={
           <Button label="Use this one" kind="secondary" writes onPress={() => startRun({ orderIds: [] })} />
         }
@@ -28,8 +29,10 @@ export function SharingBanner({ isOnThisDevice }: { isOnThisDevice: boolean }): 
     <Banner
       icon={LocateOff}
       title="Location off"
-      detail="You can still deliver. Allow location in your settings so that customers see you coming."
-      action={<Button label="Try again" kind="secondary" onPress={retryTracking} />}
+      detail="Allow it in your settings, so that customers see you coming."
+      action={
+        <Button label="Try again" kind="secondary" icon={RotateCw} iconOnly large onPress={retryTracking} />
+      }
     />
   );
 }

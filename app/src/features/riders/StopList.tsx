@@ -44,7 +44,7 @@ export function StopList({ title, stops, numbered, selectedId, onOpen }: StopLis
               <Row wrap gap="xs">
                 <ArrivalBadge order={order} expectedAt={expectedAt} />
                 {order.paymentState === 'cod_due' && (
-                  <Badge label={`Collect ${format.money(order.total)}`} tone="amber" />
+                  <Badge label={`Collect ${format.money(order.due)}`} tone="amber" />
                 )}
               </Row>
             </Stack>

@@ -23,7 +23,7 @@ export function StopScreen({ orderId }: { orderId: string }): ReactElement {
 
   return (
     <Screen
-      title="Stop"
+      title="Delivery"
       actions={stop && <StatusBadge status={stop.order.status} />}
       footer={stop?.order.status === 'out' && <DeliverButton order={stop.order} large />}
     >
@@ -33,20 +33,21 @@ export function StopScreen({ orderId }: { orderId: string }): ReactElement {
 }
 
 function StopDetails({ stop }: { stop: Stop }): ReactElement {
+  const suppliedItems = stop.order.items.filter(({ suppliedQty }) => suppliedQty > 0);
   return (
     <>
       <StopCard stop={stop} title="Order" />
       <StopsMap stops={[stop]} />
       <Section title="Items">
         <RowGroup>
-          {stop.order.items.map((item) => (
+          {suppliedItems.map((item) => (
             <ListRow
               key={item.id}
               title={item.name}
               leading={<ProductPicture image={item.image} categoryIcon={item.categoryIcon} />}
               trailing={
                 <Text bold figures>
-                  {formatQuantity(item.qty, item)}
+                  {formatQuantity(item.suppliedQty, item)}
                 </Text>
               }
             />

@@ -27,7 +27,7 @@ export const riders: Feature = {
   screens: [
     {
       name: 'Stop',
-      title: 'Stop',
+      title: 'Delivery',
       path: 'ride/stops/:orderId',
       roles: RIDERS,
       load: async () => (await import('./StopScreen')).StopScreen,

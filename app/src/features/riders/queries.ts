@@ -4,7 +4,7 @@ import { trackingApi } from '@grocer/core/tracking/api';
 import { useStore } from '../../data/current-store';
 import { type Action, useAction } from '../../data/use-action';
 import { type Query, useQuery } from '../../data/use-query';
-import { FOLLOW_RUNS } from '../tracking/queries';
+import { FOLLOW_RUNS } from '../tracking/follow-runs';
 
 export function useDeliveries(): Query<Deliveries> {
   return useQuery(ridersApi.getDeliveries, {}, FOLLOW_RUNS);

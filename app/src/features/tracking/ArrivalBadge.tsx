@@ -13,7 +13,7 @@ interface ArrivalBadgeProps {
   expectedAt?: string | null;
 }
 
-/** Shows `expectedAt`, in red if it misses the slot. Without it, shows only that an order is already late. */
+/** Shows `expectedAt`, flagged if outside the slot. Without it, shows only that an order is already late. */
 export function ArrivalBadge({ order, expectedAt }: ArrivalBadgeProps): ReactElement | null {
   const format = useFormat();
   const now = useNow();
@@ -21,9 +21,9 @@ export function ArrivalBadge({ order, expectedAt }: ArrivalBadgeProps): ReactEle
 
   const time = format.time(expectedAt);
   const minutesLate = getMinutesLate(expectedAt, order.slotEndsAt);
-  return minutesLate > 0 ? (
-    <Badge label={`${time} · ${minutesLate} min late`} tone="red" icon={AlarmClock} />
-  ) : (
-    <Badge label={`About ${time}`} icon={Clock} />
-  );
+  if (minutesLate > 0)
+    return <Badge label={`${time} · ${minutesLate} min late`} tone="red" icon={AlarmClock} />;
+  if (Date.parse(expectedAt) < Date.parse(order.slotStartsAt))
+    return <Badge label={`${time} · early`} tone="blue" icon={Clock} />;
+  return <Badge label={`About ${time}`} icon={Clock} />;
 }

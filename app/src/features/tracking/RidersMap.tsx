@@ -1,7 +1,11 @@
+import type { ActiveRider } from '@grocer/core/tracking/api';
+import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { useNow } from '../../data/use-now';
 import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { MapView } from '../../ui/map/MapView';
 import { Skeleton } from '../../ui/Skeleton';
@@ -10,10 +14,6 @@ import { Text } from '../../ui/Text';
 import { LocationBadge } from './LocationBadge';
 import { getBranchMarker, getRiderMarkers, STALENESS_TICK_MS } from './markers';
 import { useActiveRiders } from './queries';
-import type { ActiveRider } from '@grocer/core/tracking/api';
-import Bike from 'lucide-react-native/icons/bike';
-import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
 
 const MAP_HEIGHT = 280;
 

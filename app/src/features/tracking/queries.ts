@@ -1,16 +1,15 @@
-import { MINUTE } from '@grocer/core/clock';
+import { dispatchApi, type DispatchRider } from '@grocer/core/dispatch/api';
 import type { Page } from '@grocer/core/page';
 import { type ActiveRider, type OrderTracking, trackingApi } from '@grocer/core/tracking/api';
-import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
-
-/** Expected times also change without an event, when a rider with location off falls behind. */
-export const FOLLOW_RUNS: QueryOptions = {
-  refetchOn: ['orders', 'assignments', 'runs', 'rider_locations', 'team'],
-  refetchIntervalMs: MINUTE,
-};
+import { type Query, useQuery } from '../../data/use-query';
+import { FOLLOW_RUNS } from './follow-runs';
 
 export function useOrderTracking(orderId: string): Query<OrderTracking> {
   return useQuery(trackingApi.getOrderTracking, { orderId }, FOLLOW_RUNS);
+}
+
+export function useRiders(): Query<Page<DispatchRider>> {
+  return useQuery(dispatchApi.listRiders, {}, FOLLOW_RUNS);
 }
 
 export function useActiveRiders(): Query<Page<ActiveRider>> {

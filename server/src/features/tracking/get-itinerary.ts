@@ -17,10 +17,18 @@ export interface Itinerary {
 // The travel matrix is quadratic in the stop count, and is rebuilt for every position.
 const MAX_TIMED_STOPS = 50;
 
-/** A rider's run and stops, with arrival times counted from the rider's last known position. */
 export async function getItinerary(ctx: MemberContext, riderId: string): Promise<Itinerary> {
   const key = { storeId: ctx.store.id, riderId };
   const [run, stops] = await Promise.all([findRun(ctx.db, key), listStops(ctx.db, key)]);
+  return buildItinerary(ctx, run, stops);
+}
+
+/** Adds arrival times to one rider's `stops`, counted from the last known position on `run`. */
+export async function buildItinerary(
+  ctx: MemberContext,
+  run: RunRow | undefined,
+  stops: StopRow[],
+): Promise<Itinerary> {
   const timedOrders = getCarriedOrders(stops).slice(0, MAX_TIMED_STOPS);
   const [nextOrder] = timedOrders;
   if (!run || !nextOrder) {

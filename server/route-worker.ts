@@ -1,0 +1,1 @@
+export { solveRoutes as default } from '@grocer/core/routing/solve-routes';

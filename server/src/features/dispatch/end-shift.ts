@@ -1,0 +1,25 @@
+import type { dispatchApi } from '@grocer/core/dispatch/api';
+import type { Input } from '@grocer/core/endpoint';
+import { STAFF } from '@grocer/core/team/roles';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { MemberContext } from '../../context';
+import { shifts } from '../../db/tables/shifts';
+import { transact } from '../../db/transact';
+import { publish } from '../../live/publish';
+import { lockTeamMember } from '../stores/lock-team-member';
+
+export function endShift(
+  ctx: MemberContext,
+  { riderId }: Input<typeof dispatchApi.endShift>,
+): Promise<Record<string, never>> {
+  const { store } = ctx;
+  return transact(ctx, async (tx) => {
+    const rider = await lockTeamMember(tx, store.id, riderId);
+    await tx
+      .update(shifts)
+      .set({ endedAt: ctx.clock.now() })
+      .where(and(eq(shifts.storeId, store.id), eq(shifts.riderId, rider.userId), isNull(shifts.endedAt)));
+    publish(tx, { storeId: store.id, roles: STAFF }, { type: 'changed', topic: 'runs' });
+    return {};
+  });
+}
