@@ -23,6 +23,7 @@ import { shop } from '../features/shop/feature';
 import { stock } from '../features/stock/feature';
 import { stores } from '../features/stores/feature';
 import { team } from '../features/team/feature';
+import { tills } from '../features/tills/feature';
 import { wallet } from '../features/wallet/feature';
 import type { Feature } from './routes';
 
@@ -52,5 +53,6 @@ export const features: Feature[] = [
   stock,
   stores,
   team,
+  tills,
   wallet,
 ];

@@ -10,6 +10,7 @@ interface SearchBoxProps {
   label: string;
   /** Called once typing has paused. */
   onSearch: (text: string) => void;
+  /** A later value replaces the text, unless the user is typing. */
   initialText?: string | undefined;
   autoFocus?: boolean;
   delayMs?: number;
@@ -25,8 +26,13 @@ export function SearchBox({
   const theme = useTheme();
   const [text, setText] = useState(initialText);
   const search = useDebouncedCallback(onSearch, delayMs);
+  const [previousInitialText, setPreviousInitialText] = useState(initialText);
+  if (initialText !== previousInitialText) {
+    setPreviousInitialText(initialText);
+    if (!search.isPending() && initialText !== text.trim()) setText(initialText);
+  }
 
-  function change(typed: string): void {
+  function updateText(typed: string): void {
     setText(typed);
     search(typed.trim());
   }
@@ -37,7 +43,7 @@ export function SearchBox({
       aria-label={label}
       placeholder={label}
       value={text}
-      onChangeText={change}
+      onChangeText={updateText}
       onSubmitEditing={() => search.flush()}
       maxLength={100}
       autoFocus={autoFocus}
@@ -48,7 +54,7 @@ export function SearchBox({
       leading={<Search size={20} color={theme.muted} />}
       trailing={
         text !== '' && (
-          <Button label="Clear search" kind="plain" icon={X} iconOnly onPress={() => change('')} />
+          <Button label="Clear search" kind="plain" icon={X} iconOnly onPress={() => updateText('')} />
         )
       }
     />

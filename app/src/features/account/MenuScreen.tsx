@@ -36,7 +36,7 @@ export function MenuScreen(): ReactElement {
           title={label}
           subtitle={menu.hint}
           leading={<IconTile icon={menu.icon} />}
-          onPress={() => navigation.navigate(name)}
+          onPress={() => navigation.navigate<string>(name)}
         />
       ) : (
         []

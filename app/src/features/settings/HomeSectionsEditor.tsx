@@ -1,12 +1,11 @@
 import { HOME_SECTION_LABELS, HOME_SECTIONS, type HomeSection } from '@grocer/core/stores/layout';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { MoveButtons } from '../../ui/MoveButtons';
 import { Row } from '../../ui/Stack';
 
 interface HomeSectionsEditorProps {
@@ -36,36 +35,13 @@ function SectionRow({
   const isVisible = index >= 0;
   const otherSections = sections.filter((other) => other !== section);
 
-  function moveTo(newIndex: number): void {
-    onChange([...otherSections.slice(0, newIndex), section, ...otherSections.slice(newIndex)]);
-  }
-
   return (
     <ListRow
       title={label}
       subtitle={isVisible ? undefined : 'Hidden'}
       trailing={
         <Row gap="none">
-          {isVisible && (
-            <>
-              <Button
-                label={`Move ${label} up`}
-                kind="plain"
-                icon={ArrowUp}
-                iconOnly
-                disabled={index === 0}
-                onPress={() => moveTo(index - 1)}
-              />
-              <Button
-                label={`Move ${label} down`}
-                kind="plain"
-                icon={ArrowDown}
-                iconOnly
-                disabled={index === sections.length - 1}
-                onPress={() => moveTo(index + 1)}
-              />
-            </>
-          )}
+          {isVisible && <MoveButtons label={label} item={section} items={sections} onChange={onChange} />}
           <Button
             label={`${isVisible ? 'Hide' : 'Show'} ${label}`}
             kind="plain"

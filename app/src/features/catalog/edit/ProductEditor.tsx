@@ -1,0 +1,74 @@
+import type { Product } from '@grocer/core/catalog/product';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { showDone } from '../../../data/toast';
+import { ConfirmButton } from '../../../ui/Confirm';
+import { LeaveGuard } from '../../../ui/form/LeaveGuard';
+import { SubmitButton } from '../../../ui/form/SubmitButton';
+import { Loaded } from '../../../ui/Loaded';
+import { Screen } from '../../../ui/Screen';
+import { useDeleteProduct, useProduct } from '../queries';
+import { ProductFormFields } from './ProductFormFields';
+import { useEditProductForm } from './use-edit-product-form';
+
+interface EditorCallbacks {
+  onSaved?: () => void;
+  onDeleted: () => void;
+  onDirtyChange?: (isDirty: boolean) => void;
+}
+
+export function ProductEditor({
+  productId,
+  branchId,
+  ...callbacks
+}: EditorCallbacks & { productId: string; branchId: string }): ReactElement {
+  const query = useProduct(productId, branchId);
+  if (query.data) return <LoadedEditor product={query.data} {...callbacks} />;
+  return (
+    <Screen title="Product">
+      <Loaded query={query} />
+    </Screen>
+  );
+}
+
+function LoadedEditor({
+  product,
+  onSaved,
+  onDeleted,
+  onDirtyChange,
+}: EditorCallbacks & { product: Product }): ReactElement {
+  const deleteProduct = useDeleteProduct();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useEditProductForm(product, onSaved);
+  const { isDirty } = useFormState({ control: form.control });
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+    return () => onDirtyChange?.(false);
+  }, [isDirty, onDirtyChange]);
+
+  async function handleDelete(): Promise<void> {
+    setIsDeleting(true);
+    try {
+      await deleteProduct({ productId: product.id });
+      showDone(`${product.name} deleted`);
+      onDeleted();
+    } finally {
+      setIsDeleting(false);
+    }
+  }
+
+  return (
+    <Screen title={product.name} footer={<SubmitButton form={form} label="Save" disabled={!isDirty} />}>
+      <ProductFormFields form={form} branchId={product.branchId} product={product} />
+      <ConfirmButton
+        label="Delete product"
+        icon={Trash}
+        question={`Delete ${product.name}?`}
+        consequence="It leaves the shop and this list for good. Orders that include it are kept."
+        onPress={handleDelete}
+      />
+      {!isDeleting && <LeaveGuard form={form} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { PACK_UNITS } from '@grocer/core/catalog/pack-size';
+import { type Product, productFields, productQuantity } from '@grocer/core/catalog/product';
+import type { ProductType } from '@grocer/core/catalog/product-type';
+import { positiveQuantity, quantity } from '@grocer/core/quantity';
+import { countedQuantity } from '@grocer/core/stock/api';
+import { customAlphabet } from 'nanoid/non-secure';
+import type { DefaultValues } from 'react-hook-form';
+import { z } from 'zod';
+import type { Form } from '../../../ui/form/use-form';
+
+/** `productFields`, adapted to inputs that may be left empty and to the labels of bundle items. */
+export const productFormSchema = productFields.extend({
+  stock: countedQuantity.nullable().transform((stock) => stock ?? 0),
+  lowStock: quantity.nullable().transform((lowStock) => lowStock ?? 0),
+  packSize: z
+    .object({ amount: positiveQuantity.nullable(), unit: z.enum(PACK_UNITS) })
+    .transform(({ amount, unit }) => (amount === null ? null : { amount, unit })),
+  bundleItems: z.array(
+    productQuantity.extend({ name: z.string(), unit: z.string(), sellByWeight: z.boolean() }),
+  ),
+});
+
+export type ProductFormValues = z.input<typeof productFormSchema>;
+export type ProductForm = Form<ProductFormValues>;
+
+export function getDefaultUnit(sellByWeight: boolean): string {
+  return sellByWeight ? 'kg' : 'each';
+}
+
+const generateSkuDigits = customAlphabet('0123456789', 7);
+
+export function getNewProductValues(
+  type: ProductType | undefined,
+  barcode: string | undefined,
+): DefaultValues<ProductFormValues> {
+  return {
+    typeId: type?.id,
+    name: '',
+    sku: `P${generateSkuDigits()}`,
+    unit: getDefaultUnit(type?.sellByWeight ?? false),
+    price: undefined,
+    taxRate: null,
+    categoryId: null,
+    step: 0.25,
+    stock: null,
+    lowStock: null,
+    images: [],
+    active: true,
+    bundleItems: [],
+    description: '',
+    brand: '',
+    packSize: { amount: null, unit: 'g' },
+    allergens: [],
+    cost: null,
+    shelf: '',
+    barcodes: barcode ? [barcode] : [],
+  };
+}
+
+export function toFormValues(product: Product): ProductFormValues {
+  return {
+    ...product,
+    stock: null,
+    lowStock: product.lowStock || null,
+    packSize: product.packSize ?? { amount: null, unit: 'g' },
+  };
+}
