@@ -4,6 +4,7 @@ import { ExpirationPlugin } from 'workbox-expiration';
 import { addRoute, precache, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
+import { registerPushHandlers } from './push-handlers';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -15,6 +16,7 @@ const CODE_DESTINATIONS: RequestDestination[] = ['script', 'worker', 'style', 'f
 
 void self.skipWaiting();
 clientsClaim();
+registerPushHandlers(self);
 precache(self.__WB_MANIFEST);
 
 // The page comes from the network when possible, so a new release applies on the next load.

@@ -7,6 +7,7 @@ import { pickFile } from './pick-file';
 import { pickImage } from './pick-image';
 import { playAlert } from './play-alert';
 import { printHtml } from './print-html';
+import { webPush } from './push';
 import { saveFile } from './save-file';
 import { WebDateTimeInput } from './WebDateTimeInput';
 
@@ -34,6 +35,7 @@ export const webPorts: AppPorts = {
   printHtml,
   location: webLocation,
   playAlert,
+  push: webPush,
   BarcodeCamera,
   startMonitor: async (settings) => (await import('./datadog')).startDatadog(settings),
   MapSurface: lazy(async () => ({ default: (await import('./WebMap')).WebMap })),

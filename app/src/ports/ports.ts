@@ -11,6 +11,7 @@ import type { StartMonitor } from './monitor';
 import type { PickFile } from './pick-file';
 import type { PickImage } from './pick-image';
 import type { PrintHtml } from './print-html';
+import type { PushPort } from './push';
 import type { SaveFile } from './save-file';
 
 /** One value in the safest place that the platform has. */
@@ -35,6 +36,8 @@ export interface AppPorts {
   location: LocationPort;
   /** Plays the new-order chime once. It lasts about a second. */
   playAlert: () => void;
+  /** Without one, notices are shown only while the app is open. */
+  push?: PushPort | undefined;
   BarcodeCamera: BarcodeCameraComponent;
   startMonitor: StartMonitor;
   /** May suspend while its code loads, and throws if the map cannot start. Use it through `MapView`. */

@@ -12,6 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { useSignOut } from '../auth/queries';
+import { PushToggle } from '../notices/PushToggle';
 import { Invitations } from '../stores/Invitations';
 import { StoreList } from '../stores/StoreList';
 import { NameSheet } from './NameSheet';
@@ -65,6 +66,7 @@ export function MenuScreen(): ReactElement {
           )
         );
       })}
+      <PushToggle />
       <OtherWorkspaces current={workspace} />
       <StoreList />
       <ConfirmButton

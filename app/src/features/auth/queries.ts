@@ -5,6 +5,7 @@ import { StoreContext } from '../../data/current-store';
 import { useSession } from '../../data/session';
 import { type Action, useAction } from '../../data/use-action';
 import { useApi } from '../../data/use-api';
+import { usePorts } from '../../ports/ports';
 
 type SignIn = typeof authApi.signInWithCode | typeof authApi.signInWithPassword;
 
@@ -24,9 +25,10 @@ export function useSignIn<E extends SignIn>(endpoint: E): (args: Args<E>) => Pro
 export function useSignOut(): () => Promise<void> {
   const call = useApi();
   const { end } = useSession();
+  const { push } = usePorts();
   return async () => {
-    // With no network the device must still be cleared.
-    await call(authApi.signOut, {}).catch(() => undefined);
+    // Failures are ignored, because the device must be cleared even when it is offline.
+    await Promise.allSettled([call(authApi.signOut, {}), push?.unsubscribe()]);
     await end();
   };
 }

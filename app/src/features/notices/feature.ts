@@ -1,3 +1,23 @@
+import { MEMBERS } from '@grocer/core/team/roles';
 import type { Feature } from '../../navigation/routes';
+import { Notices } from './Notices';
+import type { OrderLink } from './pending-link';
 
-export const notices: Feature = {};
+declare module '../../navigation/routes' {
+  interface ScreenParams {
+    OrderLink: OrderLink;
+  }
+}
+
+export const notices: Feature = {
+  screens: [
+    {
+      name: 'OrderLink',
+      title: 'Order',
+      path: 'stores/:storeId/orders/:orderId',
+      roles: MEMBERS,
+      load: async () => (await import('./OrderLinkScreen')).OrderLinkScreen,
+    },
+  ],
+  Background: Notices,
+};
