@@ -42,6 +42,10 @@ export default defineConfig({
   plugins: [react(), pwaPlugin],
   define: { global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    // Without the worker as an entry, Vite discovers its dependencies late and reloads the page.
+    entries: ['index.html', `${webDirectory}/service-worker.ts`],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
   build: { outDir: '../dist', emptyOutDir: true, rolldownOptions: { moduleTypes } },
 });
