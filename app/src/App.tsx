@@ -4,6 +4,7 @@ import { ConnectionProvider } from './data/connection';
 import { SessionProvider } from './data/session';
 import { MonitorProvider } from './features/monitoring/MonitorProvider';
 import { Root } from './navigation/Root';
+import { ShopVisitProvider } from './navigation/shop-visit';
 import { type AppPorts, PortsContext } from './ports/ports';
 import { Toasts } from './ui/Toasts';
 
@@ -13,9 +14,11 @@ export function App({ ports }: { ports: AppPorts }): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ConnectionProvider>
           <MonitorProvider>
-            <SessionProvider>
-              <Root />
-            </SessionProvider>
+            <ShopVisitProvider>
+              <SessionProvider>
+                <Root />
+              </SessionProvider>
+            </ShopVisitProvider>
           </MonitorProvider>
           <Toasts />
         </ConnectionProvider>

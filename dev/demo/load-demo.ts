@@ -7,6 +7,7 @@ import { planToday } from './orders/plan-today';
 import { random } from './random';
 import { createCatalog } from './steps/create-catalog';
 import { createCustomers } from './steps/create-customers';
+import { createShoppingHabits } from './steps/create-shopping-habits';
 import { createSlots } from './steps/create-slots';
 import { createStore } from './steps/create-store';
 import { createTeam } from './steps/create-team';
@@ -41,6 +42,8 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
     products: await createCatalog(demoStore),
     timeline: createTimeline(site.clock),
   };
+
+  await createShoppingHabits(demo);
 
   const orderPlans = [...planHistory(demo), ...planToday(demo)];
   scheduleStock(demo, orderPlans);

@@ -3,19 +3,11 @@ import { useSession } from '../data/session';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { GuestShop } from './GuestShop';
 import { LinkedStore } from './LinkedStore';
-import { ShopVisitProvider, useShopVisit } from './shop-visit';
+import { useShopVisit } from './shop-visit';
 import { SignedIn } from './SignedIn';
 
 /** Sign-in leaves the URL unchanged, so a deep link opens its screen afterwards. */
 export function Root(): ReactElement {
-  return (
-    <ShopVisitProvider>
-      <RootScreen />
-    </ShopVisitProvider>
-  );
-}
-
-function RootScreen(): ReactElement {
   const { session } = useSession();
   const { storeCode } = useShopVisit();
 

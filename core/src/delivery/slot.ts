@@ -27,6 +27,7 @@ export const availableSlot = z.object({
   start: timeOfDay,
   end: timeOfDay,
   startsAt: instant,
+  endsAt: instant,
   full: z.boolean(),
 });
 export type AvailableSlot = z.output<typeof availableSlot>;

@@ -33,6 +33,8 @@ export type Topic =
   | 'wallet'
   | 'charges'
   | 'cart'
+  | 'favourites'
+  | 'address-book'
   | 'runs'
   | 'unseen-orders'
   | 'device-token'

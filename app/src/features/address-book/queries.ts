@@ -6,18 +6,18 @@ import { type Query, useQuery } from '../../data/use-query';
 /** The first address is the current one. A guest has none. */
 export function useSavedAddresses(): Query<SavedAddress[]> {
   const isGuest = useStore().userId === null;
-  const query = useQuery(addressBookApi.list, isGuest ? null : {}, { refetchOn: ['cart'] });
+  const query = useQuery(addressBookApi.list, isGuest ? null : {}, { refetchOn: ['address-book'] });
   return { ...query, data: isGuest ? [] : query.data?.items };
 }
 
 export function useSetCurrentAddress(): Action<typeof addressBookApi.setCurrent> {
-  return useAction(addressBookApi.setCurrent, ['cart']);
+  return useAction(addressBookApi.setCurrent, ['address-book']);
 }
 
 export function useUpdateAddress(): Action<typeof addressBookApi.update> {
-  return useAction(addressBookApi.update, ['cart']);
+  return useAction(addressBookApi.update, ['address-book']);
 }
 
 export function useDeleteAddress(): Action<typeof addressBookApi.delete> {
-  return useAction(addressBookApi.delete, ['cart']);
+  return useAction(addressBookApi.delete, ['address-book']);
 }

@@ -1,18 +1,16 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
 import type { ReactElement } from 'react';
-import { AmountRow } from '../../ui/AmountRow';
 import { Card } from '../../ui/Card';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { OrderTotals } from '../payments/OrderTotals';
 import type { DeliveryArea } from './use-delivery-area';
 
 export function CartTotals({ cart, area }: { cart: PricedCart; area: DeliveryArea }): ReactElement {
   return (
     <Stack gap="sm">
       <Card>
-        <AmountRow label="Subtotal" amount={cart.subtotal} />
-        <AmountRow label="Delivery" amount={cart.fee} ifZero="Free" />
-        <AmountRow label="Total" amount={cart.total} total />
+        <OrderTotals totals={cart} />
       </Card>
       {!area.hasZone && (
         <Text size="small" muted align="center">

@@ -1,5 +1,5 @@
 import { point } from '@grocer/core/addresses/point';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../data/use-format';
 import { Card, Section } from '../../ui/Card';
@@ -16,10 +16,10 @@ import { EmptyCart } from '../cart/EmptyCart';
 import { SummaryScreen } from '../cart/SummaryScreen';
 import { useDeliveryArea } from '../cart/use-delivery-area';
 import { usePricedCart } from '../cart/use-priced-cart';
+import { PaymentMethodField } from '../payments/PaymentMethodField';
 import { AddressSection } from './AddressSection';
 import { type CheckoutValues, checkoutValues } from './checkout-values';
 import { OrderReview } from './OrderReview';
-import { PaymentChoice } from './PaymentChoice';
 import { SlotSection } from './SlotSection';
 import { usePlaceOrder } from './use-place-order';
 
@@ -34,6 +34,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
   const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
   const area = useDeliveryArea(point.safeParse({ lat, lng }).data ?? null);
   const branchId = area.branchArgs?.branchId;
+  const [slotEndsAt, setSlotEndsAt] = useState<string>();
   const itemCount = useCartItemCount();
   const cartQuery = usePricedCart(area);
   const cart = cartQuery.data;
@@ -65,7 +66,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
       }
     >
       <AddressSection form={form} refusalMessage={area.refusalMessage} />
-      <SlotSection form={form} branchId={branchId} />
+      <SlotSection form={form} branchId={branchId} onSelect={(slot) => setSlotEndsAt(slot.endsAt)} />
       <Section title="Contact">
         <Card gap="lg">
           <TextField form={form} name="contactName" label="Your name" autoComplete="name" />
@@ -79,7 +80,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
           />
         </Card>
       </Section>
-      <PaymentChoice form={form} />
+      <PaymentMethodField form={form} name="paymentMethodId" total={cart.total} slotEndsAt={slotEndsAt} />
       <LeaveGuard form={form} />
     </SummaryScreen>
   );

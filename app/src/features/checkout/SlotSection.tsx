@@ -1,3 +1,4 @@
+import type { AvailableSlot } from '@grocer/core/delivery/api';
 import { type ReactElement, useEffect } from 'react';
 import { Card, Section } from '../../ui/Card';
 import { useField } from '../../ui/form/use-field';
@@ -10,9 +11,10 @@ interface SlotSectionProps {
   form: Form<CheckoutValues>;
   /** Undefined until the address is in a zone. */
   branchId: string | undefined;
+  onSelect: (slot: AvailableSlot) => void;
 }
 
-export function SlotSection({ form, branchId }: SlotSectionProps): ReactElement {
+export function SlotSection({ form, branchId, onSelect }: SlotSectionProps): ReactElement {
   const slotId = useField(form, 'slotId');
   const slotDate = useField(form, 'slotDate');
   const { setValue } = form;
@@ -30,6 +32,7 @@ export function SlotSection({ form, branchId }: SlotSectionProps): ReactElement 
           onChange={(slot) => {
             slotId.onChange(slot.slotId);
             slotDate.onChange(slot.date);
+            onSelect(slot);
           }}
         />
       ) : (

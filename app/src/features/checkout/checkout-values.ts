@@ -3,8 +3,12 @@ import { checkoutApi } from '@grocer/core/checkout/api';
 import type { Order } from '@grocer/core/orders/order';
 import type { z } from 'zod';
 
-/** The fields that the customer fills in. The cart supplies the rest of the request. */
-export const checkoutValues = checkoutApi.placeOrder.input.omit({ items: true, expectedTotal: true });
+/** The fields that the customer fills in. `usePlaceOrder` supplies the rest of the request. */
+export const checkoutValues = checkoutApi.placeOrder.input.omit({
+  items: true,
+  expectedTotal: true,
+  returnTo: true,
+});
 export type CheckoutValues = z.input<typeof checkoutValues>;
 
 export function getCheckoutDefaults(

@@ -7,6 +7,7 @@ import { showDone, showNotice } from '../../data/toast';
 import { useApi } from '../../data/use-api';
 import { useGo } from '../../navigation/use-go';
 import { useSetCurrentAddress } from '../address-book/queries';
+import { RETURN_TARGET } from '../cards/payment-page';
 import { useCart } from '../cart/cart-store';
 import { useOpenPurchase } from '../purchases/use-open-purchase';
 import type { CheckoutValues } from './checkout-values';
@@ -39,7 +40,7 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
 
   return async (values, cart) => {
     const items = cart.lines.map(({ productId, qty }) => ({ productId, qty }));
-    const request = { ...values, items, expectedTotal: cart.total };
+    const request = { ...values, items, expectedTotal: cart.total, returnTo: RETURN_TARGET };
     try {
       finishCheckout(await call(checkoutApi.placeOrder, request, { idempotencyKey: checkoutKey }), values);
     } catch (error) {

@@ -17,6 +17,8 @@ import { CancelOrderButton } from '../orders/CancelOrderButton';
 import { OrderItems } from '../orders/OrderItems';
 import { useOrder } from '../orders/queries';
 import { STATUS_LOOKS } from '../orders/StatusBadge';
+import { PaymentPrompt } from '../payments/PaymentPrompt';
+import { PaymentSection } from '../payments/PaymentSection';
 import { OrderMap } from '../tracking/OrderMap';
 import { getHeadline } from './headline';
 import { OrderAgainButton } from './OrderAgainButton';
@@ -39,11 +41,13 @@ function PurchaseDetails({ order }: { order: Order }): ReactElement {
   return (
     <>
       <Stack>
+        <PaymentPrompt order={order} />
         <StatusCard order={order} />
         <OrderMap order={order} />
       </Stack>
       <DeliverySection order={order} />
       <OrderItems order={order} />
+      <PaymentSection order={order} />
       {order.status === 'new' && <CancelOrderButton order={order} />}
     </>
   );

@@ -1,5 +1,6 @@
-import type { OrderSummary } from '@grocer/core/orders/order';
+import type { Order } from '@grocer/core/orders/order';
 import { type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 
 /** The statuses whose staff label would not read well to a customer. */
 const CUSTOMER_HEADLINES: Partial<Record<OrderStatus, string>> = {
@@ -8,7 +9,7 @@ const CUSTOMER_HEADLINES: Partial<Record<OrderStatus, string>> = {
   ready: 'Packed and ready',
 };
 
-export function getHeadline({ status, paymentKind, paymentState }: OrderSummary): string {
-  if (status === 'new' && paymentKind === 'card' && paymentState !== 'paid') return 'Payment needed';
-  return CUSTOMER_HEADLINES[status] ?? STATUS_LABELS[status];
+export function getHeadline(order: Order): string {
+  if (isAwaitingCardPayment(order)) return 'Payment needed';
+  return CUSTOMER_HEADLINES[order.status] ?? STATUS_LABELS[order.status];
 }

@@ -15,7 +15,7 @@ const LIVE_CATALOG: QueryOptions = { refetchOn: ['catalog'] };
 const COLLECTIONS = {
   BestSellers: { endpoint: shopApi.listBestSellers, refetchOn: [] },
   BuyAgain: { endpoint: shopApi.listPurchased, refetchOn: ['order_status'] },
-  Favourites: { endpoint: shopApi.listFavourites, refetchOn: ['cart'] },
+  Favourites: { endpoint: shopApi.listFavourites, refetchOn: ['favourites'] },
 } satisfies Record<string, QueryOptions & { endpoint: unknown }>;
 export type CollectionName = keyof typeof COLLECTIONS;
 

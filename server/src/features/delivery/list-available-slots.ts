@@ -25,7 +25,15 @@ export async function listAvailableSlots(
       const window = findOpenWindow(slot, date, { store, closures, now });
       if (!window) return [];
       const full = slot.booked >= getEffectiveCapacity(slot);
-      return { slotId, date, start, end, startsAt: window.startsAt.toISOString(), full };
+      return {
+        slotId,
+        date,
+        start,
+        end,
+        startsAt: window.startsAt.toISOString(),
+        endsAt: window.endsAt.toISOString(),
+        full,
+      };
     }),
   );
 }

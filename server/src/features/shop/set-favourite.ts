@@ -18,7 +18,7 @@ export function setFavourite(
     else
       await tx.delete(favourites).where(and(isOwnedBy(favourites, ctx), eq(favourites.productId, productId)));
 
-    publish(tx, { storeId: ctx.store.id, userIds: [ctx.userId] }, { type: 'changed', topic: 'cart' });
+    publish(tx, { storeId: ctx.store.id, userIds: [ctx.userId] }, { type: 'changed', topic: 'favourites' });
     return listFavourites({ ...ctx, db: tx });
   });
 }
