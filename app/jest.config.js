@@ -1,6 +1,7 @@
 // These packages publish ES modules, Flow or JSX, which Jest cannot run untransformed.
 const TRANSFORMED_PACKAGES = [
   '[^/]*react-native',
+  '@maplibre/maplibre-react-native',
   '@react-navigation',
   '@shopify/flash-list',
   'nanoevents',

@@ -8,6 +8,7 @@ const PALETTES = {
 };
 
 const BLOCK = { lat: 0.0025, lng: 0.004 };
+const BRIDGE_LONGITUDES = [-0.132, -0.1, -0.076, -0.044];
 const PARKS: Point[] = [
   { lat: 51.505, lng: -0.116 },
   { lat: 51.49, lng: -0.088 },
@@ -75,11 +76,22 @@ function buildSources(): object {
   const river = longitudes.map((lng) => ({ lat: 51.5145 + 0.003 * Math.sin(lng * 110), lng }));
 
   return {
-    sideStreets: toSource(grid.map((points) => toLine(points))),
-    mainStreets: toSource(NAMED_STREETS.map(({ name, lat }) => toLine(getParallel(lat), name))),
+    sideStreets: toSource(grid.flatMap(splitWithGaps).map((points) => toLine(points))),
+    mainStreets: toSource([
+      ...NAMED_STREETS.map(({ name, lat }) => toLine(getParallel(lat), name)),
+      ...BRIDGE_LONGITUDES.map((lng) => toLine(getMeridian(lng))),
+    ]),
     river: toSource([toLine(river)]),
     parks: toSource(PARKS.map(toPark)),
   };
+}
+
+/** Cuts a grid line into streets of 2 to 6 blocks, depending on `lineIndex`, with a one-block gap between them. */
+function splitWithGaps(points: Point[], lineIndex: number): Point[][] {
+  const pointsPerStreet = 3 + ((lineIndex * 3) % 5);
+  return Array.from({ length: Math.floor(points.length / pointsPerStreet) }, (_, index) =>
+    points.slice(index * pointsPerStreet, (index + 1) * pointsPerStreet),
+  );
 }
 
 function buildRange(start: number, end: number, step: number): number[] {

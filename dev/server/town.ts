@@ -3,7 +3,7 @@ import { SHOP } from '../fixtures/places';
 
 // A fictional town around the demo's branches, shared by the local geocoder and the local map style.
 
-export const TOWN = { west: -0.16, east: -0.012, south: 51.435, north: 51.535 };
+export const TOWN = { west: -0.2, east: 0.028, south: 51.42, north: 51.55 };
 
 /** East-west streets, with the longitude of house number 1. */
 export const NAMED_STREETS = [

@@ -89,17 +89,28 @@ function Annotation({
   onDragStart,
 }: MapAnnotation): ReactElement {
   const annotationRef = useRef<ViewAnnotationRef>(null);
+  const [hasLayout, setHasLayout] = useState(false);
 
-  // Android draws a draggable annotation as a bitmap, which must be redrawn when its state, and so its label, changes.
-  useEffect(() => annotationRef.current?.refresh(), [label]);
+  // Android draws a draggable annotation as a bitmap, which must be redrawn when its state, and so its
+  // label, changes. Redrawing a view that has no size yet throws a native exception.
+  useEffect(() => {
+    if (hasLayout) annotationRef.current?.refresh();
+  }, [hasLayout, label]);
 
+  /** A press on a non-interactive annotation bubbles to the map. */
   function handlePress(event: { stopPropagation: () => void }): void {
-    event.stopPropagation();
+    if (onPress ?? onDrag) event.stopPropagation();
     onPress?.();
   }
 
   const view = (
-    <View accessible role={onPress ? 'button' : 'img'} aria-label={label} onAccessibilityTap={onPress}>
+    <View
+      accessible
+      role={onPress ? 'button' : 'img'}
+      aria-label={label}
+      onAccessibilityTap={onPress}
+      onLayout={() => setHasLayout(true)}
+    >
       {content}
     </View>
   );

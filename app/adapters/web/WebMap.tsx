@@ -1,4 +1,5 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
+import './map.css';
 import type { Point } from '@grocer/core/addresses/point';
 import { toBoundingBox } from '@grocer/core/delivery/zone-shape';
 import {
@@ -68,6 +69,7 @@ export function WebMap({
         initialViewState={{ bounds: toBoundingBox(bounds), fitBoundsOptions: { padding: CAMERA_PADDING } }}
         cooperativeGestures={cooperativeGestures}
         doubleClickZoom={!onPress}
+        attributionControl={{ compact: true }}
         dragRotate={false}
         maxPitch={0}
         fadeDuration={0}

@@ -1,5 +1,4 @@
 import type { Point } from '@grocer/core/addresses/point';
-import { boundsOf, shapeCorners } from '@grocer/core/delivery/zone-shape';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
@@ -22,6 +21,7 @@ import {
 import { HandleSymbol, MapCaption, MarkerSymbol } from './MapSymbols';
 import { useCameraBounds } from './use-camera-bounds';
 import { useMapStyle } from './use-map-style';
+import { getCaptionPosition, getExtent } from './zone-geometry';
 
 export interface InteractiveMapProps {
   zones?: readonly MapZone[] | undefined;
@@ -53,8 +53,7 @@ export function InteractiveMap({
   const cameraRef = useRef<MapCamera>(null);
   const { mapStyle, isUnavailable } = useMapStyle();
   const shapes = useMemo(() => toShapeCollection(theme, zones, routes), [theme, zones, routes]);
-  const zoneCaptions = useMemo(() => zones.flatMap((zone) => toZoneCaption(theme, zone)), [theme, zones]);
-  const zoneExtents = useMemo(() => zones.flatMap(getExtent), [zones]);
+  const zoneExtents = useMemo(() => zones.flatMap(({ shape }) => getExtent(shape)), [zones]);
 
   const fitPoints = fit ?? [...zoneExtents, ...routes.flatMap(({ points }) => points), ...markers];
   // The view of an empty map contains every point, so the first content must force a fit.
@@ -73,7 +72,7 @@ export function InteractiveMap({
         bounds={camera.bounds}
         shapes={shapes}
         annotations={[
-          ...zoneCaptions,
+          ...zones.flatMap((zone) => toZoneCaption(zone, markers, theme)),
           ...markers.map((marker) => ({ ...marker, content: <MarkerSymbol marker={marker} /> })),
           ...handles.map((handle) => ({ ...handle, content: <HandleSymbol kind={handle.kind} /> })),
         ]}
@@ -101,23 +100,16 @@ export function InteractiveMap({
   );
 }
 
-/** The south-west and north-east corners of the zone's bounding box. */
-function getExtent({ shape }: MapZone): [Point, Point] {
-  const { west, south, east, north } = boundsOf(shapeCorners(shape));
-  return [
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-  ];
-}
-
-function toZoneCaption(theme: Theme, zone: MapZone): MapAnnotation[] {
-  if (!zone.label) return [];
-  const [southWest, northEast] = getExtent(zone);
-  // Above the centre, where a branch's marker often is.
-  const lat = southWest.lat + 0.7 * (northEast.lat - southWest.lat);
-  const lng = (southWest.lng + northEast.lng) / 2;
-  const content = <MapCaption text={zone.label} color={getToneColor(theme, zone.tone)} />;
-  return [{ id: `zone-${zone.id}`, label: zone.label, lat, lng, content }];
+function toZoneCaption(
+  { id, shape, label, tone }: MapZone,
+  markers: readonly Point[],
+  theme: Theme,
+): MapAnnotation[] {
+  if (!label) return [];
+  const content = (
+    <MapCaption text={label} color={tone === 'neutral' ? theme.muted : getToneColor(theme, tone)} />
+  );
+  return [{ ...getCaptionPosition(shape, markers), id: `zone-${id}`, label, content }];
 }
 
 const styles = StyleSheet.create({

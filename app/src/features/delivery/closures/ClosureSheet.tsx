@@ -78,7 +78,12 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactElem
           options={[{ value: null, label: 'All branches' }, ...branchOptions]}
         />
       )}
-      <Toggle label="All day" value={isAllDay} onChange={toggleAllDay} />
+      <Toggle
+        label="All day"
+        hint={isAllDay ? undefined : "Leave a time empty for the day's start or end."}
+        value={isAllDay}
+        onChange={toggleAllDay}
+      />
       <FieldRow>
         <DateField form={form} name="startDate" label="First day" />
         {!isAllDay && <TimeField form={form} name="startTime" label="Closed from" />}

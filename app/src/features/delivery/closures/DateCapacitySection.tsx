@@ -91,7 +91,6 @@ function DateCapacitySheet({ slot, onClose }: { slot: SlotUsage; onClose: () => 
         form={form}
         name="dateCapacity"
         label="Capacity on this day"
-        unit="orders"
         placeholder={String(slot.capacity)}
         hint={`Leave it empty for the usual ${slot.capacity}. Orders already booked are kept.`}
         autoFocus

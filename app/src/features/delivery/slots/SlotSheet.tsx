@@ -43,8 +43,7 @@ export function SlotSheet({ slot, onClose }: SlotSheetProps): ReactElement {
         form={form}
         name="capacity"
         label="Capacity"
-        unit="orders"
-        hint="The slot shows as full once this many are booked."
+        hint="The slot shows as full once this many orders are booked."
       />
       {slotId && (
         <ConfirmButton

@@ -38,8 +38,8 @@ export function WeekdayStrip({ slots, value, onChange }: WeekdaySelectorProps): 
             <Text size="small" bold color={color} numberOfLines={1} adjustsFontSizeToFit>
               {formatWeekday(weekday, 'ddd')}
             </Text>
-            <Text size="caption" muted figures color={color}>
-              {slotCount || '–'}
+            <Text size="caption" muted align="center" color={color}>
+              {slotCount > 0 ? plural(slotCount, 'slot') : 'None'}
             </Text>
           </Touchable>
         );

@@ -4,21 +4,22 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from '../../../data/current-store';
 import { type MapMarker, MapView } from '../../../ui/map/MapView';
 import { Row, Stack } from '../../../ui/Stack';
-import { useIsTablet } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
 
 const PANEL_WIDTH = 360;
-const PHONE_MAP_HEIGHT_RATIO = 0.42;
+const STACKED_MAP_HEIGHT_RATIO = 0.44;
+/** Below this window width, a map beside the panel would be too narrow to draw on. */
+const SIDE_BY_SIDE_WIDTH = 960;
 
 interface ZoneMapLayoutProps {
   map: Omit<ComponentProps<typeof MapView>, 'height' | 'markers'>;
   children: ReactNode;
 }
 
-/** A map with the store's branches: above `children` on a phone, and beside them on a tablet. */
+/** A map with the store's branches: above `children`, or beside them in a wide window. */
 export function ZoneMapLayout({ map, children }: ZoneMapLayoutProps): ReactElement {
-  const isTablet = useIsTablet();
-  const phoneMapHeight = Math.round(useWindowDimensions().height * PHONE_MAP_HEIGHT_RATIO);
+  const isSideBySide = useIsSideBySide();
+  const stackedMapHeight = Math.round(useWindowDimensions().height * STACKED_MAP_HEIGHT_RATIO);
   const markers = useStore().store.branches.map(({ id, name, lat, lng }): MapMarker => ({
     id,
     label: name,
@@ -32,13 +33,13 @@ export function ZoneMapLayout({ map, children }: ZoneMapLayoutProps): ReactEleme
     <Row fill gap="none" align="stretch">
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={isTablet && styles.panel}
+        style={isSideBySide && styles.panel}
         contentContainerStyle={styles.content}
       >
-        {!isTablet && <MapView {...map} markers={markers} height={phoneMapHeight} />}
+        {!isSideBySide && <MapView {...map} markers={markers} height={stackedMapHeight} />}
         {children}
       </ScrollView>
-      {isTablet && (
+      {isSideBySide && (
         <Stack fill style={styles.mapPane}>
           <MapView {...map} markers={markers} />
         </Stack>
@@ -49,7 +50,11 @@ export function ZoneMapLayout({ map, children }: ZoneMapLayoutProps): ReactEleme
 
 /** Keeps a screen's footer buttons as wide as the panel above them. */
 export function PanelFooter({ children }: { children: ReactNode }): ReactElement {
-  return <Stack style={useIsTablet() && styles.footer}>{children}</Stack>;
+  return <Stack style={useIsSideBySide() && styles.footer}>{children}</Stack>;
+}
+
+function useIsSideBySide(): boolean {
+  return useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
 }
 
 const styles = StyleSheet.create({
