@@ -1,6 +1,7 @@
 import type { Place } from '@grocer/core/addresses/point';
 import type { Product } from '@grocer/core/catalog/product';
 import type { Slot, Zone } from '@grocer/core/delivery/api';
+import type { PaymentMethod } from '@grocer/core/payments/api';
 import type { Store } from '@grocer/core/stores/api';
 import type { DateTime } from 'luxon';
 import type { Person } from '../fixtures/person';
@@ -45,6 +46,7 @@ export interface DemoProduct extends Product {
 export interface Demo extends DemoStore, DemoTeam {
   timeline: Timeline;
   slots: Slot[];
+  paymentMethods: PaymentMethod[];
   products: DemoProduct[];
   /** The customer of the one-tap sign-in. */
   customer: DemoCustomer;

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { creditWallet } from '../fixtures/payments';
 import { type Site, startSite } from '../server/start-site';
 import { type Demo, TIME_ZONE } from './demo';
 import { loadOnce } from './load-once';
@@ -7,6 +8,7 @@ import { planToday } from './orders/plan-today';
 import { random } from './random';
 import { createCatalog } from './steps/create-catalog';
 import { createCustomers } from './steps/create-customers';
+import { createPaymentMethods } from './steps/create-payment-methods';
 import { createShoppingHabits } from './steps/create-shopping-habits';
 import { createSlots } from './steps/create-slots';
 import { createStore } from './steps/create-store';
@@ -14,10 +16,12 @@ import { createTeam } from './steps/create-team';
 import { createZones } from './steps/create-zones';
 import { scheduleOrders } from './steps/schedule-orders';
 import { scheduleStock } from './steps/schedule-stock';
+import { startShifts } from './steps/start-shifts';
 import { writePolicies } from './steps/write-policies';
 import { createTimeline } from './timeline';
 
 const SEED = 7;
+const CUSTOMER_WALLET_CREDIT = 2500;
 
 /** Creates the demo store through the API, unless the database already has it. */
 export function loadDemo(databaseUrl: string, now = new Date()): Promise<void> {
@@ -39,6 +43,7 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
     ...(await createTeam(demoStore)),
     ...(await createCustomers(demoStore, await createZones(demoStore))),
     slots: await createSlots(demoStore),
+    paymentMethods: await createPaymentMethods(demoStore),
     products: await createCatalog(demoStore),
     timeline: createTimeline(site.clock),
   };
@@ -47,10 +52,12 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
 
   const orderPlans = [...planHistory(demo), ...planToday(demo)];
   scheduleStock(demo, orderPlans);
-  await scheduleOrders(demo, orderPlans);
+  scheduleOrders(demo, orderPlans);
   await demo.timeline.replay();
 
   site.clock.set(now.toJSDate());
+  await creditWallet(demo.owner, demo.customer, CUSTOMER_WALLET_CREDIT);
+  await startShifts(demo);
   await site.server.catchUp();
 }
 

@@ -1,4 +1,5 @@
 import { loadDemo } from '../demo/load-demo';
+import { simulateRider } from '../demo/simulate-rider';
 import { configuredDatabaseUrl, createDatabaseIfMissing } from './databases';
 import { startSite } from './start-site';
 import { liveReloadingWeb } from './web';
@@ -12,3 +13,4 @@ await loadDemo(databaseUrl);
 
 const site = await startSite({ databaseUrl, port: Number(process.env.PORT ?? 3000), web: liveReloadingWeb });
 console.log(`Grocer is running at ${site.url}`);
+await simulateRider(site).catch((error: unknown) => console.error('simulateRider failed:', error));

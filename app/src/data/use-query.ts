@@ -22,11 +22,13 @@ export interface QueryOptions {
   keepPrevious?: boolean;
   /** Also polls, for a response that changes with time alone. */
   refetchIntervalMs?: number;
+  /** The minimum time between the refetches that `refetchOn` causes. Raise it for an expensive query. */
+  throttleMs?: number;
 }
 
 export type QueryKey = [path: string, storeId: string | undefined, args: object];
 
-const REFETCH_GAP_MS = 500;
+const DEFAULT_THROTTLE_MS = 500;
 
 /** Reads an endpoint, through the cache. Null arguments mean that there is nothing to ask yet. */
 export function useQuery<E extends Endpoint>(
@@ -67,7 +69,7 @@ export function useFreshQuery<Data>(
   options: QueryOptions | undefined,
 ): Query<Data> {
   const refetch = (): Promise<unknown> => mutate();
-  const refetchSoon = useThrottledCallback(refetch, REFETCH_GAP_MS);
+  const refetchSoon = useThrottledCallback(refetch, options?.throttleMs ?? DEFAULT_THROTTLE_MS);
   useWhenStale(options?.refetchOn, () => void refetchSoon());
   // Once the server has refused it, a saved copy must not be shown either.
   return { data: error instanceof Refusal ? undefined : data, error, refetch };

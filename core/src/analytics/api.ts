@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { categoryIcon } from '../catalog/category';
 import { endpoint } from '../endpoint';
-import { calendarDate, id } from '../fields';
+import { id } from '../fields';
 import { orderStatus } from '../orders/order';
 import { OWNERS } from '../team/roles';
-import { countDays, dateRange, MAX_RANGE_DAYS } from './date-range';
+import { dateRange } from '../date-range';
 
 export const TOP_PRODUCT_COUNT = 10;
 
@@ -30,7 +30,7 @@ const periodTotals = z.object({
 export type PeriodTotals = z.output<typeof periodTotals>;
 
 const daySales = z.object({
-  date: calendarDate,
+  date: z.iso.date(),
   revenue: z.int(),
   refunded: z.int(),
   deliveredCount: z.int(),
@@ -59,6 +59,7 @@ const report = z.object({
   current: periodTotals,
   previous: periodTotals,
   salesByDay: z.array(daySales),
+  previousSalesByDay: z.array(daySales),
   topProducts: z.array(topProduct),
   /** The orders placed in the period, by their current status. */
   ordersByStatus: z.partialRecord(orderStatus, z.int()),
@@ -73,16 +74,7 @@ export const analyticsApi = {
     method: 'GET',
     path: '/stores/:storeId/analytics',
     access: OWNERS,
-    input: dateRange
-      .extend({ branchId: id.optional() })
-      .refine(({ from, to }) => from <= to, {
-        path: ['to'],
-        error: "The last day can't be before the first.",
-      })
-      .refine((range) => countDays(range) <= MAX_RANGE_DAYS, {
-        path: ['from'],
-        error: 'Choose two years or less.',
-      }),
+    input: dateRange.safeExtend({ branchId: id.optional() }),
     output: report,
   }),
 };

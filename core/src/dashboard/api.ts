@@ -25,8 +25,15 @@ const overview = z.object({
 });
 export type Overview = z.output<typeof overview>;
 
-/** Counts active products. `lowCount` includes `outCount`. */
-const stockAlert = z.object({ branchId: id, branchName: z.string(), lowCount: z.int(), outCount: z.int() });
+const stockAlert = z.object({
+  branchId: id,
+  branchName: z.string(),
+  /** Active products at or below their threshold, including `outCount`. */
+  lowCount: z.int(),
+  outCount: z.int(),
+  /** The length of the expiring list, capped at `PAGE_SIZE`. */
+  expiringCount: z.int(),
+});
 export type StockAlert = z.output<typeof stockAlert>;
 
 const setupProgress = z.object({
@@ -49,7 +56,7 @@ export const dashboardApi = {
     output: overview,
   }),
   listStockAlerts: endpoint({
-    summary: 'Count the products that are low or out of stock, for each branch that has any',
+    summary: 'Count the stock that is low, sold out or expiring, for each branch that has any',
     method: 'GET',
     path: '/stores/:storeId/dashboard/stock',
     access: STAFF,

@@ -52,7 +52,7 @@ export function generateBasket({ products }: Demo, { zone }: DemoCustomer): Bask
   return basket;
 }
 
-function getSubtotal(basket: BasketLine[]): number {
+export function getSubtotal(basket: BasketLine[]): number {
   return priceOrder(
     basket.map(({ product, qty }) => ({ ...product, qty })),
     null,

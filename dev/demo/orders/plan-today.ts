@@ -8,6 +8,8 @@ import { generateBasket, listDatedSlots, type OrderPlan } from './order-plan';
 
 const PIPELINE = ['preparing', 'ready', 'out', 'delivered'] as const;
 const MINUTES_PER_STATUS = 12;
+/** Orders in preparation for the next slot, so that dispatch has runs to plan. */
+const UNASSIGNED_ORDER_COUNT = 6;
 
 /** Plans orders for today in every status. Outside opening hours they use today's first or last slot. */
 export function planToday(demo: Demo): OrderPlan[] {
@@ -48,7 +50,7 @@ export function planToday(demo: Demo): OrderPlan[] {
     planOrder('ready', 'next', rider),
     planOrder('ready', 'next', rider),
     planOrder('preparing', 'current', secondBranchRider),
-    planOrder('preparing', 'next', rider),
+    ...Array.from({ length: UNASSIGNED_ORDER_COUNT }, () => planOrder('preparing', 'next', rider)),
     planOrder('new', 'next', rider),
     planOrder('new', 'next', secondBranchRider),
   ];

@@ -1,12 +1,12 @@
 import assert from 'node:assert';
-import type { Place } from '@grocer/core/addresses/point';
 import { api } from '@grocer/core/api';
 import type { Zone } from '@grocer/core/delivery/api';
-import { boundsOf, shapeContains, shapeCorners } from '@grocer/core/delivery/zone-shape';
+import { shapeContains } from '@grocer/core/delivery/zone-shape';
 import pMap from 'p-map';
 import { signIn } from '../../fixtures/person';
 import { HOME } from '../../fixtures/places';
 import { joinAsCustomer } from '../../fixtures/team';
+import { TOWN_PLACES } from '../../server/town';
 import { type Demo, type DemoCustomer, type DemoStore, HISTORY_DAYS } from '../demo';
 import { demoEmail } from '../people';
 import { random } from '../random';
@@ -15,8 +15,6 @@ type Profile = Pick<DemoCustomer, 'email' | 'contact' | 'orderFrequency' | 'acti
 
 const CUSTOMER_COUNT = 110;
 const REGULAR_COUNT = 25;
-const STREET_NAMES = ['Albion', 'Chapel', 'Elm', 'Foundry', 'Hawthorn', 'Linden', 'Mill', 'Tanner', 'Weaver'];
-const STREET_TYPES = ['Road', 'Street', 'Lane', 'Close', 'Terrace', 'Gardens'];
 const DOOR_NOTES = ['Please knock, the baby is asleep', 'Second floor, no lift', 'Blue door, down the side'];
 
 export async function createCustomers(
@@ -24,6 +22,7 @@ export async function createCustomers(
   zones: Zone[],
 ): Promise<Pick<Demo, 'customer' | 'otherCustomers'>> {
   const openingDay = now.minus({ days: HISTORY_DAYS }).startOf('day');
+  const places = TOWN_PLACES.filter((place) => zones.some(({ polygon }) => shapeContains(polygon, place)));
 
   async function createCustomer(profile: Profile): Promise<DemoCustomer> {
     const zone = zones.find(({ polygon }) => shapeContains(polygon, profile.contact));
@@ -39,7 +38,7 @@ export async function createCustomers(
     return {
       email: random.internet.email({ firstName, lastName, provider: 'demo.example' }).toLowerCase(),
       contact: {
-        ...generatePlace(zones),
+        ...random.helpers.arrayElement(places),
         contactName: `${firstName} ${lastName}`,
         // Ofcom reserves 07700 900000 to 900999 for fiction.
         phone: `07700 900${random.string.numeric(3)}`,
@@ -60,16 +59,4 @@ export async function createCustomers(
     }),
     otherCustomers: await pMap(profiles, createCustomer, { concurrency: 8 }),
   };
-}
-
-/** Samples the bounding box of `zones` until a point is inside one of them. */
-function generatePlace(zones: Zone[]): Place {
-  const { south, north, west, east } = boundsOf(zones.flatMap(({ polygon }) => shapeCorners(polygon)));
-  const street = `${random.helpers.arrayElement(STREET_NAMES)} ${random.helpers.arrayElement(STREET_TYPES)}`;
-  const place = {
-    address: `${random.number.int({ min: 1, max: 120 })} ${street}`,
-    lat: random.location.latitude({ min: south, max: north }),
-    lng: random.location.longitude({ min: west, max: east }),
-  };
-  return zones.some(({ polygon }) => shapeContains(polygon, place)) ? place : generatePlace(zones);
 }

@@ -5,13 +5,13 @@ import type { DemoStore } from '../demo';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const DAILY_SLOTS = [
-  { start: '08:00', end: '10:00', capacity: 20 },
-  { start: '10:00', end: '12:00', capacity: 16 },
-  { start: '12:00', end: '14:00', capacity: 16 },
-  { start: '14:00', end: '16:00', capacity: 16 },
-  { start: '16:00', end: '18:00', capacity: 20 },
-  { start: '18:00', end: '20:00', capacity: 24 },
-  { start: '20:00', end: '22:00', capacity: 20 },
+  { start: '08:00', end: '10:00', capacity: 25 },
+  { start: '10:00', end: '12:00', capacity: 20 },
+  { start: '12:00', end: '14:00', capacity: 20 },
+  { start: '14:00', end: '16:00', capacity: 20 },
+  { start: '16:00', end: '18:00', capacity: 25 },
+  { start: '18:00', end: '20:00', capacity: 30 },
+  { start: '20:00', end: '22:00', capacity: 25 },
 ];
 
 export function createSlots({ owner, branchIds }: DemoStore): Promise<Slot[]> {

@@ -8,7 +8,7 @@ import { drawLogo } from '../catalog/draw-picture';
 import { type DemoStore, TIME_ZONE } from '../demo';
 import { demoEmail } from '../people';
 
-const SECOND_BRANCH = { name: 'Park Corner', address: '48 Park Corner', lat: 51.47, lng: -0.07 };
+const SECOND_BRANCH = { name: 'Market Street', address: '26 Market Street', lat: 51.47, lng: -0.07 };
 
 export async function createStore(site: Site, now: DateTime): Promise<DemoStore> {
   const user = await signIn(site, demoEmail('owner'));

@@ -1,39 +1,37 @@
-import assert from 'node:assert';
 import { api } from '@grocer/core/api';
 import type { Order } from '@grocer/core/orders/order';
 import type { OrderStatus } from '@grocer/core/orders/status';
+import type { PaymentKind } from '@grocer/core/payments/payment-state';
 import type { Demo } from '../demo';
 import type { OrderPlan } from '../orders/order-plan';
-import { random } from '../random';
+import { placeOrder } from '../orders/place-order';
+import { pickWeighted, random } from '../random';
 
+const PAYMENT_WEIGHTS: Record<PaymentKind, number> = { cod: 55, card: 30, wallet: 10, custom: 5 };
 const CANCEL_REASONS = ['Ordered twice by mistake', 'Nobody will be at home', 'Chose the wrong day'];
+const REFUND_PROBABILITY = 0.04;
 
-export async function scheduleOrders(demo: Demo, orderPlans: OrderPlan[]): Promise<void> {
-  const methods = await demo.owner.call(api.payments.listMethods, {});
-  const cash = methods.items.find(({ kind }) => kind === 'cod');
-  assert(cash);
-
-  for (const plan of orderPlans) {
-    let order: Order;
-    demo.timeline.schedule(plan.placedAt, async () => {
-      order = await placeOrder(plan, cash.id);
-    });
-    for (const { status, at } of plan.transitions) {
-      demo.timeline.schedule(at, async () => {
-        order = await applyTransition(demo, plan, order, status);
-      });
-    }
-  }
+export function scheduleOrders(demo: Demo, orderPlans: OrderPlan[]): void {
+  for (const plan of orderPlans) scheduleOrder(demo, plan);
 }
 
-function placeOrder({ customer, slot, basket }: OrderPlan, paymentMethodId: string): Promise<Order> {
-  return customer.call(api.checkout.placeOrder, {
-    ...customer.contact,
-    items: basket.map(({ product, qty }) => ({ productId: product.id, qty })),
-    slotId: slot.slotId,
-    slotDate: slot.startsAt.toFormat('yyyy-MM-dd'),
-    paymentMethodId,
+function scheduleOrder(demo: Demo, plan: OrderPlan): void {
+  const { timeline, paymentMethods, now } = demo;
+  const method = pickWeighted(paymentMethods, ({ kind }) => PAYMENT_WEIGHTS[kind]);
+  let order: Order;
+  timeline.schedule(plan.placedAt, async () => {
+    order = await placeOrder(demo, plan, method);
   });
+
+  for (const { status, at } of plan.transitions) {
+    timeline.schedule(at, async () => {
+      order = await applyTransition(demo, plan, order, status);
+    });
+    const refundedAt = at.plus({ minutes: 30 });
+    if (status === 'delivered' && refundedAt < now && random.datatype.boolean(REFUND_PROBABILITY)) {
+      timeline.schedule(refundedAt, () => refundFirstLine(demo, order));
+    }
+  }
 }
 
 async function applyTransition(
@@ -50,4 +48,10 @@ async function applyTransition(
   const actor = status === 'out' || status === 'delivered' ? rider : staff;
   const cashCollected = status === 'delivered' && order.paymentKind === 'cod' ? order.total : undefined;
   return actor.call(api.orders.advance, { orderId, status, cashCollected });
+}
+
+async function refundFirstLine({ staff }: Demo, { id: orderId, items }: Order): Promise<void> {
+  const lines = items.slice(0, 1).map(({ id, qty }) => ({ itemId: id, qty }));
+  const { toRepay } = await staff.call(api.payments.refund, { orderId, lines, reason: 'Damaged on the way' });
+  if (toRepay > 0) await staff.call(api.payments.recordRepayment, { orderId, amount: toRepay });
 }

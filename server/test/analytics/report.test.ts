@@ -25,6 +25,21 @@ test('revenue counts only delivered orders', async () => {
   expect((await getReport('2027-03-01')).current).toMatchObject({ revenue: 400, deliveredCount: 1 });
 });
 
+test('a later refund reduces the revenue of the day of delivery', async () => {
+  const { staff, createOrder, getReport } = await openSalesShop();
+  const order = await createOrder({ at: '2027-03-01T08:00Z' });
+  await getReport('2027-03-01');
+  site.clock.set('2027-03-05T08:00Z');
+
+  await staff.call(api.payments.refund, { orderId: order.id, amount: 150, reason: 'Damaged' });
+
+  expect((await getReport('2027-03-01')).current).toMatchObject({
+    revenue: 250,
+    refunded: 150,
+    deliveredCount: 1,
+  });
+});
+
 test('a London sale at 2027-07-04T23:30Z belongs to 5 July', async () => {
   const { createOrder, getReport } = await openSalesShop();
   await createOrder({ at: '2027-07-04T23:30Z' });

@@ -1,3 +1,4 @@
+import type { DateRange } from '@grocer/core/date-range';
 import { billingApi } from '@grocer/core/billing/api';
 import dayjs, { type Dayjs } from 'dayjs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
@@ -9,7 +10,7 @@ import { useDownload } from '../../data/use-download';
 import { useFormat } from '../../data/use-format';
 import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
-import { type DateRange, DateRangePicker } from '../../ui/form/DateRangePicker';
+import { DateRangePicker } from '../../ui/form/DateRangePicker';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';

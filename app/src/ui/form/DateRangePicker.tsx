@@ -1,18 +1,10 @@
-import { calendarDate } from '@grocer/core/fields';
+import { type DateRange, dateRange } from '@grocer/core/date-range';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
-import { z } from 'zod';
 import { Chips } from '../Chips';
 import { DateField } from './DateTimeField';
 import { FormSheet } from './FormSheet';
 import { useForm } from './use-form';
-
-const dateRange = z
-  .object({ from: calendarDate, to: calendarDate })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: "The last day can't be before the first." });
-
-/** Both dates are inclusive, as YYYY-MM-DD. */
-export type DateRange = z.output<typeof dateRange>;
 
 interface DateRangeProps {
   value: DateRange;
@@ -75,7 +67,7 @@ function DateRangeSheet({
   );
 }
 
-function formatRange({ from, to }: DateRange): string {
+export function formatRange({ from, to }: DateRange): string {
   const lastDay = dayjs(to).format('D MMM YYYY');
   if (from === to) return lastDay;
   return `${dayjs(from).format(dayjs(from).isSame(to, 'year') ? 'D MMM' : 'D MMM YYYY')} – ${lastDay}`;

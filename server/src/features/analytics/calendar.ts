@@ -1,4 +1,4 @@
-import { addDays, type DateRange } from '@grocer/core/analytics/date-range';
+import { addDays, type DateRange } from '@grocer/core/date-range';
 import { and, gte, lt, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { DateTime } from 'luxon';

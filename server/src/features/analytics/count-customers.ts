@@ -10,16 +10,18 @@ type CustomerCounts = Pick<PeriodTotals, 'customerCount' | 'repeatCustomerCount'
 
 export async function countCustomers(db: Db, scope: ReportScope): Promise<CustomerCounts> {
   const { rows } = await db.execute<CustomerCounts>(sql`
-    with customer as (
-      select customer_id, sum(order_count) as order_count
+    with activity as (
+      select customer_id, order_count, false as is_new
       from ${customerRollups}
       where ${isInBranches(customerRollups, scope)} and ${isInPeriods(customerRollups, scope)}
-      group by customer_id
+      union all
+      select customer_id, 0, true from ${firstDeliveries} where store_id = ${scope.storeId} and date >= ${scope.from}
+    ), customer as (
+      select sum(order_count) as order_count, bool_or(is_new) as is_new from activity group by customer_id
     )
     select count(*)::int as "customerCount",
       count(*) filter (where order_count >= 2)::int as "repeatCustomerCount",
-      count(*) filter (where first_delivery.date >= ${scope.from})::int as "newCustomerCount"
-    from customer join ${firstDeliveries} first_delivery using (customer_id)
-    where first_delivery.store_id = ${scope.storeId}`);
+      count(*) filter (where is_new)::int as "newCustomerCount"
+    from customer where order_count > 0`);
   return one(rows);
 }

@@ -1,5 +1,5 @@
 import type { analyticsApi, DaySales, PeriodTotals, Report } from '@grocer/core/analytics/api';
-import { getPreviousRange } from '@grocer/core/analytics/date-range';
+import { getPreviousRange } from '@grocer/core/date-range';
 import { scaleHalfUp } from '@grocer/core/decimal';
 import type { Input } from '@grocer/core/endpoint';
 import { sumBy } from 'es-toolkit';
@@ -30,6 +30,7 @@ export async function getReport(
     current: current.totals,
     previous: previous.totals,
     salesByDay: current.salesByDay,
+    previousSalesByDay: previous.salesByDay,
     topProducts,
     ...placements,
   };

@@ -1,5 +1,5 @@
 import type { DaySales } from '@grocer/core/analytics/api';
-import { listDates } from '@grocer/core/analytics/date-range';
+import { listDates } from '@grocer/core/date-range';
 import { and, between, sum } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { salesRollups } from '../../db/tables/analytics';

@@ -1,5 +1,6 @@
 import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
 import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import type { Database } from '../../db/connect';
 import { one } from '../../db/rows';
 import {
@@ -69,33 +70,26 @@ async function resetRollups(tx: Tx, storeId: string): Promise<void> {
     order by number`);
 }
 
-function dequeueChanges(tx: Tx, storeId: string): Promise<RollupChange[]> {
+/** Uses no join, because the queue is usually empty when analyzed and a join's plan is then quadratic. */
+async function dequeueChanges(tx: Tx, storeId: string): Promise<RollupChange[]> {
   const isInStore = eq(rollupQueue.storeId, storeId);
-  const batchIds = tx
-    .select({ id: rollupQueue.id })
+  const changes = await tx
+    .select()
     .from(rollupQueue)
     .where(isInStore)
     .orderBy(rollupQueue.id)
     .limit(BATCH_SIZE);
-  const batch = tx.$with('batch').as(
-    tx
-      .delete(rollupQueue)
-      .where(and(isInStore, inArray(rollupQueue.id, batchIds)))
-      .returning(),
+  if (changes.length === 0) return [];
+  const changeIds = changes.map((change) => change.id);
+  await tx.delete(rollupQueue).where(and(isInStore, inArray(rollupQueue.id, changeIds)));
+
+  const changesByOrderId = groupBy(changes, ({ orderId }) => orderId);
+  const { id, status, branchId, customerId, createdAt, deliveredAt } = orders;
+  const changedOrders = await tx
+    .select({ orderId: id, status, branchId, customerId, createdAt, deliveredAt })
+    .from(orders)
+    .where(and(eq(orders.storeId, storeId), inArray(id, Object.keys(changesByOrderId))));
+  return changedOrders.flatMap(
+    (order) => changesByOrderId[order.orderId]?.map((change) => ({ ...change, ...order })) ?? [],
   );
-  return tx
-    .with(batch)
-    .select({
-      orderId: batch.orderId,
-      isClosing: batch.isClosing,
-      revenueDelta: batch.revenueDelta,
-      refundedDelta: batch.refundedDelta,
-      status: orders.status,
-      branchId: orders.branchId,
-      customerId: orders.customerId,
-      createdAt: orders.createdAt,
-      deliveredAt: orders.deliveredAt,
-    })
-    .from(batch)
-    .innerJoin(orders, and(eq(orders.storeId, storeId), eq(orders.id, batch.orderId)));
 }

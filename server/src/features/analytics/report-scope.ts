@@ -1,4 +1,4 @@
-import type { DateRange } from '@grocer/core/analytics/date-range';
+import type { DateRange } from '@grocer/core/date-range';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { MemberContext } from '../../context';

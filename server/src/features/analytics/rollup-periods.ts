@@ -1,4 +1,4 @@
-import { type DateRange, listDates } from '@grocer/core/analytics/date-range';
+import { type DateRange, listDates } from '@grocer/core/date-range';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';

@@ -1,6 +1,7 @@
 import type { dashboardApi, StockAlert } from '@grocer/core/dashboard/api';
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
+import { DEFAULT_EXPIRY_DAYS } from '@grocer/core/stock/api';
 import { and, count, eq, not, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
@@ -10,18 +11,28 @@ import { stockLevels } from '../../db/tables/stock';
 import type { BranchRow } from '../../db/tables/stores';
 import { getBranchScope } from '../analytics/report-scope';
 import { STOCK_FILTERS } from '../catalog/filter-products';
+import { listExpiringLots } from '../stock/list-expiring-lots';
 
 export async function listStockAlerts(
   ctx: MemberContext,
   { branchId }: Input<typeof dashboardApi.listStockAlerts>,
 ): Promise<Page<StockAlert>> {
   const { branches } = await getBranchScope(ctx, branchId);
-  const alerts = await Promise.all(branches.map((branch) => countLowStock(ctx.db, branch)));
-  return wholeList(alerts.filter(({ lowCount }) => lowCount > 0));
+  const alerts = await Promise.all(branches.map((branch) => getStockAlert(ctx, branch)));
+  return wholeList(alerts.filter(({ lowCount, expiringCount }) => lowCount > 0 || expiringCount > 0));
+}
+
+async function getStockAlert(ctx: MemberContext, branch: BranchRow): Promise<StockAlert> {
+  const lots = await listExpiringLots(ctx, { branchId: branch.id, days: DEFAULT_EXPIRY_DAYS });
+  const counts = await countLowStock(ctx.db, branch);
+  return { ...counts, branchId: branch.id, branchName: branch.name, expiringCount: lots.items.length };
 }
 
 /** Uses the product list's own filters, so that each count equals the length of the list that it opens. */
-async function countLowStock(db: Db, { storeId, id: branchId, name }: BranchRow): Promise<StockAlert> {
+async function countLowStock(
+  db: Db,
+  { storeId, id: branchId }: BranchRow,
+): Promise<Pick<StockAlert, 'lowCount' | 'outCount'>> {
   const rows = await db
     .select({
       lowCount: count(),
@@ -39,5 +50,5 @@ async function countLowStock(db: Db, { storeId, id: branchId, name }: BranchRow)
     )
     .where(and(eq(products.storeId, storeId), products.active, not(products.archived), STOCK_FILTERS.low))
     .execute({ branchId });
-  return { branchId, branchName: name, ...one(rows) };
+  return one(rows);
 }

@@ -1,12 +1,19 @@
 import { z } from 'zod';
-import { DAY } from '../clock';
-import { calendarDate } from '../fields';
+import { DAY } from './clock';
+import { calendarDate } from './fields';
 
-export const MAX_RANGE_DAYS = 731;
+const MAX_RANGE_DAYS = 731;
 
 /** Dates in the store's time zone. Both ends are inclusive. */
-export const dateRange = z.object({ from: calendarDate, to: calendarDate });
-export type DateRange = z.output<typeof dateRange>;
+export const dateRange = z
+  .object({ from: calendarDate, to: calendarDate })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: "The last day can't be before the first." })
+  .refine((range) => countDays(range) <= MAX_RANGE_DAYS, {
+    path: ['from'],
+    error: 'Choose two years or less.',
+  });
+
+export type DateRange = Record<'from' | 'to', string>;
 
 export function countDays({ from, to }: DateRange): number {
   return (Date.parse(to) - Date.parse(from)) / DAY + 1;

@@ -1,0 +1,82 @@
+import type { PeriodTotals, Report } from '@grocer/core/analytics/api';
+import { getPercentage, getPercentChange } from '@grocer/core/analytics/percentages';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../data/use-format';
+import { Card } from '../../ui/Card';
+import { formatRange } from '../../ui/form/DateRangePicker';
+import { Grid } from '../../ui/Grid';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useIsTablet } from '../../ui/theme';
+import { ChangeBadge, type ChangeBadgeProps } from './ChangeBadge';
+
+interface MetricTileProps extends ChangeBadgeProps {
+  label: string;
+  value: string;
+  note?: string | undefined;
+}
+
+export function MetricTiles({ report: { current, previous } }: { report: Report }): ReactElement {
+  const format = useFormat();
+  const isTablet = useIsTablet();
+
+  function getMoneyProps(
+    key: 'revenue' | 'averageBasket' | 'refunded' | 'wasteCost',
+  ): Pick<MetricTileProps, 'value' | 'change'> {
+    return { value: format.money(current[key]), change: getPercentChange(current[key], previous[key]) };
+  }
+
+  return (
+    <Stack gap="sm">
+      <Text size="small" muted>{`Compared with ${formatRange(previous)}`}</Text>
+      <Grid columnCount={isTablet ? 3 : 2} gap="sm">
+        <MetricTile label="Revenue" {...getMoneyProps('revenue')} />
+        <MetricTile
+          label="Orders delivered"
+          value={current.deliveredCount.toLocaleString('en')}
+          change={getPercentChange(current.deliveredCount, previous.deliveredCount)}
+        />
+        <MetricTile label="Average basket" {...getMoneyProps('averageBasket')} />
+        <MetricTile
+          label="Repeat customers"
+          value={`${getRepeatRate(current)}%`}
+          change={previous.customerCount > 0 ? getRepeatRate(current) - getRepeatRate(previous) : null}
+          isInPoints
+        />
+        <MetricTile label="Refunds" {...getMoneyProps('refunded')} isLowerBetter />
+        <MetricTile
+          label="Waste at cost"
+          {...getMoneyProps('wasteCost')}
+          note={current.uncostedWasteCount > 0 ? 'Leaves out products with no cost price' : undefined}
+          isLowerBetter
+        />
+      </Grid>
+    </Stack>
+  );
+}
+
+function MetricTile({ label, value, note, ...changeProps }: MetricTileProps): ReactElement {
+  return (
+    <Card role="group" aria-label={label} pad="md" gap="xs" align="flex-start" style={styles.tile}>
+      <Text size="small" muted>
+        {label}
+      </Text>
+      <Text size="title" figures>
+        {value}
+      </Text>
+      <ChangeBadge {...changeProps} />
+      {note && (
+        <Text size="caption" muted>
+          {note}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function getRepeatRate({ repeatCustomerCount, customerCount }: PeriodTotals): number {
+  return getPercentage(repeatCustomerCount, customerCount);
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

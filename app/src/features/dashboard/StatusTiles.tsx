@@ -1,0 +1,57 @@
+import { sum } from '@grocer/core/decimal';
+import { ORDER_STATUSES, STATUS_LABELS } from '@grocer/core/orders/status';
+import { plural } from '@grocer/core/words';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useGo } from '../../navigation/use-go';
+import { Card, Section } from '../../ui/Card';
+import { Grid } from '../../ui/Grid';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { STATUS_LOOKS } from '../orders/StatusBadge';
+import type { OverviewProps } from './DashboardScreen';
+
+export function StatusTiles({ overview: { todayByStatus, date }, branchId }: OverviewProps): ReactElement {
+  const go = useGo();
+  const totalCount = sum(Object.values(todayByStatus));
+  return (
+    <Section
+      title="Today's orders"
+      action={
+        <Text size="small" muted>
+          {plural(totalCount, 'order')}
+        </Text>
+      }
+    >
+      <Grid columnCount={3} gap="sm">
+        {ORDER_STATUSES.map((status) => {
+          const orderCount = todayByStatus[status] ?? 0;
+          return (
+            <Touchable
+              key={status}
+              aria-label={`${STATUS_LABELS[status]}: ${orderCount}`}
+              style={styles.tile}
+              onPress={() => go.toTab('Orders', { screen: status, date, branchId })}
+            >
+              <Card pad="md" gap="sm" style={styles.tile}>
+                <Row wrap>
+                  <IconTile {...STATUS_LOOKS[status]} size={32} />
+                  <Text size="title" figures muted={orderCount === 0}>
+                    {orderCount.toLocaleString('en')}
+                  </Text>
+                </Row>
+                <Text size="caption" muted>
+                  {STATUS_LABELS[status]}
+                </Text>
+              </Card>
+            </Touchable>
+          );
+        })}
+      </Grid>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });
