@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { ROLES } from '@grocer/core/team/roles';
 import { openShop, type Shop } from '@grocer/dev/fixtures/shop';
 import { screen, waitFor } from '@testing-library/react-native/pure';
-import { destinationsFor } from '../src/navigation/destinations';
+import { getDestinations } from '../src/navigation/destinations';
 import { features } from '../src/navigation/features';
 import { renderApp, site } from './support/render-app';
 
-const definitions = features.flatMap(({ tabs = [], screens = [] }) => [...tabs, ...screens]);
+const definitions = features
+  .flatMap(({ tabs = [], screens = [] }) => [...tabs, ...screens])
+  .filter(({ guestAccess }) => guestAccess !== 'only');
 
 let shop: Shop;
 /** A path parameter without a sample gets an unknown id, so its screen renders its error state. */
@@ -21,7 +23,7 @@ beforeAll(async () => {
 
 function findAllowedRole(definition) {
   return ROLES.find((role) => {
-    const { tabs, screens } = destinationsFor(features, role);
+    const { tabs, screens } = getDestinations(features, { role, isGuest: false });
     return [...tabs, ...screens].includes(definition);
   });
 }

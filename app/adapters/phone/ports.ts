@@ -14,6 +14,7 @@ import { playAlert } from './play-alert';
 import { printHtml } from './print-html';
 import { saveFile } from './save-file';
 import { keychainSecretStore } from './secret-store';
+import { shareLink } from './share-link';
 
 export function createPhonePorts(serverUrl: string): AppPorts {
   // By default NetInfo polls a Google host. The app probes its own server instead.
@@ -29,6 +30,7 @@ export function createPhonePorts(serverUrl: string): AppPorts {
     pickFile,
     saveFile,
     printHtml,
+    shareLink,
     location: phoneLocation,
     playAlert,
     BarcodeCamera,

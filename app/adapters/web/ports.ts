@@ -9,6 +9,7 @@ import { playAlert } from './play-alert';
 import { printHtml } from './print-html';
 import { webPush } from './push';
 import { saveFile } from './save-file';
+import { shareLink } from './share-link';
 import { WebDateTimeInput } from './WebDateTimeInput';
 
 const SESSION_KEY = 'grocer.session';
@@ -33,6 +34,7 @@ export const webPorts: AppPorts = {
   pickFile,
   saveFile,
   printHtml,
+  shareLink,
   location: webLocation,
   playAlert,
   push: webPush,

@@ -13,6 +13,7 @@ import type { PickImage } from './pick-image';
 import type { PrintHtml } from './print-html';
 import type { PushPort } from './push';
 import type { SaveFile } from './save-file';
+import type { ShareLink } from './share-link';
 
 /** One value in the safest place that the platform has. */
 export interface SecretStore {
@@ -33,6 +34,7 @@ export interface AppPorts {
   pickFile: PickFile;
   saveFile: SaveFile;
   printHtml: PrintHtml;
+  shareLink: ShareLink;
   location: LocationPort;
   /** Plays the new-order chime once. It lasts about a second. */
   playAlert: () => void;

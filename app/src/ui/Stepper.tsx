@@ -20,6 +20,8 @@ interface StepperProps {
   formatValue?: (value: Quantity) => string;
   /** Collapses to a single "Add" button at zero, and labels the last decrement "Remove". */
   collapsible?: boolean;
+  /** Fills the stepper with the store's colour while it is expanded. */
+  filled?: boolean;
 }
 
 export function Stepper({
@@ -31,13 +33,14 @@ export function Stepper({
   max = Infinity,
   formatValue = String,
   collapsible = false,
+  filled = false,
 }: StepperProps): ReactElement {
   const theme = useTheme();
   const isCollapsed = collapsible && value === 0;
   const isLastStep = collapsible && value <= step;
   const DecrementIcon = isLastStep ? Trash : Minus;
   const { color, ...surface } =
-    collapsible && !isCollapsed
+    filled && !isCollapsed
       ? { color: theme.onPrimary, backgroundColor: theme.primary, borderColor: theme.primary }
       : { color: theme.accent, backgroundColor: theme.surface, borderColor: theme.border };
 

@@ -25,6 +25,7 @@ export function createTestPorts(person: Person | null): AppPorts {
     pickFile: async () => undefined,
     saveFile: async () => undefined,
     printHtml: async () => undefined,
+    shareLink: async () => 'share-sheet',
     location: { getPosition: async () => undefined, startTracking: () => () => undefined },
     playAlert: () => undefined,
     BarcodeCamera: () => <View />,

@@ -66,6 +66,8 @@ export const product = z.object({
   brand: z.string(),
   packSize: packSize.nullable(),
   allergens,
+  /** `allergens`, and for a bundle also those of its items. Shoppers are shown and filtered by these. */
+  containedAllergens: allergens,
   barcodes: z.array(z.string()),
   bundleItems: z.array(
     z.object({

@@ -16,7 +16,7 @@ export const shopProduct = product.pick({
   step: true,
   sellByWeight: true,
   packSize: true,
-  allergens: true,
+  containedAllergens: true,
   bundleItems: true,
   branchId: true,
   stock: true,

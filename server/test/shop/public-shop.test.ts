@@ -71,6 +71,29 @@ test('the public list applies the sort and the allergen filter', async () => {
   expect(getNames(page)).toEqual(['Coffee', 'Apples']);
 });
 
+test('the allergen filter hides a bundle when one of its items has the allergen', async () => {
+  const { guest, addProduct, types } = await openShopWithGuest();
+  const brie = await addProduct({ name: 'Brie', allergens: ['milk'] });
+  await addProduct({
+    name: 'Picnic box',
+    typeId: types.bundle,
+    bundleItems: [{ productId: brie.id, qty: 1 }],
+  });
+
+  expect((await guest.call(api.shop.listProducts, { excludeAllergens: 'milk' })).items).toEqual([]);
+});
+
+test("a bundle's page lists its own allergens and those of its items", async () => {
+  const { guest, addProduct, types } = await openShopWithGuest();
+  const quiche = await addProduct({ allergens: ['milk', 'eggs'] });
+  const bundleItems = [{ productId: quiche.id, qty: 1 }];
+  const box = await addProduct({ typeId: types.bundle, allergens: ['nuts', 'milk'], bundleItems });
+
+  const product = await guest.call(api.shop.getProduct, { productId: box.id });
+
+  expect(product.containedAllergens).toEqual(['eggs', 'milk', 'nuts']);
+});
+
 test('only categories with a product on sale are listed, once each', async () => {
   const { guest, owner, addProduct } = await openShopWithGuest();
   const dairy = await owner.call(api.catalog.createCategory, { name: 'Dairy' });

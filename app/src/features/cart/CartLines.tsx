@@ -1,6 +1,6 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { RowGroup } from '../../ui/Card';
@@ -39,7 +39,7 @@ function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElem
           <Text size="small" numberOfLines={2}>
             {line.name}
           </Text>
-          <Row wrap gap="none" align="baseline" style={styles.prices}>
+          <View style={styles.prices}>
             <Text bold figures>
               {format.money(line.amount)}
             </Text>
@@ -48,15 +48,15 @@ function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElem
                 {unitPrice}
               </Text>
             )}
-          </Row>
+          </View>
         </Stack>
       </Touchable>
-      <CartStepper product={line} />
+      <CartStepper product={line} variant="line" />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  prices: { columnGap: space.sm },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

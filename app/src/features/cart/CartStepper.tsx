@@ -1,6 +1,5 @@
 import { formatQuantity } from '@grocer/core/quantity';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -10,22 +9,30 @@ import { useCartQuantity } from './use-cart-quantity';
 
 interface CartStepperProps {
   product: ShopProduct;
-  /** Shows a labelled button instead of a round one while the product is not in the cart. */
-  isMainAction?: boolean;
+  /** Where it is shown: on a product's card, on its page, or on a line of the cart. */
+  variant: 'card' | 'page' | 'line';
 }
 
 /** It holds the cart subscription, so a tap re-renders this control and not the list around it. */
-export function CartStepper({ product: listedProduct, isMainAction }: CartStepperProps): ReactElement {
+export function CartStepper({ product: listedProduct, variant }: CartStepperProps): ReactElement {
   const product = useLiveStock(listedProduct);
   const [quantity, setQuantity] = useCartQuantity(product);
+  const isSoldOut = product.stock <= 0;
 
-  if (quantity === 0 && product.stock <= 0) return <Badge label="Sold out" />;
-  if (quantity === 0 && isMainAction) {
-    return <Button label="Add to cart" icon={Plus} onPress={() => setQuantity(product.step)} />;
+  if (quantity === 0 && variant === 'page') {
+    return (
+      <Button
+        label={isSoldOut ? 'Sold out' : 'Add to cart'}
+        disabled={isSoldOut}
+        onPress={() => setQuantity(product.step)}
+      />
+    );
   }
+  if (quantity === 0 && isSoldOut) return <Badge label="Sold out" />;
   return (
     <Stepper
       collapsible
+      filled={variant !== 'line'}
       label={product.name}
       value={quantity}
       step={product.step}

@@ -2,6 +2,8 @@ import { point } from '@grocer/core/addresses/point';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -20,10 +22,12 @@ import { PaymentMethodField } from '../payments/PaymentMethodField';
 import { AddressSection } from './AddressSection';
 import { type CheckoutValues, checkoutValues } from './checkout-values';
 import { OrderReview } from './OrderReview';
+import { SelectionErrorHint } from './SelectionErrorHint';
 import { SlotSection } from './SlotSection';
 import { usePlaceOrder } from './use-place-order';
 
 export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }): ReactElement {
+  const go = useGo();
   const format = useFormat();
   const placeOrder = usePlaceOrder();
   const form: Form<CheckoutValues> = useForm({
@@ -55,6 +59,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
       summary={<OrderReview cart={cart} area={area} />}
       mainAction={
         <>
+          <SelectionErrorHint form={form} />
           <CartProblems problems={cart.problems} />
           {isBelowMinimum && <DeliveryProgress cart={cart} />}
           <SubmitButton
@@ -81,6 +86,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
         </Card>
       </Section>
       <PaymentMethodField form={form} name="paymentMethodId" total={cart.total} slotEndsAt={slotEndsAt} />
+      <Button label="The shop's terms and privacy notice" kind="plain" onPress={() => go.to('AboutShop')} />
       <LeaveGuard form={form} />
     </SummaryScreen>
   );

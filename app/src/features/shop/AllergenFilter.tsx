@@ -1,13 +1,13 @@
-import { type Allergen, ALLERGENS } from '@grocer/core/catalog/allergens';
+import type { Allergen } from '@grocer/core/catalog/allergens';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../ui/Button';
-import { Chip, chipStyles } from '../../ui/Chips';
+import { chipStyles } from '../../ui/Chips';
 import { Sheet } from '../../ui/Sheet';
-import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { AllergenChips } from '../catalog/AllergenChips';
 import { useExcludedAllergens } from './queries';
 
 export function AllergenFilter(): ReactElement {
@@ -52,30 +52,13 @@ interface AllergenSheetProps {
 function AllergenSheet({ initialSelection, onApply, onClose }: AllergenSheetProps): ReactElement {
   const [selection, setSelection] = useState(initialSelection);
 
-  function toggleAllergen(allergen: Allergen): void {
-    setSelection(
-      selection.includes(allergen)
-        ? selection.filter((other) => other !== allergen)
-        : [...selection, allergen],
-    );
-  }
-
   return (
     <Sheet
       title="Hide products with"
       onClose={onClose}
       footer={<Button label="Show products" onPress={() => onApply(selection)} />}
     >
-      <Row wrap>
-        {ALLERGENS.map((allergen) => (
-          <Chip
-            key={allergen}
-            label={allergen}
-            selected={selection.includes(allergen)}
-            onPress={() => toggleAllergen(allergen)}
-          />
-        ))}
-      </Row>
+      <AllergenChips value={selection} onChange={setSelection} />
       <Text size="small" muted>
         This goes by what the shop has entered for each product. Always check the label.
       </Text>

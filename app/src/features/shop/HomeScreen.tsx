@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
-import { useInputStyles } from '../../ui/Input';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { themedStyles, useIsTablet, useTheme } from '../../ui/theme';
+import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { PurchaseCard } from '../purchases/PurchaseCard';
 import { usePurchases } from '../purchases/queries';
@@ -21,6 +21,8 @@ import { ShopScreen } from './ShopScreen';
 
 export function HomeScreen(): ReactElement {
   const go = useGo();
+  const styles = useStyles();
+  const isTablet = useIsTablet();
   const { store, userId } = useStore();
   const isSignedIn = userId !== null;
   const [allergens = []] = useExcludedAllergens();
@@ -41,8 +43,14 @@ export function HomeScreen(): ReactElement {
       }
     >
       <Stack gap="sm">
-        <DeliveryCard />
-        <SearchButton />
+        <Stack gap="sm" style={isTablet && styles.row}>
+          <Stack fill={isTablet}>
+            <DeliveryCard />
+          </Stack>
+          <Stack fill={isTablet}>
+            <SearchButton />
+          </Stack>
+        </Stack>
         {isSignedIn && <LatestPurchase />}
         {allergens.length > 0 && (
           <Row>
@@ -64,13 +72,11 @@ export function HomeScreen(): ReactElement {
 function SearchButton(): ReactElement {
   const go = useGo();
   const theme = useTheme();
-  const inputStyles = useInputStyles();
+  const styles = useStyles();
   return (
-    <Touchable onPress={() => go.toTab('ShopSearch', { q: undefined })}>
-      <Row gap="md" style={[inputStyles.box, { borderColor: theme.border }]}>
-        <Search size={20} color={theme.muted} />
-        <Text muted>Search the shop</Text>
-      </Row>
+    <Touchable onPress={() => go.toTab('ShopSearch', { q: undefined })} style={styles.search}>
+      <Search size={20} color={theme.muted} />
+      <Text muted>Search the shop</Text>
     </Touchable>
   );
 }
@@ -82,3 +88,19 @@ function LatestPurchase(): ReactElement | null {
     <PurchaseCard order={order} onOpen={() => go.to('Purchase', { orderId: order.id })} />
   ) : null;
 }
+
+const useStyles = themedStyles((theme) => ({
+  row: { flexDirection: 'row' },
+  search: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.target + space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: theme.border,
+    backgroundColor: theme.surface,
+  },
+}));

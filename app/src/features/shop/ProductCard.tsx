@@ -10,10 +10,12 @@ import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { CartStepper } from '../cart/CartStepper';
 import { ProductPicture } from '../catalog/ProductPicture';
+import { useLiveStock } from '../catalog/use-live-stock';
 import { describeSize } from './describe-size';
 import { Price } from './Price';
 
 const PICTURE_WIDTHS = { grid: '100%', list: 72 } as const;
+const SOLD_OUT_STYLE = { opacity: 0.4 };
 
 /** A tile or a row, as the store's layout says. */
 export const ProductCard = memo(function ProductCard({ product }: { product: ShopProduct }): ReactElement {
@@ -21,6 +23,7 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Sho
   const format = useFormat();
   const { productView } = useStore().store.layout;
   const styles = productView === 'grid' ? gridStyles : listStyles;
+  const isSoldOut = useLiveStock(product).stock <= 0;
 
   return (
     <Card role="article" aria-label={product.name} pad="none" gap="none" style={styles.card}>
@@ -29,11 +32,13 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Sho
         onPress={() => go.to('ShopProduct', { productId: product.id })}
         style={styles.link}
       >
-        <ProductPicture
-          image={product.images[0]}
-          categoryIcon={product.categoryIcon}
-          width={PICTURE_WIDTHS[productView]}
-        />
+        <View style={isSoldOut && SOLD_OUT_STYLE}>
+          <ProductPicture
+            image={product.images[0]}
+            categoryIcon={product.categoryIcon}
+            width={PICTURE_WIDTHS[productView]}
+          />
+        </View>
         <View style={styles.details}>
           <Price product={product} />
           <Text size="small" numberOfLines={2}>
@@ -45,7 +50,7 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Sho
         </View>
       </Touchable>
       <View style={styles.stepper}>
-        <CartStepper product={product} />
+        <CartStepper product={product} variant="card" />
       </View>
     </Card>
   );

@@ -33,7 +33,7 @@ export function ProductDetails({ product }: { product: ShopProduct }): ReactElem
       </Stack>
       <Row wrap justify="space-between" style={{ minHeight: size.target + space.xs }}>
         <Price product={product} size="display" />
-        <CartStepper product={product} isMainAction />
+        <CartStepper product={product} variant="page" />
       </Row>
       {facts.length > 0 && (
         <RowGroup>
@@ -52,7 +52,7 @@ export function ProductDetails({ product }: { product: ShopProduct }): ReactElem
 }
 
 function listFacts(product: ShopProduct): { title: string; body: string }[] {
-  const { description, bundleItems, allergens, sellByWeight, step } = product;
+  const { description, bundleItems, containedAllergens: allergens, sellByWeight, step } = product;
   const contents = bundleItems.map((item) => `${formatQuantity(item.qty, item)} × ${item.name}`);
   const allergenNote = `Contains ${allergens.join(', ')}. Always check the label.`;
   const weightNote = `Order in steps of ${formatQuantity(step, product)}. We pick as close to that as we can.`;

@@ -1,6 +1,6 @@
 import type { ShopCategory } from '@grocer/core/shop/api';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { useGo } from '../../navigation/use-go';
 import { Loaded } from '../../ui/Loaded';
@@ -14,8 +14,12 @@ import { ProductGallery } from './ProductGallery';
 import { useShopCategories, useShopProduct, useShopProducts } from './queries';
 import { ShopScreen } from './ShopScreen';
 
+/** Keeps the price and the Add button in view on a short phone. */
+const MAX_GALLERY_HEIGHT_RATIO = 0.44;
+
 export function ProductScreen({ productId }: { productId: string }): ReactElement {
   const isTablet = useIsTablet();
+  const { height } = useWindowDimensions();
   const { store, userId } = useStore();
   const query = useShopProduct(productId);
   const category = useShopCategories().data?.find(({ id }) => id === query.data?.categoryId);
@@ -30,7 +34,13 @@ export function ProductScreen({ productId }: { productId: string }): ReactElemen
       <Loaded query={query} skeleton={<Skeleton rows={2} height={280} />}>
         {(product) => (
           <Stack gap={isTablet ? 'xl' : 'lg'} style={isTablet && styles.columns}>
-            <View style={isTablet && styles.gallery}>
+            <View
+              style={
+                isTablet
+                  ? styles.gallery
+                  : [styles.phoneGallery, { maxWidth: height * MAX_GALLERY_HEIGHT_RATIO }]
+              }
+            >
               <ProductGallery product={product} />
             </View>
             <View style={isTablet && styles.details}>
@@ -65,5 +75,6 @@ function RelatedProducts({
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   gallery: { flex: 4 },
+  phoneGallery: { width: '100%', alignSelf: 'center' },
   details: { flex: 5 },
 });

@@ -57,6 +57,6 @@ export function useCollection(name: CollectionName): Query<ShopProduct[]> {
 
   if (!ids.data || !allergens) return { ...ids, data: undefined };
   const isAllowed = (product: ShopProduct): boolean =>
-    !product.allergens.some((allergen) => allergens.includes(allergen));
+    !product.containedAllergens.some((allergen) => allergens.includes(allergen));
   return { ...lookup, data: lookup.data?.items.filter(isAllowed) };
 }

@@ -8,7 +8,7 @@ import type { Db } from '../../db/connect';
 import { PAGE_LIMIT } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import { products, productTypes } from '../../db/tables/catalog';
-import { selectProducts, sellableStock } from './select-products';
+import { containedAllergens, selectProducts, sellableStock } from './select-products';
 
 export interface ProductFilters extends Pick<
   ProductQuery,
@@ -43,7 +43,7 @@ const FILTERS = {
   active: eq(products.active, placeholder('active')),
   categoryId: eq(products.categoryId, placeholder('categoryId')),
   kind: eq(productTypes.baseKind, placeholder('kind')),
-  excludeAllergens: sql`not ${products.allergens} && ${placeholder('excludeAllergens')}`,
+  excludeAllergens: sql`not ${containedAllergens} && ${placeholder('excludeAllergens')}`,
   productIds: sql`${products.id} = any(${placeholder('productIds')})`,
 };
 const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];

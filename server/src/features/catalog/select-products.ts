@@ -30,6 +30,17 @@ const bundleContents = overBundleItems(sql`json_agg(json_build_object(
   'sellByWeight', part_type.sell_by_weight, 'stock', coalesce(level.stock, 0),
   'stockVersion', coalesce(level.version, 0)) order by part.name)`);
 
+export const containedAllergens = sql<
+  Product['allergens']
+>`case when ${productTypes.baseKind} = 'bundle' then array(
+    select unnest(${products.allergens})
+    union
+    select unnest(part.allergens)
+    from ${bundleItems} item
+    join ${products} part on (part.store_id, part.id) = (item.store_id, item.product_id)
+    where (item.store_id, item.bundle_id) = (${products.storeId}, ${products.id})
+    order by 1) else ${products.allergens} end`;
+
 /** A store's products with their stock at one branch. Fill the placeholders `storeId` and `branchId`. */
 // oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
 export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
@@ -39,6 +50,7 @@ export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
       baseKind: productTypes.baseKind,
       sellByWeight: productTypes.sellByWeight,
       step: sql`case when ${productTypes.sellByWeight} then ${products.step} else 1 end`.mapWith(Number),
+      containedAllergens,
       categoryIcon: categories.icon,
       branchId: sql<string>`${branchId}::uuid`,
       stock: sql`${sellableStock}`.mapWith(Number),
