@@ -7,6 +7,7 @@ import type { FieldProps } from '../../ui/form/use-field';
 interface QuantityFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   product: Pick<Product, 'unit' | 'sellByWeight'>;
   autoFocus?: boolean;
+  onSubmitEditing?: () => void;
 }
 
 /** A quantity of `product`. The unit is shown only for goods sold by weight. */

@@ -1,10 +1,10 @@
 import { isBundle } from '@grocer/core/catalog/kinds';
 import type { Product } from '@grocer/core/catalog/product';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { showNotice } from '../../data/toast';
 import { Button } from '../../ui/Button';
-import { ScanField } from '../../ui/scanner/ScanField';
+import { ScanField, type ScanFieldHandle } from '../../ui/scanner/ScanField';
 import { Row, Stack } from '../../ui/Stack';
 import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { useProductLookup } from '../catalog/queries';
@@ -14,10 +14,11 @@ interface ProductFinderProps {
   onFind: (product: Product) => void;
   /** Keeps the camera open between scans. */
   continuous?: boolean;
+  scanFieldRef: Ref<ScanFieldHandle>;
 }
 
 /** Finds a product that has its own stock, by scan or by search. */
-export function ProductFinder({ onFind, continuous }: ProductFinderProps): ReactElement {
+export function ProductFinder({ onFind, continuous, scanFieldRef }: ProductFinderProps): ReactElement {
   const lookUpProduct = useProductLookup();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // A list, so that a user who keeps scanning does not miss an item that was not recognised.
@@ -37,7 +38,7 @@ export function ProductFinder({ onFind, continuous }: ProductFinderProps): React
     <Stack>
       <Row align="flex-start">
         <Stack fill>
-          <ScanField autoFocus continuous={continuous} onScan={handleScan} />
+          <ScanField ref={scanFieldRef} autoFocus continuous={continuous} onScan={handleScan} />
         </Stack>
         <Button
           label="Search by name"
@@ -51,7 +52,7 @@ export function ProductFinder({ onFind, continuous }: ProductFinderProps): React
         <UnknownBarcode
           key={barcode}
           barcode={barcode}
-          onLinked={() => handleScan(barcode)}
+          onRetry={() => handleScan(barcode)}
           onDismiss={() => dismissBarcode(barcode)}
         />
       ))}

@@ -2,11 +2,12 @@ import type { Product } from '@grocer/core/catalog/product';
 import { formatQuantity } from '@grocer/core/quantity';
 import type { StockChange } from '@grocer/core/stock/api';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Badge } from '../../ui/Badge';
 import { RowGroup, Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import type { ScanFieldHandle } from '../../ui/scanner/ScanField';
 import { Screen } from '../../ui/Screen';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { StockBranchChip, useStockBranch } from '../catalog/StockBranch';
@@ -30,6 +31,10 @@ export function ShelfCountScreen(params: { branchId?: string }): ReactElement {
 function BranchCount({ branchId }: { branchId: string }): ReactElement {
   const [openProduct, setOpenProduct] = useState<Product>();
   const [savedCounts, setSavedCounts] = useState<SavedCount[]>([]);
+  const scanFieldRef = useRef<ScanFieldHandle>(null);
+  useEffect(() => {
+    if (!openProduct) scanFieldRef.current?.focus();
+  }, [openProduct]);
 
   function addSavedCount(count: SavedCount): void {
     setSavedCounts((counts) => [count, ...counts.filter(({ productId }) => productId !== count.productId)]);
@@ -37,7 +42,7 @@ function BranchCount({ branchId }: { branchId: string }): ReactElement {
 
   return (
     <>
-      <ProductFinder onFind={setOpenProduct} />
+      <ProductFinder scanFieldRef={scanFieldRef} onFind={setOpenProduct} />
       {savedCounts.length === 0 ? (
         <EmptyState
           icon={ClipboardCheck}

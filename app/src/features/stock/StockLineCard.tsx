@@ -17,6 +17,7 @@ interface StockLineCardProps {
   index: number;
   product: Product;
   hasUseBy: boolean;
+  onQuantitySubmit: () => void;
   onRemove: () => void;
 }
 
@@ -25,6 +26,7 @@ export function StockLineCard({
   index,
   product,
   hasUseBy,
+  onQuantitySubmit,
   onRemove,
 }: StockLineCardProps): ReactElement {
   const format = useFormat();
@@ -42,7 +44,13 @@ export function StockLineCard({
       </Row>
       <Row gap="md" align="flex-start">
         <Stack fill>
-          <QuantityField form={form} name={`items.${index}.qty`} label="Quantity" product={product} />
+          <QuantityField
+            form={form}
+            name={`items.${index}.qty`}
+            label="Quantity"
+            product={product}
+            onSubmitEditing={onQuantitySubmit}
+          />
         </Stack>
         {hasUseBy && (
           <Stack fill>

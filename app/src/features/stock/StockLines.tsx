@@ -2,12 +2,13 @@ import type { Product } from '@grocer/core/catalog/product';
 import { addQuantities } from '@grocer/core/quantity';
 import { plural } from '@grocer/core/words';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { showNotice } from '../../data/toast';
 import { Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { LeaveGuard } from '../../ui/form/LeaveGuard';
+import type { ScanFieldHandle } from '../../ui/scanner/ScanField';
 import { ProductFinder } from './ProductFinder';
 import { StockLineCard } from './StockLineCard';
 import type { StockLinesForm } from './use-stock-lines-form';
@@ -23,6 +24,7 @@ interface StockLinesProps {
 export function StockLines({ form, emptyTitle, hasUseBy = false, children }: StockLinesProps): ReactElement {
   const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: 'items' });
   const [productsById, setProductsById] = useState<Record<string, Product>>({});
+  const scanFieldRef = useRef<ScanFieldHandle>(null);
 
   function addProduct(product: Product): void {
     if (form.saving) {
@@ -49,6 +51,7 @@ export function StockLines({ form, emptyTitle, hasUseBy = false, children }: Sto
         index={index}
         product={product}
         hasUseBy={hasUseBy}
+        onQuantitySubmit={() => scanFieldRef.current?.focus()}
         onRemove={() => remove(index)}
       />
     ) : (
@@ -58,7 +61,7 @@ export function StockLines({ form, emptyTitle, hasUseBy = false, children }: Sto
 
   return (
     <>
-      <ProductFinder continuous onFind={addProduct} />
+      <ProductFinder scanFieldRef={scanFieldRef} continuous onFind={addProduct} />
       {lines.length === 0 ? (
         <EmptyState
           icon={ScanBarcode}

@@ -1,6 +1,7 @@
 import type { Product } from '@grocer/core/catalog/product';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -11,19 +12,24 @@ import { useUpdateProduct } from '../catalog/queries';
 
 interface UnknownBarcodeProps {
   barcode: string;
-  /** Called once `barcode` has been added to an existing product. */
-  onLinked: () => Promise<void>;
+  /** Called when a product may have been given `barcode`. */
+  onRetry: () => Promise<void>;
   onDismiss: () => void;
 }
 
-export function UnknownBarcode({ barcode, onLinked, onDismiss }: UnknownBarcodeProps): ReactElement {
+export function UnknownBarcode({ barcode, onRetry, onDismiss }: UnknownBarcodeProps): ReactElement {
   const go = useGo();
   const updateProduct = useUpdateProduct();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [linkProduct, isLinking] = useTask(async (product: Product) => {
     await updateProduct({ productId: product.id, barcodes: [...product.barcodes, barcode] });
-    await onLinked();
+    await onRetry();
   });
+
+  // The screen regains focus when the user returns from creating the product.
+  const navigation = useNavigation();
+  const [retryLookup] = useTask(onRetry);
+  useEffect(() => navigation.addListener('focus', () => retryLookup()), [navigation, retryLookup]);
 
   return (
     <Stack gap="sm">

@@ -3,22 +3,22 @@ import { type BranchStock, type ExpiringLot, stockApi, type StockMove } from '@g
 import type { Subject } from '../../data/live';
 import { type Action, useAction } from '../../data/use-action';
 import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
-import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
+import { type Query, useQuery } from '../../data/use-query';
 
 // Product lists follow `catalog`, so they show the user's own change even if the socket is down.
 const STOCK_SUBJECTS: Subject[] = ['products', 'catalog'];
-const LIVE: QueryOptions = { refetchOn: STOCK_SUBJECTS };
 
 export function useStockLevel(productId: string, branchId: string): Query<BranchStock> {
   return useQuery(stockApi.getLevel, { productId, branchId }, { refetchOn: ['products', 'orders'] });
 }
 
 export function useStockMoves(productId: string, branchId: string): PagedQuery<StockMove> {
-  return usePagedQuery(stockApi.listMoves, { productId, branchId }, LIVE);
+  return usePagedQuery(stockApi.listMoves, { productId, branchId }, { refetchOn: ['products'] });
 }
 
+/** Refetches after the user's own stock changes, but not on every sale. */
 export function useExpiringLots(args: Args<typeof stockApi.listExpiring>): PagedQuery<ExpiringLot> {
-  return usePagedQuery(stockApi.listExpiring, args, LIVE);
+  return usePagedQuery(stockApi.listExpiring, args, { refetchOn: ['catalog'] });
 }
 
 export function useAdjustStock(): Action<typeof stockApi.adjust> {
@@ -46,5 +46,5 @@ export function useWasteLot(): Action<typeof stockApi.wasteLot> {
 }
 
 export function useDeleteLot(): Action<typeof stockApi.deleteLot> {
-  return useAction(stockApi.deleteLot, ['products']);
+  return useAction(stockApi.deleteLot, STOCK_SUBJECTS);
 }

@@ -11,6 +11,8 @@ interface NumberFieldProps<Values extends FieldValues> extends FieldProps<Values
   unit?: string | undefined;
   placeholder?: string;
   autoFocus?: boolean;
+  /** Replaces the default action of Enter, which submits the form. */
+  onSubmitEditing?: () => void;
   parse?: (typed: string) => number;
   show?: (value: number) => string;
 }

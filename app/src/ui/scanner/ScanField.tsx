@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
+import { type ComponentRef, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { showFailure } from '../../data/toast';
 import { Button } from '../Button';
@@ -10,7 +10,13 @@ import { Stack } from '../Stack';
 import { useTheme } from '../theme';
 import { Viewfinder } from './Viewfinder';
 
+export interface ScanFieldHandle {
+  /** Focuses the input for a keyboard-style scanner. Does nothing while the camera is open. */
+  focus: () => void;
+}
+
 interface ScanFieldProps {
+  ref?: Ref<ScanFieldHandle>;
   label?: string;
   /** Called once per scan, even while an earlier call is pending. A rejection is shown as a toast. */
   onScan: (code: string) => unknown;
@@ -22,6 +28,7 @@ interface ScanFieldProps {
 
 /** Reads a barcode from the camera, a keyboard-style scanner or the keyboard. */
 export function ScanField({
+  ref,
   label = 'Scan or type a barcode',
   onScan,
   continuous,
@@ -30,6 +37,12 @@ export function ScanField({
   const theme = useTheme();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (!isCameraOpen) inputRef.current?.focus();
+    },
+  }));
 
   async function submitCode(code: string): Promise<void> {
     try {

@@ -12,8 +12,9 @@ export async function lockStockLevels(
 ): Promise<Map<string, Quantity>> {
   const levels = await tx
     .insert(stockLevels)
-    .values(
-      productIds.toSorted().map((productId) => ({ storeId, branchId, productId, stock: 0, version: 0 })),
+    .select(
+      sql`select ${storeId}::uuid, ${branchId}::uuid, product_id, 0, 0
+        from unnest(${sql.param(productIds)}::uuid[]) as product_id order by product_id`,
     )
     .onConflictDoUpdate({
       target: [stockLevels.storeId, stockLevels.branchId, stockLevels.productId],

@@ -27,7 +27,10 @@ export function ImagesField({ form }: { form: ProductForm }): ReactElement {
   async function addImage(source: ImageSource): Promise<void> {
     const image = await pickImage(source);
     if (!image) return;
-    const { url } = await uploadImage({ file: image.upload });
+    form.setValue('isUploading', true);
+    const { url } = await uploadImage({ file: image.upload }).finally(() =>
+      form.setValue('isUploading', false),
+    );
     onChange([...(form.getValues('images') ?? []), url]);
   }
 

@@ -10,6 +10,7 @@ import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import { useDeleteProduct, useProduct } from '../queries';
 import { ProductFormFields } from './ProductFormFields';
+import { StockCard } from './StockCard';
 import { useEditProductForm } from './use-edit-product-form';
 
 interface EditorCallbacks {
@@ -60,6 +61,7 @@ function LoadedEditor({
 
   return (
     <Screen title={product.name} footer={<SubmitButton form={form} label="Save" disabled={!isDirty} />}>
+      <StockCard product={product} />
       <ProductFormFields form={form} branchId={product.branchId} product={product} />
       <ConfirmButton
         label="Delete product"

@@ -8,13 +8,14 @@ import { TextField } from '../../../ui/form/TextField';
 import { ToggleField } from '../../../ui/form/ToggleField';
 import { Row, Stack } from '../../../ui/Stack';
 import { TaxRateField } from '../../billing/TaxRateField';
+import { QuantityField } from '../QuantityField';
 import { useProductTypes } from '../queries';
+import { useStockBranch } from '../StockBranch';
 import { BundleItemsField } from './BundleItemsField';
 import { CategoryField } from './CategoryField';
 import { DetailFields } from './DetailFields';
 import { ImagesField } from './ImagesField';
 import type { ProductForm } from './product-form';
-import { StockFields } from './StockFields';
 import { TypeField } from './TypeField';
 
 interface ProductFormFieldsProps {
@@ -25,9 +26,11 @@ interface ProductFormFieldsProps {
 }
 
 export function ProductFormFields({ form, branchId, product }: ProductFormFieldsProps): ReactElement {
+  const branch = useStockBranch(branchId);
   const [typeId, unit] = useWatch({ control: form.control, name: ['typeId', 'unit'] });
   const types = useProductTypes().data?.items ?? [];
   const type = types.find(({ id }) => id === typeId) ?? product;
+  const sellByWeight = type?.sellByWeight ?? false;
   const hasBundleType = type !== undefined && isBundle(type);
   const allowedTypes = product ? types.filter((other) => isBundle(other) === hasBundleType) : types;
 
@@ -37,48 +40,61 @@ export function ProductFormFields({ form, branchId, product }: ProductFormFields
         <TextField form={form} name="name" label="Name" />
         <ImagesField form={form} />
         <TypeField form={form} types={allowedTypes} />
-        <CategoryField form={form} />
-        <TextField
-          form={form}
-          name="sku"
-          label="SKU"
-          hint="Your own code for this product."
-          autoCapitalize="characters"
-          autoCorrect={false}
-          selectTextOnFocus
-        />
-        <ToggleField form={form} name="active" label="Show in the shop" />
+        <Row gap="md" align="flex-start">
+          <Stack fill>
+            <MoneyField form={form} name="price" label="Price" />
+          </Stack>
+          <Stack fill>
+            <TextField form={form} name="unit" label="Unit" autoCapitalize="none" />
+          </Stack>
+        </Row>
+        {sellByWeight && (
+          <NumberField
+            form={form}
+            name="step"
+            label="Sold in steps of"
+            unit={unit}
+            hint="How much one tap adds to the cart."
+          />
+        )}
+        <TaxRateField form={form} name="taxRate" />
       </Card>
       {hasBundleType && <BundleItemsField form={form} />}
-      <Section title="Price">
+      <Section title="In the shop">
         <Card gap="lg">
-          <Row gap="md" align="flex-start">
-            <Stack fill>
-              <MoneyField form={form} name="price" label="Price" />
-            </Stack>
-            <Stack fill>
-              <TextField form={form} name="unit" label="Unit" autoCapitalize="none" />
-            </Stack>
-          </Row>
-          {type?.sellByWeight && (
-            <NumberField
-              form={form}
-              name="step"
-              label="Sold in steps of"
-              unit={unit}
-              hint="How much one tap adds to the cart."
-            />
-          )}
-          <TaxRateField form={form} name="taxRate" />
+          <CategoryField form={form} />
+          <ToggleField form={form} name="active" label="Show in the shop" />
         </Card>
       </Section>
-      <StockFields
-        form={form}
-        branchId={branchId}
-        product={product}
-        hasBundleType={hasBundleType}
-        unit={type?.sellByWeight ? unit : undefined}
-      />
+      <Section title="Stock">
+        <Card gap="lg">
+          {!product && !hasBundleType && (
+            <QuantityField
+              form={form}
+              name="stock"
+              label="Opening stock"
+              hint={`What ${branch.name} has now.`}
+              product={{ unit, sellByWeight }}
+            />
+          )}
+          <QuantityField
+            form={form}
+            name="lowStock"
+            label="Low stock at"
+            hint="At this level or below, it is listed as low."
+            product={{ unit, sellByWeight }}
+          />
+          <TextField
+            form={form}
+            name="sku"
+            label="SKU"
+            hint="Your own code for this product."
+            autoCapitalize="characters"
+            autoCorrect={false}
+            selectTextOnFocus
+          />
+        </Card>
+      </Section>
       <DetailFields form={form} />
     </>
   );

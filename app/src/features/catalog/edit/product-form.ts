@@ -12,6 +12,8 @@ import type { Form } from '../../../ui/form/use-form';
 export const productFormSchema = productFields.extend({
   stock: countedQuantity.nullable().transform((stock) => stock ?? 0),
   lowStock: quantity.nullable().transform((lowStock) => lowStock ?? 0),
+  /** Blocks saving, which would otherwise omit the pending image. */
+  isUploading: z.boolean().refine((isUploading) => !isUploading, 'Wait for the picture to finish uploading.'),
   packSize: z
     .object({ amount: positiveQuantity.nullable(), unit: z.enum(PACK_UNITS) })
     .transform(({ amount, unit }) => (amount === null ? null : { amount, unit })),
@@ -45,6 +47,7 @@ export function getNewProductValues(
     stock: null,
     lowStock: null,
     images: [],
+    isUploading: false,
     active: true,
     bundleItems: [],
     description: '',
@@ -60,6 +63,7 @@ export function getNewProductValues(
 export function toFormValues(product: Product): ProductFormValues {
   return {
     ...product,
+    isUploading: false,
     stock: null,
     lowStock: product.lowStock || null,
     packSize: product.packSize ?? { amount: null, unit: 'g' },

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { Option } from '../../../ui/Chips';
 import { FilterChip } from '../../../ui/FilterChip';
 import { SearchBox } from '../../../ui/SearchBox';
+import { useIsTablet } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
 import type { ProductFilters } from '../queries';
 import { StockBranchChip } from '../StockBranch';
@@ -21,7 +22,7 @@ const KIND_OPTIONS: Option<ProductFilters['kind']>[] = [
 ];
 const STATE_OPTIONS: Option<ProductFilters['state']>[] = [
   { value: undefined, label: 'Shown or hidden' },
-  { value: 'active', label: 'Shown in the shop' },
+  { value: 'active', label: 'Shown' },
   { value: 'inactive', label: 'Hidden' },
 ];
 
@@ -32,7 +33,20 @@ interface ProductFilterBarProps {
 }
 
 export function ProductFilterBar({ filters, branchId, onChange }: ProductFilterBarProps): ReactElement {
+  const isTablet = useIsTablet();
   const categoryOptions = useCategoryOptions({ value: undefined, label: 'All categories' });
+  const filterDefinitions = [
+    { name: 'stockStatus', label: 'Stock', options: STOCK_OPTIONS },
+    { name: 'categoryId', label: 'Category', options: categoryOptions },
+    { name: 'kind', label: 'Kind', options: KIND_OPTIONS },
+    { name: 'state', label: 'In the shop', options: STATE_OPTIONS },
+  ] as const;
+  // Active filters come first, so that one set by a link is not scrolled out of view.
+  const sortedDefinitions = [
+    ...filterDefinitions.filter(({ name }) => filters[name]),
+    ...filterDefinitions.filter(({ name }) => !filters[name]),
+  ];
+
   return (
     <>
       <SearchBox
@@ -41,37 +55,24 @@ export function ProductFilterBar({ filters, branchId, onChange }: ProductFilterB
         onSearch={(q) => onChange({ q: q || undefined })}
       />
       <ScrollView
+        // A new key scrolls back to the start when the order changes.
+        key={sortedDefinitions.map(({ name }) => name).join()}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        // A mouse needs the scroll bar.
+        showsHorizontalScrollIndicator={isTablet}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
         <StockBranchChip branchId={branchId} />
-        <FilterChip
-          label="Stock"
-          options={STOCK_OPTIONS}
-          value={filters.stockStatus}
-          onChange={(stockStatus) => onChange({ stockStatus })}
-        />
-        <FilterChip
-          label="Category"
-          options={categoryOptions}
-          value={filters.categoryId}
-          onChange={(categoryId) => onChange({ categoryId })}
-        />
-        <FilterChip
-          label="Kind"
-          options={KIND_OPTIONS}
-          value={filters.kind}
-          onChange={(kind) => onChange({ kind })}
-        />
-        <FilterChip
-          label="In the shop"
-          options={STATE_OPTIONS}
-          value={filters.state}
-          onChange={(state) => onChange({ state })}
-        />
+        {sortedDefinitions.map(({ name, ...chip }) => (
+          <FilterChip<string | undefined>
+            key={name}
+            {...chip}
+            value={filters[name]}
+            onChange={(value) => onChange({ [name]: value })}
+          />
+        ))}
       </ScrollView>
     </>
   );
