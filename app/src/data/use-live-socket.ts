@@ -8,7 +8,7 @@ import { useConnection } from './connection';
 import { markStale, receive } from './live';
 import { useSession } from './session';
 
-/** Holds the store's socket open, and hands on what it says. */
+/** Keeps the store's WebSocket connected, and passes each message to `receive`. */
 export function useLiveSocket(storeId: string | undefined): void {
   const { serverUrl } = usePorts();
   const { online } = useConnection();
@@ -18,26 +18,28 @@ export function useLiveSocket(storeId: string | undefined): void {
     if (!storeId || !online) return undefined;
     const url = `${serverUrl.replace(/^http/, 'ws')}${API_BASE}/stores/${storeId}/live`;
     const socket = new ReconnectingWebSocket(url, [], { minReconnectionDelay: 500 + Math.random() * 1500 });
-    let silence: ReturnType<typeof setTimeout> | undefined;
+    let heartbeatTimer: ReturnType<typeof setTimeout> | undefined;
 
     socket.addEventListener('open', () => socket.send(JSON.stringify({ token })));
     socket.addEventListener('message', ({ data }) => {
-      clearTimeout(silence);
-      silence = setTimeout(() => socket.reconnect(), 2 * HEARTBEAT_MS);
+      clearTimeout(heartbeatTimer);
+      heartbeatTimer = setTimeout(() => socket.reconnect(), 2 * HEARTBEAT_MS);
       const messages: LiveMessage | LiveMessage[] = JSON.parse(data);
       [messages].flat().forEach(receive);
     });
-    // Asking for the account shows whether it was the session, the role or the line that went.
-    socket.addEventListener('close', ({ code }) =>
-      markStale(code === CLOSE_ACCESS_ENDED ? 'everything' : 'team'),
-    );
+    // Refetching the account distinguishes an ended session or role from a lost connection.
+    const handleClose = ({ code }: { code: number }): void =>
+      markStale(code === CLOSE_ACCESS_ENDED ? 'everything' : 'team');
+    socket.addEventListener('close', handleClose);
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active' && socket.readyState !== socket.OPEN) socket.reconnect();
     });
 
     return () => {
-      clearTimeout(silence);
+      clearTimeout(heartbeatTimer);
       foreground.remove();
+      // `close()` dispatches its event synchronously, which would refetch into an unmounted cache.
+      socket.removeEventListener('close', handleClose);
       socket.close();
     };
   }, [serverUrl, storeId, token, online]);

@@ -1,18 +1,23 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { useIsTablet } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { DispatchMap, type DispatchMapContent } from './DispatchMap';
 
 const PHONE_MAP_HEIGHT = 280;
+const LIST_WIDTH = 420;
 
 type DispatchLayoutProps = ComponentProps<typeof Screen> & { map: DispatchMapContent };
 
-/** Places the map above the runs on a phone, and beside them on a tablet. */
+/** On a phone the map scrolls with the runs. On a tablet it stays above them, or beside them in landscape. */
 export function DispatchLayout({ map, footer, children, ...screenProps }: DispatchLayoutProps): ReactElement {
-  if (!useIsTablet()) {
+  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const styles = width > height ? landscapeStyles : portraitStyles;
+
+  if (!isTablet) {
     return (
       <Screen {...screenProps} footer={footer}>
         <DispatchMap {...map} height={PHONE_MAP_HEIGHT} />
@@ -25,25 +30,30 @@ export function DispatchLayout({ map, footer, children, ...screenProps }: Dispat
       {...screenProps}
       width="full"
       scroll={false}
-      footer={footer && <Stack style={styles.footer}>{footer}</Stack>}
+      footer={footer && <View style={styles.footer}>{footer}</View>}
     >
-      <Row fill gap="none" align="stretch">
-        <ScrollView style={styles.list} contentContainerStyle={styles.listContent}>
-          {children}
-        </ScrollView>
-        <Stack fill style={styles.map}>
+      <View style={styles.panes}>
+        <View style={styles.map}>
           <DispatchMap {...map} />
-        </Stack>
-      </Row>
+        </View>
+        <ScrollView style={styles.list}>
+          <Stack pad="lg">{children}</Stack>
+        </ScrollView>
+      </View>
     </Screen>
   );
 }
 
-const LIST_WIDTH = 400;
+const portraitStyles = StyleSheet.create({
+  panes: { flex: 1 },
+  map: { flex: 2, paddingHorizontal: space.lg, paddingTop: space.sm },
+  list: { flex: 3 },
+  footer: { width: LIST_WIDTH, alignSelf: 'flex-end' },
+});
 
-const styles = StyleSheet.create({
+const landscapeStyles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row-reverse' },
+  map: { flex: 1, paddingVertical: space.lg, paddingEnd: space.lg },
   list: { flexGrow: 0, width: LIST_WIDTH },
-  listContent: { gap: space.md, padding: space.lg, paddingTop: space.sm },
-  map: { paddingTop: space.sm, paddingEnd: space.lg, paddingBottom: space.lg },
   footer: { width: LIST_WIDTH - 2 * space.lg },
 });

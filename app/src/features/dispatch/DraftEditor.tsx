@@ -16,7 +16,7 @@ import { DraftRunCard } from './DraftRunCard';
 import { DraftStatus } from './DraftStatus';
 import { useConfirmRuns } from './queries';
 import { getBranchRiders, getRiderTone } from './run-views';
-import { RunCard } from './RunCard';
+import { RunCard, RunCardGrid } from './RunCard';
 import { StopRow } from './StopRow';
 
 interface DraftEditorProps {
@@ -65,28 +65,30 @@ export function DraftEditor({ slot, initialDraft, onClose }: DraftEditorProps): 
           ? 'Times are estimates from straight-line distance.'
           : 'Times follow the roads.'}
       </Text>
-      {unplanned.length > 0 && (
-        <RunCard
-          title="Not on a run"
-          subtitle="Give these to a rider yourself, or put another rider on shift."
-          icon={TriangleAlert}
-          tone="amber"
-        >
-          {unplanned.map((order) => (
-            <StopRow key={order.id} order={order} onPress={() => setMovingOrder(order)} />
-          ))}
-        </RunCard>
-      )}
-      {runs.map((run) => (
-        <DraftRunCard
-          key={run.riderId}
-          draft={draft}
-          run={run}
-          tone={getRiderTone(riders, run.riderId)}
-          onChange={setDraft}
-          onMove={setMovingOrder}
-        />
-      ))}
+      <RunCardGrid>
+        {unplanned.length > 0 && (
+          <RunCard
+            title="Not on a run"
+            subtitle="Give these to a rider yourself, or put another rider on shift."
+            icon={TriangleAlert}
+            tone="amber"
+          >
+            {unplanned.map((order) => (
+              <StopRow key={order.id} order={order} onPress={() => setMovingOrder(order)} />
+            ))}
+          </RunCard>
+        )}
+        {runs.map((run) => (
+          <DraftRunCard
+            key={run.riderId}
+            draft={draft}
+            run={run}
+            tone={getRiderTone(riders, run.riderId)}
+            onChange={setDraft}
+            onMove={setMovingOrder}
+          />
+        ))}
+      </RunCardGrid>
       {movingOrder && (
         <OptionSheet<string | null>
           label={`Who delivers #${movingOrder.number}?`}

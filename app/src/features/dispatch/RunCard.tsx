@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Row, Stack } from '../../ui/Stack';
@@ -18,6 +18,15 @@ interface RunCardProps {
   children: ReactNode;
 }
 
+/** Lays `RunCard` elements out in as many columns as fit. */
+export function RunCardGrid({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {children}
+    </Row>
+  );
+}
+
 export function RunCard({
   title,
   subtitle,
@@ -27,7 +36,7 @@ export function RunCard({
   children,
 }: RunCardProps): ReactElement {
   return (
-    <View role="region" aria-label={title}>
+    <View role="region" aria-label={title} style={styles.card}>
       <RowGroup>
         <Row pad="md" gap="md">
           <IconTile icon={icon} tone={tone} />
@@ -48,3 +57,7 @@ export function RunCard({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});

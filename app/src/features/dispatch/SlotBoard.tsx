@@ -14,7 +14,7 @@ import { DispatchLayout } from './DispatchLayout';
 import { useDraftRuns, useSlotOrders } from './queries';
 import { RiderCard } from './RiderCard';
 import { getBranchRiders, getRiderTone, getVisibleStops } from './run-views';
-import { RunCard } from './RunCard';
+import { RunCard, RunCardGrid } from './RunCard';
 import { ShiftsButton } from './ShiftsButton';
 import { SlotChips } from './SlotChips';
 import { StopRow } from './StopRow';
@@ -57,22 +57,24 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
                 detail="Open Shifts and choose who is riding, then plan their runs."
               />
             )}
-            {unassigned.length > 0 && (
-              <RunCard title="No rider yet" subtitle={plural(unassigned.length, 'order')} icon={Package}>
-                {unassigned.map((order) => (
-                  <StopRow key={order.id} order={order} onPress={() => setMovingOrder(order)} />
-                ))}
-              </RunCard>
-            )}
-            {riders.map((rider) => (
-              <RiderCard
-                key={rider.riderId}
-                rider={rider}
-                slot={slot}
-                tone={getRiderTone(riders, rider.riderId)}
-                onMove={setMovingOrder}
-              />
-            ))}
+            <RunCardGrid>
+              {unassigned.length > 0 && (
+                <RunCard title="No rider yet" subtitle={plural(unassigned.length, 'order')} icon={Package}>
+                  {unassigned.map((order) => (
+                    <StopRow key={order.id} order={order} onPress={() => setMovingOrder(order)} />
+                  ))}
+                </RunCard>
+              )}
+              {riders.map((rider) => (
+                <RiderCard
+                  key={rider.riderId}
+                  rider={rider}
+                  slot={slot}
+                  tone={getRiderTone(riders, rider.riderId)}
+                  onMove={setMovingOrder}
+                />
+              ))}
+            </RunCardGrid>
           </>
         )}
       </Loaded>

@@ -36,10 +36,10 @@ export function StopRow({
         {leading}
         <Stack fill gap="xs">
           <Text numberOfLines={2}>{order.address}</Text>
-          <Row wrap style={styles.details}>
-            <Text size="small" muted>
-              #{order.number} · {STATUS_LABELS[order.status]}
-            </Text>
+          <Text size="small" muted>
+            #{order.number} · {STATUS_LABELS[order.status]}
+          </Text>
+          <Row wrap gap="xs">
             <ArrivalBadge order={order} expectedAt={expectedAt} />
             {isUnseen && <UnseenBadge />}
           </Row>
@@ -54,5 +54,4 @@ export function StopRow({
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.xs },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  details: { rowGap: space.xs },
 });
