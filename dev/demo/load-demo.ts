@@ -16,6 +16,7 @@ import { createTeam } from './steps/create-team';
 import { createZones } from './steps/create-zones';
 import { scheduleOrders } from './steps/schedule-orders';
 import { scheduleStock } from './steps/schedule-stock';
+import { scheduleUseByDates } from './steps/schedule-use-by-dates';
 import { startShifts } from './steps/start-shifts';
 import { writePolicies } from './steps/write-policies';
 import { createTimeline } from './timeline';
@@ -52,6 +53,7 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
 
   const orderPlans = [...planHistory(demo), ...planToday(demo)];
   scheduleStock(demo, orderPlans);
+  scheduleUseByDates(demo);
   scheduleOrders(demo, orderPlans);
   await demo.timeline.replay();
 
