@@ -7,7 +7,7 @@ type Balance = Pick<OrderSummary, 'due' | 'toRepay'>;
 export function getManualSettlement(
   order: Balance & Pick<OrderSummary, 'paymentKind' | 'paymentState'>,
 ): Balance {
-  const isCollectedLater = order.paymentState === 'cod_due' || isAwaitingCardPayment(order);
+  const isCollectedLater = ['paid', 'cod_due'].includes(order.paymentState) || isAwaitingCardPayment(order);
   return {
     due: isCollectedLater ? 0 : order.due,
     toRepay: order.paymentKind === 'wallet' ? 0 : order.toRepay,

@@ -1,5 +1,5 @@
 import type { Money } from '../money';
-import { isOpen, type OrderStatus } from '../orders/status';
+import { isOpen, isPicked, type OrderStatus } from '../orders/status';
 
 export const PAYMENT_KINDS = ['card', 'cod', 'wallet', 'custom'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
@@ -48,7 +48,10 @@ function getPaymentState(order: PayableOrder, hasAmountDue: boolean): PaymentSta
   if (!hasAmountDue) return 'paid';
   switch (order.paymentKind) {
     case 'cod':
+      return 'cod_due';
     case 'wallet':
+      // The wallet is asked for the extra amount only when picking ends.
+      if (!isPicked(order.status)) return 'paid';
       return isDelivered ? 'pending' : 'cod_due';
     case 'card':
       return order.paymentState === 'pending' ? 'pending' : 'failed';

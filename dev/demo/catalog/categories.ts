@@ -6,6 +6,8 @@ export interface DemoCategory {
   icon: CategoryIcon;
   baseKind: BaseKind;
   skuPrefix: string;
+  /** Undefined for zero-rated food. */
+  taxRate?: number;
   /** Background color of the category's product pictures. */
   background: string;
 }
@@ -33,11 +35,40 @@ export const CATEGORIES: DemoCategory[] = [
     icon: 'snacks',
     baseKind: 'packaged',
     skuPrefix: 'SNA',
+    taxRate: 20,
     background: '#f9e9f0',
   },
-  { name: 'Drinks', icon: 'drinks', baseKind: 'packaged', skuPrefix: 'DRI', background: '#e0f0ea' },
-  { name: 'Household', icon: 'household', baseKind: 'essential', skuPrefix: 'HOU', background: '#e1e6f5' },
-  { name: 'Health and baby', icon: 'health', baseKind: 'essential', skuPrefix: 'HEA', background: '#eee8f7' },
-  { name: 'Pets and flowers', icon: 'pets', baseKind: 'essential', skuPrefix: 'PET', background: '#eef2e0' },
+  {
+    name: 'Drinks',
+    icon: 'drinks',
+    baseKind: 'packaged',
+    skuPrefix: 'DRI',
+    taxRate: 20,
+    background: '#e0f0ea',
+  },
+  {
+    name: 'Household',
+    icon: 'household',
+    baseKind: 'essential',
+    skuPrefix: 'HOU',
+    taxRate: 20,
+    background: '#e1e6f5',
+  },
+  {
+    name: 'Health and baby',
+    icon: 'health',
+    baseKind: 'essential',
+    skuPrefix: 'HEA',
+    taxRate: 20,
+    background: '#eee8f7',
+  },
+  {
+    name: 'Pets and flowers',
+    icon: 'pets',
+    baseKind: 'essential',
+    skuPrefix: 'PET',
+    taxRate: 20,
+    background: '#eef2e0',
+  },
   BUNDLE_CATEGORY,
 ];

@@ -24,7 +24,7 @@ export async function createCatalog({ owner, branchIds }: DemoStore): Promise<De
   function getClassification(
     category: DemoCategory,
     sellByWeight: boolean,
-  ): Pick<ProductFields, 'typeId' | 'categoryId' | 'unit'> {
+  ): Pick<ProductFields, 'typeId' | 'categoryId' | 'unit' | 'taxRate'> {
     const type = types.items.find(
       (item) => item.sellByWeight === sellByWeight && (sellByWeight || item.baseKind === category.baseKind),
     );
@@ -33,6 +33,7 @@ export async function createCatalog({ owner, branchIds }: DemoStore): Promise<De
       typeId: type.id,
       categoryId: getByName(categories, category.name).id,
       unit: sellByWeight ? 'kg' : 'each',
+      taxRate: category.taxRate,
     };
   }
 

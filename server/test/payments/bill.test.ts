@@ -81,6 +81,15 @@ describe('weighed lines', () => {
     expect(await shop.getBalance()).toBe(100);
   });
 
+  test('cash above the extra amount of a wallet order goes into the wallet', async () => {
+    const shop = await openCheeseShop();
+    await creditWallet(shop.owner, shop.customer, 2000);
+    const orderId = await shop.placeOrder('wallet', shop.basket);
+    await shop.setWeight(orderId, 1.1);
+    expect(await shop.advanceTo(orderId, 'delivered', 500)).toMatchObject({ due: 0, toRepay: 0 });
+    expect(await shop.getBalance()).toBe(300);
+  });
+
   test('a reduction after the capture is refunded once', async () => {
     const shop = await openCheeseShop();
     const orderId = await shop.placePaidOrder('card', shop.basket);

@@ -24,6 +24,12 @@ describe('payment', () => {
     await expect(advanceTo(orderId, 'preparing')).rejects.toThrow("hasn't been paid");
   });
 
+  test('unpaid card orders count against a slot', async () => {
+    const { placeOrder } = await openPaymentShop({ slotCapacity: 2 });
+    await Promise.all([placeOrder('card'), placeOrder('card')]);
+    await expect(placeOrder('cod')).rejects.toMatchObject({ code: 'slot_full' });
+  });
+
   test('staff cannot mark a pending card order paid', async () => {
     const { staff, orderId } = await openShopWithCardOrder();
     await expect(staff.call(api.payments.recordPayment, { orderId, amount: 2000 })).rejects.toMatchObject({
@@ -159,6 +165,27 @@ describe('gateway faults', () => {
     gateway.faults.unreachable = true;
     await expect(shop.placeOrder('card')).rejects.toMatchObject({ code: 'payment_unavailable' });
     expect(await shop.stockOf(shop.product)).toBe(100);
+  });
+
+  test('after a refused card checkout, the same idempotency key can pay another way', async () => {
+    const shop = await openPaymentShop();
+    const placeOrder = (paymentMethodId) =>
+      shop.customer.call(api.checkout.placeOrder, shop.orderArgs([[shop.product, 1]], { paymentMethodId }), {
+        idempotencyKey: 'key',
+      });
+    gateway.faults.timesOut = true;
+    await expect(placeOrder(shop.methods.card)).rejects.toMatchObject({ code: 'payment_unavailable' });
+    expect(await placeOrder(shop.methods.cod)).toMatchObject({ status: 'new', paymentState: 'cod_due' });
+  });
+
+  test('a card checkout that is sent twice at once has one charge', async () => {
+    const shop = await openPaymentShop();
+    const args = shop.orderArgs([[shop.product, 1]], { paymentMethodId: shop.methods.card });
+    gateway.faults.responseDelayMs = 50;
+    const orders = await Promise.all(
+      [1, 2].map(() => shop.customer.call(api.checkout.placeOrder, args, { idempotencyKey: 'key' })),
+    );
+    expect(await shop.getChargeId(orders[0].id)).toBe(await shop.getChargeId(orders[1].id));
   });
 
   test('card is unavailable from the first failure until the gateway recovers', async () => {

@@ -4,6 +4,7 @@ import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { ChargeStatus } from './ChargeStatus';
+import { RETURN_TARGET } from './payment-page';
 import { useCharge, useChargeConfirmation } from './queries';
 
 /** The screen that the gateway's payment page redirects to. */
@@ -11,8 +12,16 @@ export function ChargeScreen({ chargeId }: { chargeId: string }): ReactElement {
   const go = useGo();
   const query = useCharge(chargeId);
   useChargeConfirmation(chargeId);
+
+  function leaveScreen(): void {
+    const orderId = query.data?.orderId;
+    // On a phone the previous screen is still in the stack. On the web this is a new tab, with no history.
+    if (orderId && RETURN_TARGET === 'web') go.instead('Purchase', { orderId });
+    else go.back();
+  }
+
   return (
-    <Screen title="Card payment" footer={<Button label="Continue" onPress={go.back} />}>
+    <Screen title="Card payment" footer={<Button label="Continue" onPress={leaveScreen} />}>
       <Loaded query={query}>{(charge) => <ChargeStatus charge={charge} />}</Loaded>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { captureCardHold } from './card-payment';
 import { collectCash } from './collect-cash';
 import { issueReceipt } from './issue-receipt';
 import { settleBill } from './settle-bill';
+import { settleWallet } from './wallet-payment';
 
 /** Returns the order in its next `status`, after moving the money that this step requires. */
 export async function settleStatusChange(
@@ -23,5 +24,7 @@ export async function settleStatusChange(
   order = { ...order, status };
   if (status !== 'delivered') return order;
 
-  return issueReceipt(tx, actor, await collectCash(tx, actor, order, cashCollected));
+  order = await collectCash(tx, actor, order, cashCollected);
+  order = await issueReceipt(tx, actor, order);
+  return settleWallet(tx, actor, order);
 }

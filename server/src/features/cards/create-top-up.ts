@@ -1,13 +1,13 @@
 import type { cardsApi } from '@grocer/core/cards/api';
 import type { Charge } from '@grocer/core/cards/charge';
 import type { Input } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
 import { and, eq } from 'drizzle-orm';
 import { type RateLimit, spendTry } from '../../access/rate-limit';
 import type { MemberContext } from '../../context';
-import { one } from '../../db/rows';
 import { cardCharges } from '../../db/tables/cards';
 import { paymentMethods } from '../../db/tables/payment-methods';
-import { transact } from '../../db/transact';
+import { transact, type Tx } from '../../db/transact';
 import { presentCharge } from './charge-rows';
 import { createPaymentPage, insertCharge } from './create-charge';
 import { createCardUnavailableRefusal, isMethodAvailable } from './gateway-health';
@@ -21,18 +21,24 @@ export async function createTopUp(
 ): Promise<Charge> {
   await spendTry(ctx, TOP_UP_RATE_LIMIT, ctx.userId);
   const { chargeId } = await transact(ctx, async (tx) => {
-    const method = one(
-      await tx
-        .select()
-        .from(paymentMethods)
-        .where(and(eq(paymentMethods.storeId, ctx.store.id), eq(paymentMethods.kind, 'card'))),
-    );
-    if (!method.enabled || !isMethodAvailable(ctx, method)) throw createCardUnavailableRefusal();
-
+    await checkTopUpMethods(tx, ctx);
     const description = `${ctx.store.name} wallet top-up`;
     const charge = await insertCharge(tx, ctx, { amount, captureAmount: amount, description, returnTo });
     return { chargeId: charge.id };
   });
   const charge = await findOwnCharge(ctx, eq(cardCharges.id, chargeId));
   return presentCharge(await createPaymentPage(ctx, charge));
+}
+
+async function checkTopUpMethods(tx: Tx, ctx: MemberContext): Promise<void> {
+  const enabledMethods = await tx
+    .select()
+    .from(paymentMethods)
+    .where(and(eq(paymentMethods.storeId, ctx.store.id), paymentMethods.enabled));
+  if (!enabledMethods.some((method) => method.kind === 'wallet')) {
+    throw new Refusal('payment_unavailable', "This shop isn't taking wallet payments right now.");
+  }
+  if (!enabledMethods.some((method) => method.kind === 'card' && isMethodAvailable(ctx, method))) {
+    throw createCardUnavailableRefusal();
+  }
 }

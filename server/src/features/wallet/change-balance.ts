@@ -1,4 +1,4 @@
-import { MAX_MONEY, type Money } from '@grocer/core/money';
+import type { Money } from '@grocer/core/money';
 import { Refusal } from '@grocer/core/refusal';
 import { OWNERS } from '@grocer/core/team/roles';
 import type { WalletEntry } from '@grocer/core/wallet/api';
@@ -40,9 +40,6 @@ export async function changeWalletBalance(tx: Tx, actor: Actor, change: BalanceC
   const { storeId, userId, amount } = change;
   const balance = (await lockWallet(tx, change)) + amount;
   if (balance < 0) throw new Refusal('insufficient_balance', "There isn't enough in the wallet.", 'amount');
-  if (change.kind === 'topup' && balance > MAX_MONEY) {
-    throw new Refusal('limit_reached', "A wallet can't hold that much.", 'amount');
-  }
 
   await tx.update(wallets).set({ balance }).where(matchWallet(change));
   await tx

@@ -1,4 +1,7 @@
 import { api } from '@grocer/core/api';
+import { signIn } from '@grocer/dev/fixtures/person';
+import { joinAsCustomer } from '@grocer/dev/fixtures/team';
+import { site } from '../../support/site';
 import { members, owners, type Samples, staff, unique } from '../sample';
 
 async function createMethod(shop) {
@@ -31,11 +34,14 @@ export const samples: Samples = {
   deleteMethod: { who: owners, args: createMethod },
   listLedger: {
     who: members,
-    args: async (shop, person) => ({ orderId: (await placeUnpaidOrder(shop, person)).id }),
+    args: async (shop, person) => ({ orderId: (await placePaidOrder(shop, person)).id }),
   },
   recordPayment: {
     who: staff,
-    args: async (shop) => ({ orderId: (await placeUnpaidOrder(shop)).id, amount: 100 }),
+    async args(shop) {
+      const customer = await joinAsCustomer(shop.store, await signIn(site));
+      return { orderId: (await placeUnpaidOrder(shop, customer)).id, amount: 100 };
+    },
   },
   recordRepayment: {
     who: staff,

@@ -1,0 +1,71 @@
+import { api } from '@grocer/core/api';
+import { creditWallet, enableCard } from '@grocer/dev/fixtures/payments';
+import type { Locator, Page } from '@playwright/test';
+import { addToCart, fillCheckoutForm, getPlaceOrderButton } from './support/checkout';
+import { button, field, sheet, text } from './support/screen';
+import { expect, test } from './support/test';
+
+/** Opens a filled-in checkout whose total is 12.00. */
+async function openCheckout(shop, open, method: RegExp): Promise<Page> {
+  await addToCart(shop.customer, await shop.addProduct({ price: 900 }), 1);
+  const page = await open(shop.customer, '/shop/checkout');
+  await fillCheckoutForm(page);
+  await page.getByRole('radio', { name: method }).click();
+  return page;
+}
+
+async function payOnGatewayPage(opener: Locator, amount: string) {
+  const [gatewayPage] = await Promise.all([opener.page().context().waitForEvent('page'), opener.click()]);
+  await button(gatewayPage, `Pay ${amount}`).click();
+  return gatewayPage;
+}
+
+test('check 11: a wallet balance of 10 is refused for a total of 12 @tablet', async ({ shop, open }) => {
+  await creditWallet(shop.owner, shop.customer, 1000);
+  const page = await openCheckout(shop, open, /^Wallet/);
+
+  await button(page, 'Place order · £12.00').click();
+
+  await expect(text(page, "There isn't enough in the wallet.")).toBeVisible();
+  expect(await shop.customer.call(api.wallet.get, {})).toEqual({ balance: 1000 });
+  expect((await shop.owner.call(api.orders.list, {})).items).toEqual([]);
+});
+
+test('a customer tops up inside checkout and pays from the wallet', async ({ shop, open }) => {
+  await Promise.all([enableCard(shop), creditWallet(shop.owner, shop.customer, 1000)]);
+  const page = await openCheckout(shop, open, /^Wallet/);
+
+  await button(page, 'Top up').click();
+  await payOnGatewayPage(button(page, 'Pay by card'), '£2.00');
+  await expect(text(page, 'Balance £12.00')).toBeVisible();
+  await getPlaceOrderButton(page).click();
+
+  await expect(text(page.getByRole('region', { name: 'Payment' }), 'Charged')).toBeVisible();
+});
+
+test("a card order is paid on the gateway's page", async ({ shop, open }) => {
+  await enableCard(shop);
+  const page = await openCheckout(shop, open, /^Card/);
+  await getPlaceOrderButton(page).click();
+
+  const gatewayPage = await payOnGatewayPage(button(page, 'Pay now'), '£12.00');
+
+  await expect(text(gatewayPage, 'Payment confirmed')).toBeVisible();
+  await expect(text(page, 'Held on the card')).toBeVisible();
+});
+
+test('staff refund one item and open its credit note', async ({ shop, open }) => {
+  await creditWallet(shop.owner, shop.customer, 1000);
+  const order = await shop.placeOrder([[await shop.addProduct(), 3]], {
+    paymentMethodId: shop.methods.wallet,
+  });
+  const page = await open(shop.staff, `/orders/${order.id}`);
+
+  await button(page, 'Refund').click();
+  await button(sheet(page), 'Add Milk').click();
+  await field(page, 'Reason').fill('Leaking');
+  await button(sheet(page), 'Refund £1.20').click();
+  await button(page, /^Credit note C-000001/).click();
+
+  await expect(page.getByRole('group', { name: 'Items' })).toHaveText(/1 × Milk.*Total refunded£1.20/);
+});

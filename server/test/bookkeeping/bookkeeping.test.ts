@@ -1,0 +1,83 @@
+import { api } from '@grocer/core/api';
+import { after, DAY } from '@grocer/core/clock';
+import { sum } from '@grocer/core/decimal';
+import { parseMoney } from '@grocer/core/money';
+import { PAYMENT_KINDS } from '@grocer/core/payments/payment-state';
+import { Refusal } from '@grocer/core/refusal';
+import { creditWallet, payByCard } from '@grocer/dev/fixtures/payments';
+import { parse } from 'csv-parse/sync';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { openPaymentShop } from '../support/payments';
+import { site } from '../support/site';
+import { COMMANDS } from './commands';
+import { findViolations } from './invariants';
+
+const step = fc.oneof(
+  ...Object.entries(COMMANDS).map(([name, { weight, args = {} }]) => ({
+    weight,
+    arbitrary: fc.record({
+      name: fc.constant(name),
+      orderKind: fc.constantFrom(...PAYMENT_KINDS),
+      args: fc.record(args),
+    }),
+  })),
+);
+
+const scenario = fc.record({
+  pricesIncludeTax: fc.boolean(),
+  isCardPaid: fc.constantFrom(true, true, false),
+  price: fc.integer({ min: 1, max: 999 }),
+  count: fc.integer({ min: 1, max: 3 }),
+  grams: fc.integer({ min: 150, max: 2000 }),
+  steps: fc.array(step, { maxLength: 80, size: 'max' }),
+});
+
+/** Returns a shop with one new order for each kind of payment, and an empty wallet. */
+async function openShopWithOrders({ pricesIncludeTax, isCardPaid, price, count, grams }) {
+  const shop = await openPaymentShop({ zone: { fee: 299 } });
+  await shop.owner.call(api.billing.updateSettings, { pricesIncludeTax, feeTaxRate: 20 });
+  const basket = [
+    [await shop.addProduct({ price, taxRate: 8.875 }), count],
+    [await shop.addProduct({ price, taxRate: 5, typeId: shop.types.weighed }), grams / 1000],
+  ];
+  const orderIds: Record<string, string> = { cod: await shop.placeOrder('cod', basket) };
+  const walletCredit = (await shop.getOrder(orderIds.cod)).total;
+  await creditWallet(shop.owner, shop.customer, walletCredit);
+  for (const kind of ['card', 'wallet', 'custom']) orderIds[kind] = await shop.placeOrder(kind, basket);
+  if (isCardPaid) await payByCard(site, shop.customer, orderIds.card);
+  return { shop, orderIds };
+}
+
+function ignoreRefusal(error: unknown) {
+  if (!(error instanceof Refusal)) throw error;
+}
+
+async function sumExportedOrderMoney(shop) {
+  const [from, to] = [-DAY, DAY].map((offset) => after(site.clock.now(), offset).toISOString().slice(0, 10));
+  const response = await shop.owner.send(api.billing.exportAccounts, { from, to });
+  const rows = parse<Record<string, string>>(await response.text(), { bom: true, columns: true });
+  const orderRows = rows.filter((row) => !row.Entry.startsWith('Wallet'));
+  return ['Gross', 'Money'].map((column) =>
+    sum(orderRows.map((row) => parseMoney(row[column] || '0', 'GBP'))),
+  );
+}
+
+test('stock, wallets, ledgers, receipts and the export agree after any sequence of commands', async () => {
+  await fc.assert(
+    fc.property(scenario, async ({ steps, ...setup }) => {
+      const { shop, orderIds } = await openShopWithOrders(setup);
+      for (const { name, orderKind, args } of steps) {
+        const order = await shop.getOrder(orderIds[orderKind]);
+        await COMMANDS[name].run(shop, order, args).catch(ignoreRefusal);
+      }
+      await site.server.catchUp();
+
+      expect(await findViolations(shop.store.id)).toEqual([]);
+      const orders = await Promise.all(Object.values(orderIds).map(shop.getOrder));
+      const expectedSum = sum(orders.map((order) => order.paid - order.repaid));
+      expect(await sumExportedOrderMoney(shop)).toEqual([expectedSum, expectedSum]);
+    }),
+    { seed: 1, numRuns: 15 },
+  );
+});

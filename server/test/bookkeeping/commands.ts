@@ -1,0 +1,85 @@
+import { api } from '@grocer/core/api';
+import { MINUTE } from '@grocer/core/clock';
+import { nextStatus } from '@grocer/core/orders/status';
+import { creditWallet, payByCard } from '@grocer/dev/fixtures/payments';
+import * as fc from 'fast-check';
+import { advanceClock } from '../support/payments';
+import { site } from '../support/site';
+
+export interface Command {
+  /** The relative frequency of the command. */
+  weight: number;
+  args?: Record<string, fc.Arbitrary<unknown>>;
+  /** `order` is a random one of the shop's orders. The command may be refused, but must not fail otherwise. */
+  run: (shop, order, args) => Promise<unknown>;
+}
+
+const percentage = fc.oneof(fc.constant(100), fc.integer({ min: 1, max: 120 }));
+const getShare = (amount, percent) => Math.round((amount * percent) / 100);
+const selectByIndex = (items, index) => items[index % items.length];
+
+/** To cover another action with the bookkeeping invariants, add it here. */
+export const COMMANDS: Record<string, Command> = {
+  pay: {
+    weight: 4,
+    args: { percent: percentage },
+    run: ({ staff, customer }, order, { percent }) =>
+      order.paymentKind === 'card'
+        ? payByCard(site, customer, order.id)
+        : staff.call(api.payments.recordPayment, { orderId: order.id, amount: getShare(order.due, percent) }),
+  },
+  advance: {
+    weight: 12,
+    args: { cashPercent: percentage },
+    run: ({ staff, store }, order, { cashPercent }) =>
+      staff.call(api.orders.advance, {
+        orderId: order.id,
+        status: nextStatus(order.status, store),
+        cashCollected: order.paymentState === 'cod_due' ? getShare(order.due, cashPercent) : undefined,
+      }),
+  },
+  changeSuppliedQty: {
+    weight: 4,
+    args: { itemIndex: fc.nat(2), percent: fc.integer({ min: 0, max: 130 }) },
+    async run(shop, order, { itemIndex, percent }) {
+      if (nextStatus(order.status, shop.store) === null) return;
+      const { productId, qty, sellByWeight } = selectByIndex(order.items, itemIndex);
+      const suppliedQty = sellByWeight
+        ? getShare(qty * 1000, percent) / 1000
+        : Math.min(getShare(qty, percent), qty);
+      await shop.setSuppliedQty(order.id, productId, suppliedQty);
+    },
+  },
+  cancel: { weight: 1, run: (shop, order) => shop.cancelOrder(order.id) },
+  refundAmount: {
+    weight: 2,
+    args: { percent: percentage },
+    run: (shop, order, { percent }) =>
+      shop.refundAmount(order.id, getShare(order.total - order.refunded, percent)),
+  },
+  refundLine: {
+    weight: 2,
+    args: { itemIndex: fc.nat(2) },
+    run({ staff }, order, { itemIndex }) {
+      const item = selectByIndex(order.items, itemIndex);
+      const lines = [{ itemId: item.id, qty: item.sellByWeight ? 0.137 : 1 }];
+      return staff.call(api.payments.refund, { orderId: order.id, lines, reason: 'Damaged' });
+    },
+  },
+  repay: {
+    weight: 2,
+    run: ({ staff }, order) =>
+      staff.call(api.payments.recordRepayment, { orderId: order.id, amount: order.toRepay }),
+  },
+  creditWallet: {
+    weight: 1,
+    args: { amount: fc.integer({ min: 1, max: 300 }) },
+    run: ({ owner, customer }, _order, { amount }) => creditWallet(owner, customer, amount),
+  },
+  failAtGateway: {
+    weight: 1,
+    args: { failure: fc.constantFrom('expireHold', 'failRefunds') },
+    run: async (shop, order, { failure }) => site.gateway[failure](await shop.getChargeId(order.id)),
+  },
+  advanceClock: { weight: 1, run: () => advanceClock(8 * MINUTE) },
+};
