@@ -2,8 +2,10 @@
 const TRANSFORMED_PACKAGES = [
   '[^/]*react-native',
   '@maplibre/maplibre-react-native',
+  '@datadog/mobile-react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'country-to-currency',
   'nanoevents',
   'nanoid',
 ];

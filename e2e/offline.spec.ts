@@ -22,6 +22,27 @@ test('check 12: offline, Orders shows the cached list and a banner, with actions
   await expect(button(page, /^Accept/)).toBeDisabled();
 });
 
+test('a cold start with no network shows the cached orders and products', async ({ shop, open }) => {
+  await shop.placeOrder([[await shop.addProduct({ name: 'Oat milk' }), 1]]);
+  const firstPage = await open(shop.staff, '/products', { serviceWorkers: 'allow' });
+  await expect(text(firstPage, 'Oat milk')).toBeVisible();
+  await openTab(firstPage, 'Orders');
+  await expect(button(firstPage, /#1001/)).toBeVisible();
+  await firstPage.waitForFunction(() => navigator.serviceWorker.controller);
+  const device = firstPage.context();
+  await firstPage.close();
+
+  await device.setOffline(true);
+  await device.route('**/*', (route) => route.abort());
+  const page = await device.newPage();
+  await page.goto('/orders');
+
+  await expect(getOfflineBanner(page)).toBeVisible();
+  await expect(button(page, /#1001/)).toBeVisible();
+  await openTab(page, 'Products');
+  await expect(text(page, 'Oat milk')).toBeVisible();
+});
+
 test('reconnecting refetches the orders that were placed meanwhile', async ({ shop, open }) => {
   const page = await open(shop.staff, '/orders');
   await expect(text(page, 'No new orders')).toBeVisible();

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { name as appName } from '../app.json';
-import { linkingFor } from '../src/navigation/linking';
+import { createLinkingOptions } from '../src/navigation/linking';
 
 const APP_DIRECTORY = resolve(__dirname, '..');
 const KOTLIN_DIRECTORY = 'android/app/src/main/java/shop/grocer/app';
@@ -44,7 +44,10 @@ test.each([`${KOTLIN_DIRECTORY}/MainActivity.kt`, 'ios/Grocer/SceneDelegate.swif
 );
 
 test("both platforms register the scheme of the app's links", () => {
-  const scheme = linkingFor({ tabs: [], screens: [] }).prefixes[0].replace('://', '');
+  const scheme = createLinkingOptions({ tabs: [], screens: [] }, 'https://shop.example').prefixes[0].replace(
+    '://',
+    '',
+  );
 
   expect(readProjectFile('android/app/src/main/AndroidManifest.xml')).toContain(`android:scheme="${scheme}"`);
   expect(readProjectFile('ios/Grocer/Info.plist')).toContain(`<string>${scheme}</string>`);

@@ -1,6 +1,5 @@
 /// <reference lib="webworker" />
 import { clientsClaim } from 'workbox-core';
-import { ExpirationPlugin } from 'workbox-expiration';
 import { addRoute, precache, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkFirst, NetworkOnly } from 'workbox-strategies';
@@ -9,7 +8,7 @@ import { registerPushHandlers } from './push-handlers';
 declare const self: ServiceWorkerGlobalScope;
 
 const NAVIGATION_TIMEOUT_SECONDS = 3;
-const MAX_RUNTIME_ENTRIES = 2000;
+const RUNTIME_CACHE_NAME = 'code';
 const CODE_DESTINATIONS: RequestDestination[] = ['script', 'worker', 'style', 'font'];
 
 // This worker caches only the app's own files. API responses are cached per user, in saved-cache.ts.
@@ -37,11 +36,10 @@ addRoute();
 // Large chunks are not precached. They are cached when first used.
 registerRoute(
   ({ sameOrigin, request }) => sameOrigin && CODE_DESTINATIONS.includes(request.destination),
-  new NetworkFirst({
-    cacheName: 'code',
-    plugins: [new ExpirationPlugin({ maxEntries: MAX_RUNTIME_ENTRIES })],
-  }),
+  new NetworkFirst({ cacheName: RUNTIME_CACHE_NAME }),
 );
+// A new release renames its chunks, which makes the cached ones obsolete.
+self.addEventListener('activate', (event) => event.waitUntil(caches.delete(RUNTIME_CACHE_NAME)));
 
 /** A proxy responds with a 5xx page while the server is down, and the cached app is more useful. */
 async function rejectServerError({ response }: { response: Response }): Promise<Response> {

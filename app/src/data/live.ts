@@ -1,6 +1,6 @@
 import type { LiveMessage, LiveRows, Notice, Topic } from '@grocer/core/live/messages';
 import { createNanoEvents } from 'nanoevents';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
 /** What a query can follow. */
 export type Subject = keyof LiveRows | Topic | Notice['type'];
@@ -31,5 +31,6 @@ export function useWhenStale(subjects: Subject[] | undefined, onStale: () => voi
   const listener = useEffectEvent((subject: Subject | 'everything') => {
     if (subject === 'everything' || subjects?.includes(subject)) onStale();
   });
-  useEffect(() => events.on('stale', (subject) => listener(subject)), []);
+  // SWR disposes of its cache in a layout effect at sign-out, and a refetch after that throws.
+  useLayoutEffect(() => events.on('stale', (subject) => listener(subject)), []);
 }

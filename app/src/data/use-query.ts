@@ -1,6 +1,6 @@
 import type { Args, Endpoint, Output } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
-import { use } from 'react';
+import { use, useLayoutEffect } from 'react';
 import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
 import { useThrottledCallback } from 'use-debounce';
 import { StoreIdContext } from './current-store';
@@ -59,7 +59,7 @@ export function swrOptions(options: QueryOptions | undefined): SWRConfiguration 
   };
 }
 
-/** Fetches again after the named changes, and after any gap in the socket. */
+/** Refetches after a change named in `options.refetchOn`, and after a reconnect. */
 export function useFreshQuery<Data>(
   {
     data,
@@ -69,8 +69,9 @@ export function useFreshQuery<Data>(
   options: QueryOptions | undefined,
 ): Query<Data> {
   const refetch = (): Promise<unknown> => mutate();
-  const refetchSoon = useThrottledCallback(refetch, options?.throttleMs ?? DEFAULT_THROTTLE_MS);
-  useWhenStale(options?.refetchOn, () => void refetchSoon());
-  // Once the server has refused it, a saved copy must not be shown either.
+  const throttledRefetch = useThrottledCallback(refetch, options?.throttleMs ?? DEFAULT_THROTTLE_MS);
+  useWhenStale(options?.refetchOn, () => void throttledRefetch());
+  useLayoutEffect(() => () => throttledRefetch.cancel(), [throttledRefetch]);
+  // After a `Refusal`, the cached data must not be shown either.
   return { data: error instanceof Refusal ? undefined : data, error, refetch };
 }
