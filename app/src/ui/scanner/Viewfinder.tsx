@@ -8,6 +8,7 @@ import { radius, space } from '../tokens';
 
 /** How long a barcode must be out of view before it counts as another item. */
 const REPEAT_DELAY_MS = 1200;
+const VIEWFINDER_HEIGHT = 200;
 
 export function Viewfinder({ onScan }: { onScan: (code: string) => void }): ReactElement {
   const { BarcodeCamera, clock } = usePorts();
@@ -47,13 +48,20 @@ export function Viewfinder({ onScan }: { onScan: (code: string) => void }): Reac
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { height: 200, overflow: 'hidden', borderRadius: radius.card, backgroundColor: '#000000' },
+  viewfinder: {
+    height: VIEWFINDER_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: '#000000',
+  },
   frame: {
     position: 'absolute',
     top: space.xxl,
-    bottom: space.xxl,
     alignSelf: 'center',
     width: 260,
+    height: VIEWFINDER_HEIGHT - 2 * space.xxl,
+    // Dims the picture outside the frame.
+    boxShadow: '0 0 0 1000px rgba(0, 0, 0, 0.4)',
     borderWidth: 2,
     borderColor: '#ffffff',
     borderRadius: radius.control,
