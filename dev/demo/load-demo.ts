@@ -7,6 +7,7 @@ import { planHistory } from './orders/plan-history';
 import { planToday } from './orders/plan-today';
 import { random } from './random';
 import { createCatalog } from './steps/create-catalog';
+import { createClosures } from './steps/create-closures';
 import { createCustomers } from './steps/create-customers';
 import { createPaymentMethods } from './steps/create-payment-methods';
 import { createShoppingHabits } from './steps/create-shopping-habits';
@@ -39,6 +40,7 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
   site.clock.set(now.toJSDate());
   const demoStore = await createStore(site, now);
   await writePolicies(demoStore);
+  await createClosures(demoStore);
   const demo: Demo = {
     ...demoStore,
     ...(await createTeam(demoStore)),

@@ -38,10 +38,16 @@ describe('GeoJSON', () => {
     ['a bare geometry', JSON.stringify(SQUARE)],
     ['a single feature', JSON.stringify(toFeature(null))],
     ['a byte order mark', `\uFEFF${toGeoJson(toFeature({}))}`],
+    ['numbers written as text', JSON.stringify(SQUARE).replace(/\d/g, '"$&"')],
     ['an unclosed ring', JSON.stringify({ type: 'Polygon', coordinates: [OUTER.slice(0, -1)] })],
   ])('accepts %s', async (_description, content) => {
     const { areas } = await previewFile(content, 'Suburbs.geojson');
     expect(areas).toEqual([{ name: 'Suburbs', polygon: SQUARE }]);
+  });
+
+  test('removes control characters from a name', async () => {
+    const { areas } = await previewFile(toGeoJson(toFeature({ name: 'North\tside\0' })));
+    expect(areas).toMatchObject([{ name: 'North side' }]);
   });
 
   test('numbers repeated names', async () => {
@@ -87,6 +93,7 @@ describe('KML', () => {
 
 describe('an unreadable file is refused with its cause', () => {
   test.each([
+    ['an empty file', '', /is empty/],
     ['a spreadsheet', 'name,fee\nNorth,3', /isn't GeoJSON or KML/],
     ['truncated GeoJSON', toGeoJson(toFeature({})).slice(0, -9), /damaged/],
     ['truncated KML', toKml('').slice(0, -18), /damaged/],

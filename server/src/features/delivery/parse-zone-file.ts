@@ -31,6 +31,7 @@ export async function parseZoneFile(file: File): Promise<ParsedFeature[]> {
   if (/\.kmz$/i.test(file.name))
     throw createFileRefusal('This is a KMZ file. Export the map as KML instead.');
   const text = decodeUtf8(await file.arrayBuffer()).trim();
+  if (text === '') throw createFileRefusal('This file is empty.');
   try {
     return featureList.parse(text.startsWith('<') ? convertKml(text) : JSON.parse(text));
   } catch (error) {

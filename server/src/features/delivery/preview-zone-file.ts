@@ -23,7 +23,9 @@ const MAX_BASE_NAME_LENGTH = MAX_ZONE_NAME_LENGTH - ' (999)'.length;
 type Position = [lng: number, lat: number];
 
 const DAMAGED = 'Its outline is damaged.';
-const degrees = z.number(DAMAGED).transform(roundDegrees);
+const degrees = z
+  .union([z.number(), z.string().regex(z.regexes.number, DAMAGED)], DAMAGED)
+  .transform((value) => roundDegrees(Number(value)));
 const position = z
   .tuple([degrees, degrees], z.unknown(), DAMAGED)
   .transform(([lng, lat]): Position => [lng, lat]);
@@ -73,7 +75,11 @@ function getFeatureName({ properties }: ParsedFeature): string | undefined {
 }
 
 function normalizeName(text: string): string {
-  return text.normalize().replace(/\s+/g, ' ').slice(0, MAX_BASE_NAME_LENGTH).trim();
+  return text
+    .normalize()
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .slice(0, MAX_BASE_NAME_LENGTH)
+    .trim();
 }
 
 function makeNameUnique(baseName: string, areas: ZoneFilePreview['areas']): string {
