@@ -109,13 +109,13 @@ function SlotOption({ slot, selected, onPress }: SlotOptionProps): ReactElement 
       onPress={onPress}
       style={[styles.option, selected && { backgroundColor: theme.accentTint }]}
     >
-      {selected ? <CircleCheck size={22} color={theme.accent} /> : <Circle size={22} color={theme.outline} />}
       <Stack fill>
         <Text figures bold={selected}>
           {slot.start}–{slot.end}
         </Text>
       </Stack>
       {slot.full && <Badge label="Full" />}
+      {selected ? <CircleCheck size={22} color={theme.accent} /> : <Circle size={22} color={theme.outline} />}
     </Touchable>
   );
 }
