@@ -24,6 +24,10 @@ export async function createStore(site: Site, now: DateTime): Promise<DemoStore>
 
   const owner = user.at(id);
   const secondBranch = await owner.call(api.stores.createBranch, SECOND_BRANCH);
+  await owner.call(api.billing.updateSettings, {
+    feeTaxRate: 20,
+    sellerDetails: `Hartley's Grocers Ltd\n${SHOP.address}\nVAT no. GB 000 0000 00`,
+  });
   const logo = await owner.call(api.images.upload, { file: await drawLogo(primaryColor) });
   const store = await owner.call(api.stores.update, {
     logoUrl: logo.url,
