@@ -84,3 +84,17 @@ test('a retry after a lost response and a reload does not order twice', async ({
   await expect(text(page, 'Your earlier order did go through')).toBeVisible();
   expect(await listOrders(shop)).toHaveLength(1);
 });
+
+test('leaving checkout asks first only when something was typed', async ({ shop, open }) => {
+  await addToCart(shop.customer, await shop.addProduct(), 1);
+  const page = await open(shop.customer, '/shop/cart');
+  await button(page, /^Check out/).click();
+  await expect(page.getByRole('radio', { name: 'Cash on delivery' })).toBeChecked();
+  await button(page, 'Back').click();
+
+  await button(page, /^Check out/).click();
+  await field(page, 'Door note').fill('Blue door');
+  await button(page, 'Back').click();
+
+  await expect(text(page, 'Discard your changes?')).toBeVisible();
+});

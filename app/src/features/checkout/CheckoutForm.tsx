@@ -5,7 +5,6 @@ import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { type Form, useForm } from '../../ui/form/use-form';
@@ -21,6 +20,7 @@ import { usePricedCart } from '../cart/use-priced-cart';
 import { PaymentMethodField } from '../payments/PaymentMethodField';
 import { AddressSection } from './AddressSection';
 import { type CheckoutValues, checkoutValues } from './checkout-values';
+import { CheckoutLeaveGuard } from './CheckoutLeaveGuard';
 import { OrderReview } from './OrderReview';
 import { SelectionErrorHint } from './SelectionErrorHint';
 import { SlotSection } from './SlotSection';
@@ -87,7 +87,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
       </Section>
       <PaymentMethodField form={form} name="paymentMethodId" total={cart.total} slotEndsAt={slotEndsAt} />
       <Button label="The shop's terms and privacy notice" kind="plain" onPress={() => go.to('AboutShop')} />
-      <LeaveGuard form={form} />
+      <CheckoutLeaveGuard form={form} />
     </SummaryScreen>
   );
 }

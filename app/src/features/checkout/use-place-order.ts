@@ -3,7 +3,7 @@ import { checkoutApi } from '@grocer/core/checkout/api';
 import type { Order } from '@grocer/core/orders/order';
 import { Refusal } from '@grocer/core/refusal';
 import { markStale } from '../../data/live';
-import { showDone, showNotice } from '../../data/toast';
+import { showNotice } from '../../data/toast';
 import { useApi } from '../../data/use-api';
 import { useGo } from '../../navigation/use-go';
 import { useSetCurrentAddress } from '../address-book/queries';
@@ -25,9 +25,8 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
     applyChanges(order.items.map(({ productId, name }) => ({ productId, name, qty: 0 })));
     renewCheckoutKey();
     markStale('orders');
-    showDone('Order placed');
     setCurrentAddress({ address, lat, lng, doorNote }).catch(() =>
-      showNotice("Order placed. We couldn't save the address for next time."),
+      showNotice("We couldn't save the address for next time."),
     );
   }
 

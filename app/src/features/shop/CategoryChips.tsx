@@ -3,6 +3,7 @@ import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useGo } from '../../navigation/use-go';
 import { Chip } from '../../ui/Chips';
+import { useIsTablet } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 
 interface CategoryChipsProps {
@@ -13,6 +14,7 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ categories, selectedId }: CategoryChipsProps): ReactElement {
   const go = useGo();
+  const isTablet = useIsTablet();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
 
   function scrollIntoView({ nativeEvent }: LayoutChangeEvent): void {
@@ -25,7 +27,8 @@ export function CategoryChips({ categories, selectedId }: CategoryChipsProps): R
       horizontal
       role="radiogroup"
       aria-label="Category"
-      showsHorizontalScrollIndicator={false}
+      // A mouse cannot swipe, so wide screens keep the scroll bar.
+      showsHorizontalScrollIndicator={isTablet}
       style={styles.fullBleed}
       contentContainerStyle={styles.content}
     >
