@@ -348,6 +348,7 @@ CREATE TABLE "orders" (
 	"door_note" text DEFAULT '' NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"minimum_age" integer,
 	"cancel_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"delivered_at" timestamp (3) with time zone,

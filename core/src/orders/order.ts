@@ -81,6 +81,8 @@ export const order = orderSummary.extend({
   /** All money given back, according to the ledger. */
   repaid: z.int(),
   receiptNumber: z.int().nullable(),
+  /** The age that the recipient must prove at the handover. Null if no rule asked for an age check. */
+  minimumAge: z.int().nullable(),
   riderName: z.string().nullable(),
   cancelReason: z.string().nullable(),
   // A rider stops being sent the rest once the order is over.

@@ -75,6 +75,7 @@ export const orders = pgTable(
     doorNote: text().notNull().default(''),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
+    minimumAge: integer(),
     cancelReason: text(),
     createdAt: instantColumn().notNull(),
     deliveredAt: instantColumn(),
