@@ -127,3 +127,15 @@ test('the set-up is complete once the store has taken an order', async () => {
 
   expect(Object.values(await owner.call(api.dashboard.getSetupProgress, {}))).not.toContain(false);
 });
+
+test('order counts include open, queued and rolled-up orders once each', async () => {
+  const { staff, branchId, addBranch, createOrder, getReport } = await openSalesShop();
+  const at = '2027-03-01T08:00Z';
+  await createOrder({ at, branch: await addBranch() });
+  await createOrder({ at });
+  await getReport('2027-03-01');
+  for (const status of ['delivered', 'cancelled', 'new']) await createOrder({ at, status });
+
+  expect(await staff.call(api.orders.count, {})).toEqual({ new: 1, delivered: 3, cancelled: 1 });
+  expect(await staff.call(api.orders.count, { branchId })).toEqual({ new: 1, delivered: 2, cancelled: 1 });
+});

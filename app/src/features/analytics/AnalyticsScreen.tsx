@@ -65,7 +65,7 @@ function ReportDetails({ report, branchId }: { report: Report; branchId: string 
   }
   return (
     <>
-      <SalesChart report={report} />
+      {report.salesByDay.length > 1 && <SalesChart report={report} />}
       <Grid columnCount={isTablet ? 2 : 1} gap="xl">
         <TopProducts products={report.topProducts} branchId={branchId} />
         <Stack gap="xl">

@@ -8,7 +8,7 @@ export function getDefaultRange(today: string): DateRange {
 export function listPresets(today: string): (DateRange & { label: string })[] {
   const lastMonthEnd = addDays(getMonthStart(today), -1);
   return [
-    { label: 'Today', ...getRecentDays(today, 1) },
+    { label: 'Yesterday', ...getRecentDays(addDays(today, -1), 1) },
     { label: '7 days', ...getRecentDays(today, 7) },
     { label: '4 weeks', ...getDefaultRange(today) },
     { label: 'Last month', from: getMonthStart(lastMonthEnd), to: lastMonthEnd },

@@ -74,7 +74,7 @@ function listSteps(go: Go, storeCode: string): SetupStep[] {
     {
       key: 'hasProductInStock',
       title: 'Stock your shelves',
-      hint: 'Add a product and how many you have.',
+      hint: 'Add a product and its stock.',
       icon: Apple,
       onPress: () => go.toTab('Products'),
     },
@@ -88,7 +88,7 @@ function listSteps(go: Go, storeCode: string): SetupStep[] {
     {
       key: 'hasSlot',
       title: 'Add delivery slots',
-      hint: 'The times that customers can choose.',
+      hint: 'The times when you deliver.',
       icon: Clock,
       onPress: () => go.to('DeliverySlots'),
     },
