@@ -47,7 +47,7 @@ export function DispatchLayout({ map, footer, children, ...screenProps }: Dispat
 const portraitStyles = StyleSheet.create({
   panes: { flex: 1 },
   map: { flex: 2, paddingHorizontal: space.lg, paddingTop: space.sm },
-  list: { flex: 3 },
+  list: { flexGrow: 3, flexBasis: 0 },
   footer: { width: LIST_WIDTH, alignSelf: 'flex-end' },
 });
 
