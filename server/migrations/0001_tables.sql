@@ -295,6 +295,14 @@ CREATE TABLE "order_items" (
 	"price" bigint NOT NULL,
 	"qty" numeric(15, 3) NOT NULL,
 	"supplied_qty" numeric(15, 3) NOT NULL,
+	"picked_qty" numeric(15, 3),
+	"is_short" boolean DEFAULT false NOT NULL,
+	"write_offs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reduction_reason" text,
+	"allow_substitute" boolean DEFAULT true NOT NULL,
+	"picker_note" text DEFAULT '' NOT NULL,
+	"substitute_for_id" uuid,
+	"new_allergens" text[] DEFAULT '{}' NOT NULL,
 	"billed_qty" numeric(15, 3) NOT NULL,
 	"amount" bigint NOT NULL,
 	"max_amount" bigint NOT NULL,
@@ -303,7 +311,7 @@ CREATE TABLE "order_items" (
 	"total" bigint NOT NULL,
 	"components" jsonb NOT NULL,
 	CONSTRAINT "order_items_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
-	CONSTRAINT "order_items_qty" CHECK ("order_items"."qty" > 0)
+	CONSTRAINT "order_items_qty" CHECK ("order_items"."qty" > 0 and "order_items"."supplied_qty" >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
@@ -317,6 +325,10 @@ CREATE TABLE "orders" (
 	"customer_id" uuid NOT NULL,
 	"rider_id" uuid,
 	"rider_name" text,
+	"picker_id" uuid,
+	"picker_name" text,
+	"crate_number" integer,
+	"bag_count" integer,
 	"subtotal" bigint NOT NULL,
 	"fee" bigint NOT NULL,
 	"fee_tax_rate" numeric(6, 3) NOT NULL,
@@ -668,6 +680,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_zone" FOREIGN KEY ("store_id","zone_
 ALTER TABLE "orders" ADD CONSTRAINT "orders_slot" FOREIGN KEY ("store_id","slot_id") REFERENCES "public"."slots"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_customer" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_picker" FOREIGN KEY ("store_id","picker_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_method" FOREIGN KEY ("store_id","payment_method_id") REFERENCES "public"."payment_methods"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -715,9 +728,11 @@ CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "im
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_endpoint_index" ON "device_tokens" USING hash ("endpoint");--> statement-breakpoint
 CREATE INDEX "order_events_unnotified" ON "order_events" USING btree ("id") WHERE not "order_events"."notified";--> statement-breakpoint
+CREATE UNIQUE INDEX "order_items_substitute" ON "order_items" USING btree ("store_id","order_id","substitute_for_id") WHERE "order_items"."substitute_for_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_crate" ON "orders" USING btree ("store_id","picker_id","crate_number") WHERE "orders"."status" = 'preparing' and "orders"."crate_number" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--> statement-breakpoint
 CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unsettled" ON "orders" USING btree ("store_id","number") WHERE ("orders"."to_repay" > 0 and "orders"."payment_kind" <> 'wallet' or "orders"."due" > 0 and "orders"."status" = 'delivered');--> statement-breakpoint

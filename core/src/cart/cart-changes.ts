@@ -38,6 +38,11 @@ export function checkCartSize(previousItems: readonly CartItem[], nextItems: rea
   }
 }
 
+/** Merges field by field, so that a change of quantity keeps the item's preferences. */
 function mergeByProduct(items: readonly CartItem[], overrides: readonly CartItem[]): CartItem[] {
-  return [...new Map([...items, ...overrides].map((item) => [item.productId, item])).values()];
+  const itemsByProductId = new Map(items.map((item) => [item.productId, item]));
+  for (const override of overrides) {
+    itemsByProductId.set(override.productId, { ...itemsByProductId.get(override.productId), ...override });
+  }
+  return [...itemsByProductId.values()];
 }

@@ -13,7 +13,8 @@ export function normalizeBarcode(barcode: string): string {
   return candidates.find(isGtin)?.padStart(GTIN_LENGTH, '0') ?? barcode.trim().toUpperCase();
 }
 
-function isGtin(digits: string): boolean {
+/** Whether `digits` has the length and the check digit of an EAN or UPC barcode. */
+export function isGtin(digits: string): boolean {
   if (!/^\d{8,14}$/.test(digits)) return false;
   const weightedDigits = digits
     .padStart(GTIN_LENGTH, '0')

@@ -5,6 +5,7 @@ import { productQuantity } from '../catalog/product';
 import { endpoint } from '../endpoint';
 import { calendarDate, id, phoneNumber, requiredText, text } from '../fields';
 import { money } from '../money';
+import { itemPreferences } from '../orders/item-preferences';
 import { order } from '../orders/order';
 import { MEMBERS } from '../team/roles';
 
@@ -19,7 +20,7 @@ export const checkoutApi = {
     idempotent: true,
     input: point.extend({
       items: z
-        .array(productQuantity)
+        .array(productQuantity.extend(itemPreferences.partial().shape))
         .min(1, 'Your cart is empty.')
         .max(MAX_ORDER_LINES, `An order holds at most ${MAX_ORDER_LINES} products.`),
       slotId: id,

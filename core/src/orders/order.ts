@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ALLERGENS } from '../catalog/allergens';
 import { categoryIcon } from '../catalog/category';
 import { calendarDate, id, instant, timeOfDay } from '../fields';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '../payments/payment-state';
@@ -49,6 +50,18 @@ const orderItem = z.object({
   qty: z.number(),
   /** Equals `qty`, the quantity ordered, until picking or a refusal changes it. */
   suppliedQty: z.number(),
+  /** What the picker found or weighed. Null until then, and for an item that was advanced as ordered. */
+  pickedQty: z.number().nullable(),
+  /** Whether the shelf had too little. A weight that is merely below `qty` is not short. */
+  isShort: z.boolean(),
+  /** Why `suppliedQty` was reduced after picking. */
+  reductionReason: z.string().nullable(),
+  allowSubstitute: z.boolean(),
+  pickerNote: z.string(),
+  /** For a substitute, the id of the item that it replaces. Its `qty` is then the quantity picked. */
+  substituteForId: id.nullable(),
+  /** For a substitute, its allergens that the replaced item does not have. */
+  newAllergens: z.array(z.enum(ALLERGENS)),
   amount: z.int(),
   maxAmount: z.int(),
   taxRate: z.number(),
@@ -84,6 +97,12 @@ export const order = orderSummary.extend({
   /** The age that the recipient must prove at the handover. Null if no rule asked for an age check. */
   minimumAge: z.int().nullable(),
   riderName: z.string().nullable(),
+  /** The current or last picker. Only staff are sent `pickerId` and `pickerName`. */
+  pickerId: id.nullable(),
+  pickerName: z.string().nullable(),
+  /** The order's crate in its picker's walk. Packing and releasing the order reset it to null. */
+  crateNumber: z.int().nullable(),
+  bagCount: z.int().nullable(),
   cancelReason: z.string().nullable(),
   // A rider stops being sent the rest once the order is over.
   contactName: z.string().nullable(),
@@ -95,7 +114,7 @@ export const order = orderSummary.extend({
 });
 export type Order = z.output<typeof order>;
 
-export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned', 'payment'] as const;
+export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned', 'payment', 'picking'] as const;
 
 export const timelineEntry = z.object({
   id,

@@ -3,6 +3,7 @@ import { STATUS_LABELS } from '@grocer/core/orders/status';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { RowGroup, Section } from '../../ui/Card';
@@ -50,6 +51,7 @@ function describeEntry({ kind, status, note }: TimelineEntry): {
   if (kind === 'assigned') return { title: `Given to ${note}`, icon: Bike };
   if (kind === 'unassigned') return { title: `No longer with ${note}`, icon: Bike };
   if (kind === 'payment') return { title: note, icon: Banknote };
+  if (kind === 'picking') return { title: note, icon: ShoppingBasket };
   const label = status === 'new' ? 'Placed' : STATUS_LABELS[status];
   return { title: note ? `${label}: ${note}` : label, ...STATUS_LOOKS[status] };
 }

@@ -1,4 +1,5 @@
 import type { Order } from '@grocer/core/orders/order';
+import { getOrderedItems } from '@grocer/core/orders/supply';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
@@ -17,7 +18,7 @@ export function OrderAgainButton({
     const cart = cartStore.getState();
     // The larger quantity wins instead of the sum, so that a second tap changes nothing.
     cart.applyChanges(
-      order.items.map(({ productId, name, qty }) => ({
+      getOrderedItems(order.items).map(({ productId, name, qty }) => ({
         productId,
         name,
         qty: Math.max(qty, getCartQuantity(cart, productId)),

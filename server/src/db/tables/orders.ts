@@ -1,7 +1,10 @@
+import { ALLERGENS } from '@grocer/core/catalog/allergens';
 import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
+import { DEFAULT_ITEM_PREFERENCES } from '@grocer/core/orders/item-preferences';
 import { type OrderItem, TIMELINE_KINDS } from '@grocer/core/orders/order';
 import { ORDER_STATUSES } from '@grocer/core/orders/status';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
+import type { WriteOff } from '@grocer/core/picking/pick-stock';
 import { type SQL, sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
@@ -17,6 +20,7 @@ import {
   primaryKey,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, isOneOf, moneyColumn, percentColumn, quantityColumn } from '../columns';
@@ -44,6 +48,10 @@ export const orders = pgTable(
     customerId: uuid().notNull(),
     riderId: uuid(),
     riderName: text(),
+    pickerId: uuid(),
+    pickerName: text(),
+    crateNumber: integer(),
+    bagCount: integer(),
     subtotal: moneyColumn().notNull(),
     fee: moneyColumn().notNull(),
     feeTaxRate: percentColumn().notNull(),
@@ -109,6 +117,11 @@ export const orders = pgTable(
       foreignColumns: [memberships.storeId, memberships.userId],
     }),
     foreignKey({
+      name: 'orders_picker',
+      columns: [t.storeId, t.pickerId],
+      foreignColumns: [memberships.storeId, memberships.userId],
+    }),
+    foreignKey({
       name: 'orders_payment_method',
       columns: [t.storeId, t.paymentMethodId],
       foreignColumns: [paymentMethods.storeId, paymentMethods.id],
@@ -118,6 +131,9 @@ export const orders = pgTable(
     index('orders_by_rider')
       .on(t.storeId, t.riderId, t.number)
       .where(sql`${t.riderId} is not null`),
+    uniqueIndex('orders_crate')
+      .on(t.storeId, t.pickerId, t.crateNumber)
+      .where(sql`${t.status} = 'preparing' and ${t.crateNumber} is not null`),
     index('orders_by_day').on(t.storeId, t.slotDate),
     index('orders_by_delivery')
       .on(t.storeId, t.deliveredAt)
@@ -151,6 +167,15 @@ export const orderItems = pgTable(
     price: moneyColumn().notNull(),
     qty: quantityColumn().notNull(),
     suppliedQty: quantityColumn().notNull(),
+    pickedQty: quantityColumn(),
+    isShort: boolean().notNull().default(false),
+    /** The stock that this item's pick wrote off, kept so that a corrected pick can reverse it. */
+    writeOffs: jsonb().$type<WriteOff[]>().notNull().default([]),
+    reductionReason: text(),
+    allowSubstitute: boolean().notNull().default(DEFAULT_ITEM_PREFERENCES.allowSubstitute),
+    pickerNote: text().notNull().default(DEFAULT_ITEM_PREFERENCES.pickerNote),
+    substituteForId: uuid(),
+    newAllergens: text({ enum: ALLERGENS }).array().notNull().default([]),
     /** The `suppliedQty` that `amount` was priced at. The two differ only once the bill is final. */
     billedQty: quantityColumn().notNull(),
     amount: moneyColumn().notNull(),
@@ -172,7 +197,10 @@ export const orderItems = pgTable(
       columns: [t.storeId, t.productId],
       foreignColumns: [products.storeId, products.id],
     }),
-    check('order_items_qty', sql`${t.qty} > 0`),
+    uniqueIndex('order_items_substitute')
+      .on(t.storeId, t.orderId, t.substituteForId)
+      .where(sql`${t.substituteForId} is not null`),
+    check('order_items_qty', sql`${t.qty} > 0 and ${t.suppliedQty} >= 0`),
   ],
 );
 export type OrderItemRow = typeof orderItems.$inferSelect;

@@ -52,9 +52,10 @@ export async function applyRollupChanges(
         revenue = existing.revenue + excluded.revenue, refunded = existing.refunded + excluded.refunded
     ), product_sales as (
       insert into ${productRollups} as existing (store_id, product_id, period, date, branch_id, qty, amount)
-      select "storeId", item.product_id, period, start, "branchId", sum(item.billed_qty), sum(item.total)
+      select "storeId", item.product_id, period, start, "branchId", sum(item.supplied_qty),
+        sum(round(item.total * item.supplied_qty / greatest(item.billed_qty, item.supplied_qty)))
       from delivery_period join ${orderItems} item on (item.store_id, item.order_id) = ("storeId", "orderId")
-      where item.billed_qty > 0 group by 1, 2, 3, 4, 5
+      where item.supplied_qty > 0 group by 1, 2, 3, 4, 5
       on conflict (store_id, product_id, period, date, branch_id) do update
       set qty = existing.qty + excluded.qty, amount = existing.amount + excluded.amount
     ), customer_orders as (

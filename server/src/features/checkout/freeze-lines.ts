@@ -1,5 +1,6 @@
 import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { PriceableLine } from '@grocer/core/checkout/price-order';
+import type { ItemPreferences } from '@grocer/core/orders/item-preferences';
 import type { OrderItem } from '@grocer/core/orders/order';
 import { refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
@@ -11,6 +12,7 @@ import type { Tx } from '../../db/transact';
 import { selectProducts } from '../catalog/select-products';
 
 export type FrozenLine = PriceableLine &
+  Partial<ItemPreferences> &
   Pick<OrderItem, 'productId' | 'name' | 'unit' | 'image' | 'categoryIcon' | 'components'>;
 
 const lockProducts = prepared((db) =>
@@ -23,11 +25,12 @@ const lockProducts = prepared((db) =>
 export async function freezeLines(
   tx: Tx,
   branch: { storeId: string; branchId: string },
-  items: ProductQuantity[],
+  items: (ProductQuantity & Partial<ItemPreferences>)[],
 ): Promise<FrozenLine[]> {
   const quantities = sumByProduct(items);
   const locked = await lockProducts(tx, { ...branch, productIds: [...quantities.keys()] });
   const byId = new Map(locked.map((product) => [product.id, product]));
+  const itemsByProductId = new Map(items.map((item) => [item.productId, item]));
 
   return [...quantities].map(([productId, qty]) => {
     const product = byId.get(productId);
@@ -40,6 +43,7 @@ export async function freezeLines(
     const components = bundleItems.map(
       ({ stock: _stock, stockVersion: _version, ...component }) => component,
     );
+    const { allowSubstitute, pickerNote } = itemsByProductId.get(productId) ?? {};
     return {
       productId,
       name,
@@ -50,6 +54,8 @@ export async function freezeLines(
       taxRate,
       qty,
       components,
+      allowSubstitute,
+      pickerNote,
       image: images[0] ?? null,
     };
   });

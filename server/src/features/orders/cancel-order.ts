@@ -2,15 +2,15 @@ import type { Input } from '@grocer/core/endpoint';
 import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
 import { isCancellable, STATUS_LABELS } from '@grocer/core/orders/status';
+import { getSuppliedDemand } from '@grocer/core/orders/supply';
 import { Refusal } from '@grocer/core/refusal';
-import { stockDemand } from '@grocer/core/stock/demand';
 import { isStaff } from '@grocer/core/team/roles';
 import type { Actor, Member, MemberContext } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { returnPayment } from '../billing/refund-lines';
 import { releaseSlot } from '../delivery/book-slot';
-import { moveStock } from '../stock/move-stock';
+import { moveOrderStock } from './change-items';
 import { lockOrder } from './find-order';
 import { listItems, presentOrder } from './present-order';
 import { changeOrder } from './record-change';
@@ -33,15 +33,8 @@ export async function cancelLockedOrder(
   reason: string,
 ): Promise<OrderRow> {
   const cancelled = await returnPayment(tx, actor, { ...order, status: 'cancelled' }, reason);
-  await moveStock(tx, {
-    storeId: order.storeId,
-    branchId: order.branchId,
-    deltas: stockDemand(await listItems(tx, order.storeId, [order.id])),
-    reason: 'cancel',
-    orderId: order.id,
-    userId: actor.userId,
-    at: actor.clock.now(),
-  });
+  const deltas = getSuppliedDemand(await listItems(tx, order.storeId, [order.id]));
+  await moveOrderStock(tx, actor, order, { deltas, reason: 'cancel' });
   await releaseSlot(tx, order);
   return changeOrder(tx, actor, order, {
     kind: 'status',

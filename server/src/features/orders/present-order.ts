@@ -1,4 +1,5 @@
 import { type Order, type OrderItem, type OrderSummary, orderSummary } from '@grocer/core/orders/order';
+import { isStaff } from '@grocer/core/team/roles';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Member } from '../../context';
 import type { Db } from '../../db/connect';
@@ -14,6 +15,8 @@ const NO_CONTACT_DETAILS = {
   lat: null,
   lng: null,
 };
+
+const NO_PICKER_DETAILS = { pickerId: null, pickerName: null };
 
 const selectItems = prepared((db) =>
   db
@@ -41,6 +44,7 @@ export function orderAsSeenBy(member: Member, row: OrderRow, items: OrderItem[])
     ...row,
     ...instantsOf(row),
     ...(seesContactDetails(member, row) ? {} : NO_CONTACT_DETAILS),
+    ...(isStaff(member.role) ? {} : NO_PICKER_DETAILS),
     items,
   };
 }

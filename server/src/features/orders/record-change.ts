@@ -13,8 +13,8 @@ import { orderAudience } from './visibility';
 
 interface OrderChange {
   set: Partial<OrderRow>;
-  /** What the timeline says of it. */
-  kind: TimelineEntry['kind'];
+  /** The kind of its timeline entry. Null adds no entry. */
+  kind: TimelineEntry['kind'] | null;
   note?: string;
 }
 
@@ -68,5 +68,6 @@ async function addToTimeline(
   { storeId, id: orderId, status }: OrderRow,
   { kind, note }: Omit<OrderChange, 'set'>,
 ): Promise<void> {
+  if (kind === null) return;
   await insertEvents(tx, [{ storeId, orderId, kind, status, note, userId, at: clock.now() }]);
 }

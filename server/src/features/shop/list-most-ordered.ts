@@ -1,6 +1,6 @@
 import type { Input } from '@grocer/core/endpoint';
 import type { ProductIdList, shopApi } from '@grocer/core/shop/api';
-import { and, count, desc, eq, max, ne } from 'drizzle-orm';
+import { and, count, desc, eq, gt, max, ne } from 'drizzle-orm';
 import type { MemberContext, PublicContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { orderItems, orders } from '../../db/tables/orders';
@@ -46,6 +46,7 @@ async function listMostOrdered(
     .select({ productId: orderItems.productId })
     .from(recentOrders)
     .innerJoin(orderItems, and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, recentOrders.id)))
+    .where(gt(orderItems.suppliedQty, 0))
     .groupBy(orderItems.productId)
     .orderBy(desc(count()), desc(max(recentOrders.number)), orderItems.productId)
     .limit(productLimit);

@@ -1,6 +1,6 @@
+import { getSuppliedDemand } from '@grocer/core/orders/supply';
 import type { Quantity } from '@grocer/core/quantity';
-import { stockDemand } from '@grocer/core/stock/demand';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { orderItems, orders } from '../../db/tables/orders';
 import type { BranchKey } from './move-stock';
@@ -12,7 +12,11 @@ export async function getUnpickedDemand(
   productIds: readonly string[],
 ): Promise<Map<string, Quantity>> {
   const lines = await db
-    .select({ productId: orderItems.productId, qty: orderItems.qty, components: orderItems.components })
+    .select({
+      productId: orderItems.productId,
+      suppliedQty: orderItems.suppliedQty,
+      components: orderItems.components,
+    })
     .from(orders)
     .innerJoin(orderItems, and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, orders.id)))
     .where(
@@ -20,9 +24,10 @@ export async function getUnpickedDemand(
         eq(orders.storeId, storeId),
         eq(orders.branchId, branchId),
         inArray(orders.status, ['new', 'preparing']),
+        isNull(orderItems.pickedQty),
         or(inArray(orderItems.productId, productIds), sql`${orderItems.components} <> '[]'`),
       ),
     );
-  const demand = stockDemand(lines);
+  const demand = getSuppliedDemand(lines);
   return new Map(productIds.map((productId) => [productId, demand.get(productId) ?? 0]));
 }
