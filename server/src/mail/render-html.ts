@@ -52,7 +52,7 @@ function renderBrand({ name, logoUrl }: MailBrand): Html {
       src="${logoUrl}"
       alt=""
       height="40"
-      style="margin-right:8px;border-radius:10px;background:#ffffff;vertical-align:middle"
+      style="margin-right:8px;border:2px solid #ffffff;border-radius:10px;background:#ffffff;vertical-align:middle"
     />`;
   return html`${logo} <strong style="font-size:20px;vertical-align:middle">${name}</strong>`;
 }

@@ -1,84 +1,80 @@
-import { ROLE_LABELS } from '@grocer/core/team/roles';
-import { type NavigationProp, type ParamListBase, useNavigation, useRoute } from '@react-navigation/native';
-import LogOut from 'lucide-react-native/icons/log-out';
-import User from 'lucide-react-native/icons/user';
+import { isStaff, ROLE_LABELS } from '@grocer/core/team/roles';
+import { useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useAccount, useStore } from '../../data/current-store';
+import { useStore } from '../../data/current-store';
 import { useDestinations } from '../../navigation/destinations';
-import { MENU_SECTIONS } from '../../navigation/routes';
-import { RowGroup, Section } from '../../ui/Card';
-import { ConfirmButton } from '../../ui/Confirm';
-import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { useSignOut } from '../auth/queries';
+import { SearchBox } from '../../ui/SearchBox';
+import { Row, Stack } from '../../ui/Stack';
+import { useIsTablet } from '../../ui/theme';
 import { PushToggle } from '../notices/PushToggle';
 import { Invitations } from '../stores/Invitations';
 import { StoreList } from '../stores/StoreList';
-import { NameSheet } from './NameSheet';
+import { StoreLogo } from '../stores/StoreLogo';
+import { MenuSections } from './MenuSections';
 import { OtherWorkspaces } from './OtherWorkspaces';
+import { ProfileRow } from './ProfileRow';
+import { SignOutButton } from './SignOutButton';
 
-/** The last tab of each workspace: the screens that have no tab, and the person's own account. */
+const MIN_ENTRIES_FOR_SEARCH = 12;
+
+/** The last tab of each workspace: the screens that have no tab, and the user's account. */
 export function MenuScreen(): ReactElement {
-  const { account } = useAccount();
   const { store, role } = useStore();
   const { tabs, screens } = useDestinations();
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const route = useRoute();
-  const signOut = useSignOut();
-  const [renaming, setRenaming] = useState(false);
+  const isTablet = useIsTablet();
+  const [searchText, setSearchText] = useState('');
   const { title = '', workspace } = tabs.find((tab) => tab.name === route.name) ?? {};
+  const menuScreens = screens.filter(({ menu }) => menu && menu.workspace === workspace);
+  const isTwoColumn = isTablet && menuScreens.length > 0;
+  const membership = `${ROLE_LABELS[role]} at ${store.name}`;
 
-  function rowsOf(section: string): ReactElement[] {
-    return screens.flatMap(({ name, title: label, menu }) =>
-      menu && menu.workspace === workspace && menu.section === section ? (
-        <ListRow
-          key={name}
-          title={label}
-          subtitle={menu.hint}
-          leading={<IconTile icon={menu.icon} />}
-          onPress={() => navigation.navigate<string>(name)}
-        />
-      ) : (
-        []
-      ),
-    );
-  }
+  const menuSections = <MenuSections screens={menuScreens} searchText={searchText} />;
+  const profileSections = (
+    <>
+      <Invitations />
+      <ProfileRow />
+      <OtherWorkspaces current={workspace} />
+    </>
+  );
+  const sessionSections = (
+    <>
+      <PushToggle />
+      <StoreList />
+      <SignOutButton />
+    </>
+  );
 
   return (
-    <Screen title={title} subtitle={`${ROLE_LABELS[role]} at ${store.name}`}>
-      <Invitations />
-      <RowGroup>
-        <ListRow
-          title={account.name}
-          subtitle={account.email}
-          leading={<IconTile icon={User} />}
-          onPress={() => setRenaming(true)}
-        />
-      </RowGroup>
-      {MENU_SECTIONS.map((section) => {
-        const rows = rowsOf(section);
-        return (
-          rows.length > 0 && (
-            <Section key={section} title={section}>
-              <RowGroup>{rows}</RowGroup>
-            </Section>
-          )
-        );
-      })}
-      <PushToggle />
-      <OtherWorkspaces current={workspace} />
-      <StoreList />
-      <ConfirmButton
-        label="Sign out"
-        icon={LogOut}
-        kind="secondary"
-        writes={false}
-        question="Sign out?"
-        consequence="Everything saved on this device for offline use is removed."
-        onPress={signOut}
-      />
-      {renaming && <NameSheet onClose={() => setRenaming(false)} />}
+    <Screen
+      title={title}
+      subtitle={isStaff(role) ? `${membership} · Code ${store.code}` : membership}
+      actions={<StoreLogo store={store} />}
+      width={isTwoColumn ? 'page' : 'form'}
+      toolbar={
+        menuScreens.length >= MIN_ENTRIES_FOR_SEARCH && (
+          <SearchBox label="Find a setting or task" onSearch={setSearchText} delayMs={0} />
+        )
+      }
+    >
+      {isTwoColumn ? (
+        <Row gap="xl" align="flex-start">
+          <Stack fill gap="xl">
+            {menuSections}
+          </Stack>
+          <Stack fill gap="xl">
+            {profileSections}
+            {sessionSections}
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {!searchText && profileSections}
+          {menuSections}
+          {!searchText && sessionSections}
+        </>
+      )}
     </Screen>
   );
 }

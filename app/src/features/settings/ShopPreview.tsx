@@ -1,10 +1,5 @@
-import { CATEGORY_ICONS, type CategoryIcon } from '@grocer/core/catalog/category';
-import {
-  HOME_SECTION_LABELS,
-  HOME_SECTIONS,
-  type HomeSection,
-  type Layout,
-} from '@grocer/core/stores/layout';
+import type { CategoryIcon } from '@grocer/core/catalog/category';
+import { HOME_SECTION_LABELS, type HomeSection, type Layout } from '@grocer/core/stores/layout';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -16,7 +11,13 @@ import { radius, space } from '../../ui/tokens';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { type StoreBrand, StoreLogo } from '../stores/StoreLogo';
 
-const TILES_PER_ROW = 4;
+const DEFAULT_ICONS: CategoryIcon[] = ['dairy', 'bakery', 'eggs', 'coffee'];
+const SECTION_ICONS: Partial<Record<HomeSection, CategoryIcon[]>> = {
+  categories: ['fruit', 'dairy', 'pantry', 'household'],
+  fresh: ['vegetables', 'fruit', 'fish', 'flowers'],
+  bundles: ['basket', 'gifts', 'vegetables', 'wine'],
+  newest: ['snacks', 'drinks', 'frozen', 'sweets'],
+};
 
 /** A schematic of the shop's home screen, drawn from values that may not be saved yet. */
 export function ShopPreview({ brand, layout }: { brand: StoreBrand; layout: Layout }): ReactElement {
@@ -58,7 +59,7 @@ function SectionContent({
   productView,
 }: { section: HomeSection } & Pick<Layout, 'productView'>): ReactElement {
   const hasProducts = section !== 'categories';
-  const icons = getSampleIcons(section);
+  const icons = SECTION_ICONS[section] ?? DEFAULT_ICONS;
 
   if (hasProducts && productView === 'list') {
     return (
@@ -96,12 +97,6 @@ function ProductCaption(): ReactElement {
       </View>
     </Row>
   );
-}
-
-/** Each section gets different icons, so that it is recognizable when it moves. */
-function getSampleIcons(section: HomeSection): CategoryIcon[] {
-  const startIndex = (HOME_SECTIONS.indexOf(section) * 2) % (CATEGORY_ICONS.length - TILES_PER_ROW);
-  return CATEGORY_ICONS.slice(startIndex, startIndex + TILES_PER_ROW);
 }
 
 const useStyles = themedStyles((theme) => ({

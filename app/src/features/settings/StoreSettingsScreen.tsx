@@ -36,7 +36,7 @@ export function StoreSettingsScreen(): ReactElement {
             form={form}
             name="contactEmail"
             label="Email"
-            hint="Customers see both. Replies to your emails come here."
+            hint="Customers see both, and reply to this email."
           />
         </Card>
       </Section>

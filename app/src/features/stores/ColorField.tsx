@@ -12,7 +12,7 @@ import { TextField } from '../../ui/form/TextField';
 import { type FieldProps, useField } from '../../ui/form/use-field';
 import { useForm } from '../../ui/form/use-form';
 import { Row } from '../../ui/Stack';
-import { themeFor } from '../../ui/theme';
+import { themeFor, useTheme } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
@@ -47,6 +47,7 @@ export function ColorField<Values extends FieldValues>({
   hint,
 }: FieldProps<Values>): ReactElement {
   const { value, onChange, error } = useField(form, name);
+  const { outline } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPreset = PRESETS.some((preset) => preset.value === value);
   const options = isPreset ? PRESETS : [...PRESETS, { value, label: 'Your own colour' }];
@@ -61,7 +62,7 @@ export function ColorField<Values extends FieldValues>({
             aria-label={option.label}
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            style={[styles.swatch, { backgroundColor: option.value }]}
+            style={[styles.swatch, { backgroundColor: option.value, borderColor: outline }]}
           >
             {option.value === value && <Check size={22} color={themeFor(value, false).onPrimary} />}
           </Touchable>
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
     width: size.target,
     height: size.target,
     borderRadius: size.target / 2,
+    borderWidth: StyleSheet.hairlineWidth,
     alignItems: 'center',
     justifyContent: 'center',
   },

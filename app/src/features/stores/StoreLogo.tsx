@@ -1,4 +1,5 @@
 import type { Store } from '@grocer/core/stores/api';
+import StoreIcon from 'lucide-react-native/icons/store';
 import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePorts } from '../../ports/ports';
@@ -22,15 +23,20 @@ export function StoreLogo({ store, size = 40, localUri }: StoreLogoProps): React
   const [failedUri, setFailedUri] = useState<string>();
   const uri = localUri ?? (store.logoUrl && `${serverUrl}${store.logoUrl}?size=small`);
   const [initial] = store.name.trim().toUpperCase();
+  const fallback = initial ? (
+    <Text size={size >= 56 ? 'display' : 'title'} color={onPrimary} allowFontScaling={false}>
+      {initial}
+    </Text>
+  ) : (
+    <StoreIcon size={size / 2} color={onPrimary} />
+  );
 
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor: primary }]}>
       {uri && uri !== failedUri ? (
         <Image source={{ uri }} resizeMode="contain" onError={() => setFailedUri(uri)} style={styles.image} />
       ) : (
-        <Text size={size >= 56 ? 'display' : 'title'} color={onPrimary} allowFontScaling={false}>
-          {initial}
-        </Text>
+        fallback
       )}
     </View>
   );
