@@ -320,9 +320,10 @@ CREATE TABLE "orders" (
 	"number" integer NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"status" text DEFAULT 'new' NOT NULL,
+	"fulfilment" text DEFAULT 'delivery' NOT NULL,
 	"branch_id" uuid NOT NULL,
-	"zone_id" uuid NOT NULL,
-	"customer_id" uuid NOT NULL,
+	"zone_id" uuid,
+	"customer_id" uuid,
 	"rider_id" uuid,
 	"rider_name" text,
 	"picker_id" uuid,
@@ -356,10 +357,10 @@ CREATE TABLE "orders" (
 	"slot_ends_at" timestamp (3) with time zone NOT NULL,
 	"contact_name" text NOT NULL,
 	"phone" text NOT NULL,
-	"address" text NOT NULL,
+	"address" text,
 	"door_note" text DEFAULT '' NOT NULL,
-	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
 	"minimum_age" integer,
 	"cancel_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -367,6 +368,11 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "orders_number" UNIQUE("store_id","number"),
 	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('new', 'preparing', 'ready', 'out', 'delivered', 'cancelled')),
+	CONSTRAINT "orders_destination" CHECK (case "orders"."fulfilment"
+        when 'delivery' then num_nulls("orders"."zone_id", "orders"."address", "orders"."lat", "orders"."lng") = 0
+        when 'collection' then num_nonnulls("orders"."zone_id", "orders"."address", "orders"."lat", "orders"."lng", "orders"."rider_id") = 0
+        else false end),
+	CONSTRAINT "orders_account" CHECK ("orders"."customer_id" is not null or "orders"."payment_kind" in ('cod', 'custom')),
 	CONSTRAINT "orders_payment_state" CHECK ("orders"."payment_state" in ('pending', 'paid', 'cod_due', 'collected', 'refunded', 'failed')),
 	CONSTRAINT "orders_total" CHECK ("orders"."total" = "orders"."subtotal" + "orders"."fee" + case when "orders"."prices_include_tax" then 0 else "orders"."tax" end),
 	CONSTRAINT "orders_max_total" CHECK ("orders"."total" <= "orders"."max_total"),
@@ -545,6 +551,7 @@ CREATE TABLE "branches" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"open" boolean DEFAULT true NOT NULL,
+	"offers_collection" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "branches_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint

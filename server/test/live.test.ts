@@ -55,7 +55,7 @@ test('the rider is told of an assignment, and the customer of each status', asyn
   await expect.poll(() => rider.messages).toContainEqual({ type: 'assigned', orderId, number });
   await expect
     .poll(() => customer.messages)
-    .toContainEqual({ type: 'order_status', orderId, number, status: 'preparing' });
+    .toContainEqual({ type: 'order_status', orderId, number, status: 'preparing', fulfilment: 'delivery' });
 });
 
 test('an order placed through one server arrives through another', async () => {

@@ -1,19 +1,12 @@
 import { z } from 'zod';
 import { place } from '../addresses/point';
-import { checkoutApi } from '../checkout/api';
+import { deliveryAddress } from '../checkout/order-details';
 import { endpoint, nothing } from '../endpoint';
 import { id } from '../fields';
 import { pageOf } from '../page';
 import { MEMBERS } from '../team/roles';
 
 export const MAX_SAVED_ADDRESSES = 20;
-
-const addressFields = checkoutApi.placeOrder.input.pick({
-  address: true,
-  lat: true,
-  lng: true,
-  doorNote: true,
-});
 
 const savedAddress = place.extend({ id, doorNote: z.string() });
 export type SavedAddress = z.output<typeof savedAddress>;
@@ -32,7 +25,7 @@ export const addressBookApi = {
     method: 'POST',
     path: '/stores/:storeId/saved-addresses',
     access: MEMBERS,
-    input: addressFields,
+    input: deliveryAddress,
     output: savedAddress,
   }),
   update: endpoint({
@@ -40,7 +33,7 @@ export const addressBookApi = {
     method: 'PUT',
     path: '/stores/:storeId/saved-addresses/:addressId',
     access: MEMBERS,
-    input: addressFields,
+    input: deliveryAddress,
     output: savedAddress,
   }),
   delete: endpoint({

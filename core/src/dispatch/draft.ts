@@ -9,6 +9,7 @@ export const dispatchOrder = orderSummary
     id: true,
     number: true,
     status: true,
+    fulfilment: true,
     branchId: true,
     riderId: true,
     slotId: true,

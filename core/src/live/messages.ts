@@ -1,5 +1,5 @@
 import type { OrderSummary } from '../orders/order';
-import type { OrderStatus } from '../orders/status';
+import type { OrderProgress } from '../orders/status';
 import type { RiderLocation } from '../tracking/location';
 
 export interface StockLevel {
@@ -41,7 +41,7 @@ export type Topic =
   | 'assignments';
 
 export type Notice =
-  | { type: 'order_status'; orderId: string; number: number; status: OrderStatus }
+  | ({ type: 'order_status'; orderId: string; number: number } & OrderProgress)
   | { type: 'assigned'; orderId: string; number: number };
 
 export type LiveMessage =

@@ -18,9 +18,16 @@ const STATUS_PHRASES: Record<OrderStatus, string> = {
   cancelled: 'was cancelled',
 };
 
+const COLLECTION_PHRASES: Record<OrderStatus, string> = {
+  ...STATUS_PHRASES,
+  ready: 'is ready to collect',
+  delivered: 'has been collected',
+};
+
 export function formatNotice(notice: Notice): string {
-  const phrase = notice.type === 'assigned' ? 'is yours to deliver' : STATUS_PHRASES[notice.status];
-  return `Order #${notice.number} ${phrase}`;
+  if (notice.type === 'assigned') return `Order #${notice.number} is yours to deliver`;
+  const phrases = notice.fulfilment === 'collection' ? COLLECTION_PHRASES : STATUS_PHRASES;
+  return `Order #${notice.number} ${phrases[notice.status]}`;
 }
 
 /** A link that switches to the order's store and opens the order screen for the user's role. */

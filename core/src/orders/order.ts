@@ -3,6 +3,7 @@ import { ALLERGENS } from '../catalog/allergens';
 import { categoryIcon } from '../catalog/category';
 import { calendarDate, id, instant, timeOfDay } from '../fields';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '../payments/payment-state';
+import { FULFILMENTS } from './fulfilment';
 import { ORDER_STATUSES } from './status';
 
 export const orderStatus = z.enum(ORDER_STATUSES);
@@ -14,8 +15,10 @@ export const orderSummary = z.object({
   /** Rises with each change, so that an older copy never replaces a newer one. */
   version: z.int(),
   status: orderStatus,
+  fulfilment: z.enum(FULFILMENTS),
   branchId: id,
-  customerId: id,
+  /** Null for an order that staff took by phone. */
+  customerId: id.nullable(),
   riderId: id.nullable(),
   paymentKind: z.enum(PAYMENT_KINDS),
   paymentState: z.enum(PAYMENT_STATES),
@@ -79,7 +82,7 @@ export type OrderItem = z.output<typeof orderItem>;
 
 export const order = orderSummary.extend({
   items: z.array(orderItem),
-  zoneId: id,
+  zoneId: id.nullable(),
   paymentMethodId: id,
   paymentLabel: z.string(),
   pricesIncludeTax: z.boolean(),
@@ -104,7 +107,7 @@ export const order = orderSummary.extend({
   crateNumber: z.int().nullable(),
   bagCount: z.int().nullable(),
   cancelReason: z.string().nullable(),
-  // A rider stops being sent the rest once the order is over.
+  // A rider stops being sent the rest once the order is over. An order for collection has no address.
   contactName: z.string().nullable(),
   phone: z.string().nullable(),
   address: z.string().nullable(),
@@ -114,7 +117,7 @@ export const order = orderSummary.extend({
 });
 export type Order = z.output<typeof order>;
 
-export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned', 'payment', 'picking'] as const;
+export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned', 'payment', 'picking', 'amended'] as const;
 
 export const timelineEntry = z.object({
   id,

@@ -1,3 +1,5 @@
+import type { Fulfilment } from './fulfilment';
+
 export const ORDER_STATUSES = ['new', 'preparing', 'ready', 'out', 'delivered', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
@@ -9,6 +11,25 @@ export const STATUS_LABELS: Record<OrderStatus, string> = {
   delivered: 'Delivered',
   cancelled: 'Cancelled',
 };
+
+const COLLECTION_STATUS_LABELS: Record<OrderStatus, string> = {
+  ...STATUS_LABELS,
+  ready: 'Ready to collect',
+  delivered: 'Collected',
+};
+
+export interface OrderProgress {
+  status: OrderStatus;
+  fulfilment: Fulfilment;
+}
+
+export function getStatusLabel({ status, fulfilment }: OrderProgress): string {
+  return fulfilment === 'collection' ? COLLECTION_STATUS_LABELS[status] : STATUS_LABELS[status];
+}
+
+export function isAwaitingCollection({ status, fulfilment }: OrderProgress): boolean {
+  return fulfilment === 'collection' && status === 'ready';
+}
 
 const STEPS = {
   new: { next: 'preparing', cancellable: true },
@@ -25,8 +46,13 @@ export interface Workflow {
   workflowSkipReady: boolean;
 }
 
-export function nextStatus(status: OrderStatus, workflow: Workflow): ForwardStatus | null {
+/** A collection skips `out`. It never skips `ready`, which is what tells the customer to come. */
+export function getNextStatus(
+  { status, fulfilment }: OrderProgress,
+  workflow: Workflow,
+): ForwardStatus | null {
   const { next } = STEPS[status];
+  if (fulfilment === 'collection') return next === 'out' ? STEPS.out.next : next;
   return next === 'ready' && workflow.workflowSkipReady ? STEPS.ready.next : next;
 }
 
@@ -44,12 +70,12 @@ export function isPicked(status: OrderStatus): boolean {
   return status !== 'new' && status !== 'preparing';
 }
 
-/** Still in the shop when its slot has begun, or still on the road when the slot is over. */
+/** The deadline is `slotEndsAt` for an order that is out or awaiting collection, and otherwise `slotStartsAt`. */
 export function isLate(
-  order: { status: OrderStatus; slotStartsAt: string; slotEndsAt: string },
+  order: OrderProgress & { slotStartsAt: string; slotEndsAt: string },
   now: Date,
 ): boolean {
-  return (
-    isOpen(order.status) && now > new Date(order.status === 'out' ? order.slotEndsAt : order.slotStartsAt)
-  );
+  const deadline =
+    order.status === 'out' || isAwaitingCollection(order) ? order.slotEndsAt : order.slotStartsAt;
+  return isOpen(order.status) && now > new Date(deadline);
 }

@@ -10,7 +10,9 @@ import { branchFields, brandColor, policies, storeSettings } from './store';
 
 export const STORE_CODE_LENGTH = 6;
 
-const branch = point.extend({ id, name: z.string(), address: z.string(), open: z.boolean() });
+const branchOptions = z.object({ open: z.boolean(), offersCollection: z.boolean() });
+
+const branch = point.extend({ id, name: z.string(), address: z.string(), ...branchOptions.shape });
 export type Branch = z.output<typeof branch>;
 
 export const store = z.object({
@@ -78,7 +80,7 @@ export const storesApi = {
     path: '/stores/:storeId/branches',
     access: OWNERS,
     idempotent: true,
-    input: branchFields.extend({ open: z.boolean().optional() }),
+    input: branchFields.extend(branchOptions.partial().shape),
     output: branch,
   }),
   updateBranch: endpoint({
@@ -86,7 +88,7 @@ export const storesApi = {
     method: 'PATCH',
     path: '/stores/:storeId/branches/:branchId',
     access: OWNERS,
-    input: branchFields.extend({ open: z.boolean() }).partial(),
+    input: branchFields.extend(branchOptions.shape).partial(),
     output: branch,
   }),
   getPolicies: endpoint({

@@ -1,6 +1,6 @@
 import { api } from '@grocer/core/api';
 import { MINUTE } from '@grocer/core/clock';
-import { nextStatus } from '@grocer/core/orders/status';
+import { getNextStatus } from '@grocer/core/orders/status';
 import { creditWallet, payByCard } from '@grocer/dev/fixtures/payments';
 import * as fc from 'fast-check';
 import { advanceClock } from '../support/payments';
@@ -34,7 +34,7 @@ export const COMMANDS: Record<string, Command> = {
     run: ({ staff, store }, order, { cashPercent }) =>
       staff.call(api.orders.advance, {
         orderId: order.id,
-        status: nextStatus(order.status, store),
+        status: getNextStatus(order, store),
         cashCollected: order.paymentState === 'cod_due' ? getShare(order.due, cashPercent) : undefined,
       }),
   },
@@ -42,7 +42,7 @@ export const COMMANDS: Record<string, Command> = {
     weight: 4,
     args: { itemIndex: fc.nat(2), percent: fc.integer({ min: 0, max: 130 }) },
     async run(shop, order, { itemIndex, percent }) {
-      if (nextStatus(order.status, shop.store) === null) return;
+      if (getNextStatus(order, shop.store) === null) return;
       const { productId, qty, sellByWeight } = selectByIndex(order.items, itemIndex);
       const suppliedQty = sellByWeight
         ? getShare(qty * 1000, percent) / 1000

@@ -1,14 +1,10 @@
 import type { SavedAddress } from '@grocer/core/address-book/api';
-import { checkoutApi } from '@grocer/core/checkout/api';
+import { commonOrderDetails, deliveryAddress } from '@grocer/core/checkout/order-details';
 import type { Order } from '@grocer/core/orders/order';
 import type { z } from 'zod';
 
 /** The fields that the customer fills in. `usePlaceOrder` supplies the rest of the request. */
-export const checkoutValues = checkoutApi.placeOrder.input.omit({
-  items: true,
-  expectedTotal: true,
-  returnTo: true,
-});
+export const checkoutValues = commonOrderDetails.extend(deliveryAddress.shape);
 export type CheckoutValues = z.input<typeof checkoutValues>;
 
 export function getCheckoutDefaults(

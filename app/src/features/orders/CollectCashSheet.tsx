@@ -12,6 +12,7 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { MoneyField } from '../../ui/form/NumberField';
 import { ToggleField } from '../../ui/form/ToggleField';
 import { useForm } from '../../ui/form/use-form';
+import { HANDOVER_LABELS } from './handover-labels';
 import { LargeAmount, PaymentDue } from './PaymentDue';
 
 const cashForm = z.object({ tendered: money, isChangeKept: z.boolean() });
@@ -25,6 +26,7 @@ interface CollectCashSheetProps {
 export function CollectCashSheet({ order, onSubmit, onClose }: CollectCashSheetProps): ReactElement {
   const format = useFormat();
   const { due } = order;
+  const labels = HANDOVER_LABELS[order.fulfilment];
   const form = useForm({
     schema: cashForm,
     defaults: { tendered: due, isChangeKept: false },
@@ -40,9 +42,9 @@ export function CollectCashSheet({ order, onSubmit, onClose }: CollectCashSheetP
 
   return (
     <FormSheet
-      title={`Deliver #${order.number}`}
+      title={`${labels.title} #${order.number}`}
       form={form}
-      submit={{ label: 'Mark delivered', large: true }}
+      submit={{ label: labels.submit, large: true }}
       onClose={onClose}
     >
       <PaymentDue order={order} />

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { CollectCashSheet } from './CollectCashSheet';
+import { HANDOVER_LABELS } from './handover-labels';
 import { PaymentDue } from './PaymentDue';
 import { useAdvanceOrder } from './queries';
 
@@ -16,28 +17,29 @@ export function DeliverButton({ order, ...buttonProps }: DeliverButtonProps): Re
   const advanceOrder = useAdvanceOrder();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
+  const labels = HANDOVER_LABELS[order.fulfilment];
   const isCashDue = order.paymentState === 'cod_due';
 
   async function deliverOrder(cashCollected?: Money): Promise<void> {
     await advanceOrder({ orderId: order.id, status: 'delivered', cashCollected });
     closeSheet();
-    showDone(`#${order.number} delivered`);
+    showDone(`#${order.number} ${labels.done}`);
   }
 
   return (
     <>
-      <Button {...buttonProps} label="Delivered" writes onPress={() => setIsSheetOpen(true)} />
+      <Button {...buttonProps} label={labels.button} writes onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && isCashDue && (
         <CollectCashSheet order={order} onSubmit={deliverOrder} onClose={closeSheet} />
       )}
       {isSheetOpen && !isCashDue && (
         <Sheet
-          title={`Deliver #${order.number}`}
+          title={`${labels.title} #${order.number}`}
           onClose={closeSheet}
-          footer={<Button label="Mark delivered" large writes onPress={() => deliverOrder()} />}
+          footer={<Button label={labels.submit} large writes onPress={() => deliverOrder()} />}
         >
           <Text>
-            {order.contactName}, {order.address}
+            {order.contactName}, {order.address ?? order.phone}
           </Text>
           <PaymentDue order={order} />
         </Sheet>

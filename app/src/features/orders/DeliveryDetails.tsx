@@ -1,5 +1,6 @@
+import { FULFILMENT_LABELS } from '@grocer/core/orders/fulfilment';
 import type { Order } from '@grocer/core/orders/order';
-import { isOpen, nextStatus } from '@grocer/core/orders/status';
+import { getNextStatus, isOpen } from '@grocer/core/orders/status';
 import Bike from 'lucide-react-native/icons/bike';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -24,9 +25,10 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
   const format = useFormat();
   const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
   const isUnseen = useOrderTracking(order.id).data?.isUnseen;
+  const isDelivery = order.fulfilment === 'delivery';
 
   return (
-    <Section title="Delivery">
+    <Section title={FULFILMENT_LABELS[order.fulfilment]}>
       <RowGroup>
         <ListRow
           title={format.slot(order)}
@@ -35,38 +37,42 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
         />
         <ListRow
           title={order.contactName ?? ''}
-          subtitle={order.phone ?? ''}
+          subtitle={order.customerId === null ? `${order.phone} · Ordered by phone` : (order.phone ?? '')}
           leading={<IconTile icon={User} />}
           trailing={order.phone !== null && <CallButton phone={order.phone} iconOnly />}
         />
-        <ListRow
-          title={order.address ?? ''}
-          subtitle={order.doorNote ?? ''}
-          leading={<IconTile icon={MapPin} />}
-          trailing={
-            <Button
-              label="Open the map"
-              kind="secondary"
-              icon={MapIcon}
-              iconOnly
-              onPress={() => go.to('OrderMap', { orderId: order.id })}
-            />
-          }
-        />
-        <ListRow
-          title={order.riderName ?? 'No rider yet'}
-          leading={<IconTile icon={Bike} />}
-          trailing={isUnseen && <UnseenBadge />}
-        />
+        {isDelivery && (
+          <ListRow
+            title={order.address ?? ''}
+            subtitle={order.doorNote ?? ''}
+            leading={<IconTile icon={MapPin} />}
+            trailing={
+              <Button
+                label="Open the map"
+                kind="secondary"
+                icon={MapIcon}
+                iconOnly
+                onPress={() => go.to('OrderMap', { orderId: order.id })}
+              />
+            }
+          />
+        )}
+        {isDelivery && (
+          <ListRow
+            title={order.riderName ?? 'No rider yet'}
+            leading={<IconTile icon={Bike} />}
+            trailing={isUnseen && <UnseenBadge />}
+          />
+        )}
       </RowGroup>
-      <SecondaryAction order={order} />
+      {isDelivery && <SecondaryAction order={order} />}
     </Section>
   );
 }
 
 /** The delivery action that `NextStepButton` does not already offer. */
 function SecondaryAction({ order }: { order: Order }): ReactElement | null {
-  const status = nextStatus(order.status, useStore().store);
+  const status = getNextStatus(order, useStore().store);
   if (!isOpen(order.status) || (!order.riderId && status === 'out')) return null;
   if (!order.riderId && status === 'delivered') return <DeliverButton order={order} kind="secondary" />;
   return <AssignRiderButton order={order} kind="secondary" />;

@@ -1,5 +1,5 @@
 import type { Order } from '@grocer/core/orders/order';
-import { type ForwardStatus, nextStatus } from '@grocer/core/orders/status';
+import { type ForwardStatus, getNextStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
@@ -19,10 +19,11 @@ type NextStepButtonProps = { order: Order } & Pick<ButtonProps, 'kind'>;
 /** The action that advances `order` to its next status. */
 export function NextStepButton({ order, kind }: NextStepButtonProps): ReactElement | null {
   const advanceOrder = useAdvanceOrder();
-  const status = nextStatus(order.status, useStore().store);
+  const status = getNextStatus(order, useStore().store);
 
   if (!status) return null;
-  if ((status === 'out' || status === 'delivered') && !order.riderId)
+  const needsRider = order.fulfilment === 'delivery' && !order.riderId;
+  if ((status === 'out' || status === 'delivered') && needsRider)
     return <AssignRiderButton order={order} kind={kind} />;
   if (status === 'delivered') return <DeliverButton order={order} kind={kind} />;
   const isCardUnpaid = isAwaitingCardPayment(order);

@@ -1,9 +1,12 @@
 import type { Order } from '@grocer/core/orders/order';
-import { isOpen } from '@grocer/core/orders/status';
+import { getStatusLabel, isOpen } from '@grocer/core/orders/status';
 import { plural } from '@grocer/core/words';
 import Bike from 'lucide-react-native/icons/bike';
+import Phone from 'lucide-react-native/icons/phone';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -25,6 +28,7 @@ interface OrderCardProps {
 export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
+  const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
 
   return (
     <Card
@@ -47,10 +51,12 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
           {format.slot(order)} · {plural(order.items.length, 'item')}
         </Text>
         <Text size="small" muted numberOfLines={1}>
-          {order.cancelReason ?? order.address}
+          {order.cancelReason ?? order.address ?? branch?.name}
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
           <ArrivalBadge order={order} />
+          {order.fulfilment === 'collection' && <CollectionBadge order={order} />}
+          {order.customerId === null && <Badge label="By phone" icon={Phone} />}
           <PaymentBadge order={order} />
           {order.riderName !== null && <Badge label={order.riderName} icon={Bike} />}
         </Row>
@@ -62,6 +68,12 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
       )}
     </Card>
   );
+}
+
+/** The board's tabs are named for deliveries, so the badge names a status whose label differs. */
+function CollectionBadge({ order }: { order: Order }): ReactElement {
+  const hasOwnLabel = order.status === 'ready' || order.status === 'delivered';
+  return <Badge label={hasOwnLabel ? getStatusLabel(order) : 'Collection'} icon={Store} />;
 }
 
 const useStyles = themedStyles((theme) => ({

@@ -35,7 +35,7 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
   return (
     <>
       <Row wrap>
-        <StatusBadge status={order.status} />
+        <StatusBadge status={order.status} fulfilment={order.fulfilment} />
         <PaymentBadge order={order} />
         <ArrivalBadge order={order} />
       </Row>
@@ -48,7 +48,7 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <PaymentSection order={order}>
         <PaymentActions order={order} />
       </PaymentSection>
-      <Timeline orderId={order.id} />
+      <Timeline order={order} />
       {isCancellable(order.status) && <CancelOrderButton order={order} />}
     </>
   );

@@ -1,4 +1,5 @@
-import { type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import type { Fulfilment } from '@grocer/core/orders/fulfilment';
+import { getStatusLabel, type OrderStatus } from '@grocer/core/orders/status';
 import type { LucideIcon } from 'lucide-react-native';
 import Bike from 'lucide-react-native/icons/bike';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -19,6 +20,11 @@ export const STATUS_LOOKS: Record<OrderStatus, { icon: LucideIcon; tone: Tone }>
   cancelled: { icon: CircleX, tone: 'neutral' },
 };
 
-export function StatusBadge({ status }: { status: OrderStatus }): ReactElement {
-  return <Badge label={STATUS_LABELS[status]} {...STATUS_LOOKS[status]} />;
+interface StatusBadgeProps {
+  status: OrderStatus;
+  fulfilment?: Fulfilment;
+}
+
+export function StatusBadge({ status, fulfilment = 'delivery' }: StatusBadgeProps): ReactElement {
+  return <Badge label={getStatusLabel({ status, fulfilment })} {...STATUS_LOOKS[status]} />;
 }

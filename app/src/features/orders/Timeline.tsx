@@ -1,8 +1,10 @@
-import type { TimelineEntry } from '@grocer/core/orders/order';
-import { STATUS_LABELS } from '@grocer/core/orders/status';
+import type { Fulfilment } from '@grocer/core/orders/fulfilment';
+import type { Order, TimelineEntry } from '@grocer/core/orders/order';
+import { getStatusLabel } from '@grocer/core/orders/status';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
+import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
@@ -15,14 +17,14 @@ import type { Tone } from '../../ui/tokens';
 import { useTimeline } from './queries';
 import { STATUS_LOOKS } from './StatusBadge';
 
-export function Timeline({ orderId }: { orderId: string }): ReactElement {
+export function Timeline({ order }: { order: Order }): ReactElement {
   return (
     <Section title="Timeline">
-      <Loaded query={useTimeline(orderId)} skeleton={<Skeleton rows={1} />}>
+      <Loaded query={useTimeline(order.id)} skeleton={<Skeleton rows={1} />}>
         {({ items }) => (
           <RowGroup>
             {items.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} />
+              <EntryRow key={entry.id} entry={entry} fulfilment={order.fulfilment} />
             ))}
           </RowGroup>
         )}
@@ -31,9 +33,9 @@ export function Timeline({ orderId }: { orderId: string }): ReactElement {
   );
 }
 
-function EntryRow({ entry }: { entry: TimelineEntry }): ReactElement {
+function EntryRow({ entry, fulfilment }: { entry: TimelineEntry; fulfilment: Fulfilment }): ReactElement {
   const format = useFormat();
-  const { title, ...look } = describeEntry(entry);
+  const { title, ...look } = describeEntry(entry, fulfilment);
   return (
     <ListRow
       title={title}
@@ -43,7 +45,10 @@ function EntryRow({ entry }: { entry: TimelineEntry }): ReactElement {
   );
 }
 
-function describeEntry({ kind, status, note }: TimelineEntry): {
+function describeEntry(
+  { kind, status, note }: TimelineEntry,
+  fulfilment: Fulfilment,
+): {
   title: string;
   icon: LucideIcon;
   tone?: Tone;
@@ -52,6 +57,7 @@ function describeEntry({ kind, status, note }: TimelineEntry): {
   if (kind === 'unassigned') return { title: `No longer with ${note}`, icon: Bike };
   if (kind === 'payment') return { title: note, icon: Banknote };
   if (kind === 'picking') return { title: note, icon: ShoppingBasket };
-  const label = status === 'new' ? 'Placed' : STATUS_LABELS[status];
+  if (kind === 'amended') return { title: note, icon: Pencil };
+  const label = status === 'new' ? 'Placed' : getStatusLabel({ status, fulfilment });
   return { title: note ? `${label}: ${note}` : label, ...STATUS_LOOKS[status] };
 }

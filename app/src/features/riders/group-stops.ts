@@ -1,4 +1,4 @@
-import { nextStatus, type Workflow } from '@grocer/core/orders/status';
+import { getNextStatus, type Workflow } from '@grocer/core/orders/status';
 import type { Stop } from '@grocer/core/riders/api';
 
 export interface StopGroups {
@@ -11,7 +11,7 @@ export interface StopGroups {
 
 export function groupStops(stops: Stop[], workflow: Workflow): StopGroups {
   const isCarried = ({ order }: Stop): boolean => order.status === 'out';
-  const isReady = ({ order }: Stop): boolean => nextStatus(order.status, workflow) === 'out';
+  const isReady = ({ order }: Stop): boolean => getNextStatus(order, workflow) === 'out';
   return {
     carried: stops.filter(isCarried),
     ready: stops.filter(isReady),

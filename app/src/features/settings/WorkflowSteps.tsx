@@ -1,4 +1,4 @@
-import { nextStatus, type OrderStatus, type Workflow } from '@grocer/core/orders/status';
+import { getNextStatus, type OrderStatus, type Workflow } from '@grocer/core/orders/status';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Row } from '../../ui/Stack';
@@ -21,5 +21,7 @@ export function WorkflowSteps({ workflow }: { workflow: Workflow }): ReactElemen
 }
 
 function listStatusesFrom(status: OrderStatus | null, workflow: Workflow): OrderStatus[] {
-  return status ? [status, ...listStatusesFrom(nextStatus(status, workflow), workflow)] : [];
+  if (status === null) return [];
+  const nextStatus = getNextStatus({ status, fulfilment: 'delivery' }, workflow);
+  return [status, ...listStatusesFrom(nextStatus, workflow)];
 }

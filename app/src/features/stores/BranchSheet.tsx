@@ -18,7 +18,7 @@ export function BranchSheet({ branch, onClose }: BranchSheetProps): ReactElement
   const updateBranch = useUpdateBranch();
   const form = useForm({
     schema: storesApi.createBranch.input,
-    defaults: branch ?? { name: '', address: '', open: true },
+    defaults: branch ?? { name: '', address: '', open: true, offersCollection: false },
     async onSubmit(values) {
       await (branch ? updateBranch({ branchId: branch.id, ...values }) : createBranch(values));
       onClose();
@@ -39,6 +39,12 @@ export function BranchSheet({ branch, onClose }: BranchSheetProps): ReactElement
         name="open"
         label="Open for orders"
         hint="A closed branch takes no new orders, and keeps those it already has."
+      />
+      <ToggleField
+        form={form}
+        name="offersCollection"
+        label="Customers can collect here"
+        hint="Free, with no minimum order. Collections share this branch's time slots."
       />
     </FormSheet>
   );

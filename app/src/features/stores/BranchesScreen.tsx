@@ -38,7 +38,7 @@ export function BranchesScreen(): ReactElement {
           <ListRow
             key={branch.id}
             title={branch.name}
-            subtitle={branch.address}
+            subtitle={branch.offersCollection ? `${branch.address} · Offers collection` : branch.address}
             leading={<IconTile icon={Store} />}
             trailing={branch.open ? <Badge label="Open" tone="green" /> : <Badge label="Closed" />}
             onPress={() => setSheet({ branch })}

@@ -1,6 +1,6 @@
 import { getMinutesLate } from '@grocer/core/dispatch/lateness';
 import type { OrderSummary } from '@grocer/core/orders/order';
-import { isLate } from '@grocer/core/orders/status';
+import { isAwaitingCollection, isLate } from '@grocer/core/orders/status';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
@@ -9,7 +9,7 @@ import { useNow } from '../../data/use-now';
 import { Badge } from '../../ui/Badge';
 
 interface ArrivalBadgeProps {
-  order: Pick<OrderSummary, 'status' | 'slotStartsAt' | 'slotEndsAt'>;
+  order: Pick<OrderSummary, 'status' | 'fulfilment' | 'slotStartsAt' | 'slotEndsAt'>;
   expectedAt?: string | null;
 }
 
@@ -17,7 +17,10 @@ interface ArrivalBadgeProps {
 export function ArrivalBadge({ order, expectedAt }: ArrivalBadgeProps): ReactElement | null {
   const format = useFormat();
   const now = useNow();
-  if (!expectedAt) return isLate(order, now) ? <Badge label="Late" tone="red" icon={AlarmClock} /> : null;
+  if (!expectedAt) {
+    const label = isAwaitingCollection(order) ? 'Not collected' : 'Late';
+    return isLate(order, now) ? <Badge label={label} tone="red" icon={AlarmClock} /> : null;
+  }
 
   const time = format.time(expectedAt);
   const minutesLate = getMinutesLate(expectedAt, order.slotEndsAt);

@@ -1,5 +1,6 @@
 import { ALLERGENS } from '@grocer/core/catalog/allergens';
 import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
+import { FULFILMENTS } from '@grocer/core/orders/fulfilment';
 import { DEFAULT_ITEM_PREFERENCES } from '@grocer/core/orders/item-preferences';
 import { type OrderItem, TIMELINE_KINDS } from '@grocer/core/orders/order';
 import { ORDER_STATUSES } from '@grocer/core/orders/status';
@@ -43,9 +44,11 @@ export const orders = pgTable(
     number: integer().notNull(),
     version: integer().notNull().default(1),
     status: text({ enum: ORDER_STATUSES }).notNull().default('new'),
+    fulfilment: text({ enum: FULFILMENTS }).notNull().default('delivery'),
     branchId: uuid().notNull(),
-    zoneId: uuid().notNull(),
-    customerId: uuid().notNull(),
+    zoneId: uuid(),
+    /** Null for an order that staff took by phone. */
+    customerId: uuid(),
     riderId: uuid(),
     riderName: text(),
     pickerId: uuid(),
@@ -79,10 +82,10 @@ export const orders = pgTable(
     slotEndsAt: instantColumn().notNull(),
     contactName: text().notNull(),
     phone: text().notNull(),
-    address: text().notNull(),
+    address: text(),
     doorNote: text().notNull().default(''),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
     minimumAge: integer(),
     cancelReason: text(),
     createdAt: instantColumn().notNull(),
@@ -140,6 +143,14 @@ export const orders = pgTable(
       .where(sql`${t.deliveredAt} is not null`),
     index('orders_unsettled').on(t.storeId, t.number).where(isUnsettled(t)),
     check('orders_status', isOneOf(t.status, ORDER_STATUSES)),
+    check(
+      'orders_destination',
+      sql`case ${t.fulfilment}
+        when 'delivery' then num_nulls(${t.zoneId}, ${t.address}, ${t.lat}, ${t.lng}) = 0
+        when 'collection' then num_nonnulls(${t.zoneId}, ${t.address}, ${t.lat}, ${t.lng}, ${t.riderId}) = 0
+        else false end`,
+    ),
+    check('orders_account', sql`${t.customerId} is not null or ${t.paymentKind} in ('cod', 'custom')`),
     check('orders_payment_state', isOneOf(t.paymentState, PAYMENT_STATES)),
     check(
       'orders_total',

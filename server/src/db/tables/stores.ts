@@ -58,6 +58,7 @@ export const branches = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     open: boolean().notNull().default(true),
+    offersCollection: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),

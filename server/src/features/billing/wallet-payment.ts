@@ -17,12 +17,12 @@ export async function payFromWallet(tx: Tx, actor: Actor, order: OrderRow): Prom
  */
 export async function settleWallet(tx: Tx, actor: Actor, order: OrderRow): Promise<OrderRow> {
   if (order.paymentKind !== 'wallet') return order;
-  const { storeId, customerId: userId, due, toRepay } = order;
+  const { due, toRepay } = order;
   if (toRepay > 0) {
     await transferToWallet(tx, actor, order, toRepay);
     return recordEntry(tx, actor, order, { kind: 'refunded', amount: toRepay });
   }
-  if (due > 0 && due <= (await lockWallet(tx, { storeId, userId }))) {
+  if (due > 0 && due <= (await lockWallet(tx, getWalletKey(order)))) {
     await transferToWallet(tx, actor, order, -due);
     return recordEntry(tx, actor, order, { kind: 'captured', amount: due });
   }
@@ -32,11 +32,16 @@ export async function settleWallet(tx: Tx, actor: Actor, order: OrderRow): Promi
 /** A negative `amount` is taken from the wallet. */
 async function transferToWallet(tx: Tx, actor: Actor, order: OrderRow, amount: Money): Promise<void> {
   await changeWalletBalance(tx, actor, {
-    storeId: order.storeId,
-    userId: order.customerId,
+    ...getWalletKey(order),
     orderId: order.id,
     kind: amount > 0 ? 'refund' : 'spend',
     amount,
     note: `Order #${order.number}`,
   });
+}
+
+/** The `orders_account` constraint guarantees that a wallet order has a `customerId`. */
+function getWalletKey({ id, storeId, customerId }: OrderRow): { storeId: string; userId: string } {
+  if (customerId === null) throw new Error(`Wallet order ${id} has no customerId`);
+  return { storeId, userId: customerId };
 }

@@ -11,12 +11,13 @@ import { transact } from '../../db/transact';
 import { createPaymentPage } from '../cards/create-charge';
 import { findOrderCharge } from '../cards/get-charge';
 import { bookSlot, getOfferedWindow } from '../delivery/book-slot';
-import { findZone } from '../delivery/find-zone';
+import { getSlotColumns } from '../delivery/move-slot-booking';
 import { orderAsSeenBy } from '../orders/present-order';
 import { recordPlacement } from '../orders/record-change';
 import { nextOrderNumber } from '../stores/order-numbers';
 import { checkTotals } from './check-totals';
 import { freezeLines } from './freeze-lines';
+import { resolveDestination } from './resolve-destination';
 import { selectPaymentMethod } from './select-payment-method';
 import { getInitialPaymentColumns, startPayment } from './start-payment';
 import { takeStock } from './take-stock';
@@ -27,41 +28,48 @@ const insertItems = inserter(orderItems);
 type OrderInput = Input<typeof checkoutApi.placeOrder>;
 
 export async function placeOrder(ctx: MemberContext, input: OrderInput): Promise<Order> {
-  const order = await createOrder(ctx, input);
+  const order = await createOrder(ctx, input, ctx.userId);
   if (isAwaitingCardPayment(order)) await createPaymentPage(ctx, await findOrderCharge(ctx, order.id));
   return order;
 }
 
-function createOrder(ctx: MemberContext, input: OrderInput): Promise<Order> {
+export function placePhoneOrder(
+  ctx: MemberContext,
+  input: Input<typeof checkoutApi.placePhoneOrder>,
+): Promise<Order> {
+  return createOrder(ctx, input, null);
+}
+
+function createOrder(ctx: MemberContext, input: OrderInput, customerId: string | null): Promise<Order> {
   const { store } = ctx;
   const storeId = store.id;
 
   return transact(ctx, async (tx) => {
     const now = ctx.clock.now();
-    const zone = await findZone(tx, storeId, input);
-    const { branchId, minOrder } = zone;
-    const method = await selectPaymentMethod(tx, ctx, input.paymentMethodId);
+    const { columns: destination, terms } = await resolveDestination(tx, storeId, input);
+    const { branchId, fulfilment } = destination;
+    const method = await selectPaymentMethod(tx, ctx, input.paymentMethodId, customerId);
     const frozenLines = await freezeLines(tx, { storeId, branchId }, input.items);
-    const { lines, ...totals } = priceOrder(frozenLines, zone, store.billing);
+    const { lines, ...totals } = priceOrder(frozenLines, terms, store.billing);
     const window = await getOfferedWindow(tx, store, { ...input, branchId }, now);
-    checkTotals(totals, { currency: store.currency, minOrder, expectedTotal: input.expectedTotal });
+    checkTotals(totals, {
+      currency: store.currency,
+      minOrder: terms.minOrder,
+      expectedTotal: input.expectedTotal,
+    });
 
     const order = one(
       await insertOrders(tx, [
         {
           ...input,
+          ...destination,
+          ...getSlotColumns(window),
           ...totals,
-          ...getInitialPaymentColumns(method, totals.total),
+          ...getInitialPaymentColumns(method, totals.total, fulfilment),
           estimatedTotal: totals.total,
           storeId,
-          branchId,
-          zoneId: zone.id,
           number: await nextOrderNumber(tx, storeId),
-          customerId: ctx.userId,
-          slotStart: window.slot.start,
-          slotEnd: window.slot.end,
-          slotStartsAt: window.startsAt,
-          slotEndsAt: window.endsAt,
+          customerId,
           createdAt: now,
         },
       ]),
@@ -80,7 +88,7 @@ function createOrder(ctx: MemberContext, input: OrderInput): Promise<Order> {
     await startPayment(tx, ctx, order, input.returnTo);
 
     // What other shoppers also want is locked last, so that it is held for the shortest time.
-    await takeStock(tx, order, lines);
+    await takeStock(tx, ctx, order, lines);
     await bookSlot(tx, window);
     return orderAsSeenBy(ctx, order, items);
   });

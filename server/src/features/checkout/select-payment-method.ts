@@ -1,3 +1,4 @@
+import { isAccountRequired } from '@grocer/core/payments/method-rules';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
@@ -22,14 +23,15 @@ const selectMethod = prepared((db) =>
     ),
 );
 
-/** Returns the payment method, or refuses if the caller cannot use it now. */
+/** Returns the payment method, or refuses if it cannot be used now. `customerId` is null for a phone order. */
 export async function selectPaymentMethod(
   tx: Tx,
   ctx: MemberContext,
   methodId: string,
+  customerId: string | null,
 ): Promise<PaymentMethodRow> {
   const method = found(await selectMethod(tx, { storeId: ctx.store.id, methodId }), 'payment method');
-  if (!method.enabled) {
+  if (!method.enabled || (customerId === null && isAccountRequired(method.kind))) {
     throw new Refusal(
       'payment_unavailable',
       "That way to pay isn't available. Choose another.",
@@ -37,7 +39,8 @@ export async function selectPaymentMethod(
     );
   }
   if (!isMethodAvailable(ctx, method)) throw createCardUnavailableRefusal();
-  if (method.kind === 'card' || method.kind === 'custom') await checkUnpaidOrderCount(tx, ctx);
+  if (customerId !== null && (method.kind === 'card' || method.kind === 'custom'))
+    await checkUnpaidOrderCount(tx, ctx);
   return method;
 }
 

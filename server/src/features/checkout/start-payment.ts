@@ -1,5 +1,7 @@
 import { isWithinHoldLifetime, MAX_CARD_LEAD_DAYS, type ReturnTarget } from '@grocer/core/cards/charge';
 import type { Money } from '@grocer/core/money';
+import type { Fulfilment } from '@grocer/core/orders/fulfilment';
+import { getPaymentLabel } from '@grocer/core/payments/method-rules';
 import { isAwaitingCardPayment, summarizePayment } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
@@ -12,7 +14,12 @@ import { insertCharge } from '../cards/create-charge';
 type PaymentColumns = Pick<OrderRow, 'paymentKind' | 'paymentLabel' | 'paymentState' | 'paid' | 'due'>;
 
 /** A wallet order is inserted as paid. If `startPayment` cannot debit the wallet, the transaction rolls back. */
-export function getInitialPaymentColumns({ kind, label }: PaymentMethodRow, total: Money): PaymentColumns {
+export function getInitialPaymentColumns(
+  method: PaymentMethodRow,
+  total: Money,
+  fulfilment: Fulfilment,
+): PaymentColumns {
+  const { kind } = method;
   const paid = kind === 'wallet' ? total : 0;
   const summary = summarizePayment({
     status: 'new',
@@ -24,7 +31,7 @@ export function getInitialPaymentColumns({ kind, label }: PaymentMethodRow, tota
     repaid: 0,
     refunded: 0,
   });
-  return { ...summary, paymentKind: kind, paymentLabel: label, paid };
+  return { ...summary, paymentKind: kind, paymentLabel: getPaymentLabel(method, fulfilment), paid };
 }
 
 /** Debits the wallet or inserts the card charge of a new order. Other methods run no query. */
@@ -47,7 +54,7 @@ export async function startPayment(
   if (!isWithinHoldLifetime(order.slotEndsAt, order.createdAt)) {
     throw new Refusal(
       'payment_unavailable',
-      `Card is for deliveries in the next ${MAX_CARD_LEAD_DAYS} days. Choose an earlier time or another way to pay.`,
+      `Card is for orders due in the next ${MAX_CARD_LEAD_DAYS} days. Choose an earlier time or another way to pay.`,
       'paymentMethodId',
     );
   }

@@ -2,13 +2,14 @@ import { addQuantities } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import { stockDemand } from '@grocer/core/stock/demand';
 import { describeShortage, findShortages } from '@grocer/core/stock/shortages';
+import type { Actor } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { moveStock } from '../stock/move-stock';
 import type { FrozenLine } from './freeze-lines';
 
-/** Takes first and looks afterwards: one statement holds the locks, and a refusal undoes it. */
-export async function takeStock(tx: Tx, order: OrderRow, lines: FrozenLine[]): Promise<void> {
+/** Decrements before it checks, so that one statement takes all the locks. A refusal rolls it back. */
+export async function takeStock(tx: Tx, actor: Actor, order: OrderRow, lines: FrozenLine[]): Promise<void> {
   const demand = stockDemand(lines);
   const remaining = await moveStock(tx, {
     storeId: order.storeId,
@@ -16,8 +17,8 @@ export async function takeStock(tx: Tx, order: OrderRow, lines: FrozenLine[]): P
     deltas: new Map([...demand].map(([productId, qty]) => [productId, -qty])),
     reason: 'sale',
     orderId: order.id,
-    userId: order.customerId,
-    at: order.createdAt,
+    userId: actor.userId,
+    at: actor.clock.now(),
   });
   if ([...remaining.values()].every((stock) => stock >= 0)) return;
 

@@ -49,7 +49,9 @@ export async function getOverview(
 
 /** The SQL form of `isLate`. */
 function isLateAt(now: DateTime): SQL | undefined {
-  const deadline = sql`case when ${orders.status} = 'out' then ${orders.slotEndsAt} else ${orders.slotStartsAt} end`;
+  const isAwaitingCollection = and(eq(orders.fulfilment, 'collection'), eq(orders.status, 'ready'));
+  const deadline = sql`case when ${orders.status} = 'out' or ${isAwaitingCollection}
+    then ${orders.slotEndsAt} else ${orders.slotStartsAt} end`;
   return and(inArray(orders.status, ORDER_STATUSES.filter(isOpen)), lt(deadline, now.toJSDate()));
 }
 

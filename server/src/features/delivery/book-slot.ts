@@ -65,17 +65,13 @@ export async function getOfferedWindow(
     !slot.archived && slot.branchId === branchId && listBookableDates(store, now).includes(slotDate);
   const window = isOffered && findOpenWindow(slot, slotDate, { store, closures: dateClosures, now });
   if (!window)
-    throw new Refusal(
-      'slot_unavailable',
-      'That delivery time is no longer available. Choose another.',
-      'slotId',
-    );
+    throw new Refusal('slot_unavailable', 'That time is no longer available. Choose another.', 'slotId');
   return window;
 }
 
 export async function bookSlot(tx: Tx, { slot, date }: SlotWindow): Promise<void> {
   const [booking] = await addBooking(tx, { ...slot, date });
-  if (!booking) throw new Refusal('slot_full', 'That delivery time is full. Choose another.', 'slotId');
+  if (!booking) throw new Refusal('slot_full', 'That time is full. Choose another.', 'slotId');
 }
 
 export async function releaseSlot(

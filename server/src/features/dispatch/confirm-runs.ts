@@ -47,7 +47,7 @@ async function lockWaitingOrders(tx: Tx, storeId: string, orderIds: string[]): P
   const rows = await tx
     .select()
     .from(orders)
-    .where(and(eq(orders.storeId, storeId), inArray(orders.id, orderIds)))
+    .where(and(eq(orders.storeId, storeId), eq(orders.fulfilment, 'delivery'), inArray(orders.id, orderIds)))
     .orderBy(orders.id)
     .for('no key update');
   if (rows.length < orderIds.length) throw notFound('order');

@@ -6,7 +6,7 @@ import { and, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { slots } from '../../db/tables/delivery';
 import { orders } from '../../db/tables/orders';
-import { isOrderOpen } from './list-slots';
+import { isOpenDelivery } from './list-slots';
 import { toDispatchOrder } from './present';
 
 /** The result is bounded by the slot's capacity. */
@@ -23,7 +23,7 @@ export async function listSlotOrders(
         eq(orders.storeId, slots.storeId),
         eq(orders.slotId, slots.id),
         eq(orders.slotStartsAt, new Date(slotStartsAt)),
-        isOrderOpen,
+        isOpenDelivery,
       ),
     )
     .where(and(eq(slots.storeId, store.id), eq(slots.id, slotId)))

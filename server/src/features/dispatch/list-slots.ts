@@ -5,7 +5,10 @@ import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { orders } from '../../db/tables/orders';
 
-export const isOrderOpen = inArray(orders.status, ORDER_STATUSES.filter(isOpen));
+export const isOpenDelivery = and(
+  eq(orders.fulfilment, 'delivery'),
+  inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
+);
 
 export async function listSlots({ db, store }: MemberContext): Promise<Page<DispatchSlot>> {
   const { branchId, slotId, slotDate, slotStart, slotStartsAt } = orders;
@@ -14,7 +17,7 @@ export async function listSlots({ db, store }: MemberContext): Promise<Page<Disp
     // Orders freeze their slot's times, so an edit to the slot can leave them with different ends.
     .select({ ...slotColumns, slotEnd: sql<string>`min(${orders.slotEnd})`, orderCount: count() })
     .from(orders)
-    .where(and(eq(orders.storeId, store.id), isOrderOpen))
+    .where(and(eq(orders.storeId, store.id), isOpenDelivery))
     .groupBy(...Object.values(slotColumns))
     .orderBy(slotStartsAt, branchId, slotId)
     .limit(PAGE_SIZE);

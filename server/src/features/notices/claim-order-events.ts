@@ -1,7 +1,7 @@
 import type { TimelineEntry } from '@grocer/core/orders/order';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import { and, eq, inArray, not } from 'drizzle-orm';
-import { orderEvents, orders } from '../../db/tables/orders';
+import { orderEvents, type OrderRow, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { isAwaitingCard } from './awaiting-card';
 
@@ -13,7 +13,7 @@ export interface OrderEvent {
   actorId: string | null;
   at: Date;
   /** The order as it is now, which may be later than the event. */
-  order: { number: number; status: OrderStatus; customerId: string; riderId: string | null };
+  order: Pick<OrderRow, 'number' | 'status' | 'fulfilment' | 'customerId' | 'riderId'>;
 }
 
 /**
@@ -33,6 +33,7 @@ export async function claimOrderEvents(tx: Tx, limit: number): Promise<OrderEven
       order: {
         number: orders.number,
         status: orders.status,
+        fulfilment: orders.fulfilment,
         customerId: orders.customerId,
         riderId: orders.riderId,
       },

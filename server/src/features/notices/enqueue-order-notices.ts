@@ -23,7 +23,7 @@ async function enqueueNextBatch(tx: Tx, { clock, jobs, pushSender }: Services): 
   const recentEvents = events.filter(({ at }) => after(at, MAX_EVENT_AGE_MS) > clock.now());
 
   const mailRequests = recentEvents
-    .filter(({ kind, status, order }) => kind === 'status' && isMailDue(status, order.status))
+    .filter(({ kind, status, order }) => kind === 'status' && isMailDue(status, order))
     .map(({ storeId, orderId, status }) => ({ storeId, orderId, status }));
   await jobs.enqueueBatch(tx, mailOrderUpdate, mailRequests);
   if (pushSender)
@@ -44,7 +44,7 @@ function toPushRequest({
   actorId,
   order,
 }: OrderEvent): PushRequest | undefined {
-  const { number, customerId, riderId } = order;
+  const { number, fulfilment, customerId, riderId } = order;
   if (kind === 'assigned' && isOpen(order.status)) {
     return {
       audience: { storeId, userIds: [riderId] },
@@ -55,7 +55,7 @@ function toPushRequest({
   if (kind === 'status' && status === order.status) {
     const audience =
       status === 'new' ? { storeId, roles: STAFF } : { storeId, userIds: [customerId, riderId] };
-    return { audience, actorId, notice: { type: 'order_status', orderId, number, status } };
+    return { audience, actorId, notice: { type: 'order_status', orderId, number, status, fulfilment } };
   }
   return undefined;
 }

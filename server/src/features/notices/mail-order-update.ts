@@ -1,14 +1,15 @@
 import { getOrderLinkPath } from '@grocer/core/notices/notice';
-import { isOpen, type OrderStatus } from '@grocer/core/orders/status';
+import { isAwaitingCollection, isOpen, type OrderStatus } from '@grocer/core/orders/status';
 import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
 import { users } from '../../db/tables/auth';
-import { orders } from '../../db/tables/orders';
+import { type OrderRow, orders } from '../../db/tables/orders';
 import { stores } from '../../db/tables/stores';
 import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { listItems } from '../orders/present-order';
+import { branchToShow } from '../stores/branches';
 import { ORDER_MAILS } from './order-mails';
 
 const selectOrder = prepared((db) =>
@@ -21,9 +22,14 @@ const selectOrder = prepared((db) =>
 );
 
 /** A confirmation is due while the order is open; any other mail only while its status is current. */
-export function isMailDue(eventStatus: OrderStatus, currentStatus: OrderStatus): boolean {
-  if (eventStatus === 'new') return isOpen(currentStatus);
-  return eventStatus in ORDER_MAILS && eventStatus === currentStatus;
+export function isMailDue(
+  eventStatus: OrderStatus,
+  order: Pick<OrderRow, 'status' | 'fulfilment' | 'customerId'>,
+): boolean {
+  if (order.customerId === null) return false;
+  if (eventStatus === 'new') return isOpen(order.status);
+  if (eventStatus === 'ready') return isAwaitingCollection(order);
+  return eventStatus in ORDER_MAILS && eventStatus === order.status;
 }
 
 /** Has its own queue, so that a backlog of confirmations does not delay codes or invitations. */
@@ -35,10 +41,11 @@ export const mailOrderUpdate: Job<{ storeId: string; orderId: string; status: Or
     const getContent = ORDER_MAILS[status];
     const [row] = await selectOrder(db, { storeId, orderId });
     // Checked again, because a retry can run long after the event.
-    if (!row || !getContent || !isMailDue(status, row.order.status)) return;
+    if (!row || !getContent || !isMailDue(status, row.order)) return;
 
     const content = getContent({
       ...row,
+      branch: await branchToShow(db, storeId, row.order.branchId),
       items: await listItems(db, storeId, [orderId]),
       url: new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href,
     });

@@ -3,12 +3,13 @@ import { moneyFormatter } from '@grocer/core/money';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import { DateTime } from 'luxon';
 import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
-import type { StoreRow } from '../../db/tables/stores';
+import type { BranchRow, StoreRow } from '../../db/tables/stores';
 import type { MailBlock, MailContent } from '../../mail/mail-content';
 
 interface OrderMailData {
   store: StoreRow;
   order: OrderRow;
+  branch: BranchRow;
   items: OrderItemRow[];
   url: string;
 }
@@ -16,6 +17,7 @@ interface OrderMailData {
 /** The mail that a customer gets when an order reaches each status. */
 export const ORDER_MAILS: Partial<Record<OrderStatus, (data: OrderMailData) => MailContent>> = {
   new: getConfirmationContent,
+  ready: getReadyToCollectContent,
   out: getDepartureContent,
   cancelled: getCancellationContent,
 };
@@ -25,7 +27,16 @@ function getConfirmationContent(data: OrderMailData): MailContent {
   return {
     subject: `We have your order #${order.number}`,
     heading: 'Thank you for your order',
-    blocks: [getDeliveryTable(order), { type: 'button', label: 'View your order', url }, getBillTable(data)],
+    blocks: [getDetailsTable(data), { type: 'button', label: 'View your order', url }, getBillTable(data)],
+  };
+}
+
+function getReadyToCollectContent(data: OrderMailData): MailContent {
+  const { order, url } = data;
+  return {
+    subject: `Order #${order.number} is ready to collect`,
+    heading: 'Your order is ready to collect',
+    blocks: [getDetailsTable(data), { type: 'button', label: 'View your order', url }, getBillTable(data)],
   };
 }
 
@@ -34,7 +45,7 @@ function getDepartureContent(data: OrderMailData): MailContent {
   return {
     subject: `Order #${order.number} is on its way`,
     heading: 'Your order is on its way',
-    blocks: [getDeliveryTable(order), { type: 'button', label: 'Track your order', url }, getBillTable(data)],
+    blocks: [getDetailsTable(data), { type: 'button', label: 'Track your order', url }, getBillTable(data)],
   };
 }
 
@@ -50,14 +61,16 @@ function getCancellationContent({ order, url }: OrderMailData): MailContent {
   };
 }
 
-function getDeliveryTable(order: OrderRow): MailBlock {
+function getDetailsTable({ order, branch }: OrderMailData): MailBlock {
   const day = DateTime.fromISO(order.slotDate, { locale: 'en' }).toFormat('cccc d LLLL');
   return {
     type: 'table',
     rows: [
       { label: 'Order', value: `#${order.number}` },
       { label: 'When', value: `${day}, ${order.slotStart}–${order.slotEnd}` },
-      { label: 'Where', value: order.address },
+      order.address === null
+        ? { label: 'Collect from', value: `${branch.name}, ${branch.address}` }
+        : { label: 'Where', value: order.address },
       { label: 'Payment', value: order.paymentLabel },
     ],
   };

@@ -1,7 +1,7 @@
 import type { Input } from '@grocer/core/endpoint';
 import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
-import { nextStatus, type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { getNextStatus, getStatusLabel, type OrderStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
@@ -45,8 +45,8 @@ function checkStep({ role, userId, store }: MemberContext, order: OrderRow, stat
   if (!isStaff(role) && !isOwnRide) {
     throw new Refusal('forbidden', 'A rider can only take out and deliver their own orders.');
   }
-  if (status !== nextStatus(order.status, store)) {
-    const [from, to] = [STATUS_LABELS[order.status], STATUS_LABELS[status]];
+  if (status !== getNextStatus(order, store)) {
+    const [from, to] = [getStatusLabel(order), getStatusLabel({ ...order, status })];
     throw new Refusal(
       'wrong_state',
       from === to ? `This order is already marked "${to}".` : `An order can't go from "${from}" to "${to}".`,

@@ -19,6 +19,8 @@ export function assignRider(
     const order = await lockOrder(tx, ctx, orderId);
     if (!isOpen(order.status))
       throw new Refusal('wrong_state', 'This order is finished, so it needs no rider.');
+    if (order.fulfilment === 'collection')
+      throw new Refusal('wrong_state', 'This order is for collection, so it needs no rider.');
     if (order.riderId === riderId) return presentOrder(tx, ctx, order);
 
     const set = { riderId, riderName: rider.name };

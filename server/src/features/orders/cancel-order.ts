@@ -1,7 +1,7 @@
 import type { Input } from '@grocer/core/endpoint';
 import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
-import { isCancellable, STATUS_LABELS } from '@grocer/core/orders/status';
+import { getStatusLabel, isCancellable } from '@grocer/core/orders/status';
 import { getSuppliedDemand } from '@grocer/core/orders/supply';
 import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
@@ -48,7 +48,7 @@ function checkMayCancel({ role, userId }: Member, order: OrderRow): void {
     throw new Refusal('forbidden', 'Ask the shop to cancel this order.');
   }
   if (!isCancellable(order.status)) {
-    throw new Refusal('wrong_state', `This order is already ${STATUS_LABELS[order.status].toLowerCase()}.`);
+    throw new Refusal('wrong_state', `This order is already ${getStatusLabel(order).toLowerCase()}.`);
   }
   if (!isStaff(role) && order.status !== 'new') {
     throw new Refusal('wrong_state', 'The shop has started on this order. Ask them to cancel it.');

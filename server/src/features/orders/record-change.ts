@@ -53,7 +53,8 @@ export async function changeOrder(
   publish(tx, orderAudience(order), { table: 'orders', eventType: 'UPDATE', new: summarise(order), old });
   if (order.status !== before.status) {
     const userIds = [order.customerId, order.riderId].filter((userId) => userId !== actor.userId);
-    publish(tx, { storeId, userIds }, { type: 'order_status', orderId, number, status: order.status });
+    const { status, fulfilment } = order;
+    publish(tx, { storeId, userIds }, { type: 'order_status', orderId, number, status, fulfilment });
   }
   if (order.riderId !== before.riderId) {
     publish(tx, { storeId, userIds: [order.riderId] }, { type: 'assigned', orderId, number });

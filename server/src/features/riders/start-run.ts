@@ -1,5 +1,5 @@
 import type { Input } from '@grocer/core/endpoint';
-import { nextStatus } from '@grocer/core/orders/status';
+import { getNextStatus } from '@grocer/core/orders/status';
 import { notFound, Refusal } from '@grocer/core/refusal';
 import type { Deliveries, ridersApi } from '@grocer/core/riders/api';
 import type { MemberContext } from '../../context';
@@ -22,7 +22,7 @@ export async function startRun(
     const assignedOrders = await lockAssignedOrders(tx, ctx);
     const departingOrders = orderIds
       ? selectOrders(assignedOrders, orderIds).filter(({ status }) => status !== 'out')
-      : assignedOrders.filter(({ status }) => nextStatus(status, ctx.store) === 'out');
+      : assignedOrders.filter((order) => getNextStatus(order, ctx.store) === 'out');
     const runOrders = [...assignedOrders.filter(({ status }) => status === 'out'), ...departingOrders];
     if (runOrders.length === 0) throw new Refusal('wrong_state', 'None of your orders is ready to go yet.');
 

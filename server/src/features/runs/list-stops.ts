@@ -1,12 +1,13 @@
 import { MAX_LISTED_STOPS } from '@grocer/core/riders/api';
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { type OrderRow, orders } from '../../db/tables/orders';
+import { orders } from '../../db/tables/orders';
 import { stops } from '../../db/tables/runs';
+import { type DeliveryOrderRow, toDeliveryOrder } from './delivery-order';
 import type { RunKey } from './find-run';
 
 export interface StopRow {
-  order: OrderRow;
+  order: DeliveryOrderRow;
   isUnseen: boolean;
 }
 
@@ -24,13 +25,13 @@ export function listStoreStops(db: Db, storeId: string): Promise<StopRow[]> {
 }
 
 /** The orders that the rider is carrying, which are the stops of their run while it is active. */
-export function getCarriedOrders(riderStops: StopRow[]): OrderRow[] {
+export function getCarriedOrders(riderStops: StopRow[]): DeliveryOrderRow[] {
   return riderStops.map(({ order }) => order).filter(({ status }) => status === 'out');
 }
 
 /** Sorts in visiting order: orders that are out first, then by slot and planned sequence. */
-function selectStops(db: Db, condition: SQL | undefined, limit: number): Promise<StopRow[]> {
-  return db
+async function selectStops(db: Db, condition: SQL | undefined, limit: number): Promise<StopRow[]> {
+  const rows = await db
     .select({ order: orders, isUnseen: isNull(stops.seenAt).mapWith(Boolean) })
     .from(stops)
     .innerJoin(orders, stopMatchesOrder)
@@ -43,4 +44,5 @@ function selectStops(db: Db, condition: SQL | undefined, limit: number): Promise
       orders.number,
     )
     .limit(limit);
+  return rows.map((row) => ({ ...row, order: toDeliveryOrder(row.order) }));
 }

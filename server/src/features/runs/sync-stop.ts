@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { OrderRow } from '../../db/tables/orders';
 import { runs, stops } from '../../db/tables/runs';
 import type { Tx } from '../../db/transact';
+import { toDeliveryOrder } from './delivery-order';
 import { endRuns } from './end-runs';
 import { lockRun, matchRun, type RunKey } from './find-run';
 import { getCarriedOrders, listStops } from './list-stops';
@@ -34,7 +35,7 @@ async function removeFromRun(tx: Tx, key: RunKey, order: OrderRow): Promise<void
   if (getCarriedOrders(await listStops(tx, key)).length === 0) return endRuns(tx, key);
 
   // The rider may still be at this door, so it stays private until the run ends.
-  const { customerId, lat, lng, deliveredAt } = order;
+  const { customerId, lat, lng, deliveredAt } = toDeliveryOrder(order);
   const door = { customerId, lat, lng, deliveredAt: deliveredAt?.toISOString() ?? null };
   await tx
     .update(runs)
