@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { solveRoutes } from '../src/routing/solve-routes';
 
-const OPTIONS = { seed: 1, iterationCount: 1500 };
+const OPTIONS = { seed: 1, insertionBudget: 5000 };
 
 const arbitraryStop = fc
   .record({

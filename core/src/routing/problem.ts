@@ -25,7 +25,8 @@ export interface RoutingProblem {
 
 export interface SolverOptions {
   seed: number;
-  iterationCount: number;
+  /** The total number of stops to reinsert. Unlike an iteration count, it bounds an overbooked problem too. */
+  insertionBudget: number;
 }
 
 export interface RoutingResult {
@@ -35,7 +36,8 @@ export interface RoutingResult {
   unassigned: number[];
 }
 
-/** The solver's budget grows with the problem, up to about two seconds of CPU time. */
+/** The budget peaks at 100 stops, at about two seconds of CPU time. Larger problems cost more per insertion. */
 export function getDefaultSolverOptions({ stops }: RoutingProblem): SolverOptions {
-  return { seed: 1, iterationCount: Math.ceil(Math.min(1000 * stops.length, 10_000_000 / stops.length)) };
+  const relativeSize = stops.length / 100;
+  return { seed: 1, insertionBudget: 1_000_000 * Math.min(relativeSize, relativeSize ** -2) };
 }

@@ -20,7 +20,7 @@ const FINAL_TEMPERATURE = 0.02;
  */
 export function solveRoutes(
   problem: RoutingProblem,
-  { seed, iterationCount }: SolverOptions = getDefaultSolverOptions(problem),
+  { seed, insertionBudget }: SolverOptions = getDefaultSolverOptions(problem),
 ): RoutingResult {
   const random = randomLcg(seed);
   const depot = createLocation(problem, 0);
@@ -38,14 +38,17 @@ export function solveRoutes(
     unassigned: visits,
   };
   let best = current;
-  for (let iteration = 0; iteration < iterationCount; iteration++) {
+  let insertionCount = 0;
+  while (visits.length > 0 && insertionCount < insertionBudget) {
     const neighbors = neighborLists[Math.floor(random() * visits.length)] ?? [];
-    const candidate = recreateSolution(ruinSolution(current, neighbors, random), random);
+    const ruined = ruinSolution(current, neighbors, random);
+    const candidate = recreateSolution(ruined, random);
+    insertionCount += ruined.unassigned.length;
     // Road durations can violate the triangle inequality, so a removal can delay later visits.
     if (!candidate.routes.every((route) => route.isOnTime)) continue;
 
     const temperature =
-      INITIAL_TEMPERATURE * (FINAL_TEMPERATURE / INITIAL_TEMPERATURE) ** (iteration / iterationCount);
+      INITIAL_TEMPERATURE * (FINAL_TEMPERATURE / INITIAL_TEMPERATURE) ** (insertionCount / insertionBudget);
     const tolerance = -meanDistance * temperature * Math.log(1 - random());
     if (isBetter(candidate, current, tolerance)) current = candidate;
     if (isBetter(candidate, best, 0)) best = candidate;
