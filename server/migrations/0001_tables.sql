@@ -63,6 +63,27 @@ CREATE TABLE "sales_rollups" (
 	CONSTRAINT "sales_rollups_store_id_date_branch_id_pk" PRIMARY KEY("store_id","date","branch_id")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_events" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"event" jsonb NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_events_store_id_at_id_pk" PRIMARY KEY("store_id","at","id")
+);
+--> statement-breakpoint
+CREATE TABLE "price_changes" (
+	"store_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"old_price" bigint NOT NULL,
+	"new_price" bigint NOT NULL,
+	"source" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "price_changes_store_id_product_id_id_pk" PRIMARY KEY("store_id","product_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -660,6 +681,7 @@ CREATE TABLE "wallets" (
 );
 --> statement-breakpoint
 ALTER TABLE "rollup_states" ADD CONSTRAINT "rollup_states_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -716,6 +738,7 @@ ALTER TABLE "till_keys" ADD CONSTRAINT "till_keys_branch" FOREIGN KEY ("store_id
 ALTER TABLE "wallet_entries" ADD CONSTRAINT "wallet_entries_wallet" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."wallets"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "product_rollups_by_amount" ON "product_rollups" USING btree ("store_id","period","date","branch_id","amount");--> statement-breakpoint
+CREATE INDEX "price_changes_by_time" ON "price_changes" USING btree ("store_id","at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint

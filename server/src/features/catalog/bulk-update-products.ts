@@ -8,6 +8,7 @@ import type { MemberContext } from '../../context';
 import { products } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { recordPriceChanges } from '../audit/record-price-changes';
 
 export function bulkUpdateProducts(
   ctx: MemberContext,
@@ -27,17 +28,22 @@ export function bulkUpdateProducts(
       throw new Refusal('not_found', 'One of these products has been deleted. Select them again.');
     }
 
-    const pricesById = Object.fromEntries(
-      rows.map((row) => [row.id, price ?? applyPricePercent(row.price, pricePercent)]),
-    );
-    if (Object.values(pricesById).some((amount) => amount > MAX_MONEY)) {
+    const priceChanges = rows.map((row) => ({
+      productId: row.id,
+      oldPrice: row.price,
+      newPrice: price ?? applyPricePercent(row.price, pricePercent),
+    }));
+    if (priceChanges.some((change) => change.newPrice > MAX_MONEY)) {
       throw new Refusal('invalid_input', 'That would make a price too large.', 'pricePercent');
     }
+    const now = ctx.clock.now();
+    const pricesById = Object.fromEntries(priceChanges.map((change) => [change.productId, change.newPrice]));
     const newPrice = sql`(${JSON.stringify(pricesById)}::jsonb ->> ${products.id}::text)::bigint`;
     await tx
       .update(products)
-      .set({ ...changes, price: newPrice, updatedAt: ctx.clock.now() })
+      .set({ ...changes, price: newPrice, updatedAt: now })
       .where(isSelected);
+    await recordPriceChanges(tx, { storeId, userId: ctx.userId, source: 'bulk', at: now }, priceChanges);
     announceChange(tx, storeId, 'catalog');
     return { updatedCount: rows.length };
   });

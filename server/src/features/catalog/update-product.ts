@@ -10,6 +10,7 @@ import { products } from '../../db/tables/catalog';
 import { fold } from '../../db/text-match';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { recordPriceChanges } from '../audit/record-price-changes';
 import { retainImages } from '../images/retain-images';
 import { getProduct } from './get-product';
 import { indexBarcodes } from './index-barcodes';
@@ -35,11 +36,15 @@ export function updateProduct(
       throw new Refusal('invalid_input', "A product can't become a bundle, or stop being one.", 'typeId');
     }
 
+    const now = ctx.clock.now();
     await tx
       .update(products)
-      .set({ ...changes, sortName: fold(changes.name ?? product.name), updatedAt: ctx.clock.now() })
+      .set({ ...changes, sortName: fold(changes.name ?? product.name), updatedAt: now })
       .where(thisProduct)
       .catch(refuseDuplicateSku);
+    await recordPriceChanges(tx, { storeId, userId: ctx.userId, source: 'edit', at: now }, [
+      { productId, oldPrice: product.price, newPrice: changes.price ?? product.price },
+    ]);
     if (bundleItems) await setBundleItems(tx, product, type, bundleItems);
     if (changes.images) await retainImages(tx, storeId, changes.images);
     if (changes.barcodes) await indexBarcodes(tx, product, changes.barcodes);

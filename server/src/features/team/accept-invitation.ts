@@ -9,6 +9,7 @@ import { stores } from '../../db/tables/stores';
 import { invitations, memberships } from '../../db/tables/team';
 import { transact } from '../../db/transact';
 import { announceChange, disconnect } from '../../live/publish';
+import { recordAuditEvent } from '../audit/record-audit-event';
 import { getStore } from '../stores/get-store';
 
 export function acceptInvitation(
@@ -42,6 +43,8 @@ export function acceptInvitation(
       });
     disconnect(tx, { userId, storeId });
     announceChange(tx, storeId, 'team');
-    return getStore({ db: tx, store: one(await tx.select().from(stores).where(eq(stores.id, storeId))) });
+    const store = one(await tx.select().from(stores).where(eq(stores.id, storeId)));
+    await recordAuditEvent(tx, { ...ctx, store }, { type: 'member_joined', role });
+    return getStore({ db: tx, store });
   });
 }

@@ -10,6 +10,7 @@ import { invitations } from '../../db/tables/team';
 import { transact, type Tx } from '../../db/transact';
 import { announceChange } from '../../live/publish';
 import { sendMail } from '../../mail/send-mail';
+import { recordAuditEvent } from '../audit/record-audit-event';
 import { lockStore } from '../stores/lock-store';
 import { composeInvitationMail } from './invitation-mail';
 import { presentInvitation } from './list-invitations';
@@ -31,6 +32,7 @@ export async function inviteMember(
       .values({ storeId: ctx.store.id, email, ...values })
       .onConflictDoUpdate({ target: [invitations.storeId, invitations.email], set: values })
       .returning();
+    await recordAuditEvent(tx, ctx, { type: 'member_invited', email, role });
     return sendInvitation(tx, ctx, presentInvitation(one(rows)));
   });
 }

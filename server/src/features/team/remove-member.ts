@@ -6,6 +6,7 @@ import type { MemberContext } from '../../context';
 import { deviceTokens } from '../../db/tables/notices';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
+import { recordAuditEvent } from '../audit/record-audit-event';
 import { changeOrder } from '../orders/record-change';
 import { updateMembership } from './update-membership';
 
@@ -17,6 +18,7 @@ export function removeMember(
   const storeId = ctx.store.id;
   return transact(ctx, async (tx) => {
     const member = await updateMembership(tx, { storeId, userId }, { active: false });
+    await recordAuditEvent(tx, ctx, { type: 'member_removed', memberId: userId });
     await tx
       .delete(deviceTokens)
       .where(and(eq(deviceTokens.storeId, storeId), eq(deviceTokens.userId, userId)));

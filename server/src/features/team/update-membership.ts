@@ -8,7 +8,10 @@ import { announceChange, disconnect } from '../../live/publish';
 import { lockStore } from '../stores/lock-store';
 import { lockTeamMember } from '../stores/lock-team-member';
 
-/** Changes or ends a team membership, closes its sockets, and refuses to leave the store without an owner. */
+/**
+ * Changes or ends a team membership, closes its sockets, and refuses to leave the store without an owner.
+ * Returns the member as they were before the change.
+ */
 export async function updateMembership(
   tx: Tx,
   { storeId, userId }: { storeId: string; userId: string },
@@ -30,5 +33,5 @@ export async function updateMembership(
 
   disconnect(tx, { userId, storeId });
   announceChange(tx, storeId, 'team');
-  return { ...member, ...changes };
+  return member;
 }
