@@ -2,7 +2,6 @@ import type { PricedCart } from '@grocer/core/cart/price-cart';
 import { checkoutApi } from '@grocer/core/checkout/api';
 import type { Order } from '@grocer/core/orders/order';
 import { Refusal } from '@grocer/core/refusal';
-import { pick } from 'es-toolkit';
 import { markStale } from '../../data/live';
 import { showNotice } from '../../data/toast';
 import { useApi } from '../../data/use-api';
@@ -39,7 +38,12 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
   }
 
   return async (values, cart) => {
-    const items = cart.lines.map((line) => pick(line, ['productId', 'qty', 'allowSubstitute', 'pickerNote']));
+    const items = cart.lines.map(({ productId, qty, allowSubstitute, pickerNote }) => ({
+      productId,
+      qty,
+      allowSubstitute,
+      pickerNote,
+    }));
     const request = { ...values, items, expectedTotal: cart.total, returnTo: RETURN_TARGET };
     try {
       finishCheckout(await call(checkoutApi.placeOrder, request, { idempotencyKey: checkoutKey }), values);

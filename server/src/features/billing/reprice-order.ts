@@ -1,19 +1,27 @@
-import { priceOrder } from '@grocer/core/checkout/price-order';
+import { type PricedOrder, priceOrder } from '@grocer/core/checkout/price-order';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq } from 'drizzle-orm';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { updatePaymentSummary } from './ledger';
 
-/** Prices `items` at their `suppliedQty`, with the fee and tax rates fixed at checkout, and saves those that changed. */
-export async function repriceOrder(tx: Tx, order: OrderRow, items: OrderItemRow[]): Promise<OrderRow> {
+/** Prices `items` at their `suppliedQty`, with the fee and tax rates fixed at checkout. */
+export function priceSuppliedItems(
+  order: OrderRow,
+  items: OrderItemRow[],
+): PricedOrder<OrderItemRow & { saved: OrderItemRow }> {
   const { fee, feeTaxRate, pricesIncludeTax } = order;
-  const priced = priceOrder(
+  return priceOrder(
     items.map((item) => ({ ...item, qty: item.suppliedQty, saved: item })),
     { fee, freeAbove: null },
     // Every saved item has its own `taxRate` and `maxAmount`, so the last two settings are not used.
     { feeTaxRate, pricesIncludeTax, defaultTaxRate: 0, weightMargin: 0 },
   );
+}
+
+/** Prices `items` as supplied, and saves those that changed. */
+export async function repriceOrder(tx: Tx, order: OrderRow, items: OrderItemRow[]): Promise<OrderRow> {
+  const priced = priceSuppliedItems(order, items);
   if (priced.total > order.maxTotal) {
     throw new Refusal(
       'total_changed',
