@@ -15,6 +15,7 @@ import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
+import { pickingApi } from './picking/api';
 import { receiptsApi } from './receipts/api';
 import { ridersApi } from './riders/api';
 import { searchApi } from './search/api';
@@ -45,6 +46,7 @@ export const api = {
   notices: noticesApi,
   orders: ordersApi,
   payments: paymentsApi,
+  picking: pickingApi,
   receipts: receiptsApi,
   riders: ridersApi,
   search: searchApi,

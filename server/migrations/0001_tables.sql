@@ -330,6 +330,7 @@ CREATE TABLE "order_items" (
 	"tax_rate" numeric(6, 3) NOT NULL,
 	"tax" bigint NOT NULL,
 	"total" bigint NOT NULL,
+	"estimated_total" bigint NOT NULL,
 	"components" jsonb NOT NULL,
 	CONSTRAINT "order_items_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
 	CONSTRAINT "order_items_qty" CHECK ("order_items"."qty" > 0 and "order_items"."supplied_qty" >= 0)
@@ -426,6 +427,11 @@ CREATE TABLE "ledger_entries" (
 	CONSTRAINT "ledger_entries_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
 	CONSTRAINT "ledger_entries_kind" CHECK ("ledger_entries"."kind" in ('held', 'released', 'captured', 'collected', 'refunded', 'capture_failed', 'refund_failed')),
 	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "scale_label_layouts" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"layout" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "receipt_counters" (
@@ -713,6 +719,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_picker" FOREIGN KEY ("store_id","pic
 ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_method" FOREIGN KEY ("store_id","payment_method_id") REFERENCES "public"."payment_methods"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scale_label_layouts" ADD CONSTRAINT "scale_label_layouts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_counters" ADD CONSTRAINT "receipt_counters_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -16,6 +16,7 @@ import { monitoring } from './features/monitoring/feature';
 import { notices } from './features/notices/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
+import { picking } from './features/picking/feature';
 import { receipts } from './features/receipts/feature';
 import { riders } from './features/riders/feature';
 import { search } from './features/search/feature';
@@ -45,6 +46,7 @@ export const features: Feature[] = [
   notices,
   orders,
   payments,
+  picking,
   receipts,
   riders,
   search,

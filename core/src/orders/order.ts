@@ -67,6 +67,10 @@ const orderItem = z.object({
   newAllergens: z.array(z.enum(ALLERGENS)),
   amount: z.int(),
   maxAmount: z.int(),
+  /** What the item adds to the order's total, including tax. */
+  total: z.int(),
+  /** `total` at checkout, which is 0 for a substitute. */
+  estimatedTotal: z.int(),
   taxRate: z.number(),
   components: z.array(
     z.object({

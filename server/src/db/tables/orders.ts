@@ -194,6 +194,7 @@ export const orderItems = pgTable(
     taxRate: percentColumn().notNull(),
     tax: moneyColumn().notNull(),
     total: moneyColumn().notNull(),
+    estimatedTotal: moneyColumn().notNull(),
     components: jsonb().$type<OrderItem['components']>().notNull(),
   },
   (t) => [

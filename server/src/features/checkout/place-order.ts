@@ -82,6 +82,7 @@ function createOrder(ctx: MemberContext, input: OrderInput, customerId: string |
         orderId: order.id,
         suppliedQty: line.qty,
         billedQty: line.qty,
+        estimatedTotal: line.total,
       })),
     );
     await recordPlacement(tx, ctx, order);

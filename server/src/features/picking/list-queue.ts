@@ -1,0 +1,47 @@
+import type { Input } from '@grocer/core/endpoint';
+import { type Page, wholeList } from '@grocer/core/page';
+import { MAX_QUEUE_ORDERS, type pickingApi, type QueuedOrder } from '@grocer/core/picking/api';
+import { getOrderedItems } from '@grocer/core/orders/supply';
+import { and, inArray, isNull, not } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import type { MemberContext } from '../../context';
+import { orders } from '../../db/tables/orders';
+import { isAwaitingCard } from '../notices/awaiting-card';
+import { filterOrders } from '../orders/filter-orders';
+import { listItems } from '../orders/present-order';
+
+export async function listQueue(
+  ctx: MemberContext,
+  { branchId }: Input<typeof pickingApi.listQueue>,
+): Promise<Page<QueuedOrder>> {
+  const rows = await ctx.db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        filterOrders(ctx, { branchId }),
+        inArray(orders.status, ['new', 'preparing']),
+        isNull(orders.bagCount),
+        not(isAwaitingCard),
+      ),
+    )
+    .orderBy(orders.slotStartsAt, orders.slotId, orders.number)
+    .limit(MAX_QUEUE_ORDERS);
+  const allItems = await listItems(
+    ctx.db,
+    ctx.store.id,
+    rows.map((row) => row.id),
+  );
+  const itemsByOrder = groupBy(getOrderedItems(allItems), (item) => item.orderId);
+
+  return wholeList(
+    rows.map((row) => {
+      const items = itemsByOrder[row.id] ?? [];
+      return {
+        ...row,
+        itemCount: items.length,
+        pickedCount: items.filter((item) => item.pickedQty !== null).length,
+      };
+    }),
+  );
+}
