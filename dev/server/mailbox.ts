@@ -56,6 +56,8 @@ export async function openMailbox(): Promise<Mailbox> {
     onData: callbackify(storeMail),
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  // A client that is killed while sending resets its connection, which must not crash this process.
+  smtp.on('error', (error) => console.warn(`SMTP connection error: ${error.message}`));
 
   return {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,

@@ -63,6 +63,7 @@ export async function startSite({ databaseUrl, port = 0, pushSender, web }: Site
       publicUrl: url,
       secret: 'known to all, and so only for loopback',
       proxyHops: 0,
+      storeCreators: 'anyone',
       mapStyleUrls: { light: `${url}/dev/map-styles/light`, dark: `${url}/dev/map-styles/dark` },
     },
   );

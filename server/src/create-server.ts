@@ -21,6 +21,8 @@ export interface Server {
   upgrade: UpgradeListener;
   /** Runs the sweeps and every waiting job now, instead of at their next turn. */
   catchUp: () => Promise<void>;
+  /** Disconnects the WebSockets, which would otherwise keep a draining HTTP server open. */
+  closeSockets: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -49,6 +51,7 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
       await sweeps.runNow();
       await jobs.drain();
     },
+    closeSockets: sockets.close,
     async close() {
       await Promise.all([sockets.close(), sweeps.stop()]);
       await jobs.stop();

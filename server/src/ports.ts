@@ -47,12 +47,24 @@ export interface RouteSolver {
   solve: (problem: RoutingProblem) => Promise<RoutingResult>;
 }
 
+export interface RequestObservation {
+  /** The method and path template, which contain no ids and no personal data. */
+  route: string;
+  status: number;
+  durationMs: number;
+}
+
+export interface Metrics {
+  observeRequest: (request: RequestObservation) => void;
+}
+
 /** Everything outside the server and its database. An entry point chooses each one. */
 export interface Ports {
   clock: Clock;
   log: Logger;
   mailer: Mailer;
   routeSolver: RouteSolver;
+  metrics?: Metrics;
   /** Without one, notices are shown only while the app is open. */
   pushSender?: PushSender | undefined;
   /** Without one, people drop a pin. */

@@ -9,6 +9,8 @@ export interface Settings {
   publicUrl: string;
   /** How many proxies stand in front, each adding to `X-Forwarded-For`. */
   proxyHops: number;
+  /** Who may create a store: any signed-in user, or the users with these lowercase email addresses. */
+  storeCreators: 'anyone' | string[];
   mapStyleUrls: MapStyleUrls;
   /** Passed to the phone and web apps. Monitoring is off without it. */
   datadog?: DatadogSettings;

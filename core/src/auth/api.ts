@@ -22,6 +22,7 @@ export type Session = z.output<typeof session>;
 const role = z.enum(ROLES);
 const account = user.extend({
   hasPassword: z.boolean(),
+  canCreateStore: z.boolean(),
   memberships: z.array(
     z.object({
       storeId: id,

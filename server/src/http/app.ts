@@ -1,11 +1,12 @@
-import { API_BASE } from '@grocer/core/endpoint';
+import { API_BASE, download } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import type { HttpBindings } from '@hono/node-server';
-import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
+import { compress } from 'hono/compress';
 import type { Services } from '../context';
-import { answerError } from './answer-error';
-import { handlerFor } from './handler';
+import { createErrorResponse } from './error-response';
+import { createHandler } from './handler';
+import { createHealthRoutes } from './health';
 import type { Route } from './route';
 
 export type HttpApp = Hono<{ Bindings: HttpBindings }>;
@@ -13,15 +14,14 @@ export type HttpApp = Hono<{ Bindings: HttpBindings }>;
 export function createHttpApp(services: Services, routes: Route[]): HttpApp {
   const app: HttpApp = new Hono();
   for (const route of routes) {
-    app.on(route.endpoint.method, API_BASE + route.endpoint.path, handlerFor(route, services));
+    const { method, path, output } = route.endpoint;
+    if (output === download) app.on(method, API_BASE + path, compress());
+    app.on(method, API_BASE + path, createHandler(route, services));
   }
-  app.get('/healthz', async (c) => {
-    await services.db.execute(sql`select 1`);
-    return c.text('ok');
-  });
+  app.route('/', createHealthRoutes(services));
   app.notFound((c) =>
-    answerError(new Refusal('not_found', 'There is nothing at this address.'), c, services.log),
+    createErrorResponse(c, new Refusal('not_found', 'There is nothing at this address.'), services.log),
   );
-  app.onError((error, c) => answerError(error, c, services.log));
+  app.onError((error, c) => createErrorResponse(c, error, services.log));
   return app;
 }

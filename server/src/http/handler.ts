@@ -1,18 +1,24 @@
-import { type Download, download } from '@grocer/core/endpoint';
+import { API_BASE, type Download, download } from '@grocer/core/endpoint';
 import type { Context, Handler } from 'hono';
 import { z } from 'zod';
 import type { Services } from '../context';
+import type { RequestObservation } from '../ports';
+import { createErrorResponse } from './error-response';
 import { identifyCaller } from './identify-caller';
 import { readIdempotency } from './read-idempotency';
-import { inputReader } from './read-input';
+import { createInputReader } from './read-input';
+import { createFileResponse, createJsonResponse } from './responses';
 import type { Route } from './route';
 
-/** The way of every request: who is calling, what they sent, the action, and only declared fields back. */
-export function handlerFor({ endpoint, action }: Route, services: Services): Handler {
-  const readInput = inputReader(endpoint);
+const SLOW_REQUEST_MS = 1000;
+
+/** The handler authenticates, validates the input, runs the action, and responds with declared fields only. */
+export function createHandler({ endpoint, action }: Route, services: Services): Handler {
+  const route = `${endpoint.method} ${API_BASE}${endpoint.path}`;
+  const readInput = createInputReader(endpoint);
   const output = z.compile(endpoint.output);
 
-  return async (c) => {
+  async function handleRequest(c: Context): Promise<Response> {
     const context = await identifyCaller(c, endpoint.access, services);
     const input = await readInput(c);
     if (endpoint.idempotent && 'userId' in context) {
@@ -21,18 +27,22 @@ export function handlerFor({ endpoint, action }: Route, services: Services): Han
       context.idempotent = readIdempotency(c, context.tillKey.id, input);
     }
     const result = await action(context, input);
-    if (endpoint.output === download) return sendFile(c, result as Download);
-    return c.json(output.parse(result), 200, { 'Cache-Control': 'no-store' });
+    if (endpoint.output === download) return createFileResponse(result as Download);
+    return createJsonResponse(c, output.parse(result));
+  }
+
+  return async (c) => {
+    const startTime = performance.now();
+    const response = await handleRequest(c).catch((error: unknown) =>
+      createErrorResponse(c, error, services.log),
+    );
+    recordRequest(services, { route, status: response.status, durationMs: performance.now() - startTime });
+    return response;
   };
 }
 
-function sendFile(c: Context, { body, contentType, fileName, immutable }: Download): Response {
-  return c.body(body, 200, {
-    'Content-Type': contentType,
-    'X-Content-Type-Options': 'nosniff',
-    'Cache-Control': immutable ? 'public, max-age=31536000, immutable' : 'no-store',
-    ...(fileName && {
-      'Content-Disposition': `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
-    }),
-  });
+function recordRequest({ log, metrics }: Services, request: RequestObservation): void {
+  metrics?.observeRequest(request);
+  if (request.durationMs >= SLOW_REQUEST_MS) log.info(request, 'Slow request');
+  else log.debug(request, 'Request');
 }

@@ -1,11 +1,13 @@
 import { storesApi } from '@grocer/core/stores/api';
 import { DEFAULT_COLOR } from '@grocer/core/stores/layout';
+import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../data/current-store';
 import { showNotice } from '../../data/toast';
 import type { PickedFile } from '../../ports/pick-file';
 import { Card, Section } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
 import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { SelectField } from '../../ui/form/SelectField';
 import { SubmitButton } from '../../ui/form/SubmitButton';
@@ -20,6 +22,19 @@ import { useCreateStore, useSaveLogo } from './queries';
 import { CURRENCY_OPTIONS, getDeviceRegion, getTimeZoneOptions } from './region';
 
 export function CreateStoreScreen(): ReactElement {
+  if (useAccount().account.canCreateStore) return <CreateStoreForm />;
+  return (
+    <Screen title="Create store">
+      <EmptyState
+        icon={Store}
+        title="New stores are by invitation"
+        detail="Ask whoever runs this service to allow your email address."
+      />
+    </Screen>
+  );
+}
+
+function CreateStoreForm(): ReactElement {
   const { openStore } = useAccount();
   const createStore = useCreateStore();
   const saveLogo = useSaveLogo();

@@ -36,11 +36,13 @@ export function StoreList(): ReactElement {
           leading={<IconTile icon={ShoppingBasket} />}
           onPress={() => go.to('JoinStore')}
         />
-        <ListRow
-          title="Create store"
-          leading={<IconTile icon={Plus} />}
-          onPress={() => go.to('CreateStore')}
-        />
+        {account.canCreateStore && (
+          <ListRow
+            title="Create store"
+            leading={<IconTile icon={Plus} />}
+            onPress={() => go.to('CreateStore')}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -21,22 +21,25 @@ import { Invitations } from './Invitations';
 
 export function WelcomeScreen(): ReactElement {
   const go = useGo();
+  const { account } = useAccount();
   return (
     <Screen
       title="Welcome"
-      subtitle={useAccount().account.email}
+      subtitle={account.email}
       actions={<Button label="Sign out" kind="plain" onPress={useSignOut()} />}
     >
       <GroceryArtwork />
       <Invitations />
       <Row gap="lg" align="stretch" wrap>
-        <ChoiceCard
-          icon={Store}
-          tone="green"
-          title="Create store"
-          detail="Put your grocery online, with its products, deliveries and payments."
-          onPress={() => go.to('CreateStore')}
-        />
+        {account.canCreateStore && (
+          <ChoiceCard
+            icon={Store}
+            tone="green"
+            title="Create store"
+            detail="Put your grocery online, with its products, deliveries and payments."
+            onPress={() => go.to('CreateStore')}
+          />
+        )}
         <ChoiceCard
           icon={ShoppingBasket}
           tone="amber"
@@ -45,6 +48,11 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => go.to('JoinStore')}
         />
       </Row>
+      {!account.canCreateStore && (
+        <Text muted align="center">
+          Want to open a store of your own? Ask whoever runs this service to allow your email address.
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { BASE_KIND_LABELS, BASE_KINDS } from '@grocer/core/catalog/kinds';
 import type { Input } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
 import { type Store, STORE_CODE_LENGTH, type storesApi } from '@grocer/core/stores/api';
 import { DEFAULT_COLOR, DEFAULT_LAYOUT } from '@grocer/core/stores/layout';
+import { eq } from 'drizzle-orm';
+import { canCreateStore } from '../../access/store-creators';
 import type { UserContext } from '../../context';
+import { one } from '../../db/rows';
+import { users } from '../../db/tables/auth';
 import { productTypes } from '../../db/tables/catalog';
 import { paymentMethods } from '../../db/tables/payment-methods';
 import { branches, storePolicies, type StoreRow, stores } from '../../db/tables/stores';
@@ -20,6 +25,13 @@ export function createStore(
   { branch, primaryColor = DEFAULT_COLOR, ...fields }: Input<typeof storesApi.create>,
 ): Promise<Store> {
   return transact(ctx, async (tx) => {
+    const { email } = one(
+      await tx.select({ email: users.email }).from(users).where(eq(users.id, ctx.userId)),
+    );
+    if (!canCreateStore(ctx.settings, email)) {
+      throw new Refusal('forbidden', 'New stores are by invitation. Ask whoever runs this service.');
+    }
+
     const createdAt = ctx.clock.now();
     const store = await insertWithFreeCode(tx, {
       ...fields,

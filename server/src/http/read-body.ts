@@ -1,0 +1,31 @@
+import type { Endpoint } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
+import type { Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+
+const DEFAULT_MAX_BODY_BYTES = 250_000;
+
+export function getMaxBodyBytes(endpoint: Endpoint): number {
+  return endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
+}
+
+export function createBodyReader(endpoint: Endpoint): (c: Context) => Promise<unknown> {
+  const maxBytes = getMaxBodyBytes(endpoint);
+  const refuseBody = (): never => {
+    throw new Refusal('too_large', `That is too large to send. The limit is ${maxBytes / 1e6} MB.`);
+  };
+  const limitChunkedBody = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
+
+  return async (c) => {
+    // `bodyLimit` makes @hono/node-server build a full Request, so only a body of unknown length uses it.
+    if (c.req.header('Transfer-Encoding')) await limitChunkedBody(c, () => Promise.resolve());
+    else if (Number(c.req.header('Content-Length')) > maxBytes) refuseBody();
+
+    try {
+      return endpoint.multipart ? await c.req.parseBody() : JSON.parse((await c.req.text()) || '{}');
+    } catch {
+      const format = endpoint.multipart ? 'form data' : 'JSON';
+      throw new Refusal('invalid_input', `The request's body is not valid ${format}.`);
+    }
+  };
+}
