@@ -5,6 +5,7 @@ import { authApi } from './auth/api';
 import { billingApi } from './billing/api';
 import { cardsApi } from './cards/api';
 import { cartApi } from './cart/api';
+import { cashUpApi } from './cash-up/api';
 import { catalogApi } from './catalog/api';
 import { checkoutApi } from './checkout/api';
 import { dashboardApi } from './dashboard/api';
@@ -36,6 +37,7 @@ export const api = {
   billing: billingApi,
   cards: cardsApi,
   cart: cartApi,
+  cashUp: cashUpApi,
   catalog: catalogApi,
   checkout: checkoutApi,
   dashboard: dashboardApi,

@@ -17,6 +17,18 @@ CREATE TABLE "first_deliveries" (
 	CONSTRAINT "first_deliveries_store_id_customer_id_pk" PRIMARY KEY("store_id","customer_id")
 );
 --> statement-breakpoint
+CREATE TABLE "fulfilment_rollups" (
+	"store_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"rider_id" uuid,
+	"delivery_count" integer NOT NULL,
+	"on_time_count" integer NOT NULL,
+	"line_count" integer NOT NULL,
+	"full_line_count" integer NOT NULL,
+	CONSTRAINT "fulfilment_rollups_key" UNIQUE NULLS NOT DISTINCT("store_id","date","branch_id","rider_id")
+);
+--> statement-breakpoint
 CREATE TABLE "placement_rollups" (
 	"store_id" uuid NOT NULL,
 	"date" date NOT NULL,
@@ -146,6 +158,38 @@ CREATE TABLE "card_refunds" (
 	CONSTRAINT "card_refunds_store_id_charge_id_id_pk" PRIMARY KEY("store_id","charge_id","id"),
 	CONSTRAINT "card_refunds_status" CHECK ("card_refunds"."status" in ('requested', 'pending', 'succeeded', 'failed')),
 	CONSTRAINT "card_refunds_amount" CHECK ("card_refunds"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "cash_collections" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"due" bigint NOT NULL,
+	"amount" bigint NOT NULL,
+	"collected_at" timestamp (3) with time zone NOT NULL,
+	"cash_up_id" uuid,
+	CONSTRAINT "cash_collections_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cash_ups" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"float" bigint NOT NULL,
+	"collected" bigint NOT NULL,
+	"counted" bigint NOT NULL,
+	"note" text NOT NULL,
+	"counted_by_id" uuid NOT NULL,
+	"counted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "cash_ups_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rider_floats" (
+	"store_id" uuid NOT NULL,
+	"rider_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "rider_floats_store_id_rider_id_pk" PRIMARY KEY("store_id","rider_id"),
+	CONSTRAINT "rider_floats_amount" CHECK ("rider_floats"."amount" >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "bundle_items" (
@@ -389,7 +433,7 @@ CREATE TABLE "orders" (
 	"delivered_at" timestamp (3) with time zone,
 	CONSTRAINT "orders_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "orders_number" UNIQUE("store_id","number"),
-	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('new', 'preparing', 'ready', 'out', 'delivered', 'cancelled')),
+	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('new', 'preparing', 'ready', 'out', 'delivered', 'cancelled', 'returned')),
 	CONSTRAINT "orders_destination" CHECK (case "orders"."fulfilment"
         when 'delivery' then num_nulls("orders"."zone_id", "orders"."address", "orders"."lat", "orders"."lng") = 0
         when 'collection' then num_nonnulls("orders"."zone_id", "orders"."address", "orders"."lat", "orders"."lng", "orders"."rider_id") = 0
@@ -693,6 +737,10 @@ ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product" FOREIGN
 ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_charge" FOREIGN KEY ("store_id","charge_id") REFERENCES "public"."card_charges"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_cash_up" FOREIGN KEY ("store_id","cash_up_id") REFERENCES "public"."cash_ups"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_ups" ADD CONSTRAINT "cash_ups_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rider_floats" ADD CONSTRAINT "rider_floats_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_bundle" FOREIGN KEY ("store_id","bundle_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -751,6 +799,7 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE INDEX "card_charges_to_sync" ON "card_charges" USING btree ("next_sync_at") WHERE "card_charges"."next_sync_at" is not null;--> statement-breakpoint
+CREATE INDEX "cash_collections_by_rider" ON "cash_collections" USING btree ("store_id","rider_id","cash_up_id","collected_at");--> statement-breakpoint
 CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "categories_by_writer" ON "categories" USING btree ("store_id","writer");--> statement-breakpoint

@@ -6,6 +6,7 @@ import { auth } from './features/auth/feature';
 import { billing } from './features/billing/feature';
 import { cards } from './features/cards/feature';
 import { cart } from './features/cart/feature';
+import { cashUp } from './features/cash-up/feature';
 import { catalog } from './features/catalog/feature';
 import { checkout } from './features/checkout/feature';
 import { dashboard } from './features/dashboard/feature';
@@ -36,6 +37,7 @@ export const features: Feature[] = [
   billing,
   cards,
   cart,
+  cashUp,
   catalog,
   checkout,
   dashboard,

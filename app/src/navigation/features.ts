@@ -4,6 +4,7 @@ import { analytics } from '../features/analytics/feature';
 import { billing } from '../features/billing/feature';
 import { cards } from '../features/cards/feature';
 import { cart } from '../features/cart/feature';
+import { cashUp } from '../features/cash-up/feature';
 import { catalog } from '../features/catalog/feature';
 import { checkout } from '../features/checkout/feature';
 import { dashboard } from '../features/dashboard/feature';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   billing,
   cards,
   cart,
+  cashUp,
   catalog,
   checkout,
   dashboard,

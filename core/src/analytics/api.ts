@@ -26,6 +26,14 @@ const periodTotals = z.object({
   wasteCost: z.int(),
   /** Waste entries that `wasteCost` omits, because the product had no cost price. */
   uncostedWasteCount: z.int(),
+  /** The orders in `deliveredCount` that went to an address, so not those collected from a branch. */
+  deliveryCount: z.int(),
+  /** Those that arrived by the end of their slot. */
+  onTimeCount: z.int(),
+  /** The lines that customers ordered, in the orders in `deliveredCount`. */
+  lineCount: z.int(),
+  /** Those that were not short, missing, substituted or refused. */
+  fullLineCount: z.int(),
 });
 export type PeriodTotals = z.output<typeof periodTotals>;
 
@@ -55,6 +63,11 @@ export type TopProduct = z.output<typeof topProduct>;
 const busyHour = z.object({ weekday: z.int(), hour: z.int(), orderCount: z.int() });
 export type BusyHour = z.output<typeof busyHour>;
 
+const riderDeliveries = periodTotals
+  .pick({ deliveryCount: true, onTimeCount: true })
+  .extend({ riderId: id, name: z.string() });
+export type RiderDeliveries = z.output<typeof riderDeliveries>;
+
 const report = z.object({
   current: periodTotals,
   previous: periodTotals,
@@ -64,6 +77,8 @@ const report = z.object({
   /** The orders placed in the period, by their current status. */
   ordersByStatus: z.partialRecord(orderStatus, z.int()),
   busyHours: z.array(busyHour),
+  /** Sorted by `deliveryCount`, highest first. */
+  riders: z.array(riderDeliveries),
 });
 export type Report = z.output<typeof report>;
 

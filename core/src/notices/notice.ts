@@ -16,6 +16,7 @@ const STATUS_PHRASES: Record<OrderStatus, string> = {
   out: 'is out for delivery',
   delivered: 'has been delivered',
   cancelled: 'was cancelled',
+  returned: 'went back to the shop',
 };
 
 const COLLECTION_PHRASES: Record<OrderStatus, string> = {

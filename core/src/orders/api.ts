@@ -25,6 +25,7 @@ export const ordersApi = {
     access: MEMBERS,
     input: pageQuery.extend({
       ...orderFilters.shape,
+      /** `cancelled` includes returned orders. */
       status: orderStatus.optional(),
       /** Only the orders that the caller placed, or is to deliver. */
       mine: z.enum(['placed', 'assigned']).optional(),

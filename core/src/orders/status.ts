@@ -1,6 +1,14 @@
 import type { Fulfilment } from './fulfilment';
 
-export const ORDER_STATUSES = ['new', 'preparing', 'ready', 'out', 'delivered', 'cancelled'] as const;
+export const ORDER_STATUSES = [
+  'new',
+  'preparing',
+  'ready',
+  'out',
+  'delivered',
+  'cancelled',
+  'returned',
+] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const STATUS_LABELS: Record<OrderStatus, string> = {
@@ -10,6 +18,7 @@ export const STATUS_LABELS: Record<OrderStatus, string> = {
   out: 'Out for delivery',
   delivered: 'Delivered',
   cancelled: 'Cancelled',
+  returned: 'Returned',
 };
 
 const COLLECTION_STATUS_LABELS: Record<OrderStatus, string> = {
@@ -38,6 +47,7 @@ const STEPS = {
   out: { next: 'delivered', cancellable: false },
   delivered: { next: null, cancellable: false },
   cancelled: { next: null, cancellable: false },
+  returned: { next: null, cancellable: false },
 } as const satisfies Record<OrderStatus, { next: OrderStatus | null; cancellable: boolean }>;
 
 export type ForwardStatus = NonNullable<(typeof STEPS)[OrderStatus]['next']>;

@@ -50,7 +50,8 @@ export const trackingApi = {
     method: 'GET',
     path: '/stores/:storeId/active-riders',
     access: STAFF,
-    input: nothing,
+    /** `branchId` selects the riders who are carrying an order of that branch. */
+    input: z.object({ branchId: id.optional() }),
     output: pageOf(activeRider),
   }),
 };

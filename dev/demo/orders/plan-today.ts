@@ -1,5 +1,5 @@
 import assert from 'node:assert';
-import type { OrderStatus } from '@grocer/core/orders/status';
+import type { BoardStatus } from '@grocer/core/orders/board';
 import { DateTime } from 'luxon';
 import type { Person } from '../../fixtures/person';
 import type { Demo, DemoCustomer } from '../demo';
@@ -24,7 +24,7 @@ export function planToday(demo: Demo): OrderPlan[] {
   }
 
   function planOrder(
-    status: OrderStatus,
+    status: BoardStatus,
     slotName: 'current' | 'next',
     assignee: Person,
     customer = takeCustomer(assignee === secondBranchRider ? branchIds.second : branchIds.main),
@@ -57,7 +57,7 @@ export function planToday(demo: Demo): OrderPlan[] {
 }
 
 /** The transitions that lead to `finalStatus`. The last one is shortly before `now`, and never before today. */
-function planTransitions(finalStatus: OrderStatus, now: DateTime): OrderPlan['transitions'] {
+function planTransitions(finalStatus: BoardStatus, now: DateTime): OrderPlan['transitions'] {
   const lastAt = DateTime.max(now.minus({ minutes: 5 }), now.startOf('day'));
   if (finalStatus === 'new') return [];
   if (finalStatus === 'cancelled') return [{ status: finalStatus, at: lastAt }];

@@ -36,9 +36,9 @@ const INVARIANTS = {
   'paid less repaid plus still owed equals the bill less its credit notes': `
     select * from (${ORDER_SUMS}) o
     where least(ledger_held, total) + ledger_paid - ledger_repaid + due - to_repay
-      <> coalesce(receipt_total, case when status = 'cancelled' then 0 else total end) - credited`,
+      <> coalesce(receipt_total, case when status in ('cancelled', 'returned') then 0 else total end) - credited`,
   'a closed order has no hold': `
-    select * from orders where store_id = $1 and status in ('out', 'delivered', 'cancelled') and held > 0`,
+    select * from orders where store_id = $1 and status in ('out', 'delivered', 'cancelled', 'returned') and held > 0`,
   "an order's wallet entries equal its ledger": `
     select * from orders o where store_id = $1 and ${sumLedger('wallet')} <> (
       select -coalesce(sum(amount), 0) from wallet_entries where store_id = $1 and order_id = o.id)`,

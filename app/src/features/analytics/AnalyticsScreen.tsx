@@ -17,6 +17,7 @@ import { CustomerBreakdown } from './CustomerBreakdown';
 import { MetricTiles } from './MetricTiles';
 import { getDefaultRange, listPresets } from './presets';
 import { useReport } from './queries';
+import { RiderBreakdown } from './RiderBreakdown';
 import { SalesChart } from './SalesChart';
 import { StatusBreakdown } from './StatusBreakdown';
 import { TopProducts } from './TopProducts';
@@ -67,7 +68,10 @@ function ReportDetails({ report, branchId }: { report: Report; branchId: string 
     <>
       {report.salesByDay.length > 1 && <SalesChart report={report} />}
       <Grid columnCount={isTablet ? 2 : 1} gap="xl">
-        <TopProducts products={report.topProducts} branchId={branchId} />
+        <Stack gap="xl">
+          <TopProducts products={report.topProducts} branchId={branchId} />
+          <RiderBreakdown riders={report.riders} />
+        </Stack>
         <Stack gap="xl">
           <CustomerBreakdown totals={report.current} />
           <BusyHours hours={report.busyHours} />

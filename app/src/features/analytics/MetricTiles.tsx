@@ -11,6 +11,8 @@ import { Text } from '../../ui/Text';
 import { useIsTablet } from '../../ui/theme';
 import { ChangeBadge, type ChangeBadgeProps } from './ChangeBadge';
 
+type CountKey = Extract<keyof PeriodTotals, `${string}Count`>;
+
 interface MetricTileProps extends ChangeBadgeProps {
   label: string;
   value: string;
@@ -27,10 +29,21 @@ export function MetricTiles({ report: { current, previous } }: { report: Report 
     return { value: format.money(current[key]), change: getPercentChange(current[key], previous[key]) };
   }
 
+  function getRateProps(partKey: CountKey, totalKey: CountKey): Omit<MetricTileProps, 'label'> {
+    if (current[totalKey] === 0) return { value: '–', change: null };
+    const rate = getPercentage(current[partKey], current[totalKey]);
+    const previousRate = getPercentage(previous[partKey], previous[totalKey]);
+    return {
+      value: `${rate}%`,
+      change: previous[totalKey] > 0 ? rate - previousRate : null,
+      isInPoints: true,
+    };
+  }
+
   return (
     <Stack gap="sm">
       <Text size="small" muted>{`Compared with ${formatRange(previous)}`}</Text>
-      <Grid columnCount={isTablet ? 3 : 2} gap="sm">
+      <Grid columnCount={isTablet ? 4 : 2} gap="sm">
         <MetricTile label="Revenue" {...getMoneyProps('revenue')} />
         <MetricTile
           label="Orders delivered"
@@ -38,12 +51,9 @@ export function MetricTiles({ report: { current, previous } }: { report: Report 
           change={getPercentChange(current.deliveredCount, previous.deliveredCount)}
         />
         <MetricTile label="Average basket" {...getMoneyProps('averageBasket')} />
-        <MetricTile
-          label="Repeat customers"
-          value={`${getRepeatRate(current)}%`}
-          change={previous.customerCount > 0 ? getRepeatRate(current) - getRepeatRate(previous) : null}
-          isInPoints
-        />
+        <MetricTile label="Repeat customers" {...getRateProps('repeatCustomerCount', 'customerCount')} />
+        <MetricTile label="Delivered on time" {...getRateProps('onTimeCount', 'deliveryCount')} />
+        <MetricTile label="Supplied in full" {...getRateProps('fullLineCount', 'lineCount')} />
         <MetricTile label="Refunds" {...getMoneyProps('refunded')} isLowerBetter />
         <MetricTile
           label="Waste at cost"
@@ -73,10 +83,6 @@ function MetricTile({ label, value, note, ...changeProps }: MetricTileProps): Re
       )}
     </Card>
   );
-}
-
-function getRepeatRate({ repeatCustomerCount, customerCount }: PeriodTotals): number {
-  return getPercentage(repeatCustomerCount, customerCount);
 }
 
 const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

@@ -52,7 +52,7 @@ export function DashboardScreen({ branchId }: { branchId?: string }): ReactEleme
             <Stack gap="xl">
               <RevenueCard overview={overview} branchId={branchId} />
               <Section title="Riders">
-                <RidersMap />
+                <RidersMap branchId={branchId} />
               </Section>
             </Stack>
           </Grid>

@@ -1,5 +1,6 @@
 import { sum } from '@grocer/core/decimal';
-import { ORDER_STATUSES, STATUS_LABELS } from '@grocer/core/orders/status';
+import { BOARD_STATUSES, getListedCount } from '@grocer/core/orders/board';
+import { STATUS_LABELS } from '@grocer/core/orders/status';
 import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -26,8 +27,8 @@ export function StatusTiles({ overview: { todayByStatus, date }, branchId }: Ove
       }
     >
       <Grid columnCount={3} gap="sm">
-        {ORDER_STATUSES.map((status) => {
-          const orderCount = todayByStatus[status] ?? 0;
+        {BOARD_STATUSES.map((status) => {
+          const orderCount = getListedCount(todayByStatus, status);
           return (
             <Touchable
               key={status}

@@ -1,5 +1,5 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
-import type { OrderStatus } from '@grocer/core/orders/status';
+import type { BoardStatus } from '@grocer/core/orders/board';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
@@ -7,13 +7,16 @@ import { OrderCard } from './OrderCard';
 import { useOrders } from './queries';
 import { STATUS_LOOKS } from './StatusBadge';
 
-const WHEN_EMPTY: Record<OrderStatus, { title: string; detail: string }> = {
+const WHEN_EMPTY: Record<BoardStatus, { title: string; detail: string }> = {
   new: { title: 'No new orders', detail: 'They appear here the moment a customer places one.' },
   preparing: { title: 'Nothing being prepared', detail: 'Accept a new order to start on it.' },
   ready: { title: 'Nothing waiting for a rider', detail: 'Packed orders appear here.' },
   out: { title: 'Nothing on the road', detail: 'Orders appear here when a rider sets off.' },
   delivered: { title: 'Nothing delivered yet', detail: 'Finished orders are kept here.' },
-  cancelled: { title: 'No cancelled orders', detail: 'Cancelled orders are kept here, with the reason.' },
+  cancelled: {
+    title: 'No cancelled orders',
+    detail: 'Cancelled and returned orders are kept here, with the reason.',
+  },
 };
 const NO_MATCH = {
   title: 'No orders match',
@@ -21,7 +24,7 @@ const NO_MATCH = {
 };
 
 interface OrderListProps {
-  status: OrderStatus;
+  status: BoardStatus;
   filters: OrderFilters;
   selected: string | undefined;
   onOpen: (orderId: string) => void;

@@ -7,6 +7,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Inbox from 'lucide-react-native/icons/inbox';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Badge } from '../../ui/Badge';
 import type { Tone } from '../../ui/tokens';
@@ -18,6 +19,7 @@ export const STATUS_LOOKS: Record<OrderStatus, { icon: LucideIcon; tone: Tone }>
   out: { icon: Bike, tone: 'teal' },
   delivered: { icon: CircleCheck, tone: 'green' },
   cancelled: { icon: CircleX, tone: 'neutral' },
+  returned: { icon: Undo2, tone: 'red' },
 };
 
 interface StatusBadgeProps {

@@ -1,5 +1,6 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
-import { ORDER_STATUSES, type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { BOARD_STATUSES, type BoardStatus, getListedCount } from '@grocer/core/orders/board';
+import { STATUS_LABELS } from '@grocer/core/orders/status';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
@@ -16,19 +17,19 @@ const TAB_LABELS = { ...STATUS_LABELS, delivered: 'Done' };
 
 interface StatusTabsProps {
   filters: OrderFilters;
-  children: (status: OrderStatus) => ReactElement;
+  children: (status: BoardStatus) => ReactElement;
 }
 
 export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
-  const counts = useOrderCounts(filters).data;
+  const counts = useOrderCounts(filters).data ?? {};
   // Orders that were ready before the store began to skip the step keep the tab until they leave.
-  const isReadyHidden = useStore().store.workflowSkipReady && !counts?.ready;
-  const statuses = ORDER_STATUSES.filter((status) => status !== 'ready' || !isReadyHidden);
+  const isReadyHidden = useStore().store.workflowSkipReady && !counts.ready;
+  const statuses = BOARD_STATUSES.filter((status) => status !== 'ready' || !isReadyHidden);
 
-  function renderLabel(status: OrderStatus, focused: boolean): ReactElement {
-    const count = counts?.[status];
+  function renderLabel(status: BoardStatus, focused: boolean): ReactElement {
+    const count = getListedCount(counts, status);
     return (
       <Row>
         <Text size="small" bold numberOfLines={1} color={focused ? theme.accent : theme.muted}>
@@ -57,7 +58,7 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
           name={status}
           options={{
             title: 'Orders',
-            tabBarAccessibilityLabel: `${TAB_LABELS[status]}, ${counts?.[status] ?? 0}`,
+            tabBarAccessibilityLabel: `${TAB_LABELS[status]}, ${getListedCount(counts, status)}`,
             tabBarLabel: ({ focused }) => renderLabel(status, focused),
           }}
         >

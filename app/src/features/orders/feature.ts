@@ -1,4 +1,4 @@
-import { ORDER_STATUSES } from '@grocer/core/orders/status';
+import { BOARD_STATUSES } from '@grocer/core/orders/board';
 import { STAFF } from '@grocer/core/team/roles';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { Feature } from '../../navigation/routes';
@@ -21,7 +21,7 @@ export const orders: Feature = {
       name: 'Orders',
       title: 'Orders',
       path: 'orders',
-      innerTabs: ORDER_STATUSES,
+      innerTabs: BOARD_STATUSES,
       workspace: 'manage',
       position: 2,
       icon: ClipboardList,

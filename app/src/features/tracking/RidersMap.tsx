@@ -1,3 +1,4 @@
+import type { Branch } from '@grocer/core/stores/api';
 import type { ActiveRider } from '@grocer/core/tracking/api';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
@@ -17,13 +18,14 @@ import { useActiveRiders } from './queries';
 
 const MAP_HEIGHT = 280;
 
-/** Every rider who is on a run. The map's code is loaded only when there is one. */
-export function RidersMap(): ReactElement {
+/** The riders who are on a run for `branchId`, or for any branch. The map's code is loaded only when there is one. */
+export function RidersMap({ branchId }: { branchId: string | undefined }): ReactElement {
+  const branches = useStore().store.branches.filter(({ id }) => !branchId || id === branchId);
   return (
-    <Loaded query={useActiveRiders()} skeleton={<Skeleton rows={1} />}>
+    <Loaded query={useActiveRiders(branchId)} skeleton={<Skeleton rows={1} />}>
       {({ items }) =>
         items.length > 0 ? (
-          <ActiveRidersCard riders={items} />
+          <ActiveRidersCard riders={items} branches={branches} />
         ) : (
           <Card pad="none">
             <ListRow
@@ -38,10 +40,10 @@ export function RidersMap(): ReactElement {
   );
 }
 
-function ActiveRidersCard({ riders }: { riders: ActiveRider[] }): ReactElement {
+function ActiveRidersCard({ riders, branches }: { riders: ActiveRider[]; branches: Branch[] }): ReactElement {
   const now = useNow(STALENESS_TICK_MS);
   const markers = [
-    ...useStore().store.branches.map(getBranchMarker),
+    ...branches.map(getBranchMarker),
     ...riders.flatMap((rider) => getRiderMarkers(rider, now)),
   ];
   return (

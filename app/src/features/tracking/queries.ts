@@ -12,6 +12,6 @@ export function useRiders(): Query<Page<DispatchRider>> {
   return useQuery(dispatchApi.listRiders, {}, FOLLOW_RUNS);
 }
 
-export function useActiveRiders(): Query<Page<ActiveRider>> {
-  return useQuery(trackingApi.listActiveRiders, {}, { refetchOn: ['runs', 'rider_locations'] });
+export function useActiveRiders(branchId: string | undefined): Query<Page<ActiveRider>> {
+  return useQuery(trackingApi.listActiveRiders, { branchId }, { refetchOn: ['runs', 'rider_locations'] });
 }

@@ -8,6 +8,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moneyColumn, quantityColumn } from '../columns';
@@ -69,6 +70,22 @@ export const salesRollups = pgTable(
     refunded: moneyColumn().notNull(),
   },
   (t) => [primaryKey({ columns: [t.storeId, t.date, t.branchId] })],
+);
+
+/** Delivered orders by date and rider. `riderId` is null for orders that were handed over without one. */
+export const fulfilmentRollups = pgTable(
+  'fulfilment_rollups',
+  {
+    storeId: uuid().notNull(),
+    date: date().notNull(),
+    branchId: uuid().notNull(),
+    riderId: uuid(),
+    deliveryCount: integer().notNull(),
+    onTimeCount: integer().notNull(),
+    lineCount: integer().notNull(),
+    fullLineCount: integer().notNull(),
+  },
+  (t) => [unique('fulfilment_rollups_key').on(t.storeId, t.date, t.branchId, t.riderId).nullsNotDistinct()],
 );
 
 /** Each delivered line is counted twice: in its day's row and in its month's. `date` starts the period. */

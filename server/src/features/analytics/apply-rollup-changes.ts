@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   customerRollups,
   firstDeliveries,
+  fulfilmentRollups,
   placementRollups,
   productRollups,
   type rollupQueue,
@@ -12,7 +13,17 @@ import type { Tx } from '../../db/transact';
 import { getLocalTime } from './calendar';
 
 export type RollupChange = Omit<typeof rollupQueue.$inferSelect, 'storeId' | 'id'> &
-  Pick<OrderRow, 'status' | 'branchId' | 'customerId' | 'createdAt' | 'deliveredAt'>;
+  Pick<
+    OrderRow,
+    | 'status'
+    | 'branchId'
+    | 'fulfilment'
+    | 'customerId'
+    | 'riderId'
+    | 'createdAt'
+    | 'slotEndsAt'
+    | 'deliveredAt'
+  >;
 
 /** Adds `changes` to every rollup. An order's lines are read once, when it closes. */
 export async function applyRollupChanges(
@@ -20,17 +31,20 @@ export async function applyRollupChanges(
   { storeId, timeZone }: { storeId: string; timeZone: string },
   changes: RollupChange[],
 ): Promise<void> {
-  const records = changes.map(({ createdAt, deliveredAt, ...change }) => {
+  const records = changes.map(({ createdAt, deliveredAt, slotEndsAt, fulfilment, ...change }) => {
     const { date: placedDate, hour: placedHour } = getLocalTime(createdAt, timeZone);
     const deliveredDate = deliveredAt && getLocalTime(deliveredAt, timeZone).date;
-    return { ...change, storeId, placedDate, placedHour, deliveredDate };
+    const isDelivery = fulfilment === 'delivery';
+    const isOnTime = isDelivery && deliveredAt !== null && deliveredAt <= slotEndsAt;
+    return { ...change, storeId, placedDate, placedHour, deliveredDate, isDelivery, isOnTime };
   });
 
   await tx.execute(sql`
     with change as (
       select * from json_to_recordset(${JSON.stringify(records)}) as record (
         "storeId" uuid, "orderId" uuid, "branchId" uuid, "customerId" uuid, status text, "isClosing" boolean,
-        "revenueDelta" bigint, "refundedDelta" bigint, "placedDate" date, "placedHour" int, "deliveredDate" date)
+        "revenueDelta" bigint, "refundedDelta" bigint, "placedDate" date, "placedHour" int, "deliveredDate" date,
+        "riderId" uuid, "isDelivery" boolean, "isOnTime" boolean)
     ), delivery as (
       select * from change where "isClosing" and status = 'delivered'
     ), delivery_period as (
@@ -50,6 +64,21 @@ export async function applyRollupChanges(
       on conflict (store_id, date, branch_id) do update
       set order_count = existing.order_count + excluded.order_count,
         revenue = existing.revenue + excluded.revenue, refunded = existing.refunded + excluded.refunded
+    ), fulfilment as (
+      insert into ${fulfilmentRollups} as existing
+        (store_id, date, branch_id, rider_id, delivery_count, on_time_count, line_count, full_line_count)
+      select "storeId", "deliveredDate", "branchId", "riderId",
+        count(*) filter (where "isDelivery"), count(*) filter (where "isOnTime"), sum(line_count), sum(full_line_count)
+      from delivery, lateral (
+        select count(*) as line_count,
+          count(*) filter (where supplied_qty > 0 and not is_short and reduction_reason is null) as full_line_count
+        from ${orderItems} where (store_id, order_id) = ("storeId", "orderId") and substitute_for_id is null) lines
+      group by 1, 2, 3, 4
+      on conflict (store_id, date, branch_id, rider_id) do update
+      set delivery_count = existing.delivery_count + excluded.delivery_count,
+        on_time_count = existing.on_time_count + excluded.on_time_count,
+        line_count = existing.line_count + excluded.line_count,
+        full_line_count = existing.full_line_count + excluded.full_line_count
     ), product_sales as (
       insert into ${productRollups} as existing (store_id, product_id, period, date, branch_id, qty, amount)
       select "storeId", item.product_id, period, start, "branchId", sum(item.supplied_qty),

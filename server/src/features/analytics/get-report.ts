@@ -11,6 +11,7 @@ import { listDailySales } from './list-daily-sales';
 import { listTopProducts } from './list-top-products';
 import { refreshRollups } from './refresh-rollups';
 import { getBranchScope, type ReportScope } from './report-scope';
+import { listRiderDeliveries, sumFulfilment } from './sum-fulfilment';
 import { sumWaste } from './sum-waste';
 
 export async function getReport(
@@ -20,11 +21,12 @@ export async function getReport(
   const { db } = ctx;
   const scope = { ...(await getBranchScope(ctx, branchId)), ...range };
   await refreshRollups(db, scope.storeId);
-  const [current, previous, topProducts, placements] = await Promise.all([
+  const [current, previous, topProducts, placements, riders] = await Promise.all([
     summarizePeriod(db, scope),
     summarizePeriod(db, { ...scope, ...getPreviousRange(range) }),
     listTopProducts(db, scope),
     countPlacements(db, scope),
+    listRiderDeliveries(db, scope),
   ]);
   return {
     current: current.totals,
@@ -32,6 +34,7 @@ export async function getReport(
     salesByDay: current.salesByDay,
     previousSalesByDay: previous.salesByDay,
     topProducts,
+    riders,
     ...placements,
   };
 }
@@ -52,6 +55,7 @@ async function summarizePeriod(
     averageBasket: deliveredCount > 0 ? scaleHalfUp(revenue, 1, deliveredCount) : 0,
     ...(await countCustomers(db, scope)),
     ...(await sumWaste(db, scope)),
+    ...(await sumFulfilment(db, scope)),
   };
   return { salesByDay, totals };
 }

@@ -6,6 +6,7 @@ import { one } from '../../db/rows';
 import {
   customerRollups,
   firstDeliveries,
+  fulfilmentRollups,
   placementRollups,
   productRollups,
   rollupQueue,
@@ -18,7 +19,14 @@ import { transact, type Tx } from '../../db/transact';
 import { applyRollupChanges, type RollupChange } from './apply-rollup-changes';
 
 const BATCH_SIZE = 1000;
-const ROLLUP_TABLES = [placementRollups, salesRollups, productRollups, customerRollups, firstDeliveries];
+const ROLLUP_TABLES = [
+  placementRollups,
+  salesRollups,
+  fulfilmentRollups,
+  productRollups,
+  customerRollups,
+  firstDeliveries,
+];
 
 /** The sweep that keeps the queue short, so that a report has little left to apply. */
 export async function refreshAllRollups({ db }: { db: Database }): Promise<void> {
@@ -84,9 +92,20 @@ async function dequeueChanges(tx: Tx, storeId: string): Promise<RollupChange[]> 
   await tx.delete(rollupQueue).where(and(isInStore, inArray(rollupQueue.id, changeIds)));
 
   const changesByOrderId = groupBy(changes, ({ orderId }) => orderId);
-  const { id, status, branchId, customerId, createdAt, deliveredAt } = orders;
+  const { id, status, branchId, fulfilment, customerId, riderId, createdAt, slotEndsAt, deliveredAt } =
+    orders;
   const changedOrders = await tx
-    .select({ orderId: id, status, branchId, customerId, createdAt, deliveredAt })
+    .select({
+      orderId: id,
+      status,
+      branchId,
+      fulfilment,
+      customerId,
+      riderId,
+      createdAt,
+      slotEndsAt,
+      deliveredAt,
+    })
     .from(orders)
     .where(and(eq(orders.storeId, storeId), inArray(id, Object.keys(changesByOrderId))));
   return changedOrders.flatMap(

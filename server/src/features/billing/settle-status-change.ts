@@ -6,6 +6,7 @@ import type { Tx } from '../../db/transact';
 import { captureCardHold } from './card-payment';
 import { collectCash } from './collect-cash';
 import { issueReceipt } from './issue-receipt';
+import { recordRiderCash } from './record-rider-cash';
 import { settleBill } from './settle-bill';
 import { settleWallet } from './wallet-payment';
 
@@ -24,6 +25,7 @@ export async function settleStatusChange(
   order = { ...order, status };
   if (status !== 'delivered') return order;
 
+  await recordRiderCash(tx, actor, order, cashCollected);
   order = await collectCash(tx, actor, order, cashCollected);
   order = await issueReceipt(tx, actor, order);
   return settleWallet(tx, actor, order);

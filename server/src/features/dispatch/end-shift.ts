@@ -4,7 +4,7 @@ import { STAFF } from '@grocer/core/team/roles';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { shifts } from '../../db/tables/shifts';
-import { transact } from '../../db/transact';
+import { transact, type Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
 import { lockTeamMember } from '../stores/lock-team-member';
 
@@ -15,11 +15,16 @@ export function endShift(
   const { store } = ctx;
   return transact(ctx, async (tx) => {
     const rider = await lockTeamMember(tx, store.id, riderId);
-    await tx
-      .update(shifts)
-      .set({ endedAt: ctx.clock.now() })
-      .where(and(eq(shifts.storeId, store.id), eq(shifts.riderId, rider.userId), isNull(shifts.endedAt)));
+    await closeShift(tx, ctx, rider.userId);
     publish(tx, { storeId: store.id, roles: STAFF }, { type: 'changed', topic: 'runs' });
     return {};
   });
+}
+
+/** Does nothing if the rider has no open shift. */
+export async function closeShift(tx: Tx, { store, clock }: MemberContext, riderId: string): Promise<void> {
+  await tx
+    .update(shifts)
+    .set({ endedAt: clock.now() })
+    .where(and(eq(shifts.storeId, store.id), eq(shifts.riderId, riderId), isNull(shifts.endedAt)));
 }

@@ -1,10 +1,11 @@
 import type { Input } from '@grocer/core/endpoint';
 import { instant } from '@grocer/core/fields';
 import type { ordersApi } from '@grocer/core/orders/api';
+import { getListedStatuses } from '@grocer/core/orders/board';
 import type { Order } from '@grocer/core/orders/order';
 import { isOpen } from '@grocer/core/orders/status';
 import type { Page } from '@grocer/core/page';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
@@ -34,7 +35,7 @@ export async function listOrders(
     .where(
       and(
         filterOrders(ctx, filters),
-        status && eq(orders.status, status),
+        status && inArray(orders.status, getListedStatuses(status)),
         mine && eq(mine === 'placed' ? orders.customerId : orders.riderId, ctx.userId),
         sort.rest,
       ),

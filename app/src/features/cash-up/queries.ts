@@ -1,0 +1,32 @@
+import { type CashUp, cashUpApi, type RiderCash } from '@grocer/core/cash-up/api';
+import type { Output } from '@grocer/core/endpoint';
+import type { Page } from '@grocer/core/page';
+import { type Action, useAction } from '../../data/use-action';
+import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
+import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
+
+const FOLLOW_CASH: QueryOptions = { refetchOn: ['orders', 'runs', 'team'] };
+
+export function useRiderCashList(): Query<Page<RiderCash>> {
+  return useQuery(cashUpApi.listRiderCash, {}, FOLLOW_CASH);
+}
+
+export function useRiderCash(riderId: string | null): Query<Output<typeof cashUpApi.getRiderCash>> {
+  return useQuery(cashUpApi.getRiderCash, riderId ? { riderId } : null, FOLLOW_CASH);
+}
+
+export function useCashUps(): PagedQuery<CashUp> {
+  return usePagedQuery(cashUpApi.list, {}, { refetchOn: ['runs'] });
+}
+
+export function useCashUp(cashUpId: string): Query<Output<typeof cashUpApi.get>> {
+  return useQuery(cashUpApi.get, { cashUpId }, { refetchOn: ['orders'] });
+}
+
+export function useSetFloat(): Action<typeof cashUpApi.setFloat> {
+  return useAction(cashUpApi.setFloat, ['runs']);
+}
+
+export function useCreateCashUp(): Action<typeof cashUpApi.create> {
+  return useAction(cashUpApi.create, ['runs']);
+}
