@@ -14,11 +14,13 @@ import { dispatchApi } from './dispatch/api';
 import { imagesApi } from './images/api';
 import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
+import { offersApi } from './offers/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
 import { pickingApi } from './picking/api';
 import { receiptsApi } from './receipts/api';
 import { ridersApi } from './riders/api';
+import { rulesApi } from './rules/api';
 import { searchApi } from './search/api';
 import { shopApi } from './shop/api';
 import { stockApi } from './stock/api';
@@ -46,11 +48,13 @@ export const api = {
   images: imagesApi,
   monitoring: monitoringApi,
   notices: noticesApi,
+  offers: offersApi,
   orders: ordersApi,
   payments: paymentsApi,
   picking: pickingApi,
   receipts: receiptsApi,
   riders: ridersApi,
+  rules: rulesApi,
   search: searchApi,
   shop: shopApi,
   stock: stockApi,

@@ -19,6 +19,8 @@ export const REFUSAL_STATUS = {
   slot_full: 409,
   slot_unavailable: 409,
   total_changed: 409,
+  code_unavailable: 409,
+  refused_by_rule: 409,
   payment_unavailable: 409,
   insufficient_balance: 409,
   refund_too_large: 409,

@@ -38,7 +38,9 @@ test('10 at 38.23 including 20% is 382.30, of which 63.72 is tax', () => {
 });
 
 test('5 at 14.49 with 10% off is 65.20', () => {
-  expect(priceLine({ price: 1449, qty: 5, discountPercent: 10 })).toMatchObject({
+  expect(
+    priceLine({ price: 1449, qty: 5, discounts: [{ name: '10% off', numerator: 10, denominator: 100 }] }),
+  ).toMatchObject({
     lines: [{ discount: 725 }],
     total: 6520,
   });

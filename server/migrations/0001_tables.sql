@@ -334,6 +334,41 @@ CREATE TABLE "seen_orders" (
 	CONSTRAINT "seen_orders_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
 );
 --> statement-breakpoint
+CREATE TABLE "discount_code_uses" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"code_id" uuid NOT NULL,
+	"customer_id" uuid,
+	CONSTRAINT "discount_code_uses_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "discount_codes" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"deal" jsonb NOT NULL,
+	"min_subtotal" bigint,
+	"max_uses" integer,
+	"max_uses_per_customer" integer,
+	"use_count" integer DEFAULT 0 NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	CONSTRAINT "discount_codes_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "discount_codes_code" UNIQUE("store_id","code"),
+	CONSTRAINT "discount_codes_use_count" CHECK ("discount_codes"."use_count" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"deal" jsonb NOT NULL,
+	"selection" jsonb NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	CONSTRAINT "offers_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "order_events" (
 	"store_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -371,6 +406,8 @@ CREATE TABLE "order_items" (
 	"billed_qty" numeric(15, 3) NOT NULL,
 	"amount" bigint NOT NULL,
 	"max_amount" bigint NOT NULL,
+	"discounts" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"savings" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"tax_rate" numeric(6, 3) NOT NULL,
 	"tax" bigint NOT NULL,
 	"total" bigint NOT NULL,
@@ -397,7 +434,10 @@ CREATE TABLE "orders" (
 	"crate_number" integer,
 	"bag_count" integer,
 	"subtotal" bigint NOT NULL,
+	"savings" jsonb NOT NULL,
+	"discount_code" text,
 	"fee" bigint NOT NULL,
+	"surcharges" jsonb NOT NULL,
 	"fee_tax_rate" numeric(6, 3) NOT NULL,
 	"prices_include_tax" boolean NOT NULL,
 	"tax" bigint NOT NULL,
@@ -500,6 +540,15 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
 	CONSTRAINT "receipts_number" UNIQUE("store_id","kind","number"),
 	CONSTRAINT "receipts_kind" CHECK ("receipts"."kind" in ('receipt', 'credit_note'))
+);
+--> statement-breakpoint
+CREATE TABLE "rules" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"conditions" jsonb NOT NULL,
+	"effect" jsonb NOT NULL,
+	"active" boolean NOT NULL,
+	CONSTRAINT "rules_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "runs" (
@@ -642,6 +691,7 @@ CREATE TABLE "stores" (
 	"primary_color" text NOT NULL,
 	"layout" jsonb NOT NULL,
 	"billing" jsonb DEFAULT '{"pricesIncludeTax":true,"defaultTaxRate":0,"feeTaxRate":0,"weightMargin":15,"sellerDetails":""}'::jsonb NOT NULL,
+	"pricing_revision" uuid,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
 	"cut_off_minutes" integer DEFAULT 30 NOT NULL,
 	"booking_days_ahead" integer DEFAULT 7 NOT NULL,
@@ -755,6 +805,10 @@ ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branc
 ALTER TABLE "images" ADD CONSTRAINT "images_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_membership" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discount_code_uses" ADD CONSTRAINT "discount_code_uses_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discount_code_uses" ADD CONSTRAINT "discount_code_uses_code" FOREIGN KEY ("store_id","code_id") REFERENCES "public"."discount_codes"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "discount_codes" ADD CONSTRAINT "discount_codes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_items" ADD CONSTRAINT "order_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -770,6 +824,7 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_order" FOREIGN KEY (
 ALTER TABLE "scale_label_layouts" ADD CONSTRAINT "scale_label_layouts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipt_counters" ADD CONSTRAINT "receipt_counters_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rules" ADD CONSTRAINT "rules_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -813,6 +868,8 @@ CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id"
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_endpoint_index" ON "device_tokens" USING hash ("endpoint");--> statement-breakpoint
+CREATE INDEX "discount_code_uses_by_customer" ON "discount_code_uses" USING btree ("store_id","code_id","customer_id");--> statement-breakpoint
+CREATE INDEX "offers_by_end" ON "offers" USING btree ("store_id","end_date");--> statement-breakpoint
 CREATE INDEX "order_events_unnotified" ON "order_events" USING btree ("id") WHERE not "order_events"."notified";--> statement-breakpoint
 CREATE UNIQUE INDEX "order_items_substitute" ON "order_items" USING btree ("store_id","order_id","substitute_for_id") WHERE "order_items"."substitute_for_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint

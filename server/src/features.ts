@@ -15,11 +15,13 @@ import { dispatch } from './features/dispatch/feature';
 import { images } from './features/images/feature';
 import { monitoring } from './features/monitoring/feature';
 import { notices } from './features/notices/feature';
+import { offers } from './features/offers/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
 import { picking } from './features/picking/feature';
 import { receipts } from './features/receipts/feature';
 import { riders } from './features/riders/feature';
+import { rules } from './features/rules/feature';
 import { search } from './features/search/feature';
 import { shop } from './features/shop/feature';
 import { stock } from './features/stock/feature';
@@ -46,11 +48,13 @@ export const features: Feature[] = [
   images,
   monitoring,
   notices,
+  offers,
   orders,
   payments,
   picking,
   receipts,
   riders,
+  rules,
   search,
   shop,
   stock,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../data/use-format';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useTheme } from './theme';
 
 interface AmountRowProps {
   label: string;
@@ -10,18 +11,21 @@ interface AmountRowProps {
   /** Shown instead of a zero, like "Free". */
   ifZero?: string;
   total?: boolean;
+  isSaving?: boolean;
 }
 
-export function AmountRow({ label, amount, ifZero, total }: AmountRowProps): ReactElement {
+export function AmountRow({ label, amount, ifZero, total, isSaving }: AmountRowProps): ReactElement {
   const format = useFormat();
-  const shown = amount === 0 && ifZero ? ifZero : format.money(amount);
+  const { green } = useTheme().tones;
+  const color = isSaving ? green.ink : undefined;
+  const amountText = amount === 0 && ifZero ? ifZero : format.money(amount);
   return (
-    <Row justify="space-between" accessible role="group" aria-label={`${label}: ${shown}`}>
-      <Text bold={total} muted={!total}>
+    <Row justify="space-between" accessible role="group" aria-label={`${label}: ${amountText}`}>
+      <Text bold={total} muted={!total} color={color}>
         {label}
       </Text>
-      <Text bold={total} figures>
-        {shown}
+      <Text bold={total} figures color={color}>
+        {amountText}
       </Text>
     </Row>
   );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { saving } from '../checkout/discounts';
 import { sum } from '../decimal';
 import { id } from '../fields';
 import type { Money } from '../money';
@@ -6,8 +7,9 @@ import type { Percent } from './settings';
 
 /** A line of a bill, a receipt or a credit note. */
 export const billLine = z.object({
-  /** Null for the delivery fee. */
+  /** The id of an order item or of a surcharge. Null for the delivery fee. */
   itemId: id.nullable(),
+  isFee: z.boolean().optional(),
   name: z.string(),
   /** Zero on a credit note for an amount, which credits no particular quantity. */
   qty: z.number(),
@@ -17,6 +19,8 @@ export const billLine = z.object({
   tax: z.int(),
   /** Includes `tax`. */
   total: z.int(),
+  /** What was taken off the item's whole line before `total`. */
+  savings: z.array(saving).optional(),
 });
 export type BillLine = z.output<typeof billLine>;
 

@@ -72,6 +72,7 @@ export const product = z.object({
   bundleItems: z.array(
     z.object({
       productId: id,
+      categoryId: id.nullable(),
       qty: z.number(),
       name: z.string(),
       unit: z.string(),

@@ -3,6 +3,7 @@ import { RETURN_TARGETS } from '../cards/charge';
 import { productQuantity } from '../catalog/product';
 import { endpoint } from '../endpoint';
 import { money } from '../money';
+import { enteredCode } from '../offers/discount-code';
 import { itemPreferences } from '../orders/item-preferences';
 import { order } from '../orders/order';
 import { MEMBERS, STAFF } from '../team/roles';
@@ -17,6 +18,7 @@ export const requestedItems = z
 
 const newOrder = orderDetails.extend({
   items: requestedItems,
+  discountCode: enteredCode.optional(),
   /** For a card order. Defaults to `web`. */
   returnTo: z.enum(RETURN_TARGETS).optional(),
   /** The total that the customer was shown. If it has changed, they are asked again. */

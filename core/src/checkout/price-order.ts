@@ -1,17 +1,29 @@
+import { getPercentage, HUNDRED_PERCENT } from '../billing/percentage';
 import type { BillingSettings, Percent } from '../billing/settings';
 import { scaleHalfUp, sum } from '../decimal';
 import type { Money } from '../money';
 import { type Quantity, toThousandths } from '../quantity';
+import {
+  applyDiscounts,
+  type Discount,
+  getLineAmount,
+  getNetAmount,
+  mergeSavings,
+  type Saving,
+  sumAmounts,
+} from './discounts';
+import type { Surcharge, UntaxedSurcharge } from './surcharge';
 
 export type PricingSettings = Omit<BillingSettings, 'sellerDetails'>;
 
 export interface PriceableLine {
+  /** The regular price. A sale price is one of `discounts`. */
   price: Money;
   qty: Quantity;
   sellByWeight: boolean;
   /** Null selects `defaultTaxRate`. */
   taxRate: Percent | null;
-  discountPercent?: Percent;
+  discounts?: Discount[];
   /** The cap on `amount` that was fixed at checkout. Absent for a cart. */
   maxAmount?: Money;
 }
@@ -20,6 +32,9 @@ export interface LinePrice {
   /** `price × qty`, up to `maxAmount`. */
   amount: Money;
   maxAmount: Money;
+  discounts: Discount[];
+  savings: Saving[];
+  /** The sum of `savings`. */
   discount: Money;
   taxRate: Percent;
   tax: Money;
@@ -30,14 +45,19 @@ export interface LinePrice {
 export interface DeliveryTerms {
   fee: Money;
   freeAbove: Money | null;
+  /** Charged whatever `freeAbove` says, and taxed like `fee`. */
+  surcharges?: UntaxedSurcharge[];
 }
 
 export interface OrderTotals {
-  /** After discounts. Like `fee`, it includes tax only if `pricesIncludeTax`. */
+  /** After `savings`. Like `fee`, it includes tax only if `pricesIncludeTax`. */
   subtotal: Money;
+  savings: Saving[];
+  /** The delivery fee plus `surcharges`. */
   fee: Money;
+  surcharges: Surcharge[];
   pricesIncludeTax: boolean;
-  /** The tax of the lines and of the fee. */
+  /** The tax of the lines and of the fees. */
   tax: Money;
   total: Money;
   /** The total if every line reaches its `maxAmount`. */
@@ -49,11 +69,9 @@ export interface PricedOrder<Line> extends OrderTotals {
   feeTaxRate: Percent;
 }
 
-const HUNDRED_PERCENT = toThousandths(100);
-
 /**
  * The only function that computes an order's money: for the cart, the checkout and the final bill.
- * It rounds half-up per line: first the amount, then the discount, then the tax.
+ * It rounds half-up per line: first the amount, then each discount, then the tax.
  */
 export function priceOrder<Line extends PriceableLine>(
   unpricedLines: readonly Line[],
@@ -61,39 +79,53 @@ export function priceOrder<Line extends PriceableLine>(
   settings: PricingSettings,
 ): PricedOrder<Line> {
   const { pricesIncludeTax, feeTaxRate } = settings;
-  const lines = unpricedLines.map((line) => ({ ...line, ...priceLine(line, settings) }));
+  const lines = priceLines(unpricedLines, settings);
+  const maxLines = lines.map((line) =>
+    applyTax(getNetAmount(line.maxAmount, line.discounts), line.taxRate, settings),
+  );
   const subtotal = sum(lines.map((line) => line.amount - line.discount));
-  const fee = terms && subtotal < (terms.freeAbove ?? Infinity) ? terms.fee : 0;
-  const taxedFee = applyTax(fee, feeTaxRate, settings);
-  const maxLines = lines.map((line) => applyDiscountAndTax(line.maxAmount, line, settings));
+
+  const deliveryFee = terms && subtotal < (terms.freeAbove ?? Infinity) ? terms.fee : 0;
+  const surcharges = (terms?.surcharges ?? []).map((surcharge) => ({
+    ...surcharge,
+    ...applyTax(surcharge.amount, feeTaxRate, settings),
+  }));
+  const fees = [applyTax(deliveryFee, feeTaxRate, settings), ...surcharges];
   return {
     lines,
     subtotal,
-    fee,
+    savings: mergeSavings(lines.flatMap((line) => line.savings)),
+    fee: deliveryFee + sumAmounts(surcharges),
+    surcharges,
     feeTaxRate,
     pricesIncludeTax,
-    tax: sum([...lines, taxedFee].map(({ tax }) => tax)),
-    total: sum([...lines, taxedFee].map(({ total }) => total)),
-    maxTotal: sum([...maxLines, taxedFee].map(({ total }) => total)),
+    tax: sum([...lines, ...fees].map(({ tax }) => tax)),
+    total: sum([...lines, ...fees].map(({ total }) => total)),
+    maxTotal: sum([...maxLines, ...fees].map(({ total }) => total)),
   };
 }
 
-function priceLine(line: PriceableLine, settings: PricingSettings): LinePrice {
-  const uncappedAmount = scaleHalfUp(line.price, toThousandths(line.qty), 1000);
-  const margin = line.sellByWeight ? getPercentage(uncappedAmount, settings.weightMargin) : 0;
-  const maxAmount = line.maxAmount ?? uncappedAmount + margin;
-  const amount = Math.min(uncappedAmount, maxAmount);
-  return { amount, maxAmount, ...applyDiscountAndTax(amount, line, settings) };
+function priceLines<Line extends PriceableLine>(
+  lines: readonly Line[],
+  settings: PricingSettings,
+): (Line & LinePrice)[] {
+  const undiscountedLines = lines.map((line) => ({
+    ...line,
+    ...getAmounts(line, settings),
+    discounts: line.discounts ?? [],
+  }));
+  return applyDiscounts(undiscountedLines).map((line) => {
+    const discount = sumAmounts(line.savings);
+    const taxRate = line.taxRate ?? settings.defaultTaxRate;
+    return { ...line, discount, taxRate, ...applyTax(line.amount - discount, taxRate, settings) };
+  });
 }
 
-function applyDiscountAndTax(
-  amount: Money,
-  line: PriceableLine,
-  settings: PricingSettings,
-): Omit<LinePrice, 'amount' | 'maxAmount'> {
-  const discount = getPercentage(amount, line.discountPercent ?? 0);
-  const taxRate = line.taxRate ?? settings.defaultTaxRate;
-  return { discount, taxRate, ...applyTax(amount - discount, taxRate, settings) };
+function getAmounts(line: PriceableLine, settings: PricingSettings): Pick<LinePrice, 'amount' | 'maxAmount'> {
+  const uncappedAmount = getLineAmount(line);
+  const margin = line.sellByWeight ? getPercentage(uncappedAmount, settings.weightMargin) : 0;
+  const maxAmount = line.maxAmount ?? uncappedAmount + margin;
+  return { amount: Math.min(uncappedAmount, maxAmount), maxAmount };
 }
 
 function applyTax(
@@ -107,8 +139,4 @@ function applyTax(
   }
   const tax = getPercentage(amount, taxRate);
   return { tax, total: amount + tax };
-}
-
-function getPercentage(amount: Money, rate: Percent): Money {
-  return scaleHalfUp(amount, toThousandths(rate), HUNDRED_PERCENT);
 }

@@ -28,6 +28,7 @@ export type Topic =
   | 'store'
   | 'team'
   | 'catalog'
+  | 'pricing'
   | 'delivery'
   | 'payment-methods'
   | 'wallet'

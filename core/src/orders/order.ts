@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { ALLERGENS } from '../catalog/allergens';
 import { categoryIcon } from '../catalog/category';
+import { saving } from '../checkout/discounts';
+import { surcharge } from '../checkout/surcharge';
 import { calendarDate, id, instant, timeOfDay } from '../fields';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '../payments/payment-state';
 import { FULFILMENTS } from './fulfilment';
@@ -65,7 +67,9 @@ const orderItem = z.object({
   substituteForId: id.nullable(),
   /** For a substitute, its allergens that the replaced item does not have. */
   newAllergens: z.array(z.enum(ALLERGENS)),
+  /** At the regular `price`, before `savings`. */
   amount: z.int(),
+  savings: z.array(saving),
   maxAmount: z.int(),
   /** What the item adds to the order's total, including tax. */
   total: z.int(),
@@ -89,6 +93,11 @@ export const order = orderSummary.extend({
   zoneId: id.nullable(),
   paymentMethodId: id,
   paymentLabel: z.string(),
+  /** What each offer and the code took off. `subtotal` is after these. */
+  savings: z.array(saving),
+  discountCode: z.string().nullable(),
+  /** The fees that rules added. `fee` includes these. */
+  surcharges: z.array(surcharge),
   pricesIncludeTax: z.boolean(),
   tax: z.int(),
   /** `total` at checkout. */

@@ -1,9 +1,10 @@
 import { type BillLine, sumByTaxRate } from '../billing/bill-line';
+import { mergeSavings } from '../checkout/discounts';
 import type { Money } from '../money';
 import { formatReceiptNumber, type Receipt } from './receipt';
 
 export interface ReceiptSection {
-  name: 'Details' | 'Items' | 'Tax';
+  name: 'Details' | 'Items' | 'Savings' | 'Tax';
   rows: { label: string; value: string; bold?: boolean }[];
 }
 
@@ -34,6 +35,11 @@ export function getReceiptSections(
     { name: 'Details', rows: details.filter((row) => row.value !== '') },
     { name: 'Items', rows: [...items, total] },
   ];
+  const savingRows = mergeSavings(receipt.lines.flatMap((line) => line.savings ?? [])).map((saving) => ({
+    label: `Saved with ${saving.name}`,
+    value: formatMoney(saving.amount),
+  }));
+  if (savingRows.length > 0 && !isCreditNote) sections.push({ name: 'Savings', rows: savingRows });
   if (receipt.lines.every((line) => line.taxRate === 0)) return sections;
 
   const taxRows = sumByTaxRate(receipt.lines).map((rate) => ({
@@ -43,8 +49,8 @@ export function getReceiptSections(
   return [...sections, { name: 'Tax', rows: taxRows }];
 }
 
-function getLineLabel({ itemId, name, qty, unit, sellByWeight, taxRate }: BillLine): string {
+function getLineLabel({ isFee, name, qty, unit, sellByWeight, taxRate }: BillLine): string {
   const label = taxRate > 0 ? `${name} (${taxRate}% tax)` : name;
   if (qty === 0) return `Part of ${label}`;
-  return itemId === null ? label : `${qty} ${sellByWeight ? unit : '×'} ${label}`;
+  return isFee ? label : `${qty} ${sellByWeight ? unit : '×'} ${label}`;
 }

@@ -13,8 +13,27 @@ export interface RateLimit {
 }
 
 /** Counts one try by `who`, across all servers, and refuses it if that is too many. */
-export async function spendTry({ db }: Services, limit: RateLimit, who: string): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+export async function spendTry(services: Services, limit: RateLimit, who: string): Promise<void> {
+  try {
+    await createLimiter(services, limit).consume(hash('sha256', who));
+  } catch (outcome) {
+    if (!(outcome instanceof RateLimiterRes)) throw outcome;
+    const minutes = Math.ceil(outcome.msBeforeNext / MINUTE);
+    throw new Refusal('rate_limited', `Too many tries. Try again in ${minutes} min.`);
+  }
+}
+
+/** Undoes one `spendTry`, for a limit that counts only failures. */
+export async function refundTry(services: Services, limit: RateLimit, who: string): Promise<void> {
+  await createLimiter(services, limit).reward(hash('sha256', who));
+}
+
+export async function forgetOldTries({ db }: Services): Promise<void> {
+  await db.delete(rateLimits).where(lt(rateLimits.expire, sql`extract(epoch from now()) * 1000`));
+}
+
+function createLimiter({ db }: Services, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
     tableName: getTableName(rateLimits),
@@ -24,15 +43,4 @@ export async function spendTry({ db }: Services, limit: RateLimit, who: string):
     points: limit.tries,
     duration: limit.perMinutes * 60,
   });
-  try {
-    await limiter.consume(hash('sha256', who));
-  } catch (outcome) {
-    if (!(outcome instanceof RateLimiterRes)) throw outcome;
-    const minutes = Math.ceil(outcome.msBeforeNext / MINUTE);
-    throw new Refusal('rate_limited', `Too many tries. Try again in ${minutes} min.`);
-  }
-}
-
-export async function forgetOldTries({ db }: Services): Promise<void> {
-  await db.delete(rateLimits).where(lt(rateLimits.expire, sql`extract(epoch from now()) * 1000`));
 }

@@ -16,8 +16,8 @@ export function OrderTotals({ totals }: { totals: Totals | Order }): ReactElemen
   const canChange = !order || !(isPicked(order.status) || isBillFinal(order));
   return (
     <Stack gap="sm">
-      {getTotalRows(totals).map((row) => (
-        <AmountRow key={row.label} {...row} />
+      {getTotalRows(totals).map((row, index) => (
+        <AmountRow key={index} {...row} />
       ))}
       {order && order.estimatedTotal !== order.total && (
         <AmountRow label="Estimate at checkout" amount={order.estimatedTotal} />

@@ -37,7 +37,7 @@ export function RefundLinesField({ form, refundableLines }: RefundLinesFieldProp
             <Stack fill gap="none">
               <Text>{line.name}</Text>
               <Text size="small" muted>
-                {line.itemId !== null && `${formatQuantity(line.qty, line)} for `}
+                {!line.isFee && `${formatQuantity(line.qty, line)} for `}
                 {format.money(line.total)}
               </Text>
             </Stack>

@@ -1,8 +1,10 @@
 import { ALLERGENS } from '@grocer/core/catalog/allergens';
 import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
+import type { Discount, Saving } from '@grocer/core/checkout/discounts';
+import type { Surcharge } from '@grocer/core/checkout/surcharge';
 import { FULFILMENTS } from '@grocer/core/orders/fulfilment';
 import { DEFAULT_ITEM_PREFERENCES } from '@grocer/core/orders/item-preferences';
-import { type OrderItem, TIMELINE_KINDS } from '@grocer/core/orders/order';
+import type { OrderItem } from '@grocer/core/orders/order';
 import { ORDER_STATUSES } from '@grocer/core/orders/status';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
 import type { WriteOff } from '@grocer/core/picking/pick-stock';
@@ -56,7 +58,11 @@ export const orders = pgTable(
     crateNumber: integer(),
     bagCount: integer(),
     subtotal: moneyColumn().notNull(),
+    savings: jsonb().$type<Saving[]>().notNull(),
+    discountCode: text(),
+    /** The delivery fee plus `surcharges`. */
     fee: moneyColumn().notNull(),
+    surcharges: jsonb().$type<Surcharge[]>().notNull(),
     feeTaxRate: percentColumn().notNull(),
     pricesIncludeTax: boolean().notNull(),
     tax: moneyColumn().notNull(),
@@ -191,6 +197,9 @@ export const orderItems = pgTable(
     billedQty: quantityColumn().notNull(),
     amount: moneyColumn().notNull(),
     maxAmount: moneyColumn().notNull(),
+    /** Fixed at checkout. `savings` is what they come to at `billedQty`. */
+    discounts: jsonb().$type<Discount[]>().notNull().default([]),
+    savings: jsonb().$type<Saving[]>().notNull().default([]),
     taxRate: percentColumn().notNull(),
     tax: moneyColumn().notNull(),
     total: moneyColumn().notNull(),
@@ -216,31 +225,3 @@ export const orderItems = pgTable(
   ],
 );
 export type OrderItemRow = typeof orderItems.$inferSelect;
-
-export const orderEvents = pgTable(
-  'order_events',
-  {
-    storeId: uuid().notNull(),
-    orderId: uuid().notNull(),
-    id: idColumn(),
-    kind: text({ enum: TIMELINE_KINDS }).notNull(),
-    status: text({ enum: ORDER_STATUSES }).notNull(),
-    note: text().notNull().default(''),
-    /** Null when the server acted by itself. */
-    userId: uuid(),
-    at: instantColumn().notNull(),
-    /** Set once the event's mail and push jobs, if it has any, are enqueued. */
-    notified: boolean().notNull().default(false),
-  },
-  (t) => [
-    primaryKey({ columns: [t.storeId, t.orderId, t.id] }),
-    index('order_events_unnotified')
-      .on(t.id)
-      .where(sql`not ${t.notified}`),
-    foreignKey({
-      name: 'order_events_order',
-      columns: [t.storeId, t.orderId],
-      foreignColumns: [orders.storeId, orders.id],
-    }),
-  ],
-);

@@ -25,6 +25,8 @@ export const stores = pgTable('stores', {
   primaryColor: text().notNull(),
   layout: jsonb().$type<Layout>().notNull(),
   billing: jsonb().$type<BillingSettings>().notNull().default(DEFAULT_BILLING_SETTINGS),
+  /** Replaced whenever an offer or a rule changes, which invalidates every server's cache of them. */
+  pricingRevision: uuid(),
   workflowSkipReady: boolean().notNull().default(false),
   cutOffMinutes: integer().notNull().default(30),
   bookingDaysAhead: integer().notNull().default(7),

@@ -6,6 +6,8 @@ import type { Db } from '../../db/connect';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import { type ReceiptRow, receipts } from '../../db/tables/receipts';
 
+const FEE_LINE_FIELDS = { isFee: true, qty: 1, unit: 'each', sellByWeight: false };
+
 export function listOrderItems(db: Db, order: OrderRow): Promise<OrderItemRow[]> {
   return db
     .select()
@@ -23,12 +25,12 @@ export function listOrderReceipts(db: Db, order: OrderRow): Promise<ReceiptRow[]
     .orderBy(receipts.id);
 }
 
-/** Returns the billed items and the delivery fee. Their totals add up to `order.total`. */
+/** Returns the billed items, the delivery fee and the surcharges. Their totals add up to `order.total`. */
 export async function listBillLines(db: Db, order: OrderRow): Promise<BillLine[]> {
   const items = await listOrderItems(db, order);
   const itemLines = items
     .filter((item) => item.billedQty > 0)
-    .map(({ id, name, billedQty, unit, sellByWeight, taxRate, tax, total }) => ({
+    .map(({ id, name, billedQty, unit, sellByWeight, taxRate, tax, total, savings }) => ({
       itemId: id,
       name,
       qty: billedQty,
@@ -37,18 +39,26 @@ export async function listBillLines(db: Db, order: OrderRow): Promise<BillLine[]
       taxRate,
       tax,
       total,
+      savings,
     }));
-  const feeLine: BillLine = {
-    itemId: null,
+  const otherCharges = [...items, ...order.surcharges];
+  const deliveryFee = {
+    id: null,
     name: 'Delivery',
-    qty: 1,
-    unit: 'each',
-    sellByWeight: false,
-    taxRate: order.feeTaxRate,
-    tax: order.tax - sum(items.map((item) => item.tax)),
-    total: order.total - sumLineTotals(items),
+    tax: order.tax - sum(otherCharges.map(({ tax }) => tax)),
+    total: order.total - sumLineTotals(otherCharges),
   };
-  return feeLine.total > 0 ? [...itemLines, feeLine] : itemLines;
+  const feeLines = [deliveryFee, ...order.surcharges]
+    .filter(({ total }) => total > 0)
+    .map(({ id, name, tax, total }) => ({
+      ...FEE_LINE_FIELDS,
+      itemId: id,
+      name,
+      taxRate: order.feeTaxRate,
+      tax,
+      total,
+    }));
+  return [...itemLines, ...feeLines];
 }
 
 /** Returns the bill's lines less those of its credit notes. */

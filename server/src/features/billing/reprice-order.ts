@@ -1,19 +1,28 @@
+import { toProportionalDiscounts } from '@grocer/core/checkout/discounts';
 import { type PricedOrder, priceOrder } from '@grocer/core/checkout/price-order';
+import { getDeliveryFee } from '@grocer/core/checkout/surcharge';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq } from 'drizzle-orm';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { updatePaymentSummary } from './ledger';
 
-/** Prices `items` at their `suppliedQty`, with the fee and tax rates fixed at checkout. */
+/** Prices `items` at their `suppliedQty`, with the discounts, fees and tax rates fixed at checkout. */
 export function priceSuppliedItems(
   order: OrderRow,
   items: OrderItemRow[],
 ): PricedOrder<OrderItemRow & { saved: OrderItemRow }> {
-  const { fee, feeTaxRate, pricesIncludeTax } = order;
+  const { surcharges, feeTaxRate, pricesIncludeTax } = order;
+  const lines = items.map((item) => ({
+    ...item,
+    qty: item.suppliedQty,
+    // At the door it is the customer who takes less, so a refused item takes its share of a fixed discount with it.
+    discounts: order.status === 'out' ? toProportionalDiscounts(item) : item.discounts,
+    saved: item,
+  }));
   return priceOrder(
-    items.map((item) => ({ ...item, qty: item.suppliedQty, saved: item })),
-    { fee, freeAbove: null },
+    lines,
+    { fee: getDeliveryFee(order), freeAbove: null, surcharges },
     // Every saved item has its own `taxRate` and `maxAmount`, so the last two settings are not used.
     { feeTaxRate, pricesIncludeTax, defaultTaxRate: 0, weightMargin: 0 },
   );
@@ -29,12 +38,18 @@ export async function repriceOrder(tx: Tx, order: OrderRow, items: OrderItemRow[
     );
   }
 
-  for (const { storeId, orderId, id, qty, amount, tax, total, saved } of priced.lines) {
+  for (const { storeId, orderId, id, qty, amount, savings, tax, total, saved } of priced.lines) {
     if (qty === saved.billedQty && amount === saved.amount && total === saved.total) continue;
     await tx
       .update(orderItems)
-      .set({ billedQty: qty, amount, tax, total })
+      .set({ billedQty: qty, amount, savings, tax, total })
       .where(and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, orderId), eq(orderItems.id, id)));
   }
-  return updatePaymentSummary({ ...order, subtotal: priced.subtotal, tax: priced.tax, total: priced.total });
+  return updatePaymentSummary({
+    ...order,
+    subtotal: priced.subtotal,
+    savings: priced.savings,
+    tax: priced.tax,
+    total: priced.total,
+  });
 }

@@ -26,7 +26,7 @@ export const sellableStock = sql`coalesce(
   ${stockLevels.stock}, 0)`;
 
 const bundleContents = overBundleItems(sql`json_agg(json_build_object(
-  'productId', part.id, 'qty', item.qty, 'name', part.name, 'unit', part.unit,
+  'productId', part.id, 'categoryId', part.category_id, 'qty', item.qty, 'name', part.name, 'unit', part.unit,
   'sellByWeight', part_type.sell_by_weight, 'stock', coalesce(level.stock, 0),
   'stockVersion', coalesce(level.version, 0)) order by part.name)`);
 

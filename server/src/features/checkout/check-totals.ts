@@ -1,6 +1,7 @@
-import type { OrderTotals } from '@grocer/core/checkout/price-order';
+import type { Quote } from '@grocer/core/checkout/quote-order';
 import { MAX_MONEY, type Money, moneyFormatter } from '@grocer/core/money';
 import { Refusal } from '@grocer/core/refusal';
+import { createCodeRefusal } from '../offers/check-code';
 
 interface Expectations {
   currency: string;
@@ -9,11 +10,18 @@ interface Expectations {
 }
 
 export function checkTotals(
-  { subtotal, total, maxTotal }: OrderTotals,
+  {
+    subtotal,
+    total,
+    maxTotal,
+    amountToCodeMinimum,
+  }: Pick<Quote<unknown>, 'subtotal' | 'total' | 'maxTotal' | 'amountToCodeMinimum'>,
   { currency, minOrder, expectedTotal = total }: Expectations,
 ): void {
   const formatMoney = (amount: Money): string => moneyFormatter(currency, 'en')(amount);
   if (maxTotal > MAX_MONEY) throw new Refusal('invalid_input', 'This order is too large.', 'items');
+  if (amountToCodeMinimum > 0)
+    throw createCodeRefusal(`Add ${formatMoney(amountToCodeMinimum)} more to use that code.`);
   if (subtotal < minOrder) {
     throw new Refusal(
       'below_minimum',

@@ -1,5 +1,5 @@
 import type { ProductQuantity } from '@grocer/core/catalog/product';
-import type { PriceableLine } from '@grocer/core/checkout/price-order';
+import type { QuotableLine } from '@grocer/core/checkout/quote-order';
 import type { ItemPreferences } from '@grocer/core/orders/item-preferences';
 import type { OrderItem } from '@grocer/core/orders/order';
 import { refuseFraction } from '@grocer/core/quantity';
@@ -11,9 +11,9 @@ import { products } from '../../db/tables/catalog';
 import type { Tx } from '../../db/transact';
 import { selectProducts } from '../catalog/select-products';
 
-export type FrozenLine = PriceableLine &
+export type FrozenLine = QuotableLine &
   Partial<ItemPreferences> &
-  Pick<OrderItem, 'productId' | 'name' | 'unit' | 'image' | 'categoryIcon' | 'components'>;
+  Pick<OrderItem, 'image' | 'categoryIcon' | 'components'>;
 
 const lockProducts = prepared((db) =>
   selectProducts(db, sql`${products.id} = any(${sql.placeholder('productIds')})`)
@@ -39,7 +39,8 @@ export async function freezeLines(
       throw new Refusal('product_unavailable', `${product.name} is not on sale right now.`, 'items');
     refuseFraction(qty, product, 'items');
 
-    const { name, unit, sellByWeight, categoryIcon, price, taxRate, images, bundleItems } = product;
+    const { name, unit, sellByWeight, categoryId, categoryIcon, price, taxRate, images, bundleItems } =
+      product;
     const components = bundleItems.map(
       ({ stock: _stock, stockVersion: _version, ...component }) => component,
     );
@@ -49,6 +50,7 @@ export async function freezeLines(
       name,
       unit,
       sellByWeight,
+      categoryId,
       categoryIcon,
       price,
       taxRate,

@@ -1,5 +1,5 @@
 import type { checkoutApi } from '@grocer/core/checkout/api';
-import { priceOrder } from '@grocer/core/checkout/price-order';
+import { quoteOrder } from '@grocer/core/checkout/quote-order';
 import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
@@ -12,11 +12,15 @@ import { createPaymentPage } from '../cards/create-charge';
 import { findOrderCharge } from '../cards/get-charge';
 import { bookSlot, getOfferedWindow } from '../delivery/book-slot';
 import { getSlotColumns } from '../delivery/move-slot-booking';
+import { limitCodeGuesses } from '../offers/check-code';
+import { redeemCode } from '../offers/code-uses';
 import { orderAsSeenBy } from '../orders/present-order';
 import { recordPlacement } from '../orders/record-change';
 import { nextOrderNumber } from '../stores/order-numbers';
+import { checkRestrictions } from './check-restrictions';
 import { checkTotals } from './check-totals';
 import { freezeLines } from './freeze-lines';
+import { loadQuoteContext } from './load-quote-context';
 import { resolveDestination } from './resolve-destination';
 import { selectPaymentMethod } from './select-payment-method';
 import { getInitialPaymentColumns, startPayment } from './start-payment';
@@ -40,18 +44,24 @@ export function placePhoneOrder(
   return createOrder(ctx, input, null);
 }
 
-function createOrder(ctx: MemberContext, input: OrderInput, customerId: string | null): Promise<Order> {
+async function createOrder(ctx: MemberContext, input: OrderInput, customerId: string | null): Promise<Order> {
   const { store } = ctx;
   const storeId = store.id;
+  const { discountCode, paymentMethodId } = input;
+  if (discountCode) await limitCodeGuesses(ctx, discountCode);
 
   return transact(ctx, async (tx) => {
     const now = ctx.clock.now();
     const { columns: destination, terms } = await resolveDestination(tx, storeId, input);
-    const { branchId, fulfilment } = destination;
-    const method = await selectPaymentMethod(tx, ctx, input.paymentMethodId, customerId);
+    const { branchId, zoneId, fulfilment } = destination;
+    const method = await selectPaymentMethod(tx, ctx, paymentMethodId, customerId);
+    const quoteContext = await loadQuoteContext(tx, ctx, { customerId, discountCode });
     const frozenLines = await freezeLines(tx, { storeId, branchId }, input.items);
-    const { lines, ...totals } = priceOrder(frozenLines, terms, store.billing);
     const window = await getOfferedWindow(tx, store, { ...input, branchId }, now);
+    const slot = { date: window.date, start: window.slot.start };
+    const facts = { ...quoteContext.facts, branchId, zoneId, slot, paymentMethodId };
+    const { lines, ...totals } = quoteOrder(frozenLines, terms, store.billing, { ...quoteContext, facts });
+    checkRestrictions(totals, paymentMethodId);
     checkTotals(totals, {
       currency: store.currency,
       minOrder: terms.minOrder,
@@ -91,6 +101,7 @@ function createOrder(ctx: MemberContext, input: OrderInput, customerId: string |
     // What other shoppers also want is locked last, so that it is held for the shortest time.
     await takeStock(tx, ctx, order, lines);
     await bookSlot(tx, window);
+    if (quoteContext.code) await redeemCode(tx, order, quoteContext.code.id);
     return orderAsSeenBy(ctx, order, items);
   });
 }

@@ -1,7 +1,8 @@
 import type { TimelineEntry } from '@grocer/core/orders/order';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import { and, eq, inArray, not } from 'drizzle-orm';
-import { orderEvents, type OrderRow, orders } from '../../db/tables/orders';
+import { orderEvents } from '../../db/tables/order-events';
+import { type OrderRow, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { isAwaitingCard } from './awaiting-card';
 

@@ -10,6 +10,7 @@ import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { returnPayment } from '../billing/refund-lines';
 import { releaseSlot } from '../delivery/book-slot';
+import { releaseCode } from '../offers/code-uses';
 import { moveOrderStock } from './change-items';
 import { lockOrder } from './find-order';
 import { listItems, presentOrder } from './present-order';
@@ -36,6 +37,7 @@ export async function cancelLockedOrder(
   const deltas = getSuppliedDemand(await listItems(tx, order.storeId, [order.id]));
   await moveOrderStock(tx, actor, order, { deltas, reason: 'cancel' });
   await releaseSlot(tx, order);
+  await releaseCode(tx, order);
   return changeOrder(tx, actor, order, {
     kind: 'status',
     note: reason,

@@ -6,7 +6,7 @@ import { isStaff } from '@grocer/core/team/roles';
 import { and, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { users } from '../../db/tables/auth';
-import { orderEvents } from '../../db/tables/orders';
+import { orderEvents } from '../../db/tables/order-events';
 import { findOrder } from './find-order';
 
 export async function listTimeline(

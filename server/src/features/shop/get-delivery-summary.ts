@@ -5,7 +5,7 @@ import type { PublicContext } from '../../context';
 import { zones } from '../../db/tables/delivery';
 import { listAvailableSlots } from '../delivery/list-available-slots';
 import { branchToShow } from '../stores/branches';
-import { loadStore } from './load-store';
+import { loadStore } from '../stores/load-store';
 
 export async function getDeliverySummary(
   { db, clock }: PublicContext,
