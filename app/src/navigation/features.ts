@@ -15,6 +15,7 @@ import { notices } from '../features/notices/feature';
 import { orders } from '../features/orders/feature';
 import { paymentMethods } from '../features/payment-methods/feature';
 import { payments } from '../features/payments/feature';
+import { picking } from '../features/picking/feature';
 import { purchases } from '../features/purchases/feature';
 import { receipts } from '../features/receipts/feature';
 import { riders } from '../features/riders/feature';
@@ -46,6 +47,7 @@ export const features: Feature[] = [
   orders,
   paymentMethods,
   payments,
+  picking,
   purchases,
   receipts,
   riders,

@@ -22,6 +22,7 @@ interface StepperProps {
   collapsible?: boolean;
   /** Fills the stepper with the store's colour while it is expanded. */
   filled?: boolean;
+  large?: boolean;
 }
 
 export function Stepper({
@@ -34,6 +35,7 @@ export function Stepper({
   formatValue = String,
   collapsible = false,
   filled = false,
+  large = false,
 }: StepperProps): ReactElement {
   const theme = useTheme();
   const isCollapsed = collapsible && value === 0;
@@ -52,12 +54,12 @@ export function Stepper({
             aria-label={`${isLastStep ? 'Remove' : 'Decrease'} ${label}`}
             disabled={value <= min}
             onPress={() => onChange(Math.max(min, addQuantities(value, -step)))}
-            style={styles.button}
+            style={[styles.button, large && styles.largeButton]}
           >
             <DecrementIcon size={18} color={color} />
           </Touchable>
           <Text
-            size="small"
+            size={large ? 'title' : 'small'}
             bold
             figures
             align="center"
@@ -74,7 +76,7 @@ export function Stepper({
         aria-label={`${isCollapsed ? 'Add' : 'Increase'} ${label}`}
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, addQuantities(value, step)))}
-        style={styles.button}
+        style={[styles.button, large && styles.largeButton]}
       >
         <Plus size={isCollapsed ? 22 : 18} color={color} />
       </Touchable>
@@ -92,5 +94,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   button: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  largeButton: { width: size.largeTarget, height: size.largeTarget },
   value: { minWidth: space.lg, flexShrink: 1 },
 });

@@ -1,13 +1,20 @@
 import type { Allergen } from '../catalog/allergens';
 import type { Order, OrderItem } from '../orders/order';
 import type { OrderStatus } from '../orders/status';
+import { isBillFinal } from '../payments/payment-state';
 import { addQuantities, type Quantity } from '../quantity';
+import type { WalkLine } from './walk';
 
 /** The `reductionReason` of a declined substitute. */
 export const DECLINED_REASON = 'Substitute declined';
 
 type Goods = Pick<OrderItem, 'unit' | 'sellByWeight'>;
 type ShortItem = Goods & Pick<OrderItem, 'qty' | 'suppliedQty'>;
+
+/** Whether a shortage of the line's item may be filled with a substitute. */
+export function canSubstitute({ order, item, substitute }: WalkLine): boolean {
+  return item.allowSubstitute && substitute === undefined && !isBillFinal(order);
+}
 
 export function getMissingQty({ qty, suppliedQty }: ShortItem): Quantity {
   return addQuantities(qty, -suppliedQty);

@@ -37,6 +37,20 @@ export interface WalkLine {
   substitute: OrderItem | undefined;
 }
 
+export interface PickProgress {
+  itemCount: number;
+  pickedCount: number;
+}
+
+/** Counts ordered items only, not their substitutes. */
+export function countPickedItems(items: readonly OrderItem[]): PickProgress {
+  const orderedItems = getOrderedItems(items);
+  return {
+    itemCount: orderedItems.length,
+    pickedCount: orderedItems.filter((item) => item.pickedQty !== null).length,
+  };
+}
+
 export function isClaimed({ status, crateNumber }: Pick<Order, 'status' | 'crateNumber'>): boolean {
   return status === 'preparing' && crateNumber !== null;
 }

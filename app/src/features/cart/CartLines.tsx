@@ -10,13 +10,17 @@ import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { CartStepper } from './CartStepper';
+import { ItemPreferencesButton } from './ItemPreferencesButton';
 
 export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
   if (cart.lines.length === 0) return null;
   return (
     <RowGroup>
       {cart.lines.map((line) => (
-        <CartLineRow key={line.id} line={line} />
+        <View key={line.id} role="group" aria-label={line.name}>
+          <CartLineRow line={line} />
+          <ItemPreferencesButton item={line} />
+        </View>
       ))}
     </RowGroup>
   );
@@ -28,7 +32,7 @@ function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElem
   const unitPrice = `${format.money(line.price)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
 
   return (
-    <Row role="group" aria-label={line.name} pad="md">
+    <Row pad="md">
       <Touchable
         role="link"
         onPress={() => go.to('ShopProduct', { productId: line.id })}

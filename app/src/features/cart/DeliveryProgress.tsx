@@ -1,18 +1,15 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import { space } from '../../ui/tokens';
 
 /** Progress towards the minimum order, and after that towards free delivery. */
 export function DeliveryProgress({ cart }: { cart: PricedCart }): ReactElement | null {
-  const theme = useTheme();
   const format = useFormat();
   const isBelowMinimum = cart.amountToMinimum > 0;
   const remaining = isBelowMinimum ? cart.amountToMinimum : cart.amountToFreeDelivery;
@@ -20,7 +17,7 @@ export function DeliveryProgress({ cart }: { cart: PricedCart }): ReactElement |
 
   const tone = isBelowMinimum ? 'amber' : 'green';
   const goal = isBelowMinimum ? 'to reach the minimum order' : 'for free delivery';
-  const percent = remaining === 0 ? 100 : (100 * cart.subtotal) / (cart.subtotal + remaining);
+  const fraction = remaining === 0 ? 1 : cart.subtotal / (cart.subtotal + remaining);
 
   return (
     <Card pad="md">
@@ -30,15 +27,9 @@ export function DeliveryProgress({ cart }: { cart: PricedCart }): ReactElement |
           <Text size="small" bold>
             {remaining === 0 ? 'Your delivery is free' : `Add ${format.money(remaining)} ${goal}`}
           </Text>
-          <View aria-hidden style={[styles.bar, { backgroundColor: theme.sunken }]}>
-            <View style={[styles.bar, { width: `${percent}%`, backgroundColor: theme.tones[tone].ink }]} />
-          </View>
+          <ProgressBar fraction={fraction} tone={tone} />
         </Stack>
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: space.xs },
-});

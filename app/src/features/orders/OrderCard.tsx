@@ -1,5 +1,6 @@
 import type { Order } from '@grocer/core/orders/order';
 import { getStatusLabel, isOpen } from '@grocer/core/orders/status';
+import { getOrderedItems } from '@grocer/core/orders/supply';
 import { plural } from '@grocer/core/words';
 import Bike from 'lucide-react-native/icons/bike';
 import Phone from 'lucide-react-native/icons/phone';
@@ -16,6 +17,7 @@ import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { PaymentBadge } from '../payments/PaymentBadge';
+import { PickingBadge } from '../picking/PickingBadge';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { NextStepButton } from './NextStepButton';
 
@@ -48,7 +50,7 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
           </Text>
         </Row>
         <Text size="small" muted>
-          {format.slot(order)} · {plural(order.items.length, 'item')}
+          {format.slot(order)} · {plural(getOrderedItems(order.items).length, 'item')}
         </Text>
         <Text size="small" muted numberOfLines={1}>
           {order.cancelReason ?? order.address ?? branch?.name}
@@ -58,6 +60,7 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
           {order.fulfilment === 'collection' && <CollectionBadge order={order} />}
           {order.customerId === null && <Badge label="By phone" icon={Phone} />}
           <PaymentBadge order={order} />
+          <PickingBadge order={order} />
           {order.riderName !== null && <Badge label={order.riderName} icon={Bike} />}
         </Row>
       </Touchable>

@@ -29,12 +29,21 @@ function ItemRow({ item }: { item: OrderItem }): ReactElement {
   const contents = item.components
     .map((part) => `\n${formatQuantity(part.qty, part)} × ${part.name}`)
     .join('');
+  const suppliedText =
+    item.suppliedQty > 0
+      ? `${formatQuantity(item.suppliedQty, item)} × ${format.money(item.price)}`
+      : 'Not supplied';
   return (
     <ListRow
       title={item.name}
-      subtitle={`${formatQuantity(item.qty, item)} × ${format.money(item.price)}${contents}`}
+      subtitle={`${suppliedText}${describeOrigin(item)}${contents}`}
       leading={<ProductPicture image={item.image} categoryIcon={item.categoryIcon} />}
       trailing={<Text figures>{format.money(item.amount)}</Text>}
     />
   );
+}
+
+function describeOrigin(item: OrderItem): string {
+  if (item.substituteForId !== null) return ' · substitute';
+  return item.suppliedQty === item.qty ? '' : ` · ordered ${formatQuantity(item.qty, item)}`;
 }

@@ -8,6 +8,8 @@ import { Row } from '../../ui/Stack';
 import { PaymentActions } from '../payments/PaymentActions';
 import { PaymentBadge } from '../payments/PaymentBadge';
 import { PaymentSection } from '../payments/PaymentSection';
+import { OrderChanges } from '../picking/OrderChanges';
+import { PickingSection } from '../picking/PickingSection';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { OrderMap } from '../tracking/OrderMap';
 import { CancelOrderButton } from './CancelOrderButton';
@@ -44,6 +46,8 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       )}
       <OrderMap order={order} />
       <DeliveryDetails order={order} />
+      <PickingSection order={order} />
+      <OrderChanges order={order} />
       <OrderItems order={order} />
       <PaymentSection order={order}>
         <PaymentActions order={order} />

@@ -2,6 +2,7 @@ import type { OrderFilters } from '@grocer/core/orders/api';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Route from 'lucide-react-native/icons/route';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
@@ -34,7 +35,16 @@ export function OrdersScreen({ branchId, date, q, payment, selected }: BoardPara
         <Screen
           title="Orders"
           actions={
-            <Button label="Dispatch" kind="secondary" icon={Route} onPress={() => go.to('Dispatch')} />
+            <>
+              <Button
+                label="Picking"
+                kind="secondary"
+                icon={ShoppingBasket}
+                iconOnly
+                onPress={() => go.to('PickingQueue', { branchId })}
+              />
+              <Button label="Dispatch" kind="secondary" icon={Route} onPress={() => go.to('Dispatch')} />
+            </>
           }
           scroll={false}
           toolbar={<BoardFilters filters={filters} onChange={go.setParams} />}

@@ -1,7 +1,7 @@
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
 import { MAX_QUEUE_ORDERS, type pickingApi, type QueuedOrder } from '@grocer/core/picking/api';
-import { getOrderedItems } from '@grocer/core/orders/supply';
+import { countPickedItems } from '@grocer/core/picking/walk';
 import { and, inArray, isNull, not } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { MemberContext } from '../../context';
@@ -27,21 +27,12 @@ export async function listQueue(
     )
     .orderBy(orders.slotStartsAt, orders.slotId, orders.number)
     .limit(MAX_QUEUE_ORDERS);
-  const allItems = await listItems(
+  const items = await listItems(
     ctx.db,
     ctx.store.id,
     rows.map((row) => row.id),
   );
-  const itemsByOrder = groupBy(getOrderedItems(allItems), (item) => item.orderId);
+  const itemsByOrder = groupBy(items, (item) => item.orderId);
 
-  return wholeList(
-    rows.map((row) => {
-      const items = itemsByOrder[row.id] ?? [];
-      return {
-        ...row,
-        itemCount: items.length,
-        pickedCount: items.filter((item) => item.pickedQty !== null).length,
-      };
-    }),
-  );
+  return wholeList(rows.map((row) => ({ ...row, ...countPickedItems(itemsByOrder[row.id] ?? []) })));
 }

@@ -1,0 +1,20 @@
+import type { Order } from '@grocer/core/orders/order';
+import { isOpen } from '@grocer/core/orders/status';
+import { listItemsToUnpack } from '@grocer/core/picking/substitutes';
+import { countPickedItems, isClaimed } from '@grocer/core/picking/walk';
+import { plural } from '@grocer/core/words';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import type { ReactElement } from 'react';
+import { Badge } from '../../ui/Badge';
+import { describeProgress } from './describe-progress';
+
+export function PickingBadge({ order }: { order: Order }): ReactElement | null {
+  if (listItemsToUnpack(order).length > 0)
+    return <Badge label="Substitute declined" tone="red" icon={PackageMinus} />;
+  if (isClaimed(order))
+    return <Badge label={describeProgress(countPickedItems(order.items))} icon={ShoppingBasket} />;
+  if (order.bagCount === null || !isOpen(order.status)) return null;
+  return <Badge label={plural(order.bagCount, 'bag')} icon={ShoppingBag} />;
+}
