@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildShopLink, parseShopLink } from '../src/shop/shop-link';
+import { buildProductLink, buildShopLink, parseShopLink } from '../src/shop/shop-link';
 
 test.for([
   buildShopLink('https://shop.example/', 'AB12CD'),
@@ -7,7 +7,17 @@ test.for([
   'https://shop.example/s/AB12CD?utm_source=poster',
   'grocer://s/AB12CD',
 ])('parseShopLink reads the code in %s', (url) => {
-  expect(parseShopLink(url)).toBe('AB12CD');
+  expect(parseShopLink(url)).toEqual({ storeCode: 'AB12CD' });
+});
+
+const productId = '0193a1f0-7c2e-7b11-8a55-3f1c2d4e5f60';
+
+test.for([
+  buildProductLink('https://shop.example', { storeCode: 'AB12CD', productId }),
+  `https://shop.example/shop/products/${productId}?utm_source=chat&store=ab12cd`,
+  `grocer://shop/products/${productId}?store=AB12CD`,
+])('parseShopLink reads the code and the product in %s', (url) => {
+  expect(parseShopLink(url)).toEqual({ storeCode: 'AB12CD', productId });
 });
 
 test.for([

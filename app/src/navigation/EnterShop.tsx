@@ -23,14 +23,14 @@ interface EnterShopProps {
  */
 export function EnterShop({ store, onEnter }: EnterShopProps): ReactElement {
   const { account } = useAccount();
-  const { nextScreen, endVisit } = useShopVisit();
+  const { linkedScreen, nextScreen, endVisit } = useShopVisit();
   const joinStore = useJoinStore();
   const isMember = account.memberships.some(({ storeId }) => storeId === store.id);
   const needsConsent = !isMember && nextScreen === undefined;
 
   const [enterShop, isEntering] = useTask(async () => {
     if (!isMember) await joinStore({ code: store.code });
-    await Promise.all([onEnter(store.id, nextScreen ?? 'shop'), endVisit()]);
+    await Promise.all([onEnter(store.id, nextScreen ?? linkedScreen ?? 'shop'), endVisit()]);
   });
   const enterWithoutAsking = useEffectEvent(enterShop);
   useEffect(() => {

@@ -5,8 +5,11 @@ import { StoreIdContext } from '../data/current-store';
 import { markStale } from '../data/live';
 import { StoreProvider } from './InStore';
 import { Navigator } from './Navigator';
+import { useShopVisit } from './shop-visit';
 
 export function GuestShop({ store }: { store: Store }): ReactElement {
+  const { linkedScreen } = useShopVisit();
+
   // A guest has no socket, so queries refetch when the app returns to the foreground instead.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -18,7 +21,7 @@ export function GuestShop({ store }: { store: Store }): ReactElement {
   return (
     <StoreIdContext key={store.id} value={store.id}>
       <StoreProvider store={store} role="customer" userId={null}>
-        <Navigator />
+        <Navigator startScreen={linkedScreen} />
       </StoreProvider>
     </StoreIdContext>
   );

@@ -13,7 +13,7 @@ import { Row, Stack } from '../ui/Stack';
 import { useIsTablet, useTheme } from '../ui/theme';
 import { DestinationsContext, getDestinations } from './destinations';
 import { features } from './features';
-import { INITIAL_STATES, type StartScreen } from './initial-state';
+import { getInitialState, type StartScreen } from './initial-state';
 import { createLinkingOptions } from './linking';
 import { NavBar } from './NavBar';
 import { loadScreen, ScreenHost } from './ScreenHost';
@@ -44,7 +44,7 @@ export function Navigator({ startScreen }: { startScreen?: StartScreen | undefin
   return (
     <DestinationsContext value={destinations}>
       <NavigationContainer
-        initialState={startScreen && INITIAL_STATES[current ? startScreen : 'welcome']}
+        initialState={startScreen && getInitialState(current ? startScreen : 'welcome')}
         linking={linking}
         theme={{ ...base, colors: { ...base.colors, background } }}
         documentTitle={{

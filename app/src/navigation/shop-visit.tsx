@@ -1,4 +1,4 @@
-import { parseShopLink } from '@grocer/core/shop/shop-link';
+import { parseShopLink, type ShopLink } from '@grocer/core/shop/shop-link';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { usePorts } from '../ports/ports';
@@ -9,6 +9,8 @@ import type { StartScreen } from './initial-state';
 interface ShopVisit {
   /** Null when there is no visit. */
   storeCode: string | null;
+  /** The product that the link named, if any. */
+  linkedScreen: StartScreen | undefined;
   /** Set once a guest opens the shop's own sign-in screen. */
   nextScreen: StartScreen | undefined;
   setNextScreen: (screen: StartScreen) => void;
@@ -24,26 +26,28 @@ export { useShopVisit };
 export function ShopVisitProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { storage } = usePorts();
   const [storeCode, setStoreCode] = useState<string | null>();
+  const [linkedScreen, setLinkedScreen] = useState<StartScreen>();
   const [nextScreen, setNextScreen] = useState<StartScreen>();
 
   useEffect(() => {
-    function startVisit(code: string): void {
+    function startVisit({ storeCode: code, productId }: ShopLink): void {
       setStoreCode(code);
+      setLinkedScreen(productId ? { productId } : undefined);
       setNextScreen(undefined);
       // If the write fails, the visit lasts only until the app restarts.
       storage.setItem(STORAGE_KEY, code).catch(() => undefined);
     }
 
     async function restoreVisit(): Promise<void> {
-      const code = parseShopLink((await Linking.getInitialURL()) ?? '');
-      if (code) startVisit(code);
+      const link = parseShopLink((await Linking.getInitialURL()) ?? '');
+      if (link) startVisit(link);
       else setStoreCode(await storage.getItem(STORAGE_KEY));
     }
 
     restoreVisit().catch(() => setStoreCode(null));
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      const code = parseShopLink(url);
-      if (code) startVisit(code);
+      const link = parseShopLink(url);
+      if (link) startVisit(link);
     });
     return () => subscription.remove();
   }, [storage]);
@@ -54,8 +58,9 @@ export function ShopVisitProvider({ children }: { children: ReactNode }): ReactE
   }, [storage]);
 
   const visit = useMemo(
-    () => (storeCode === undefined ? undefined : { storeCode, nextScreen, setNextScreen, endVisit }),
-    [storeCode, nextScreen, endVisit],
+    () =>
+      storeCode === undefined ? undefined : { storeCode, linkedScreen, nextScreen, setNextScreen, endVisit },
+    [storeCode, linkedScreen, nextScreen, endVisit],
   );
   return visit ? <ShopVisitContext value={visit}>{children}</ShopVisitContext> : null;
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { endpoint, nothing } from '../endpoint';
 import { text } from '../fields';
-import { MEMBERS } from '../team/roles';
 import { place } from './point';
 
 export const MIN_SEARCH_LENGTH = 3;
@@ -34,7 +33,7 @@ export const addressesApi = {
     summary: "Search for an address, favouring those near the store's branches",
     method: 'GET',
     path: '/stores/:storeId/places',
-    access: MEMBERS,
+    access: 'public',
     input: placeQuery,
     output: placeMatches,
   }),

@@ -34,7 +34,7 @@ export const deliveryApi = {
     summary: 'Get the branch, fee and minimum order that apply at a position',
     method: 'GET',
     path: '/stores/:storeId/zones/match',
-    access: MEMBERS,
+    access: 'public',
     input: z.object({
       lat: z.coerce.number<number>().pipe(point.shape.lat),
       lng: z.coerce.number<number>().pipe(point.shape.lng),

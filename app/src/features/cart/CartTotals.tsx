@@ -7,12 +7,13 @@ import { OrderTotals } from '../payments/OrderTotals';
 import type { DeliveryArea } from './use-delivery-area';
 
 export function CartTotals({ cart, area }: { cart: PricedCart; area: DeliveryArea }): ReactElement {
+  const totals = { ...cart, fulfilment: area.fulfilment };
   return (
     <Stack gap="sm">
       <Card>
-        <OrderTotals totals={cart} />
+        <OrderTotals totals={totals} />
       </Card>
-      {!area.hasZone && (
+      {!area.hasExactTerms && (
         <Text size="small" muted align="center">
           The delivery fee and the minimum order depend on your address.
         </Text>

@@ -1,44 +1,56 @@
 import type { Point } from '@grocer/core/addresses/point';
 import type { CartTerms } from '@grocer/core/cart/price-cart';
+import { COLLECTION_TERMS } from '@grocer/core/checkout/order-details';
+import type { Fulfilment } from '@grocer/core/orders/fulfilment';
 import { Refusal } from '@grocer/core/refusal';
 import { type DeliverySummary, shopApi } from '@grocer/core/shop/api';
 import { type Query, useQuery } from '../../data/use-query';
-import { useSavedAddresses } from '../address-book/queries';
+import { useDestination } from '../address-book/use-destination';
 import { useZoneAt } from '../delivery/queries';
 
-/** What follows from an address: its zone, and through that the branch whose stock and slots apply. */
+/** What follows from a destination: the branch whose stock and slots apply, and the fee and minimum order. */
 export interface DeliveryArea {
+  fulfilment: Fulfilment;
   /** Query arguments that select the branch. Null while the zone is loading; empty for the default branch. */
   branchArgs: { branchId?: string } | null;
-  /** Without a zone, `terms` are those of the default branch's cheapest zone. */
-  hasZone: boolean;
+  zoneId: string | null;
+  /** Without a zone or a collection branch, `terms` are those of the default branch's cheapest zone. */
+  hasExactTerms: boolean;
   terms: CartTerms | null;
   nextSlot: DeliverySummary['nextSlot'] | undefined;
   /** Why the shop does not deliver to the address. */
   refusalMessage: string | undefined;
 }
 
-export function useDeliveryArea(point: Point | null): DeliveryArea {
-  const zoneQuery = useZoneAt(point);
+/** With `collectionBranchId`, `point` is ignored. */
+export function useDeliveryArea(
+  point: Point | undefined,
+  collectionBranchId: string | undefined,
+): DeliveryArea {
+  const deliveryPoint = collectionBranchId ? undefined : point;
+  const zoneQuery = useZoneAt(deliveryPoint);
   const zone = zoneQuery.data;
-  const branchArgs = point && isLoading(zoneQuery) ? null : { branchId: zone?.branchId };
+  const branchArgs =
+    deliveryPoint && isLoading(zoneQuery) ? null : { branchId: collectionBranchId ?? zone?.branchId };
   const summary = useQuery(shopApi.getDeliverySummary, branchArgs, { refetchOn: ['delivery', 'store'] }).data;
+  const exactTerms = collectionBranchId ? COLLECTION_TERMS : zone;
 
   return {
+    fulfilment: collectionBranchId ? 'collection' : 'delivery',
     branchArgs,
-    hasZone: zone !== undefined,
-    terms: zone ?? summary?.cheapestTerms ?? null,
+    zoneId: zone?.id ?? null,
+    hasExactTerms: exactTerms !== undefined,
+    terms: exactTerms ?? summary?.cheapestTerms ?? null,
     nextSlot: summary?.nextSlot,
     refusalMessage: zoneQuery.error instanceof Refusal ? zoneQuery.error.message : undefined,
   };
 }
 
-/** The delivery area of the customer's current address. */
+/** The area of the shopper's current destination. */
 export function useCurrentDeliveryArea(): DeliveryArea {
-  const addresses = useSavedAddresses();
-  const address = addresses.data?.[0];
-  const area = useDeliveryArea(address ? { lat: address.lat, lng: address.lng } : null);
-  return isLoading(addresses) ? { ...area, branchArgs: null } : area;
+  const destination = useDestination();
+  const area = useDeliveryArea(destination?.address, destination?.collectionBranch?.id);
+  return destination ? area : { ...area, branchArgs: null };
 }
 
 function isLoading({ data, error }: Query<unknown>): boolean {

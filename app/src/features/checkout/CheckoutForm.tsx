@@ -1,6 +1,5 @@
-import { point } from '@grocer/core/addresses/point';
 import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { DefaultValues } from 'react-hook-form';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
@@ -15,18 +14,19 @@ import { CartProblems } from '../cart/CartProblems';
 import { DeliveryProgress } from '../cart/DeliveryProgress';
 import { EmptyCart } from '../cart/EmptyCart';
 import { SummaryScreen } from '../cart/SummaryScreen';
-import { useDeliveryArea } from '../cart/use-delivery-area';
 import { usePricedCart } from '../cart/use-priced-cart';
 import { PaymentMethodField } from '../payments/PaymentMethodField';
-import { AddressSection } from './AddressSection';
 import { type CheckoutValues, checkoutValues } from './checkout-values';
 import { CheckoutLeaveGuard } from './CheckoutLeaveGuard';
+import { DestinationSection } from './DestinationSection';
 import { OrderReview } from './OrderReview';
+import { SavedAddressField } from './SavedAddressField';
 import { SelectionErrorHint } from './SelectionErrorHint';
 import { SlotSection } from './SlotSection';
+import { useFormDeliveryArea } from './use-form-delivery-area';
 import { usePlaceOrder } from './use-place-order';
 
-export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }): ReactElement {
+export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutValues> }): ReactElement {
   const go = useGo();
   const format = useFormat();
   const placeOrder = usePlaceOrder();
@@ -35,9 +35,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
     defaults,
     onSubmit: async (values) => cart && placeOrder(values, cart),
   });
-  const [lat, lng] = useWatch({ control: form.control, name: ['lat', 'lng'] });
-  const area = useDeliveryArea(point.safeParse({ lat, lng }).data ?? null);
-  const branchId = area.branchArgs?.branchId;
+  const area = useFormDeliveryArea(form);
   const [slotEndsAt, setSlotEndsAt] = useState<string>();
   const itemCount = useCartItemCount();
   const cartQuery = usePricedCart(area);
@@ -51,7 +49,7 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
     );
   }
 
-  const isBelowMinimum = area.hasZone && cart.amountToMinimum > 0;
+  const isBelowMinimum = area.hasExactTerms && cart.amountToMinimum > 0;
   const isBlocked = isBelowMinimum || cart.problems.length > 0 || area.refusalMessage !== undefined;
   return (
     <SummaryScreen
@@ -70,8 +68,12 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
         </>
       }
     >
-      <AddressSection form={form} refusalMessage={area.refusalMessage} />
-      <SlotSection form={form} branchId={branchId} onSelect={(slot) => setSlotEndsAt(slot.endsAt)} />
+      <DestinationSection
+        form={form}
+        addressField={<SavedAddressField form={form} />}
+        refusalMessage={area.refusalMessage}
+      />
+      <SlotSection form={form} area={area} onSelect={(slot) => setSlotEndsAt(slot.endsAt)} />
       <Section title="Contact">
         <Card gap="lg">
           <TextField form={form} name="contactName" label="Your name" autoComplete="name" />
@@ -79,13 +81,20 @@ export function CheckoutForm({ defaults }: { defaults: Partial<CheckoutValues> }
             form={form}
             name="phone"
             label="Phone"
-            hint="So the rider can reach you."
+            hint="So we can reach you about this order."
             inputMode="tel"
             autoComplete="tel"
           />
         </Card>
       </Section>
-      <PaymentMethodField form={form} name="paymentMethodId" total={cart.total} slotEndsAt={slotEndsAt} />
+      <PaymentMethodField
+        form={form}
+        name="paymentMethodId"
+        total={cart.total}
+        slotEndsAt={slotEndsAt}
+        fulfilment={area.fulfilment}
+        hasAccount
+      />
       <Button label="The shop's terms and privacy notice" kind="plain" onPress={() => go.to('AboutShop')} />
       <CheckoutLeaveGuard form={form} />
     </SummaryScreen>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useAccount, useStore } from '../../data/current-store';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
-import { useSavedAddresses } from '../address-book/queries';
+import { useDestination } from '../address-book/use-destination';
 import { usePurchases } from '../purchases/queries';
 import { GuestSignInScreen } from '../shop/GuestSignInScreen';
 import { getCheckoutDefaults } from './checkout-values';
@@ -15,15 +15,15 @@ export function CheckoutScreen(): ReactElement {
 
 function MemberCheckout(): ReactElement {
   const { account } = useAccount();
-  const addresses = useSavedAddresses();
+  const destination = useDestination();
   const purchases = usePurchases();
 
-  if (!addresses.data || !purchases.data) {
+  if (!destination || !purchases.data) {
     return (
       <Screen title="Checkout" width="page">
-        <Loaded<unknown> query={addresses.data ? purchases : addresses} />
+        <Loaded query={{ ...purchases, data: undefined }} />
       </Screen>
     );
   }
-  return <CheckoutForm defaults={getCheckoutDefaults(account.name, addresses.data[0], purchases.data[0])} />;
+  return <CheckoutForm defaults={getCheckoutDefaults(account.name, destination, purchases.data[0])} />;
 }

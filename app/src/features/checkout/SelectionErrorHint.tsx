@@ -13,7 +13,7 @@ export function SelectionErrorHint({ form }: { form: Form<CheckoutValues> }): Re
   if (!errors.slotId && !errors.paymentMethodId) return null;
   return (
     <Text size="small" bold align="center" color={red.ink}>
-      {errors.slotId ? 'Choose a delivery time first.' : "Check how you're paying first."}
+      {errors.slotId ? 'Choose a time first.' : 'Check the way to pay first.'}
     </Text>
   );
 }

@@ -1,20 +1,22 @@
 import type { AvailableSlot } from '@grocer/core/delivery/api';
+import { FULFILMENT_LABELS } from '@grocer/core/orders/fulfilment';
 import { type ReactElement, useEffect } from 'react';
 import { Card, Section } from '../../ui/Card';
 import { useField } from '../../ui/form/use-field';
 import type { Form } from '../../ui/form/use-form';
 import { Text } from '../../ui/Text';
+import type { DeliveryArea } from '../cart/use-delivery-area';
 import { SlotPicker } from '../delivery/SlotPicker';
 import type { CheckoutValues } from './checkout-values';
 
 interface SlotSectionProps {
   form: Form<CheckoutValues>;
-  /** Undefined until the address is in a zone. */
-  branchId: string | undefined;
+  area: DeliveryArea;
   onSelect: (slot: AvailableSlot) => void;
 }
 
-export function SlotSection({ form, branchId, onSelect }: SlotSectionProps): ReactElement {
+export function SlotSection({ form, area, onSelect }: SlotSectionProps): ReactElement {
+  const branchId = area.branchArgs?.branchId;
   const slotId = useField(form, 'slotId');
   const slotDate = useField(form, 'slotDate');
   const { setValue } = form;
@@ -23,7 +25,7 @@ export function SlotSection({ form, branchId, onSelect }: SlotSectionProps): Rea
   useEffect(() => setValue('slotId', ''), [branchId, setValue]);
 
   return (
-    <Section title="Delivery time">
+    <Section title={`${FULFILMENT_LABELS[area.fulfilment]} time`}>
       {branchId ? (
         <SlotPicker
           branchId={branchId}

@@ -7,6 +7,7 @@ import { showNotice } from '../../data/toast';
 import { useApi } from '../../data/use-api';
 import { useGo } from '../../navigation/use-go';
 import { useSetCurrentAddress } from '../address-book/queries';
+import { useSetCollectionBranch } from '../address-book/use-device-destination';
 import { RETURN_TARGET } from '../cards/payment-page';
 import { useCart } from '../cart/cart-store';
 import { useOpenPurchase } from '../purchases/use-open-purchase';
@@ -18,16 +19,21 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
   const go = useGo();
   const openPurchase = useOpenPurchase();
   const setCurrentAddress = useSetCurrentAddress();
+  const setCollectionBranch = useSetCollectionBranch();
   const { checkoutKey, renewCheckoutKey, applyChanges } = useCart((state) => state);
 
-  function finishCheckout(order: Order, { address, lat, lng, doorNote }: CheckoutValues): void {
+  function saveDestination(values: CheckoutValues): Promise<unknown> {
+    if (values.fulfilment === 'collection') return setCollectionBranch(values.collectionBranchId);
+    const { address, lat, lng, doorNote } = values;
+    return setCurrentAddress({ address, lat, lng, doorNote });
+  }
+
+  function finishCheckout(order: Order, values: CheckoutValues): void {
     openPurchase(order.id);
     applyChanges(order.items.map(({ productId, name }) => ({ productId, name, qty: 0 })));
     renewCheckoutKey();
     markStale('orders');
-    setCurrentAddress({ address, lat, lng, doorNote }).catch(() =>
-      showNotice("We couldn't save the address for next time."),
-    );
+    saveDestination(values).catch(() => showNotice("We couldn't save the address for next time."));
   }
 
   /** An earlier attempt succeeded without a response, and the customer has edited the order since. */

@@ -4,7 +4,9 @@ import {
   MAX_CARD_LEAD_DAYS,
 } from '@grocer/core/cards/charge';
 import type { Money } from '@grocer/core/money';
+import type { Fulfilment } from '@grocer/core/orders/fulfilment';
 import type { PaymentMethod } from '@grocer/core/payments/api';
+import { getPaymentLabel, isAccountRequired } from '@grocer/core/payments/method-rules';
 import { type ReactElement, useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useNow } from '../../data/use-now';
@@ -24,6 +26,9 @@ interface PaymentMethodFieldProps<Values extends FieldValues> extends Pick<
   total: Money;
   /** Undefined until a slot is selected. */
   slotEndsAt: string | undefined;
+  fulfilment: Fulfilment;
+  /** False for an order taken by phone. */
+  hasAccount: boolean;
 }
 
 /** The checkout's "Payment" section. The form holds the id of the selected method. */
@@ -32,10 +37,14 @@ export function PaymentMethodField<Values extends FieldValues>({
   name,
   total,
   slotEndsAt,
+  fulfilment,
+  hasAccount,
 }: PaymentMethodFieldProps<Values>): ReactElement {
   const { value, onChange, error } = useField(form, name);
   const query = usePaymentMethods();
-  const enabledMethods = query.data?.items.filter((method) => method.enabled) ?? [];
+  const enabledMethods = (query.data?.items ?? [])
+    .filter((method) => method.enabled && (hasAccount || !isAccountRequired(method.kind)))
+    .map((method) => ({ ...method, label: getPaymentLabel(method, fulfilment) }));
   const cardNotice = getCardNotice(enabledMethods, slotEndsAt, useNow());
   const methods = enabledMethods.filter((method) => method.kind !== 'card' || !cardNotice);
   const firstMethodId = methods[0]?.id;
@@ -85,5 +94,5 @@ function getCardNotice(
   if (!card) return undefined;
   if (!card.available) return CARD_UNAVAILABLE_MESSAGE;
   if (!slotEndsAt || isWithinHoldLifetime(new Date(slotEndsAt), now)) return undefined;
-  return `Card is only for deliveries in the next ${MAX_CARD_LEAD_DAYS} days.`;
+  return `Card is only for orders due in the next ${MAX_CARD_LEAD_DAYS} days.`;
 }

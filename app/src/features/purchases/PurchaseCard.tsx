@@ -55,7 +55,7 @@ export function PurchaseCard({ order, isSelected, onOpen }: PurchaseCardProps): 
             </Text>
           </Stack>
         </Row>
-        {isOpen(order.status) && <StepBar status={order.status} />}
+        {isOpen(order.status) && <StepBar order={order} />}
       </Touchable>
       {!isOpen(order.status) && (
         <Row style={styles.footer}>

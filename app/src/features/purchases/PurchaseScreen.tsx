@@ -1,9 +1,11 @@
+import { FULFILMENT_LABELS } from '@grocer/core/orders/fulfilment';
 import type { Order } from '@grocer/core/orders/order';
 import { isOpen } from '@grocer/core/orders/status';
 import Bike from 'lucide-react-native/icons/bike';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
+import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Card, RowGroup, Section } from '../../ui/Card';
@@ -66,16 +68,24 @@ function StatusCard({ order }: { order: Order }): ReactElement {
           <Text muted>{order.cancelReason ?? slot}</Text>
         </Stack>
       </Row>
-      <StepBar status={order.status} showLabels />
+      <StepBar order={order} showLabels />
     </Card>
   );
 }
 
 function DeliverySection({ order }: { order: Order }): ReactElement {
   const go = useGo();
+  const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
   return (
-    <Section title="Delivery">
+    <Section title={FULFILMENT_LABELS[order.fulfilment]}>
       <RowGroup>
+        {order.fulfilment === 'collection' && branch && (
+          <ListRow
+            title={`${branch.name}, ${branch.address}`}
+            subtitle={isOpen(order.status) ? `Ask for order #${order.number} at the counter` : undefined}
+            leading={<IconTile icon={MapPin} />}
+          />
+        )}
         {order.address !== null && (
           <ListRow
             title={order.address}

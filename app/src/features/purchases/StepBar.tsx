@@ -1,4 +1,5 @@
-import type { OrderStatus } from '@grocer/core/orders/status';
+import type { Fulfilment } from '@grocer/core/orders/fulfilment';
+import { getNextStatus, type OrderProgress, type OrderStatus } from '@grocer/core/orders/status';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/current-store';
@@ -8,24 +9,40 @@ import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { STATUS_LOOKS } from '../orders/StatusBadge';
 
-const STEPS: { status: OrderStatus; label: string }[] = [
+interface Step {
+  status: OrderStatus;
+  label: string;
+}
+
+const FIRST_STEPS: Step[] = [
   { status: 'new', label: 'Placed' },
   { status: 'preparing', label: 'Preparing' },
-  { status: 'ready', label: 'Ready' },
-  { status: 'out', label: 'On its way' },
-  { status: 'delivered', label: 'Arrived' },
 ];
 
-export function StepBar({
-  status,
-  showLabels,
-}: {
-  status: OrderStatus;
+const STEPS: Record<Fulfilment, Step[]> = {
+  delivery: [
+    ...FIRST_STEPS,
+    { status: 'ready', label: 'Ready' },
+    { status: 'out', label: 'On its way' },
+    { status: 'delivered', label: 'Arrived' },
+  ],
+  collection: [
+    ...FIRST_STEPS,
+    { status: 'ready', label: 'Ready' },
+    { status: 'delivered', label: 'Collected' },
+  ],
+};
+
+interface StepBarProps {
+  order: OrderProgress;
   showLabels?: boolean;
-}): ReactElement | null {
+}
+
+export function StepBar({ order: { status, fulfilment }, showLabels }: StepBarProps): ReactElement | null {
   const theme = useTheme();
-  const skipsReady = useStore().store.workflowSkipReady && status !== 'ready';
-  const steps = skipsReady ? STEPS.filter((step) => step.status !== 'ready') : STEPS;
+  const statusAfterPreparing = getNextStatus({ status: 'preparing', fulfilment }, useStore().store);
+  const hasReadyStep = statusAfterPreparing === 'ready' || status === 'ready';
+  const steps = STEPS[fulfilment].filter((step) => hasReadyStep || step.status !== 'ready');
   const currentIndex = steps.findIndex((step) => step.status === status);
   const { ink } = theme.tones[STATUS_LOOKS[status].tone];
 

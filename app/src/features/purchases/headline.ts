@@ -1,5 +1,5 @@
 import type { Order } from '@grocer/core/orders/order';
-import { type OrderStatus, STATUS_LABELS } from '@grocer/core/orders/status';
+import { getStatusLabel, isAwaitingCollection, type OrderStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 
 /** The statuses whose staff label would not read well to a customer. */
@@ -11,5 +11,6 @@ const CUSTOMER_HEADLINES: Partial<Record<OrderStatus, string>> = {
 
 export function getHeadline(order: Order): string {
   if (isAwaitingCardPayment(order)) return 'Payment needed';
-  return CUSTOMER_HEADLINES[order.status] ?? STATUS_LABELS[order.status];
+  if (isAwaitingCollection(order)) return getStatusLabel(order);
+  return CUSTOMER_HEADLINES[order.status] ?? getStatusLabel(order);
 }

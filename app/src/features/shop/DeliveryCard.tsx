@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Bike from 'lucide-react-native/icons/bike';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { type Format, useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -15,45 +16,42 @@ import { themedStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { CurrentAddressSheet } from '../address-book/CurrentAddressSheet';
-import { useSavedAddresses } from '../address-book/queries';
+import { GuestAddressSheet } from '../address-book/GuestAddressSheet';
+import { type Destination, useCollectionBranches, useDestination } from '../address-book/use-destination';
 import { type DeliveryArea, useCurrentDeliveryArea } from '../cart/use-delivery-area';
 
 export function DeliveryCard(): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const isGuest = useStore().userId === null;
+  const { accent } = useTheme();
   const area = useCurrentDeliveryArea();
+  const detail = describeDestination(useDestination(), area, format);
+  const hasCollection = useCollectionBranches().length > 0;
+  const DestinationSheet = useStore().userId === null ? GuestAddressSheet : CurrentAddressSheet;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = (): void => setIsSheetOpen(true);
 
   return (
     <Stack gap="sm">
       <Card pad="none" gap="none" style={styles.card}>
         <View style={styles.address}>
-          {isGuest ? (
-            <Detail icon={Bike} label="Delivery" value={describeFee(area, format)} />
-          ) : (
-            <AddressButton />
-          )}
+          <Touchable aria-label={`${detail.label}: ${detail.value}`} onPress={openSheet}>
+            <Detail {...detail} color={accent} />
+          </Touchable>
         </View>
         <View style={styles.slot}>
           <Detail icon={Clock} label="Next free slot" value={describeNextSlot(area, format)} />
         </View>
       </Card>
-      {area.refusalMessage !== undefined && <Banner icon={MapPinOff} title={area.refusalMessage} />}
+      {area.refusalMessage !== undefined && (
+        <Banner
+          icon={MapPinOff}
+          title={area.refusalMessage}
+          action={hasCollection && <Button label="Collect" kind="secondary" onPress={openSheet} />}
+        />
+      )}
+      {isSheetOpen && <DestinationSheet onClose={() => setIsSheetOpen(false)} />}
     </Stack>
-  );
-}
-
-function AddressButton(): ReactElement {
-  const { accent } = useTheme();
-  const address = useSavedAddresses().data?.[0]?.address ?? 'Add your address';
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  return (
-    <>
-      <Touchable aria-label={`Deliver to: ${address}`} onPress={() => setIsSheetOpen(true)}>
-        <Detail icon={MapPin} label="Deliver to" value={address} color={accent} />
-      </Touchable>
-      {isSheetOpen && <CurrentAddressSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
   );
 }
 
@@ -80,9 +78,25 @@ function Detail({ icon: Icon, label, value, color }: DetailProps): ReactElement 
   );
 }
 
-function describeFee({ terms }: DeliveryArea, format: Format): string {
-  if (!terms) return '–';
-  return terms.fee === 0 ? 'Free nearby' : `From ${format.money(terms.fee)}`;
+function describeDestination(
+  destination: Destination | undefined,
+  area: DeliveryArea,
+  format: Format,
+): DetailProps {
+  if (destination?.collectionBranch)
+    return { icon: Store, label: 'Collect from', value: destination.collectionBranch.name };
+  return {
+    icon: MapPin,
+    label: describeFee(area, format),
+    value: destination?.address?.address ?? 'Add your address',
+  };
+}
+
+function describeFee({ terms, hasExactTerms, refusalMessage }: DeliveryArea, format: Format): string {
+  if (!terms || refusalMessage) return 'Deliver to';
+  if (terms.fee === 0) return hasExactTerms ? 'Free delivery to' : 'Free delivery nearby';
+  const fee = format.money(terms.fee);
+  return hasExactTerms ? `${fee} delivery to` : `Delivery from ${fee}`;
 }
 
 function describeNextSlot({ nextSlot, refusalMessage }: DeliveryArea, format: Format): string {

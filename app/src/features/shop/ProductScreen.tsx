@@ -1,8 +1,12 @@
 import type { ShopCategory } from '@grocer/core/shop/api';
-import type { ReactElement } from 'react';
+import { buildProductLink } from '@grocer/core/shop/shop-link';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { useGo } from '../../navigation/use-go';
+import { usePorts } from '../../ports/ports';
+import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
@@ -13,6 +17,7 @@ import { ProductDetails } from './ProductDetails';
 import { ProductGallery } from './ProductGallery';
 import { useShopCategories, useShopProduct, useShopProducts } from './queries';
 import { ShopScreen } from './ShopScreen';
+import { useShareLink } from './use-share-link';
 
 /** Keeps the price and the Add button in view on a short phone. */
 const MAX_GALLERY_HEIGHT_RATIO = 0.44;
@@ -24,12 +29,24 @@ export function ProductScreen({ productId }: { productId: string }): ReactElemen
   const query = useShopProduct(productId);
   const category = useShopCategories().data?.find(({ id }) => id === query.data?.categoryId);
 
+  // People also share a product by copying the browser's address, so that must name the store too.
+  const go = useGo();
+  const addStoreCodeToUrl = useEffectEvent(() => go.setParams({ store: store.code }));
+  useEffect(() => addStoreCodeToUrl(), [productId]);
+
   return (
     <ShopScreen
       // A related product opens in this same screen, which must then start at the top.
       key={productId}
       title={category?.name ?? store.name}
-      actions={userId !== null && query.data && <FavouriteButton productId={productId} />}
+      actions={
+        query.data && (
+          <>
+            <ShareProductButton productId={productId} />
+            {userId !== null && <FavouriteButton productId={productId} />}
+          </>
+        )
+      }
     >
       <Loaded query={query} skeleton={<Skeleton rows={2} height={280} />}>
         {(product) => (
@@ -51,6 +68,20 @@ export function ProductScreen({ productId }: { productId: string }): ReactElemen
       </Loaded>
       {category && <RelatedProducts category={category} productId={productId} />}
     </ShopScreen>
+  );
+}
+
+function ShareProductButton({ productId }: { productId: string }): ReactElement {
+  const shareLink = useShareLink();
+  const url = buildProductLink(usePorts().serverUrl, { storeCode: useStore().store.code, productId });
+  return (
+    <Button
+      label="Share this product"
+      kind="secondary"
+      icon={Share}
+      iconOnly
+      onPress={() => shareLink(url)}
+    />
   );
 }
 

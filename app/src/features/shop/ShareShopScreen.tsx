@@ -5,10 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { useStore } from '../../data/current-store';
-import { showDone } from '../../data/toast';
 import { usePrint } from '../../data/use-download';
 import { useQuery } from '../../data/use-query';
-import { usePorts } from '../../ports/ports';
 import { Button } from '../../ui/Button';
 import { Card, RowGroup } from '../../ui/Card';
 import { Loaded } from '../../ui/Loaded';
@@ -17,17 +15,14 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius } from '../../ui/tokens';
 import { StoreLogo } from '../stores/StoreLogo';
+import { useShareLink } from './use-share-link';
 
 const QR_CODE_SIZE = 232;
 
 export function ShareShopScreen(): ReactElement {
   const { store } = useStore();
-  const { shareLink } = usePorts();
+  const shareLink = useShareLink();
   const printPoster = usePrint(shopApi.getPoster);
-
-  async function shareShopLink(url: string): Promise<void> {
-    if ((await shareLink(url)) === 'clipboard') showDone('Link copied');
-  }
 
   return (
     <Screen title="Share your shop">
@@ -50,7 +45,7 @@ export function ShareShopScreen(): ReactElement {
             <RowGroup>
               <Row pad="lg" gap="md">
                 <LabelledValue label="Shop link" value={url} />
-                <Button label="Share" kind="secondary" icon={Share} onPress={() => shareShopLink(url)} />
+                <Button label="Share" kind="secondary" icon={Share} onPress={() => shareLink(url)} />
               </Row>
               <Row pad="lg">
                 <LabelledValue label="Store code, for typing into the app" value={store.code} />

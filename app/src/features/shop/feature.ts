@@ -19,7 +19,8 @@ declare module '../../navigation/routes' {
   interface ScreenParams {
     Browse: BrowseParams | undefined;
     ShopCategories: undefined;
-    ShopProduct: { productId: string };
+    /** `store` is the store code, which lets the URL open for someone who is not signed in. */
+    ShopProduct: { productId: string; store?: string };
     BestSellers: undefined;
     BuyAgain: undefined;
     Favourites: undefined;

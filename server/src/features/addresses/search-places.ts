@@ -1,27 +1,38 @@
 import type { addressesApi, PlaceMatches } from '@grocer/core/addresses/api';
 import type { Place } from '@grocer/core/addresses/point';
 import type { Input } from '@grocer/core/endpoint';
+import { notFound } from '@grocer/core/refusal';
 import { type RateLimit, spendTry } from '../../access/rate-limit';
-import type { MemberContext, UserContext } from '../../context';
+import type { PublicContext, UserContext } from '../../context';
 import { listBranches } from '../stores/branches';
 
 type PlaceQuery = Input<typeof addressesApi.search>;
 
-const SEARCHES_PER_USER: RateLimit = { name: 'place-searches', tries: 60, perMinutes: 1 };
+const SEARCHES_PER_CALLER: RateLimit = { name: 'place-searches', tries: 60, perMinutes: 1 };
 const MAX_RESULTS = 5;
 const UNAVAILABLE: PlaceMatches = { items: [], searchAvailable: false };
 
 export function searchPlaces(ctx: UserContext, { q }: PlaceQuery): Promise<PlaceMatches> {
-  return queryGeocoder(ctx, q, []);
+  return queryGeocoder(ctx, ctx.userId, q, []);
 }
 
-export async function searchPlacesNearStore(ctx: MemberContext, { q }: PlaceQuery): Promise<PlaceMatches> {
-  return queryGeocoder(ctx, q, await listBranches(ctx.db, ctx.store.id));
+export async function searchPlacesNearStore(
+  ctx: PublicContext,
+  { storeId, q }: Input<typeof addressesApi.searchNearStore>,
+): Promise<PlaceMatches> {
+  const branches = await listBranches(ctx.db, storeId);
+  if (branches.length === 0) throw notFound('store');
+  return queryGeocoder(ctx, `${storeId} ${ctx.clientAddress}`, q, branches);
 }
 
-async function queryGeocoder(ctx: UserContext, text: string, branches: Place[]): Promise<PlaceMatches> {
+async function queryGeocoder(
+  ctx: PublicContext,
+  callerKey: string,
+  text: string,
+  branches: Place[],
+): Promise<PlaceMatches> {
   if (!ctx.geocoder) return UNAVAILABLE;
-  await spendTry(ctx, SEARCHES_PER_USER, ctx.userId);
+  await spendTry(ctx, SEARCHES_PER_CALLER, callerKey);
   try {
     const places = await ctx.geocoder.search(text, branches);
     return { items: removeDuplicateAddresses(places).slice(0, MAX_RESULTS), searchAvailable: true };

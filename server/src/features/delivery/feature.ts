@@ -18,7 +18,7 @@ import { listSlotUsage, setDateCapacity } from './slot-usage';
 export const delivery: Feature = {
   routes: [
     route(deliveryApi.listZones, listZones),
-    route(deliveryApi.findZone, ({ db, store }, point) => findZone(db, store.id, point)),
+    route(deliveryApi.findZone, ({ db }, { storeId, ...point }) => findZone(db, storeId, point)),
     route(deliveryApi.createZone, createZone),
     route(deliveryApi.updateZone, updateZone),
     route(deliveryApi.deleteZone, deleteZone),

@@ -15,7 +15,7 @@ async function createClosure(shop) {
 
 export const samples: Samples = {
   listZones: { who: members },
-  findZone: { who: members, args: () => HOME },
+  findZone: { who: 'public', args: () => HOME },
   createZone: {
     who: owners,
     args: ({ branchId, zone }) => ({ branchId, name: 'Far', polygon: zone.polygon, fee: 500, minOrder: 0 }),
