@@ -468,6 +468,7 @@ CREATE TABLE "orders" (
 	"lat" double precision,
 	"lng" double precision,
 	"minimum_age" integer,
+	"failed_attempt_reason" text,
 	"cancel_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"delivered_at" timestamp (3) with time zone,
@@ -481,6 +482,7 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_account" CHECK ("orders"."customer_id" is not null or "orders"."payment_kind" in ('cod', 'custom')),
 	CONSTRAINT "orders_payment_state" CHECK ("orders"."payment_state" in ('pending', 'paid', 'cod_due', 'collected', 'refunded', 'failed')),
 	CONSTRAINT "orders_total" CHECK ("orders"."total" = "orders"."subtotal" + "orders"."fee" + case when "orders"."prices_include_tax" then 0 else "orders"."tax" end),
+	CONSTRAINT "orders_failed_attempt" CHECK ("orders"."failed_attempt_reason" is null or "orders"."status" = 'out' and "orders"."rider_id" is null),
 	CONSTRAINT "orders_max_total" CHECK ("orders"."total" <= "orders"."max_total"),
 	CONSTRAINT "orders_refunded" CHECK ("orders"."refunded" between 0 and "orders"."total")
 );

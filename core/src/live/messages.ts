@@ -43,7 +43,7 @@ export type Topic =
 
 export type Notice =
   | ({ type: 'order_status'; orderId: string; number: number } & OrderProgress)
-  | { type: 'assigned'; orderId: string; number: number };
+  | { type: 'assigned' | 'delivery_failed' | 'rebooked'; orderId: string; number: number };
 
 export type LiveMessage =
   | { [Table in keyof LiveRows]: RowChange<Table> }[keyof LiveRows]

@@ -25,8 +25,14 @@ const COLLECTION_PHRASES: Record<OrderStatus, string> = {
   delivered: 'has been collected',
 };
 
+const EVENT_PHRASES = {
+  assigned: 'is yours to deliver',
+  delivery_failed: "couldn't be delivered",
+  rebooked: 'has a new delivery time',
+};
+
 export function formatNotice(notice: Notice): string {
-  if (notice.type === 'assigned') return `Order #${notice.number} is yours to deliver`;
+  if (notice.type !== 'order_status') return `Order #${notice.number} ${EVENT_PHRASES[notice.type]}`;
   const phrases = notice.fulfilment === 'collection' ? COLLECTION_PHRASES : STATUS_PHRASES;
   return `Order #${notice.number} ${phrases[notice.status]}`;
 }

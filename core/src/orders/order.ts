@@ -119,6 +119,9 @@ export const order = orderSummary.extend({
   /** The order's crate in its picker's walk. Packing and releasing the order reset it to null. */
   crateNumber: z.int().nullable(),
   bagCount: z.int().nullable(),
+  /** Not null while an order whose delivery failed waits for staff to decide. It then has no rider. */
+  failedAttemptReason: z.string().nullable(),
+  /** Why the order was cancelled or returned. */
   cancelReason: z.string().nullable(),
   // A rider stops being sent the rest once the order is over. An order for collection has no address.
   contactName: z.string().nullable(),
@@ -130,7 +133,15 @@ export const order = orderSummary.extend({
 });
 export type Order = z.output<typeof order>;
 
-export const TIMELINE_KINDS = ['status', 'assigned', 'unassigned', 'payment', 'picking', 'amended'] as const;
+export const TIMELINE_KINDS = [
+  'status',
+  'assigned',
+  'unassigned',
+  'payment',
+  'picking',
+  'amended',
+  'doorstep',
+] as const;
 
 export const timelineEntry = z.object({
   id,

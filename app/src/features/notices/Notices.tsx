@@ -13,7 +13,7 @@ export function Notices(): ReactElement | null {
   const { store, role } = useStore();
 
   useLiveMessages((message) => {
-    if ('table' in message || (message.type !== 'order_status' && message.type !== 'assigned')) return;
+    if (!('orderId' in message)) return;
     const link = { storeId: store.id, orderId: message.orderId };
     showNotice(formatNotice(message), { label: 'View', onPress: () => go.to('OrderLink', link) });
   });

@@ -4,6 +4,7 @@ import { getStatusLabel } from '@grocer/core/orders/status';
 import type { LucideIcon } from 'lucide-react-native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bike from 'lucide-react-native/icons/bike';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
@@ -57,6 +58,7 @@ function describeEntry(
   if (kind === 'unassigned') return { title: `No longer with ${note}`, icon: Bike };
   if (kind === 'payment') return { title: note, icon: Banknote };
   if (kind === 'picking') return { title: note, icon: ShoppingBasket };
+  if (kind === 'doorstep') return { title: note, icon: DoorOpen };
   if (kind === 'amended') return { title: note, icon: Pencil };
   const label = status === 'new' ? 'Placed' : getStatusLabel({ status, fulfilment });
   return { title: note ? `${label}: ${note}` : label, ...STATUS_LOOKS[status] };

@@ -93,6 +93,7 @@ export const orders = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     minimumAge: integer(),
+    failedAttemptReason: text(),
     cancelReason: text(),
     createdAt: instantColumn().notNull(),
     deliveredAt: instantColumn(),
@@ -161,6 +162,10 @@ export const orders = pgTable(
     check(
       'orders_total',
       sql`${t.total} = ${t.subtotal} + ${t.fee} + case when ${t.pricesIncludeTax} then 0 else ${t.tax} end`,
+    ),
+    check(
+      'orders_failed_attempt',
+      sql`${t.failedAttemptReason} is null or ${t.status} = 'out' and ${t.riderId} is null`,
     ),
     check('orders_max_total', sql`${t.total} <= ${t.maxTotal}`),
     check('orders_refunded', sql`${t.refunded} between 0 and ${t.total}`),

@@ -1,10 +1,10 @@
 import { getTotalRows } from '@grocer/core/checkout/total-rows';
 import { moneyFormatter } from '@grocer/core/money';
 import type { OrderStatus } from '@grocer/core/orders/status';
-import { DateTime } from 'luxon';
 import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import type { BranchRow, StoreRow } from '../../db/tables/stores';
 import type { MailBlock, MailContent } from '../../mail/mail-content';
+import { formatSlot } from '../delivery/format-slot';
 
 interface OrderMailData {
   store: StoreRow;
@@ -20,6 +20,7 @@ export const ORDER_MAILS: Partial<Record<OrderStatus, (data: OrderMailData) => M
   ready: getReadyToCollectContent,
   out: getDepartureContent,
   cancelled: getCancellationContent,
+  returned: getCancellationContent,
 };
 
 function getConfirmationContent(data: OrderMailData): MailContent {
@@ -50,9 +51,10 @@ function getDepartureContent(data: OrderMailData): MailContent {
 }
 
 function getCancellationContent({ order, url }: OrderMailData): MailContent {
+  const outcome = order.status === 'returned' ? 'went back to the shop' : 'was cancelled';
   return {
-    subject: `Order #${order.number} was cancelled`,
-    heading: 'Your order was cancelled',
+    subject: `Order #${order.number} ${outcome}`,
+    heading: `Your order ${outcome}`,
     blocks: [
       { type: 'paragraph', text: `Reason: ${order.cancelReason}` },
       { type: 'paragraph', text: 'Anything you paid for it will be returned.' },
@@ -62,12 +64,11 @@ function getCancellationContent({ order, url }: OrderMailData): MailContent {
 }
 
 function getDetailsTable({ order, branch }: OrderMailData): MailBlock {
-  const day = DateTime.fromISO(order.slotDate, { locale: 'en' }).toFormat('cccc d LLLL');
   return {
     type: 'table',
     rows: [
       { label: 'Order', value: `#${order.number}` },
-      { label: 'When', value: `${day}, ${order.slotStart}–${order.slotEnd}` },
+      { label: 'When', value: formatSlot(order) },
       order.address === null
         ? { label: 'Collect from', value: `${branch.name}, ${branch.address}` }
         : { label: 'Where', value: order.address },

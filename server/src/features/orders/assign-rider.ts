@@ -23,7 +23,7 @@ export function assignRider(
       throw new Refusal('wrong_state', 'This order is for collection, so it needs no rider.');
     if (order.riderId === riderId) return presentOrder(tx, ctx, order);
 
-    const set = { riderId, riderName: rider.name };
+    const set = { riderId, riderName: rider.name, failedAttemptReason: null };
     return presentOrder(
       tx,
       ctx,

@@ -1,0 +1,8 @@
+import { DateTime } from 'luxon';
+import type { OrderRow } from '../../db/tables/orders';
+
+/** "Saturday 9 January, 10:00–12:00" */
+export function formatSlot(slot: Pick<OrderRow, 'slotDate' | 'slotStart' | 'slotEnd'>): string {
+  const day = DateTime.fromISO(slot.slotDate, { locale: 'en' }).toFormat('cccc d LLLL');
+  return `${day}, ${slot.slotStart}–${slot.slotEnd}`;
+}
