@@ -1,5 +1,6 @@
 import type { Order } from '@grocer/core/orders/order';
 import { isOpen } from '@grocer/core/orders/status';
+import { getOrderedItems } from '@grocer/core/orders/supply';
 import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
@@ -51,7 +52,7 @@ export function PurchaseCard({ order, isSelected, onOpen }: PurchaseCardProps): 
               {format.money(order.total)}
             </Text>
             <Text size="small" muted>
-              {plural(order.items.length, 'item')}
+              {plural(getOrderedItems(order.items).length, 'item')}
             </Text>
           </Stack>
         </Row>

@@ -21,6 +21,7 @@ import { useOrder } from '../orders/queries';
 import { STATUS_LOOKS } from '../orders/StatusBadge';
 import { PaymentPrompt } from '../payments/PaymentPrompt';
 import { PaymentSection } from '../payments/PaymentSection';
+import { OrderChanges } from '../picking/OrderChanges';
 import { OrderMap } from '../tracking/OrderMap';
 import { getHeadline } from './headline';
 import { OrderAgainButton } from './OrderAgainButton';
@@ -47,6 +48,7 @@ function PurchaseDetails({ order }: { order: Order }): ReactElement {
         <StatusCard order={order} />
         <OrderMap order={order} />
       </Stack>
+      <OrderChanges order={order} />
       <DeliverySection order={order} />
       <OrderItems order={order} />
       <PaymentSection order={order} />
