@@ -23,6 +23,7 @@ import { ridersApi } from './riders/api';
 import { rulesApi } from './rules/api';
 import { searchApi } from './search/api';
 import { shopApi } from './shop/api';
+import { shoppingListApi } from './shopping-list/api';
 import { stockApi } from './stock/api';
 import { storesApi } from './stores/api';
 import { teamApi } from './team/api';
@@ -57,6 +58,7 @@ export const api = {
   rules: rulesApi,
   search: searchApi,
   shop: shopApi,
+  shoppingList: shoppingListApi,
   stock: stockApi,
   stores: storesApi,
   team: teamApi,

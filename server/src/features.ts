@@ -24,6 +24,7 @@ import { riders } from './features/riders/feature';
 import { rules } from './features/rules/feature';
 import { search } from './features/search/feature';
 import { shop } from './features/shop/feature';
+import { shoppingList } from './features/shopping-list/feature';
 import { stock } from './features/stock/feature';
 import { stores } from './features/stores/feature';
 import { team } from './features/team/feature';
@@ -57,6 +58,7 @@ export const features: Feature[] = [
   rules,
   search,
   shop,
+  shoppingList,
   stock,
   stores,
   team,
