@@ -1,6 +1,7 @@
 import { addressBookApi } from './address-book/api';
 import { addressesApi } from './addresses/api';
 import { analyticsApi } from './analytics/api';
+import { auditApi } from './audit/api';
 import { authApi } from './auth/api';
 import { billingApi } from './billing/api';
 import { cardsApi } from './cards/api';
@@ -8,6 +9,7 @@ import { cartApi } from './cart/api';
 import { cashUpApi } from './cash-up/api';
 import { catalogApi } from './catalog/api';
 import { checkoutApi } from './checkout/api';
+import { customersApi } from './customers/api';
 import { dashboardApi } from './dashboard/api';
 import { deliveryApi } from './delivery/api';
 import { dispatchApi } from './dispatch/api';
@@ -36,6 +38,7 @@ export const api = {
   addressBook: addressBookApi,
   addresses: addressesApi,
   analytics: analyticsApi,
+  audit: auditApi,
   auth: authApi,
   billing: billingApi,
   cards: cardsApi,
@@ -43,6 +46,7 @@ export const api = {
   cashUp: cashUpApi,
   catalog: catalogApi,
   checkout: checkoutApi,
+  customers: customersApi,
   dashboard: dashboardApi,
   delivery: deliveryApi,
   dispatch: dispatchApi,

@@ -116,6 +116,7 @@ CREATE TABLE "users" (
 	"name" text NOT NULL,
 	"password_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -539,6 +540,8 @@ CREATE TABLE "receipts" (
 	"tax_totals" jsonb NOT NULL,
 	"lines" jsonb NOT NULL,
 	"issued_at" timestamp (3) with time zone NOT NULL,
+	"issued_by" uuid,
+	"notified" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "receipts_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
 	CONSTRAINT "receipts_number" UNIQUE("store_id","kind","number"),
 	CONSTRAINT "receipts_kind" CHECK ("receipts"."kind" in ('receipt', 'credit_note'))
@@ -694,6 +697,7 @@ CREATE TABLE "stores" (
 	"layout" jsonb NOT NULL,
 	"billing" jsonb DEFAULT '{"pricesIncludeTax":true,"defaultTaxRate":0,"feeTaxRate":0,"weightMargin":15,"sellerDetails":""}'::jsonb NOT NULL,
 	"pricing_revision" uuid,
+	"staff_refund_limit" bigint,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
 	"cut_off_minutes" integer DEFAULT 30 NOT NULL,
 	"booking_days_ahead" integer DEFAULT 7 NOT NULL,
@@ -743,8 +747,10 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"role" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
+	"blocked" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "memberships_store_id_user_id_pk" PRIMARY KEY("store_id","user_id"),
-	CONSTRAINT "memberships_role" CHECK ("memberships"."role" in ('owner', 'staff', 'rider', 'customer'))
+	CONSTRAINT "memberships_role" CHECK ("memberships"."role" in ('owner', 'staff', 'rider', 'customer')),
+	CONSTRAINT "memberships_blocked" CHECK (not ("memberships"."blocked" and "memberships"."active"))
 );
 --> statement-breakpoint
 CREATE TABLE "till_keys" (
@@ -884,7 +890,10 @@ CREATE INDEX "orders_unsettled" ON "orders" USING btree ("store_id","number") WH
 CREATE UNIQUE INDEX "payment_methods_label" ON "payment_methods" USING btree ("store_id",lower("label")) WHERE not "payment_methods"."archived";--> statement-breakpoint
 CREATE INDEX "payment_methods_failing" ON "payment_methods" USING btree ("store_id") WHERE "payment_methods"."gateway_failing";--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_time" ON "ledger_entries" USING btree ("store_id","at");--> statement-breakpoint
+CREATE INDEX "ledger_entries_repayments" ON "ledger_entries" USING btree ("store_id","at") WHERE ("ledger_entries"."kind" = 'refunded' and "ledger_entries"."payment_kind" in ('cod', 'custom'));--> statement-breakpoint
 CREATE INDEX "receipts_by_time" ON "receipts" USING btree ("store_id","issued_at");--> statement-breakpoint
+CREATE INDEX "receipts_credit_notes" ON "receipts" USING btree ("store_id","issued_at") WHERE "receipts"."kind" = 'credit_note';--> statement-breakpoint
+CREATE INDEX "receipts_unnotified" ON "receipts" USING btree ("id") WHERE not "receipts"."notified";--> statement-breakpoint
 CREATE INDEX "runs_by_session" ON "runs" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stops_by_rider" ON "stops" USING btree ("store_id","rider_id");--> statement-breakpoint
 CREATE INDEX "search_misses_last_searched_at_index" ON "search_misses" USING btree ("last_searched_at");--> statement-breakpoint
@@ -893,9 +902,11 @@ CREATE INDEX "shifts_by_rider" ON "shifts" USING btree ("store_id","rider_id","s
 CREATE INDEX "favourites_by_product" ON "favourites" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE INDEX "stock_lots_by_date" ON "stock_lots" USING btree ("store_id","branch_id","use_by","id");--> statement-breakpoint
 CREATE INDEX "stock_moves_waste" ON "stock_moves" USING btree ("store_id","at") WHERE "stock_moves"."reason" = 'waste';--> statement-breakpoint
+CREATE INDEX "stock_moves_manual" ON "stock_moves" USING btree ("store_id","at") WHERE ("stock_moves"."user_id" is not null and "stock_moves"."reason" not in ('sale', 'cancel'));--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_store_id_role_index" ON "memberships" USING btree ("store_id","role");--> statement-breakpoint
-CREATE INDEX "wallet_entries_by_time" ON "wallet_entries" USING btree ("store_id","at");
+CREATE INDEX "wallet_entries_by_time" ON "wallet_entries" USING btree ("store_id","at");--> statement-breakpoint
+CREATE INDEX "wallet_entries_manual" ON "wallet_entries" USING btree ("store_id","at") WHERE ("wallet_entries"."kind" in ('topup', 'withdrawal') and "wallet_entries"."created_by" is not null);

@@ -2,6 +2,7 @@ import type { Feature } from './feature';
 import { addressBook } from './features/address-book/feature';
 import { addresses } from './features/addresses/feature';
 import { analytics } from './features/analytics/feature';
+import { audit } from './features/audit/feature';
 import { auth } from './features/auth/feature';
 import { billing } from './features/billing/feature';
 import { cards } from './features/cards/feature';
@@ -9,6 +10,7 @@ import { cart } from './features/cart/feature';
 import { cashUp } from './features/cash-up/feature';
 import { catalog } from './features/catalog/feature';
 import { checkout } from './features/checkout/feature';
+import { customers } from './features/customers/feature';
 import { dashboard } from './features/dashboard/feature';
 import { delivery } from './features/delivery/feature';
 import { dispatch } from './features/dispatch/feature';
@@ -36,6 +38,7 @@ export const features: Feature[] = [
   addressBook,
   addresses,
   analytics,
+  audit,
   auth,
   billing,
   cards,
@@ -43,6 +46,7 @@ export const features: Feature[] = [
   cashUp,
   catalog,
   checkout,
+  customers,
   dashboard,
   delivery,
   dispatch,

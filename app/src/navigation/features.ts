@@ -1,12 +1,14 @@
 import { account } from '../features/account/feature';
 import { addressBook } from '../features/address-book/feature';
 import { analytics } from '../features/analytics/feature';
+import { audit } from '../features/audit/feature';
 import { billing } from '../features/billing/feature';
 import { cards } from '../features/cards/feature';
 import { cart } from '../features/cart/feature';
 import { cashUp } from '../features/cash-up/feature';
 import { catalog } from '../features/catalog/feature';
 import { checkout } from '../features/checkout/feature';
+import { customers } from '../features/customers/feature';
 import { dashboard } from '../features/dashboard/feature';
 import { delivery } from '../features/delivery/feature';
 import { dispatch } from '../features/dispatch/feature';
@@ -33,12 +35,14 @@ export const features: Feature[] = [
   account,
   addressBook,
   analytics,
+  audit,
   billing,
   cards,
   cart,
   cashUp,
   catalog,
   checkout,
+  customers,
   dashboard,
   delivery,
   dispatch,

@@ -27,6 +27,7 @@ export const ordersApi = {
       ...orderFilters.shape,
       /** `cancelled` includes returned orders. */
       status: orderStatus.optional(),
+      customerId: id.optional(),
       /** Only the orders that the caller placed, or is to deliver. */
       mine: z.enum(['placed', 'assigned']).optional(),
     }),

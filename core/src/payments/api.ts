@@ -9,6 +9,7 @@ import { positiveQuantity } from '../quantity';
 import { MEMBERS, OWNERS, STAFF } from '../team/roles';
 import { LEDGER_KINDS } from './ledger';
 import { PAYMENT_KINDS } from './payment-state';
+import { refundLimit } from './refund-limit';
 
 const MAX_REFUND_LINES = 1000;
 
@@ -106,6 +107,22 @@ export const paymentsApi = {
     access: STAFF,
     input: nothing,
     output: pageOf(billLine),
+  }),
+  getRefundLimit: endpoint({
+    summary: 'Get the most that staff may refund on one order',
+    method: 'GET',
+    path: '/stores/:storeId/refund-limit',
+    access: STAFF,
+    input: nothing,
+    output: refundLimit,
+  }),
+  setRefundLimit: endpoint({
+    summary: 'Set or remove the most that staff may refund on one order',
+    method: 'PUT',
+    path: '/stores/:storeId/refund-limit',
+    access: OWNERS,
+    input: refundLimit,
+    output: refundLimit,
   }),
   refund: endpoint({
     summary: 'Refund either an amount or some lines, with a credit note. Nothing is restocked',

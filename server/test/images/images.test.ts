@@ -58,13 +58,68 @@ test("a product cannot use another store's image", async () => {
   await expect(shop.addProduct({ images })).rejects.toMatchObject({ code: 'not_found' });
 });
 
-test('only an image that was never used expires', async () => {
-  const [usedUrl, unusedUrl] = [await uploadImage(shop.staff), await uploadImage(shop.staff)];
-  await shop.addProduct({ images: [usedUrl] });
-
+async function getStatusAfterExpiry(url) {
   site.clock.advance(8 * DAY);
   await site.server.catchUp();
+  return (await fetch(site.url + url)).status;
+}
 
-  expect((await fetch(site.url + usedUrl)).status).toBe(200);
-  expect((await fetch(site.url + unusedUrl)).status).toBe(404);
+async function addProductWithImage() {
+  const url = await uploadImage(shop.staff);
+  const product = await shop.addProduct({ images: [url] });
+  const removeImage = () => shop.staff.call(api.catalog.updateProduct, { productId: product.id, images: [] });
+  return { url, product, removeImage };
+}
+
+test('an image that was never used is deleted', async () => {
+  expect(await getStatusAfterExpiry(await uploadImage(shop.staff))).toBe(404);
+});
+
+test("a product's image is kept", async () => {
+  const { url } = await addProductWithImage();
+
+  expect(await getStatusAfterExpiry(url)).toBe(200);
+});
+
+test('an image that was removed from its product is deleted', async () => {
+  const { url, removeImage } = await addProductWithImage();
+
+  await removeImage();
+
+  expect(await getStatusAfterExpiry(url)).toBe(404);
+});
+
+test('a removed image is kept if an order line references it', async () => {
+  const { url, product, removeImage } = await addProductWithImage();
+  await shop.placeOrder([[product, 1]]);
+
+  await removeImage();
+
+  expect(await getStatusAfterExpiry(url)).toBe(200);
+});
+
+test('a removed image is kept if another product references it', async () => {
+  const { url, removeImage } = await addProductWithImage();
+  await shop.addProduct({ images: [url] });
+
+  await removeImage();
+
+  expect(await getStatusAfterExpiry(url)).toBe(200);
+});
+
+test("a deleted product's image is deleted", async () => {
+  const { url, product } = await addProductWithImage();
+
+  await shop.owner.call(api.catalog.deleteProduct, { productId: product.id });
+
+  expect(await getStatusAfterExpiry(url)).toBe(404);
+});
+
+test('a replaced logo is deleted', async () => {
+  const oldUrl = await uploadImage(shop.owner);
+  await shop.owner.call(api.stores.update, { logoUrl: oldUrl });
+
+  await shop.owner.call(api.stores.update, { logoUrl: await uploadImage(shop.owner) });
+
+  expect(await getStatusAfterExpiry(oldUrl)).toBe(404);
 });

@@ -80,6 +80,16 @@ describe('receipts', () => {
     );
   });
 
+  test('a receipt that is more than a day old is not mailed', async () => {
+    const shop = await openPaymentShop();
+    await shop.placePaidOrder('cod');
+    site.clock.advance(2 * DAY);
+    await site.server.catchUp();
+    expect(site.mailbox.received).not.toContainEqual(
+      expect.objectContaining({ to: shop.customer.email, subject: 'Receipt R-000001 for order #1001' }),
+    );
+  });
+
   test('the printable page escapes what users typed', async () => {
     const shop = await openPaymentShop();
     const orderId = await shop.placePaidOrder('cod', [[await shop.addProduct({ name: '<b>Tea</b>' }), 1]]);

@@ -119,6 +119,17 @@ describe('removal', () => {
     await expect(shop.rider.call(api.stores.get, {})).rejects.toMatchObject({ code: 'not_found' });
   });
 
+  test('ends their open shift', async () => {
+    const shop = await openShop(site);
+    await shop.staff.call(api.dispatch.startShift, { riderId: shop.rider.id });
+
+    await removeRider(shop);
+
+    expect(await query('select ended_at from shifts where rider_id = $1', shop.rider.id)).toEqual([
+      { ended_at: expect.any(Date) },
+    ]);
+  });
+
   test('closes the socket', async () => {
     const shop = await openShop(site);
     const listener = await listen(site, shop.store.id, shop.rider);

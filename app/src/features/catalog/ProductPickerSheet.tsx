@@ -13,24 +13,26 @@ import { useProducts } from './queries';
 
 interface ProductPickerSheetProps {
   title?: string;
+  /** Bundles have no stock of their own, so they are left out by default. */
+  includesBundles?: boolean;
   onPick: (product: Product) => void;
   onClose: () => void;
 }
 
-/** Lets the user search for a product that has its own stock, which excludes bundles. */
 export function ProductPickerSheet({
   title = 'Choose a product',
+  includesBundles,
   onPick,
   onClose,
 }: ProductPickerSheetProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const query = useProducts({ q: searchText || undefined });
-  const stockedProducts = query.data?.filter((product) => !isBundle(product));
+  const selectableProducts = query.data?.filter((product) => includesBundles || !isBundle(product));
 
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchBox label="Search by name or SKU" onSearch={setSearchText} autoFocus />
-      <Loaded query={{ ...query, data: stockedProducts }}>
+      <Loaded query={{ ...query, data: selectableProducts }}>
         {(products) => (
           <RowGroup>
             {products.map((product) => (

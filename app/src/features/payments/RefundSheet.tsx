@@ -3,9 +3,11 @@ import { creditQuantity } from '@grocer/core/billing/credit-lines';
 import type { Order } from '@grocer/core/orders/order';
 import { paymentsApi } from '@grocer/core/payments/api';
 import { getRefundableAmount, isBillFinal, type PaymentKind } from '@grocer/core/payments/payment-state';
+import { getRefundAllowance } from '@grocer/core/payments/refund-limit';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useStore } from '../../data/current-store';
 import { showDone } from '../../data/toast';
 import { useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
@@ -17,7 +19,7 @@ import { useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { useRefundableLines, useRefundOrder } from './queries';
+import { useRefundableLines, useRefundLimit, useRefundOrder } from './queries';
 import { RefundLinesField, type RefundValues } from './RefundLinesField';
 
 const MODES = [
@@ -38,7 +40,11 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
   const refundOrder = useRefundOrder();
   const linesQuery = useRefundableLines(order.id);
   const [mode, setMode] = useState<(typeof MODES)[number]['value']>('lines');
-  const maxAmount = getRefundableAmount(order);
+  const { role } = useStore();
+  const limit = useRefundLimit().data;
+  const allowance = limit ? getRefundAllowance(role, limit, order) : Infinity;
+  const refundableAmount = getRefundableAmount(order);
+  const maxAmount = Math.min(refundableAmount, allowance);
   const form = useForm({
     // The form keeps both `lines` and `amount`, and submits only the field of the selected mode.
     schema: z
@@ -66,6 +72,14 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
       submit={{ label: amount ? `Refund ${format.money(amount)}` : 'Refund' }}
       onClose={onClose}
     >
+      {allowance < refundableAmount && (
+        <Banner
+          title={
+            allowance > 0 ? `You can refund up to ${format.money(allowance)}` : "You can't refund this order"
+          }
+          detail="An owner can refund the rest."
+        />
+      )}
       <Chips label="What to refund" options={MODES} value={mode} onChange={setMode} />
       {mode === 'lines' ? (
         <Loaded query={linesQuery} skeleton={<Skeleton rows={3} height={44} />}>

@@ -3,6 +3,7 @@ import { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
 import type { Page } from '@grocer/core/page';
 import { type LedgerEntry, paymentsApi } from '@grocer/core/payments/api';
+import type { RefundLimit } from '@grocer/core/payments/refund-limit';
 import { type Action, useAction } from '../../data/use-action';
 import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
@@ -27,6 +28,14 @@ export function useRecordPayment(): Action<typeof paymentsApi.recordPayment> {
 
 export function useRecordRepayment(): Action<typeof paymentsApi.recordRepayment> {
   return useAction(paymentsApi.recordRepayment, ['orders']);
+}
+
+export function useRefundLimit(): Query<RefundLimit> {
+  return useQuery(paymentsApi.getRefundLimit, {}, { refetchOn: ['store'] });
+}
+
+export function useSetRefundLimit(): Action<typeof paymentsApi.setRefundLimit> {
+  return useAction(paymentsApi.setRefundLimit, ['store']);
 }
 
 export function useRefundOrder(): Action<typeof paymentsApi.refund> {

@@ -3,6 +3,7 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Palette from 'lucide-react-native/icons/palette';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { Feature } from '../../navigation/routes';
 
 declare module '../../navigation/routes' {
@@ -11,6 +12,7 @@ declare module '../../navigation/routes' {
     Branding: undefined;
     ShopLayout: undefined;
     EditPolicies: undefined;
+    RefundLimit: undefined;
   }
 }
 
@@ -49,6 +51,19 @@ export const settings: Feature = {
       roles: OWNERS,
       menu: { ...MENU_SECTION, icon: ScrollText, hint: 'What customers read about your shop' },
       load: async () => (await import('./PoliciesScreen')).PoliciesScreen,
+    },
+    {
+      name: 'RefundLimit',
+      title: 'Refund limit',
+      path: 'settings/refund-limit',
+      roles: OWNERS,
+      menu: {
+        workspace: 'manage',
+        section: 'Money',
+        icon: ShieldCheck,
+        hint: 'How much staff can refund without you',
+      },
+      load: async () => (await import('./RefundLimitScreen')).RefundLimitScreen,
     },
   ],
 };

@@ -2,7 +2,7 @@ import type { Product } from '@grocer/core/catalog/product';
 import { addQuantities } from '@grocer/core/quantity';
 import { plural } from '@grocer/core/words';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { showNotice } from '../../data/toast';
 import { Section } from '../../ui/Card';
@@ -11,6 +11,7 @@ import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import type { ScanFieldHandle } from '../../ui/scanner/ScanField';
 import { ProductFinder } from './ProductFinder';
 import { StockLineCard } from './StockLineCard';
+import { useStockLinesDraft } from './use-stock-lines-draft';
 import type { StockLinesForm } from './use-stock-lines-form';
 
 interface StockLinesProps {
@@ -23,7 +24,7 @@ interface StockLinesProps {
 
 export function StockLines({ form, emptyTitle, hasUseBy = false, children }: StockLinesProps): ReactElement {
   const { fields: lines, append, remove } = useFieldArray({ control: form.control, name: 'items' });
-  const [productsById, setProductsById] = useState<Record<string, Product>>({});
+  const { productsById, cacheProduct, discardDraft } = useStockLinesDraft(form);
   const scanFieldRef = useRef<ScanFieldHandle>(null);
 
   function addProduct(product: Product): void {
@@ -38,7 +39,7 @@ export function StockLines({ form, emptyTitle, hasUseBy = false, children }: Sto
       form.setValue(`items.${index}.qty`, addQuantities(items[index]?.qty || 0, 1), { shouldValidate: true });
       return;
     }
-    setProductsById((products) => ({ ...products, [product.id]: product }));
+    cacheProduct(product);
     append({ productId: product.id, qty: product.sellByWeight ? 0 : 1, useBy: null }, { shouldFocus: false });
   }
 
@@ -75,7 +76,7 @@ export function StockLines({ form, emptyTitle, hasUseBy = false, children }: Sto
           {children}
         </>
       )}
-      <LeaveGuard form={form} />
+      <LeaveGuard form={form} onDiscard={discardDraft} />
     </>
   );
 }

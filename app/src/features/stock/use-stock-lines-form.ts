@@ -6,7 +6,8 @@ import { type Form, useForm } from '../../ui/form/use-form';
 // The lines of waste and transfers are those of goods in, without `useBy`.
 const schema = stockApi.receive.input;
 
-export type StockLinesForm = Form<z.input<typeof schema>>;
+export type StockLinesValues = z.input<typeof schema>;
+export type StockLinesForm = Form<StockLinesValues>;
 
 /** A list of products and quantities. Once `save` succeeds, the form is cleared for the next list. */
 export function useStockLinesForm(

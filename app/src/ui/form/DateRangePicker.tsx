@@ -45,7 +45,7 @@ export function DateRangePicker({ presets, ...props }: DateRangePickerProps): Re
   );
 }
 
-function DateRangeSheet({
+export function DateRangeSheet({
   value,
   onChange,
   max,

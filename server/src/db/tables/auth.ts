@@ -8,6 +8,8 @@ export const users = pgTable('users', {
   name: text().notNull(),
   passwordHash: text(),
   createdAt: instantColumn().notNull(),
+  /** A deleted account keeps its row, without personal details, for the books that reference it. */
+  deletedAt: instantColumn(),
 });
 
 export const sessions = pgTable(

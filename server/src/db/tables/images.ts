@@ -15,7 +15,7 @@ export const images = pgTable(
     contentType: text().notNull(),
     small: bytea().notNull(),
     large: bytea().notNull(),
-    /** Null once a row has referenced the image. It is then kept, because order lines copy image URLs. */
+    /** Null while a product, the logo or an order line is known to reference the image. */
     expiresAt: instantColumn(),
   },
   (t) => [

@@ -1,9 +1,23 @@
 import { LEDGER_KINDS } from '@grocer/core/payments/ledger';
 import { PAYMENT_KINDS } from '@grocer/core/payments/payment-state';
-import { sql } from 'drizzle-orm';
-import { check, foreignKey, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
+import {
+  type AnyPgColumn,
+  check,
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, isOneOf, moneyColumn } from '../columns';
 import { orders } from './orders';
+
+/** Money paid back outside the gateway and the wallet. The predicate of `ledger_entries_repayments`. */
+export function isManualRepayment(t: Record<'kind' | 'paymentKind', AnyPgColumn>): SQL {
+  return sql`(${t.kind} = 'refunded' and ${t.paymentKind} in ('cod', 'custom'))`;
+}
 
 /** Every movement of an order's money. Append-only. */
 export const ledgerEntries = pgTable(
@@ -27,6 +41,7 @@ export const ledgerEntries = pgTable(
       foreignColumns: [orders.storeId, orders.id],
     }),
     index('ledger_entries_by_time').on(t.storeId, t.at),
+    index('ledger_entries_repayments').on(t.storeId, t.at).where(isManualRepayment(t)),
     check('ledger_entries_kind', isOneOf(t.kind, LEDGER_KINDS)),
     check('ledger_entries_amount', sql`${t.amount} > 0`),
   ],

@@ -1,6 +1,9 @@
 import type { BillLine, TaxTotal } from '@grocer/core/billing/bill-line';
 import { RECEIPT_KINDS } from '@grocer/core/receipts/receipt';
+import { type SQL, sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
+  boolean,
   check,
   foreignKey,
   index,
@@ -25,7 +28,12 @@ export const receiptCounters = pgTable('receipt_counters', {
   creditNoteCount: integer().notNull().default(0),
 });
 
-/** Receipts and credit notes. Rows are immutable. */
+/** The predicate of `receipts_credit_notes`. */
+export function isCreditNote(t: { kind: AnyPgColumn }): SQL {
+  return sql`${t.kind} = 'credit_note'`;
+}
+
+/** Receipts and credit notes. Their numbers, lines and totals are immutable. */
 export const receipts = pgTable(
   'receipts',
   {
@@ -42,6 +50,10 @@ export const receipts = pgTable(
     taxTotals: jsonb().$type<TaxTotal[]>().notNull(),
     lines: jsonb().$type<BillLine[]>().notNull(),
     issuedAt: instantColumn().notNull(),
+    /** Null when the server issued it by itself. */
+    issuedBy: uuid(),
+    /** Set once `enqueueReceiptMails` has processed the row. */
+    notified: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.orderId, t.id] }),
@@ -52,6 +64,10 @@ export const receipts = pgTable(
       foreignColumns: [orders.storeId, orders.id],
     }),
     index('receipts_by_time').on(t.storeId, t.issuedAt),
+    index('receipts_credit_notes').on(t.storeId, t.issuedAt).where(isCreditNote(t)),
+    index('receipts_unnotified')
+      .on(t.id)
+      .where(sql`not ${t.notified}`),
     check('receipts_kind', isOneOf(t.kind, RECEIPT_KINDS)),
   ],
 );

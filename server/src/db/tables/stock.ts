@@ -1,6 +1,7 @@
 import { MOVE_REASONS } from '@grocer/core/stock/move-reasons';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   check,
   date,
   foreignKey,
@@ -41,6 +42,11 @@ export const stockLevels = pgTable(
   ],
 );
 
+/** A movement that a person made, other than by placing or cancelling an order. The predicate of `stock_moves_manual`. */
+export function isManualMove(t: Record<'userId' | 'reason', AnyPgColumn>): SQL {
+  return sql`(${t.userId} is not null and ${t.reason} not in ('sale', 'cancel'))`;
+}
+
 /** Written only by the statement that changes the level, whose foreign keys vouch for both. */
 export const stockMoves = pgTable(
   'stock_moves',
@@ -65,6 +71,7 @@ export const stockMoves = pgTable(
     index('stock_moves_waste')
       .on(t.storeId, t.at)
       .where(sql`${t.reason} = 'waste'`),
+    index('stock_moves_manual').on(t.storeId, t.at).where(isManualMove(t)),
     check('stock_moves_reason', isOneOf(t.reason, MOVE_REASONS)),
   ],
 );

@@ -13,7 +13,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../columns';
+import { idColumn, instantColumn, moneyColumn } from '../columns';
 
 export const stores = pgTable('stores', {
   id: idColumn().primaryKey(),
@@ -27,6 +27,8 @@ export const stores = pgTable('stores', {
   billing: jsonb().$type<BillingSettings>().notNull().default(DEFAULT_BILLING_SETTINGS),
   /** Replaced whenever an offer or a rule changes, which invalidates every server's cache of them. */
   pricingRevision: uuid(),
+  /** Null means no limit. */
+  staffRefundLimit: moneyColumn(),
   workflowSkipReady: boolean().notNull().default(false),
   cutOffMinutes: integer().notNull().default(30),
   bookingDaysAhead: integer().notNull().default(7),

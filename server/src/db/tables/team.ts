@@ -1,4 +1,5 @@
 import { ROLES } from '@grocer/core/team/roles';
+import { sql } from 'drizzle-orm';
 import { boolean, check, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, isOneOf } from '../columns';
 import { users } from './auth';
@@ -15,12 +16,15 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: text({ enum: ROLES }).notNull(),
     active: boolean().notNull().default(true),
+    /** Prevents an inactive customer from rejoining. */
+    blocked: boolean().notNull().default(false),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.userId] }),
     index().on(t.userId),
     index().on(t.storeId, t.role),
     check('memberships_role', isOneOf(t.role, ROLES)),
+    check('memberships_blocked', sql`not (${t.blocked} and ${t.active})`),
   ],
 );
 

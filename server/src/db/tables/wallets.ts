@@ -1,6 +1,15 @@
 import { WALLET_ENTRY_KINDS } from '@grocer/core/wallet/api';
-import { sql } from 'drizzle-orm';
-import { check, foreignKey, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
+import {
+  type AnyPgColumn,
+  check,
+  foreignKey,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, isOneOf, moneyColumn } from '../columns';
 import { memberships } from './team';
 
@@ -22,6 +31,11 @@ export const wallets = pgTable(
     check('wallets_balance', sql`${t.balance} >= 0`),
   ],
 );
+
+/** A credit or withdrawal that an owner recorded. The predicate of `wallet_entries_manual`. */
+export function isManualEntry(t: Record<'kind' | 'createdBy', AnyPgColumn>): SQL {
+  return sql`(${t.kind} in ('topup', 'withdrawal') and ${t.createdBy} is not null)`;
+}
 
 /** Append-only. */
 export const walletEntries = pgTable(
@@ -47,6 +61,7 @@ export const walletEntries = pgTable(
       foreignColumns: [wallets.storeId, wallets.userId],
     }),
     index('wallet_entries_by_time').on(t.storeId, t.at),
+    index('wallet_entries_manual').on(t.storeId, t.at).where(isManualEntry(t)),
     check('wallet_entries_kind', isOneOf(t.kind, WALLET_ENTRY_KINDS)),
   ],
 );

@@ -9,7 +9,6 @@ import { stores } from '../../db/tables/stores';
 import type { Tx } from '../../db/transact';
 import { listBillLines } from './bill-lines';
 import { updatePaymentSummary } from './ledger';
-import { mailReceiptQueue } from './queues';
 
 const COUNTER_COLUMNS = { receipt: 'receiptCount', credit_note: 'creditNoteCount' } as const;
 
@@ -41,7 +40,7 @@ async function insertReceipt(
     await tx.select({ billing: stores.billing }).from(stores).where(eq(stores.id, storeId)),
   );
   const number = await allocateNumber(tx, storeId, content.kind);
-  const receipt = one(
+  return one(
     await tx
       .insert(receipts)
       .values({
@@ -54,11 +53,10 @@ async function insertReceipt(
         total: sumLineTotals(content.lines),
         taxTotals: sumByTaxRate(content.lines),
         issuedAt: actor.clock.now(),
+        issuedBy: actor.userId,
       })
       .returning(),
   );
-  await actor.jobs.enqueue(tx, mailReceiptQueue, { storeId, orderId, receiptId: receipt.id });
-  return receipt;
 }
 
 async function allocateNumber(tx: Tx, storeId: string, kind: ReceiptKind): Promise<number> {

@@ -8,7 +8,7 @@ import type { MemberContext } from '../../context';
 import { one } from '../../db/rows';
 import { cashCollections, type CashUpRow, cashUps, riderFloats } from '../../db/tables/cash';
 import { transact, type Tx } from '../../db/transact';
-import { closeShift } from '../dispatch/end-shift';
+import { closeShift } from '../runs/close-shift';
 import { publishRunChange } from '../runs/publish-run-change';
 import { matchCollections } from './collections';
 import { findCashUp } from './list-cash-ups';

@@ -7,9 +7,10 @@ import { found } from '../../db/rows';
 import { bundleItems, products } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { releaseImages } from '../images/release-images';
 import { indexBarcodes } from './index-barcodes';
 
-/** Archives the row, which orders and movements still reference, and releases its SKU and barcodes. */
+/** Archives the row, which orders and movements still reference, and releases its SKU, barcodes and images. */
 export function deleteProduct(
   ctx: MemberContext,
   { productId }: Input<typeof catalogApi.deleteProduct>,
@@ -35,6 +36,7 @@ export function deleteProduct(
     await tx
       .delete(bundleItems)
       .where(and(eq(bundleItems.storeId, storeId), eq(bundleItems.bundleId, productId)));
+    await releaseImages(tx, storeId, product.images, ctx.clock.now());
     await indexBarcodes(tx, product, []);
     announceChange(tx, storeId, 'catalog');
     return {};

@@ -11,6 +11,7 @@ import { fold } from '../../db/text-match';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
 import { recordPriceChanges } from '../audit/record-price-changes';
+import { releaseImages } from '../images/release-images';
 import { retainImages } from '../images/retain-images';
 import { getProduct } from './get-product';
 import { indexBarcodes } from './index-barcodes';
@@ -46,7 +47,10 @@ export function updateProduct(
       { productId, oldPrice: product.price, newPrice: changes.price ?? product.price },
     ]);
     if (bundleItems) await setBundleItems(tx, product, type, bundleItems);
-    if (changes.images) await retainImages(tx, storeId, changes.images);
+    if (changes.images) {
+      await releaseImages(tx, storeId, product.images, now);
+      await retainImages(tx, storeId, changes.images);
+    }
     if (changes.barcodes) await indexBarcodes(tx, product, changes.barcodes);
     announceChange(tx, storeId, 'catalog');
     return getProduct({ ...ctx, db: tx }, { productId, branchId });

@@ -1,4 +1,3 @@
-import { after, DAY } from '@grocer/core/clock';
 import type { Input, Output } from '@grocer/core/endpoint';
 import type { imagesApi } from '@grocer/core/images/api';
 import { getImageUrl } from '@grocer/core/images/image-url';
@@ -7,9 +6,9 @@ import type { MemberContext, Services } from '../../context';
 import { one } from '../../db/rows';
 import { images } from '../../db/tables/images';
 import { encodeImage } from './encode-image';
+import { getImageExpiry } from './image-expiry';
 
 const UPLOADS_PER_STORE: RateLimit = { name: 'image-uploads', tries: 2000, perMinutes: 60 };
-const UNUSED_IMAGE_LIFETIME_MS = 7 * DAY;
 
 export async function uploadImage(
   ctx: MemberContext,
@@ -28,7 +27,7 @@ export async function saveImage(
   const encoded = await encodeImage(bytes);
   const rows = await db
     .insert(images)
-    .values({ ...encoded, storeId, expiresAt: after(clock.now(), UNUSED_IMAGE_LIFETIME_MS) })
+    .values({ ...encoded, storeId, expiresAt: getImageExpiry(clock.now()) })
     .returning({ id: images.id });
   return getImageUrl(storeId, one(rows).id);
 }

@@ -1,14 +1,13 @@
-import { after, DAY } from '@grocer/core/clock';
 import { isOpen } from '@grocer/core/orders/status';
 import { STAFF } from '@grocer/core/team/roles';
 import type { Services } from '../../context';
 import { transact, type Tx } from '../../db/transact';
+import { isRecentEvent } from '../../mail/notice-age';
 import { claimOrderEvents, type OrderEvent } from './claim-order-events';
 import { isMailDue, mailOrderUpdate } from './mail-order-update';
 import { pushNotice, type PushRequest } from './push-notice';
 
 const BATCH_SIZE = 500;
-const MAX_EVENT_AGE_MS = DAY;
 
 /** Turns order events into mail and push jobs in batches, so that checkout itself enqueues nothing. */
 export async function enqueueOrderNotices(services: Services): Promise<void> {
@@ -20,7 +19,7 @@ export async function enqueueOrderNotices(services: Services): Promise<void> {
 
 async function enqueueNextBatch(tx: Tx, { clock, jobs, pushSender }: Services): Promise<number> {
   const events = await claimOrderEvents(tx, BATCH_SIZE);
-  const recentEvents = events.filter(({ at }) => after(at, MAX_EVENT_AGE_MS) > clock.now());
+  const recentEvents = events.filter(({ at }) => isRecentEvent(at, clock.now()));
 
   const mailRequests = recentEvents
     .filter(({ kind, status, order }) => kind === 'status' && isMailDue(status, order))

@@ -1,6 +1,6 @@
 import { getOrderLinkPath } from '@grocer/core/notices/notice';
 import { isAwaitingCollection, isOpen, type OrderStatus } from '@grocer/core/orders/status';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
 import { users } from '../../db/tables/auth';
 import { type OrderRow, orders } from '../../db/tables/orders';
@@ -17,7 +17,7 @@ const selectOrder = prepared((db) =>
     .select({ order: orders, store: stores, email: users.email })
     .from(orders)
     .innerJoin(stores, eq(stores.id, orders.storeId))
-    .innerJoin(users, eq(users.id, orders.customerId))
+    .innerJoin(users, and(eq(users.id, orders.customerId), isNull(users.deletedAt)))
     .where(and(eq(orders.storeId, sql.placeholder('storeId')), eq(orders.id, sql.placeholder('orderId')))),
 );
 

@@ -17,7 +17,7 @@ const sortKey = z.object({ slotStartsAt: instant, number: z.int32() });
 
 export async function listOrders(
   ctx: MemberContext,
-  { status, mine, cursor, ...filters }: Input<typeof ordersApi.list>,
+  { status, customerId, mine, cursor, ...filters }: Input<typeof ordersApi.list>,
 ): Promise<Page<Order>> {
   const last = readCursor(cursor, sortKey);
   const sort =
@@ -36,6 +36,7 @@ export async function listOrders(
       and(
         filterOrders(ctx, filters),
         status && inArray(orders.status, getListedStatuses(status)),
+        customerId ? eq(orders.customerId, customerId) : undefined,
         mine && eq(mine === 'placed' ? orders.customerId : orders.riderId, ctx.userId),
         sort.rest,
       ),

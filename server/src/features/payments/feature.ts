@@ -5,6 +5,7 @@ import { createPaymentMethod, deletePaymentMethod, updatePaymentMethod } from '.
 import { listLedger } from './list-ledger';
 import { listPaymentMethods } from './list-payment-methods';
 import { recordPayment, recordRepayment } from './record-payment';
+import { getRefundLimit, setRefundLimit } from './refund-limit';
 import { listRefundableLines, refundOrder } from './refund-order';
 
 export const payments: Feature = {
@@ -17,6 +18,8 @@ export const payments: Feature = {
     route(paymentsApi.recordPayment, recordPayment),
     route(paymentsApi.recordRepayment, recordRepayment),
     route(paymentsApi.listRefundableLines, listRefundableLines),
+    route(paymentsApi.getRefundLimit, getRefundLimit),
+    route(paymentsApi.setRefundLimit, setRefundLimit),
     route(paymentsApi.refund, refundOrder),
   ],
 };

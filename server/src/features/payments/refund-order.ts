@@ -16,6 +16,7 @@ import { findOrder } from '../orders/find-order';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
 import { lockOrderForPayment } from './lock-order-for-payment';
+import { checkRefundLimit } from './refund-limit';
 
 export function refundOrder(ctx: MemberContext, input: Input<typeof paymentsApi.refund>): Promise<Order> {
   const { orderId, reason } = input;
@@ -33,6 +34,7 @@ export function refundOrder(ctx: MemberContext, input: Input<typeof paymentsApi.
       throw new Refusal('refund_too_large', `There is ${remainder} to refund.`, 'amount');
     }
     if (amount === 0) throw new Refusal('invalid_input', 'That is too little to refund.', 'lines');
+    checkRefundLimit(ctx, order, amount);
 
     const lines = selectedLines ?? creditAmount(refundableLines, amount);
     const set = await refundLines(tx, ctx, order, { lines, reason });

@@ -2,19 +2,27 @@ import { moneyFormatter } from '@grocer/core/money';
 import { getOrderLinkPath } from '@grocer/core/notices/notice';
 import { getReceiptTitle, type Receipt } from '@grocer/core/receipts/receipt';
 import { getReceiptSections } from '@grocer/core/receipts/receipt-sections';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Services } from '../../context';
 import { users } from '../../db/tables/auth';
 import { orders } from '../../db/tables/orders';
 import { receipts } from '../../db/tables/receipts';
 import { type StoreRow, stores } from '../../db/tables/stores';
+import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import type { MailBlock, MailContent } from '../../mail/mail-content';
-import { sendMail } from '../../mail/send-mail';
-import type { ReceiptKey } from '../billing/queues';
+import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { presentReceipt } from './present-receipt';
 
-export async function mailReceipt(
+type ReceiptKey = Record<'storeId' | 'orderId' | 'receiptId', string>;
+
+export const mailReceipt: Job<ReceiptKey> = {
+  name: 'mail-receipt',
+  concurrency: MAIL_CONCURRENCY,
+  run: sendReceiptMail,
+};
+
+async function sendReceiptMail(
   services: Services,
   { storeId, orderId, receiptId }: ReceiptKey,
 ): Promise<void> {
@@ -24,7 +32,7 @@ export async function mailReceipt(
     .from(receipts)
     .innerJoin(orders, and(eq(orders.storeId, receipts.storeId), eq(orders.id, receipts.orderId)))
     .innerJoin(stores, eq(stores.id, receipts.storeId))
-    .innerJoin(users, eq(users.id, orders.customerId))
+    .innerJoin(users, and(eq(users.id, orders.customerId), isNull(users.deletedAt)))
     .where(and(eq(receipts.storeId, storeId), eq(receipts.orderId, orderId), eq(receipts.id, receiptId)));
   if (!row) return;
 

@@ -1,9 +1,11 @@
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import type { Store, storesApi } from '@grocer/core/stores/api';
-import { eq, not } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { type RateLimit, spendTry } from '../../access/rate-limit';
 import type { UserContext } from '../../context';
+import { isOwnedBy } from '../../db/ownership';
+import { one } from '../../db/rows';
 import { stores } from '../../db/tables/stores';
 import { memberships } from '../../db/tables/team';
 import { getStore } from './get-store';
@@ -16,14 +18,24 @@ export async function joinStore(ctx: UserContext, { code }: Input<typeof storesA
   const [store] = await db.select().from(stores).where(eq(stores.code, code));
   if (!store) throw new Refusal('not_found', 'No store has that code. Check it and try again.', 'code');
 
-  // A member keeps their role. Someone who was taken off the team comes back as a customer.
+  // An active membership keeps its role. A removed team member's is reactivated as a customer.
   await db
     .insert(memberships)
     .values({ storeId: store.id, userId, role: 'customer' })
     .onConflictDoUpdate({
       target: [memberships.storeId, memberships.userId],
       set: { role: 'customer', active: true },
-      setWhere: not(memberships.active),
+      setWhere: and(not(memberships.active), not(memberships.blocked)),
     });
+  const { blocked } = one(
+    await db.select().from(memberships).where(isOwnedBy(memberships, { store, userId })),
+  );
+  if (blocked) {
+    throw new Refusal(
+      'forbidden',
+      `You can't shop at ${store.name} at the moment. Please contact the shop.`,
+      'code',
+    );
+  }
   return getStore({ db, store });
 }

@@ -38,7 +38,7 @@ export function acceptInvitation(
       .values({ storeId, userId, role })
       .onConflictDoUpdate({
         target: [memberships.storeId, memberships.userId],
-        set: { role, active: true },
+        set: { role, active: true, blocked: false },
         setWhere: sql`${memberships.role} = 'customer' or not ${memberships.active}`,
       });
     disconnect(tx, { userId, storeId });

@@ -8,9 +8,10 @@ import { type OrderRow, orders } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { changeOrder } from '../orders/record-change';
+import { closeShift } from '../runs/close-shift';
 import { updateMembership } from './update-membership';
 
-/** The member's open orders keep their status and lose their rider, which also ends an active run. */
+/** Ends the member's shift. Their open orders keep their status and lose their rider, which also ends an active run. */
 export function removeMember(
   ctx: MemberContext,
   { userId }: Input<typeof teamApi.removeMember>,
@@ -31,6 +32,7 @@ export function removeMember(
         set: { riderId: null, riderName: null },
       });
     }
+    await closeShift(tx, ctx, userId);
     return { ...member, unassignedOrderCount: assignedOrders.length };
   });
 }

@@ -48,6 +48,8 @@ export const samples: Samples = {
     args: async (shop) => ({ orderId: (await placeRefundedOrder(shop)).id, amount: 100 }),
   },
   listRefundableLines: { who: staff, args: async (shop) => ({ orderId: (await placePaidOrder(shop)).id }) },
+  getRefundLimit: { who: staff },
+  setRefundLimit: { who: owners, args: () => ({ staffRefundLimit: 1000 }) },
   refund: {
     who: staff,
     async args(shop) {

@@ -1,0 +1,33 @@
+import type { AuditEntry } from '@grocer/core/audit/api';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { type Go, useGo } from '../../navigation/use-go';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { CATEGORY_LOOKS } from './category-looks';
+
+export function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
+  const go = useGo();
+  const format = useFormat();
+  const { icon, tone } = CATEGORY_LOOKS[entry.category];
+  return (
+    <Card pad="none">
+      <ListRow
+        title={`${entry.userName} ${entry.action}`}
+        subtitle={[format.moment(entry.at), entry.note].filter(Boolean).join(' · ')}
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={getPressHandler(entry, go)}
+      />
+    </Card>
+  );
+}
+
+function getPressHandler(entry: AuditEntry, go: Go): (() => void) | undefined {
+  const { category, at, userId, productCount, productId, orderId, walletUserId } = entry;
+  if (productCount > 1) return () => go.to('AuditBatch', { userId, at });
+  if (productId) return () => go.to(category === 'stock' ? 'ProductStock' : 'EditProduct', { productId });
+  if (orderId) return () => go.to('Order', { orderId });
+  if (walletUserId) return () => go.to('MemberWallet', { userId: walletUserId });
+  return undefined;
+}

@@ -1,0 +1,35 @@
+import { OWNERS } from '@grocer/core/team/roles';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import type { Feature } from '../../navigation/routes';
+
+declare module '../../navigation/routes' {
+  interface ScreenParams {
+    AuditLog: undefined;
+    AuditBatch: { userId: string; at?: string };
+  }
+}
+
+export const audit: Feature = {
+  screens: [
+    {
+      name: 'AuditLog',
+      title: 'Activity log',
+      path: 'activity',
+      roles: OWNERS,
+      menu: {
+        workspace: 'manage',
+        section: 'Store',
+        icon: FileClock,
+        hint: 'Who changed prices, stock, money and roles',
+      },
+      load: async () => (await import('./AuditLogScreen')).AuditLogScreen,
+    },
+    {
+      name: 'AuditBatch',
+      title: 'Changes',
+      path: 'activity/:userId',
+      roles: OWNERS,
+      load: async () => (await import('./AuditBatchScreen')).AuditBatchScreen,
+    },
+  ],
+};

@@ -1,0 +1,44 @@
+import { type RefundLimit, refundLimit } from '@grocer/core/payments/refund-limit';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Card } from '../../ui/Card';
+import { MoneyField } from '../../ui/form/NumberField';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { useRefundLimit, useSetRefundLimit } from '../payments/queries';
+import { SettingsScreen } from './SettingsScreen';
+import { useSettingsForm } from './use-settings-form';
+
+const TITLE = 'Refund limit';
+
+export function RefundLimitScreen(): ReactElement {
+  const query = useRefundLimit();
+  if (query.data) return <RefundLimitForm saved={query.data} />;
+  return (
+    <Screen title={TITLE}>
+      <Loaded query={query} />
+    </Screen>
+  );
+}
+
+function RefundLimitForm({ saved }: { saved: RefundLimit }): ReactElement {
+  const form = useSettingsForm({ schema: refundLimit, saved, save: useSetRefundLimit() });
+  return (
+    <SettingsScreen title={TITLE} form={form}>
+      <Card>
+        <MoneyField
+          form={form}
+          name="staffRefundLimit"
+          label="Most that staff can refund on one order"
+          placeholder="No limit"
+          hint="All of an order's refunds count together. Enter 0 to leave every refund to owners, who have no limit."
+        />
+      </Card>
+      <Banner
+        tone="neutral"
+        title="Goods that never reach the customer aren't limited"
+        detail="Staff can still cancel an order, and money for missing or refused items always goes back."
+      />
+    </SettingsScreen>
+  );
+}

@@ -1,0 +1,3 @@
+import { owners, type Samples } from '../sample';
+
+export const samples: Samples = { list: { who: owners } };
