@@ -4,6 +4,7 @@ import { createOsrmRouter } from './adapters/osrm-router';
 import { createPhotonGeocoder } from './adapters/photon-geocoder';
 import { createPrometheusMetrics } from './adapters/prometheus-metrics';
 import { createSmtpMailer } from './adapters/smtp-mailer';
+import { createStripeGateway } from './adapters/stripe/stripe-gateway';
 import { createWebPushSender } from './adapters/web-push-sender';
 import { createWorkerRouteSolver } from './adapters/worker-route-solver';
 import { getSettings } from './get-settings';
@@ -28,6 +29,7 @@ const ports: Ports = {
   routeSolver: createWorkerRouteSolver(new URL('route-worker.js', import.meta.url)),
   clock: { now: () => new Date() },
   mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
+  paymentGateway: createStripeGateway(env.STRIPE_API_URL),
   pushSender: env.VAPID_PRIVATE_KEY
     ? createWebPushSender({ subject: env.PUBLIC_URL, privateKey: env.VAPID_PRIVATE_KEY })
     : undefined,

@@ -9,7 +9,7 @@ const commaSeparated = z.string().transform((list) => list.split(/[\s,]+/).filte
 // Browsers allow the camera, location and service workers only in a secure context.
 const SECURE_CONTEXT = /^(https:|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$)/;
 
-const publicUrl = required
+const secureOrigin = required
   .pipe(httpUrl)
   .transform((url) => new URL(url))
   .refine((url) => url.href === `${url.origin}/`, 'must have no path')
@@ -23,10 +23,11 @@ const environmentSchema = z
   .object({
     DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
     SECRET: required.min(32, 'needs at least 32 characters'),
-    PUBLIC_URL: publicUrl,
+    PUBLIC_URL: secureOrigin,
     SMTP_URL: required.pipe(z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })),
     MAIL_FROM: required.includes('@', 'must contain an email address'),
     STORE_CREATORS: storeCreators.default([]),
+    STRIPE_API_URL: secureOrigin.optional(),
     OSRM_URL: httpUrl.optional(),
     PHOTON_URL: httpUrl.optional(),
     MAP_STYLE_URL: httpUrl.optional(),

@@ -5,6 +5,7 @@ import { createServer, type Server } from '@grocer/server/create-server';
 import { requestChargeSync } from '@grocer/server/features/cards/request-sync';
 import { listen } from '@grocer/server/http/listen';
 import { createLog } from '@grocer/server/log';
+import type { PaymentGateway } from '@grocer/server/payment-gateway';
 import type { PushSender } from '@grocer/server/ports';
 import { getRequestListener } from '@hono/node-server';
 import { type FakeGateway, openFakeGateway } from './fake-gateway/fake-gateway';
@@ -18,6 +19,8 @@ import { type MovableClock, movableClock } from './movable-clock';
 export interface SiteOptions {
   databaseUrl: string;
   port?: number;
+  /** Defaults to the fake gateway. */
+  paymentGateway?: PaymentGateway;
   pushSender?: PushSender;
   /** Makes the listener for every request that is not the server's: the web app. */
   web?: (http: HttpServer) => RequestListener | Promise<RequestListener>;
@@ -36,7 +39,13 @@ export interface Site {
 const ROUTE_WORKER_URL = new URL('../../server/route-worker.ts', import.meta.url);
 const SERVER_PATHS = /^\/(api\/|dev\/|healthz$)/;
 
-export async function startSite({ databaseUrl, port = 0, pushSender, web }: SiteOptions): Promise<Site> {
+export async function startSite({
+  databaseUrl,
+  port = 0,
+  paymentGateway,
+  pushSender,
+  web,
+}: SiteOptions): Promise<Site> {
   const http = createHttpServer((_request, response) => response.writeHead(503).end('Starting'));
   const url = `http://127.0.0.1:${await listen(http, port, '127.0.0.1')}`;
   const clock = movableClock();
@@ -54,7 +63,7 @@ export async function startSite({ databaseUrl, port = 0, pushSender, web }: Site
       geocoder: localGeocoder,
       routeSolver: createWorkerRouteSolver(ROUTE_WORKER_URL, ['--import', 'tsx']),
       log: createLog('warn'),
-      paymentGateway: gateway.port,
+      paymentGateway: paymentGateway ?? gateway.port,
       pushSender,
       mailer: createSmtpMailer(mailbox.smtpUrl, 'Grocer <shop@grocer.example>'),
     },

@@ -131,6 +131,7 @@ CREATE TABLE "card_charges" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
 	"order_id" uuid,
 	"amount" bigint NOT NULL,
 	"currency" text NOT NULL,
@@ -159,6 +160,17 @@ CREATE TABLE "card_refunds" (
 	CONSTRAINT "card_refunds_store_id_charge_id_id_pk" PRIMARY KEY("store_id","charge_id","id"),
 	CONSTRAINT "card_refunds_status" CHECK ("card_refunds"."status" in ('requested', 'pending', 'succeeded', 'failed')),
 	CONSTRAINT "card_refunds_amount" CHECK ("card_refunds"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "gateway_accounts" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"is_live" boolean NOT NULL,
+	"webhook_id" text NOT NULL,
+	"encrypted_credentials" text,
+	"connected_at" timestamp (3) with time zone NOT NULL,
+	"disconnected_at" timestamp (3) with time zone,
+	CONSTRAINT "gateway_accounts_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "cash_collections" (
@@ -794,7 +806,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_charges" ADD CONSTRAINT "card_charges_account" FOREIGN KEY ("store_id","account_id") REFERENCES "public"."gateway_accounts"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_charge" FOREIGN KEY ("store_id","charge_id") REFERENCES "public"."card_charges"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gateway_accounts" ADD CONSTRAINT "gateway_accounts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_cash_up" FOREIGN KEY ("store_id","cash_up_id") REFERENCES "public"."cash_ups"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_ups" ADD CONSTRAINT "cash_ups_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -861,7 +875,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE INDEX "card_charges_by_account" ON "card_charges" USING btree ("store_id","account_id","id");--> statement-breakpoint
 CREATE INDEX "card_charges_to_sync" ON "card_charges" USING btree ("next_sync_at") WHERE "card_charges"."next_sync_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "gateway_accounts_one_connected" ON "gateway_accounts" USING btree ("store_id") WHERE "gateway_accounts"."disconnected_at" is null;--> statement-breakpoint
+CREATE INDEX "gateway_accounts_to_erase" ON "gateway_accounts" USING btree ("disconnected_at") WHERE "gateway_accounts"."encrypted_credentials" is not null;--> statement-breakpoint
 CREATE INDEX "cash_collections_by_rider" ON "cash_collections" USING btree ("store_id","rider_id","cash_up_id","collected_at");--> statement-breakpoint
 CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { API_BASE } from '@grocer/core/endpoint';
 import { createSessionTokens } from './access/session-tokens';
 import type { Services } from './context';
 import { connect } from './db/connect';
@@ -39,12 +40,16 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     ...features.flatMap((feature) => feature.sweeps ?? []),
   ]);
   const sockets = createLiveSockets(services);
+  const app = createHttpApp(
+    services,
+    features.flatMap((feature) => feature.routes),
+  );
+  for (const { createWebhookRoutes } of features) {
+    if (createWebhookRoutes) app.route(API_BASE, createWebhookRoutes(services));
+  }
 
   return {
-    app: createHttpApp(
-      services,
-      features.flatMap((feature) => feature.routes),
-    ),
+    app,
     services,
     upgrade: sockets.upgrade,
     async catchUp() {

@@ -1,7 +1,40 @@
-import type { ChargeStatus } from '@grocer/core/cards/charge';
+import type { ChargeStatus, ReturnTarget } from '@grocer/core/cards/charge';
 import type { Money } from '@grocer/core/money';
 
+export interface GatewayWebhook {
+  id: string;
+  /** Verifies the signatures of notifications. */
+  secret: string;
+}
+
+export interface ConnectionRequest {
+  apiKey: string;
+  currency: string;
+  webhookUrl: string;
+  /** The webhook of an earlier connection to this account. It is reused if it still exists. */
+  webhook?: GatewayWebhook | undefined;
+}
+
+export interface GatewayConnection {
+  /** False for a test account, which moves no money. */
+  isLive: boolean;
+  webhook: GatewayWebhook;
+}
+
+/** Objects that were created in one account, and so identify it. */
+export interface AccountObjects {
+  webhookId: string;
+  gatewayChargeId: string | null;
+}
+
+export interface GatewayNotification {
+  /** The request body exactly as it was received. */
+  body: string;
+  headers: Headers;
+}
+
 export interface ChargeRequest {
+  apiKey: string;
   storeId: string;
   /** Our id for the charge. A retry sends an identical request. */
   chargeId: string;
@@ -11,14 +44,15 @@ export interface ChargeRequest {
   amount: Money;
   currency: string;
   description: string;
-  /** Where the payment page redirects afterwards, whether or not the shopper paid. */
+  /** The HTTP(S) URL that the payment page redirects to, whether or not the shopper paid. */
   returnUrl: string;
+  returnTo: ReturnTarget;
   /** When `expire` will be called if the charge is still pending. */
   payBy: Date;
 }
 
 export interface ChargeReference {
-  storeId: string;
+  apiKey: string;
   chargeId: string;
   gatewayChargeId: string;
   currency: string;
@@ -41,17 +75,27 @@ export interface GatewayCharge {
 }
 
 /**
- * A card processor with one account per store and a hosted payment page.
+ * A card processor with a hosted payment page. `apiKey` selects the account, and must not appear in any error.
  *
- * - Every write must be idempotent. Derive its operation key from the method name and `chargeId`, or `refundId`.
+ * - Every write must be idempotent for its `chargeId` or `refundId`.
  * - An operation that the processor refuses for good resolves with the charge's current state; a refused refund
  *   is listed there as `failed`. A rejected promise means that the outcome is unknown, and the call is retried.
  * - `checkAccount` and `createCharge` run inside a request, so they must time out within 6 seconds.
- * - Notifications carry no state. Pass each one to `requestChargeSync`, which leads to a `confirm` call.
+ * - Notifications carry no state. Each one only leads to a `confirm` call.
  */
 export interface PaymentGateway {
-  /** Resolves to whether the store has connected an account. Rejects if that account cannot be used. */
-  checkAccount: (storeId: string) => Promise<boolean>;
+  /**
+   * Verifies that `apiKey` can take payments in `currency`, and subscribes `webhookUrl` to notifications.
+   * Reject with a `Refusal` if the owner can fix the cause.
+   */
+  connectAccount: (request: ConnectionRequest) => Promise<GatewayConnection>;
+  /** A read-only health check. Rejects if the account cannot be used now. */
+  checkAccount: (apiKey: string) => Promise<void>;
+  /** Resolves to whether `apiKey` belongs to the account that holds any of `objects`. */
+  isSameAccount: (apiKey: string, objects: AccountObjects) => Promise<boolean>;
+  deleteWebhook: (apiKey: string, webhookId: string) => Promise<void>;
+  /** Returns the `chargeId` that the notification is about, if any. Throws if its signature is invalid. */
+  parseNotification: (notification: GatewayNotification, webhookSecret: string) => string | undefined;
   /**
    * Creates a payment page that places a hold of `amount` on the shopper's card. Reject with a `Refusal` if the
    * shopper can fix the cause, such as an amount below the minimum. Any other error hides the card method.

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { endpoint, nothing } from '../endpoint';
+import { download, endpoint, nothing } from '../endpoint';
 import { positiveMoney } from '../money';
-import { MEMBERS } from '../team/roles';
+import { MEMBERS, OWNERS } from '../team/roles';
+import { gatewayApiKey, gatewayStatus } from './account';
 import { charge, RETURN_TARGETS } from './charge';
 
 export const cardsApi = {
@@ -37,5 +38,45 @@ export const cardsApi = {
     access: MEMBERS,
     input: nothing,
     output: nothing,
+  }),
+  getAppReturnPage: endpoint({
+    summary: 'Get the HTML page that leads from the payment page back to the phone app',
+    method: 'GET',
+    path: '/charges/:chargeId/app-return',
+    access: 'public',
+    input: nothing,
+    output: download,
+  }),
+  getAccount: endpoint({
+    summary: "Get the state of the store's Stripe account. Its key is never returned",
+    method: 'GET',
+    path: '/stores/:storeId/gateway-account',
+    access: OWNERS,
+    input: nothing,
+    output: gatewayStatus,
+  }),
+  connectAccount: endpoint({
+    summary: 'Connect a Stripe account or replace its key. Existing charges stay on their own account',
+    method: 'PUT',
+    path: '/stores/:storeId/gateway-account',
+    access: OWNERS,
+    input: z.object({ apiKey: gatewayApiKey }),
+    output: gatewayStatus,
+  }),
+  testAccount: endpoint({
+    summary: 'Verify that the Stripe account can take payments, and repair its webhook',
+    method: 'POST',
+    path: '/stores/:storeId/gateway-account/test',
+    access: OWNERS,
+    input: nothing,
+    output: gatewayStatus,
+  }),
+  disconnectAccount: endpoint({
+    summary: 'Disconnect the Stripe account and switch card off. Open charges are still settled',
+    method: 'DELETE',
+    path: '/stores/:storeId/gateway-account',
+    access: OWNERS,
+    input: nothing,
+    output: gatewayStatus,
   }),
 };

@@ -4,7 +4,7 @@ import { notFound } from '@grocer/core/refusal';
 import type { ChargeRequest, GatewayRefund } from '@grocer/server/payment-gateway';
 import { Pool } from 'pg';
 
-export interface FakeCharge extends Omit<ChargeRequest, 'payBy'> {
+export interface FakeCharge extends Omit<ChargeRequest, 'apiKey' | 'payBy'> {
   /** `processing` is a submitted payment that the card's issuer has not yet approved. */
   status: ChargeStatus | 'processing';
   capturedAmount: Money;

@@ -5,20 +5,24 @@ import { type ChargeStore, openChargeStore } from './charge-store';
 import { type GatewayFaults, NO_FAULTS } from './faults';
 import { createMerchantApi } from './merchant-api';
 
-const HOLD_LIFETIME_MS = 7 * DAY;
+export const HOLD_LIFETIME_MS = 7 * DAY;
 
-/** A card processor that moves no money. The methods after `getCharge` act as the shopper or their bank. */
-export interface FakeGateway {
-  port: PaymentGateway;
-  faults: GatewayFaults;
-  close: () => Promise<void>;
-  getCharge: ChargeStore['get'];
+/** Acts as the shopper or their bank. */
+export interface CardholderActions {
   /** Submits the payment page without an outcome yet. From then on the page cannot be expired. */
   startPayment: (chargeId: string) => Promise<void>;
   /** Places the hold, unless the payment page has expired. */
   approvePayment: (chargeId: string) => Promise<void>;
   expireHold: (chargeId: string) => Promise<void>;
   failRefunds: (chargeId: string) => Promise<void>;
+}
+
+/** A card processor that moves no money. */
+export interface FakeGateway extends CardholderActions {
+  port: PaymentGateway;
+  faults: GatewayFaults;
+  close: () => Promise<void>;
+  getCharge: ChargeStore['get'];
 }
 
 interface FakeGatewayOptions {

@@ -4,7 +4,9 @@ import type { ChargeReference, GatewayCharge, PaymentGateway } from '@grocer/ser
 import type { ChargeStore, FakeCharge } from './charge-store';
 import { type GatewayFaults, runRead, runWrite } from './faults';
 
-/** The side of the fake gateway that the server calls. Every store has an account. */
+const WEBHOOK = { id: 'fake-webhook', secret: 'unused' };
+
+/** The side of the fake gateway that the server calls. Every `apiKey` selects the same test account. */
 export function createMerchantApi(
   charges: ChargeStore,
   faults: GatewayFaults,
@@ -22,8 +24,14 @@ export function createMerchantApi(
   }
 
   return {
-    checkAccount: () => runRead(faults, async () => true),
-    async createCharge({ payBy: _payBy, ...request }) {
+    connectAccount: () => runRead(faults, async () => ({ isLive: false, webhook: WEBHOOK })),
+    checkAccount: () => runRead(faults, async () => {}),
+    isSameAccount: () => runRead(faults, async () => true),
+    deleteWebhook: () => runWrite(faults, async () => {}),
+    parseNotification() {
+      throw new Error('The fake gateway delivers notifications in process, and never over HTTP');
+    },
+    async createCharge({ apiKey: _apiKey, payBy: _payBy, ...request }) {
       await runWrite(faults, () =>
         charges.insert({
           ...request,

@@ -10,6 +10,7 @@ import { RowGroup, Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { CardSection } from './CardSection';
 import { CustomMethodSheet } from './CustomMethodSheet';
 import { MethodRow } from './MethodRow';
 import { usePaymentMethods } from './queries';
@@ -36,7 +37,8 @@ interface MethodSectionsProps {
 }
 
 function MethodSections({ methods, onEdit }: MethodSectionsProps): ReactElement {
-  const builtInMethods = methods.filter((method) => method.kind !== 'custom');
+  const cardMethod = methods.find((method) => method.kind === 'card');
+  const builtInMethods = methods.filter((method) => method.kind === 'cod' || method.kind === 'wallet');
   const customMethods = methods.filter((method) => method.kind === 'custom');
   return (
     <>
@@ -46,9 +48,10 @@ function MethodSections({ methods, onEdit }: MethodSectionsProps): ReactElement 
       {methods.some((method) => method.enabled && !method.available) && (
         <Banner
           title={CARD_UNAVAILABLE_MESSAGE}
-          detail="Card is hidden at checkout, and comes back by itself."
+          detail="Card is hidden at checkout, and comes back by itself. If it doesn't, test the connection in Stripe account."
         />
       )}
+      {cardMethod && <CardSection method={cardMethod} />}
       <Section title="Built in">
         <RowGroup>
           {builtInMethods.map((method) => (

@@ -5,6 +5,7 @@ import type { Feature } from '../../navigation/routes';
 declare module '../../navigation/routes' {
   interface ScreenParams {
     PaymentMethods: undefined;
+    StripeAccount: undefined;
   }
 }
 
@@ -19,9 +20,16 @@ export const paymentMethods: Feature = {
         workspace: 'manage',
         section: 'Money',
         icon: CreditCard,
-        hint: 'Card, cash, wallet and your own',
+        hint: 'Card by Stripe, cash, wallet and your own',
       },
       load: async () => (await import('./PaymentMethodsScreen')).PaymentMethodsScreen,
+    },
+    {
+      name: 'StripeAccount',
+      title: 'Stripe account',
+      path: 'payment-methods/stripe',
+      roles: OWNERS,
+      load: async () => (await import('./StripeAccountScreen')).StripeAccountScreen,
     },
   ],
 };

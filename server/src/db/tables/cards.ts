@@ -9,14 +9,44 @@ import {
   primaryKey,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, isOneOf, moneyColumn } from '../columns';
 import { orders } from './orders';
+import { stores } from './stores';
 import { memberships } from './team';
 
 /** A refund only moves forward through this list. `requested` has not yet been accepted by the gateway. */
 export const CARD_REFUND_STATUSES = ['requested', 'pending', 'succeeded', 'failed'] as const;
+
+/** A disconnected account keeps its row, because a charge is always settled on the account that created it. */
+export const gatewayAccounts = pgTable(
+  'gateway_accounts',
+  {
+    storeId: uuid()
+      .notNull()
+      .references(() => stores.id),
+    id: idColumn(),
+    isLive: boolean().notNull(),
+    webhookId: text().notNull(),
+    /** Null once `eraseExpiredCredentials` has run for this account. */
+    encryptedCredentials: text(),
+    connectedAt: instantColumn().notNull(),
+    /** Null for the account that takes new charges. */
+    disconnectedAt: instantColumn(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    uniqueIndex('gateway_accounts_one_connected')
+      .on(t.storeId)
+      .where(sql`${t.disconnectedAt} is null`),
+    index('gateway_accounts_to_erase')
+      .on(t.disconnectedAt)
+      .where(sql`${t.encryptedCredentials} is not null`),
+  ],
+);
+export type GatewayAccountRow = typeof gatewayAccounts.$inferSelect;
 
 /**
  * `status` is what the gateway last reported. `captureAmount` and `cancelRequested` are the desired outcome,
@@ -28,6 +58,7 @@ export const cardCharges = pgTable(
     storeId: uuid().notNull(),
     id: idColumn(),
     userId: uuid().notNull(),
+    accountId: uuid().notNull(),
     /** Null for a wallet top-up. */
     orderId: uuid(),
     amount: moneyColumn().notNull(),
@@ -57,6 +88,12 @@ export const cardCharges = pgTable(
       columns: [t.storeId, t.userId],
       foreignColumns: [memberships.storeId, memberships.userId],
     }),
+    foreignKey({
+      name: 'card_charges_account',
+      columns: [t.storeId, t.accountId],
+      foreignColumns: [gatewayAccounts.storeId, gatewayAccounts.id],
+    }),
+    index('card_charges_by_account').on(t.storeId, t.accountId, t.id),
     index('card_charges_to_sync')
       .on(t.nextSyncAt)
       .where(sql`${t.nextSyncAt} is not null`),

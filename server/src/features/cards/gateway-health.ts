@@ -2,10 +2,13 @@ import { CARD_UNAVAILABLE_MESSAGE } from '@grocer/core/cards/charge';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Services } from '../../context';
+import type { GatewayAccountRow } from '../../db/tables/cards';
 import { type PaymentMethodRow, paymentMethods } from '../../db/tables/payment-methods';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
 import type { PaymentGateway } from '../../payment-gateway';
+import { findConnectedAccount } from './accounts/account-rows';
+import { requireApiKey } from './accounts/credentials';
 
 export function createCardUnavailableRefusal(): Refusal {
   return new Refusal('payment_unavailable', CARD_UNAVAILABLE_MESSAGE, 'paymentMethodId');
@@ -40,10 +43,20 @@ export async function setGatewayFailing(
   });
 }
 
+export async function isAccountHealthy(services: Services, account: GatewayAccountRow): Promise<boolean> {
+  try {
+    await requireGateway(services).checkAccount(requireApiKey(services, account));
+    return true;
+  } catch (error) {
+    services.log.warn({ err: error, storeId: account.storeId }, 'PaymentGateway.checkAccount failed');
+    return false;
+  }
+}
+
 /** Hides or restores a store's card method, according to whether its gateway account responds. */
 export async function probeGateway(services: Services, storeId: string): Promise<void> {
-  const isHealthy = await services.paymentGateway?.checkAccount(storeId).catch(() => false);
-  await setGatewayFailing(services, storeId, !isHealthy);
+  const account = await findConnectedAccount(services.db, storeId);
+  if (account) await setGatewayFailing(services, storeId, !(await isAccountHealthy(services, account)));
 }
 
 export async function probeFailingGateways(services: Services): Promise<void> {

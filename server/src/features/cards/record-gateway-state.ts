@@ -1,7 +1,6 @@
 import type { ChargeStatus } from '@grocer/core/cards/charge';
 import { and, eq } from 'drizzle-orm';
 import type { Actor, Services } from '../../context';
-import { one } from '../../db/rows';
 import {
   CARD_REFUND_STATUSES,
   cardCharges,
@@ -14,7 +13,7 @@ import { publish } from '../../live/publish';
 import type { GatewayCharge } from '../../payment-gateway';
 import { lockOrderById } from '../orders/find-order';
 import { changeWalletBalance } from '../wallet/change-balance';
-import { listRefunds, matchCharge, matchRefunds } from './charge-rows';
+import { listRefunds, lockCharge, matchCharge, matchRefunds } from './charge-rows';
 import { getNextSyncTime } from './sync-schedule';
 import { applyChargeStatus, applyRefundFailure } from './update-card-order';
 
@@ -34,9 +33,7 @@ export function recordGatewayState(
   const actor: Actor = { ...services, userId: null };
   return transact(services, async (tx) => {
     let order = orderId ? await lockOrderById(tx, storeId, orderId) : undefined;
-    let charge = one(
-      await tx.select().from(cardCharges).where(matchCharge({ storeId, id })).for('no key update'),
-    );
+    let charge = await lockCharge(tx, { storeId, id });
 
     if (NEXT_STATUSES[charge.status].includes(state.status)) {
       if (order) order = await applyChargeStatus(tx, actor, order, { charge, state });

@@ -1,10 +1,14 @@
 import type { Services } from '../../context';
 import { cardCharges, type ChargeRow } from '../../db/tables/cards';
-import type { GatewayCharge } from '../../payment-gateway';
+import type { GatewayCharge, GatewayRefund } from '../../payment-gateway';
 import type { ChargeKey } from '../billing/queues';
+import { getAccount } from './accounts/account-rows';
+import { requireApiKey } from './accounts/credentials';
 import { listRefunds, matchCharge } from './charge-rows';
 import { probeGateway, requireGateway } from './gateway-health';
 import { recordGatewayState } from './record-gateway-state';
+
+const UNPAID_STATE = { capturedAmount: 0, holdExpiresAt: null, refunds: [] };
 
 /**
  * Performs a charge's outstanding operations at the gateway, and records the resulting state.
@@ -28,17 +32,13 @@ async function updateGatewayCharge(services: Services, charge: ChargeRow): Promi
   const { storeId, id: chargeId, gatewayChargeId, currency, cancelRequested, captureAmount } = charge;
   const shouldExpire = cancelRequested || services.clock.now() >= charge.payBy;
   // Without a `gatewayChargeId` the shopper never received a payment page, so nothing can have been paid.
-  if (!gatewayChargeId) {
-    return {
-      status: shouldExpire ? 'cancelled' : 'pending',
-      capturedAmount: 0,
-      holdExpiresAt: null,
-      refunds: [],
-    };
-  }
+  if (!gatewayChargeId) return { ...UNPAID_STATE, status: shouldExpire ? 'cancelled' : 'pending' };
+
+  const account = await getAccount(services.db, { storeId, id: charge.accountId });
+  if (!account.encryptedCredentials) return getAbandonedState(services, charge);
 
   const gateway = requireGateway(services);
-  const reference = { storeId, chargeId, gatewayChargeId, currency };
+  const reference = { apiKey: requireApiKey(services, account), chargeId, gatewayChargeId, currency };
   let state = await gateway.confirm(reference);
   if (state.status === 'pending' && shouldExpire) state = await gateway.expire(reference);
   if (state.status === 'held' && cancelRequested) state = await gateway.void(reference);
@@ -53,4 +53,14 @@ async function updateGatewayCharge(services: Services, charge: ChargeRow): Promi
     for (const refund of response.refunds) refunds.set(refund.refundId, refund);
   }
   return { ...state, refunds: [...refunds.values()] };
+}
+
+/** Fails the outstanding operations of a charge whose account's credentials were erased, so that staff settle them. */
+async function getAbandonedState({ db }: Services, charge: ChargeRow): Promise<GatewayCharge> {
+  if (charge.status !== 'captured') return { ...UNPAID_STATE, status: 'cancelled' };
+  const refunds = (await listRefunds(db, charge)).map(({ id, status }): GatewayRefund => ({
+    refundId: id,
+    status: status === 'requested' ? 'failed' : 'succeeded',
+  }));
+  return { status: 'captured', capturedAmount: charge.captureAmount, holdExpiresAt: null, refunds };
 }

@@ -5,10 +5,12 @@ import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { found, one } from '../../db/rows';
 import { type PaymentMethodRow, paymentMethods } from '../../db/tables/payment-methods';
-import { transact } from '../../db/transact';
+import { transact, type Tx } from '../../db/transact';
 import { refuseDuplicate } from '../../db/violations';
 import { announceChange } from '../../live/publish';
-import { createCardUnavailableRefusal } from '../cards/gateway-health';
+import { requireConnectedAccount } from '../cards/accounts/account-rows';
+import { createCardUnavailableRefusal, isAccountHealthy } from '../cards/gateway-health';
+import { lockStore } from '../stores/lock-store';
 import { presentPaymentMethod } from './list-payment-methods';
 
 const MAX_METHOD_COUNT = 30;
@@ -46,7 +48,15 @@ export async function updatePaymentMethod(
   const enablesCard = method.kind === 'card' && changes.enabled === true;
   if (enablesCard) await checkGatewayAccount(ctx);
   const gatewayFailing = method.gatewayFailing && !enablesCard;
-  return presentPaymentMethod(ctx, await saveMethod(ctx, methodId, { ...changes, gatewayFailing }));
+
+  return transact(ctx, async (tx) => {
+    if (enablesCard) {
+      // The account may have been disconnected during `checkGatewayAccount`.
+      await lockStore(tx, ctx.store.id);
+      await requireConnectedAccount(tx, ctx.store.id);
+    }
+    return presentPaymentMethod(ctx, await saveMethod(tx, ctx, methodId, { ...changes, gatewayFailing }));
+  });
 }
 
 export async function deletePaymentMethod(
@@ -55,15 +65,13 @@ export async function deletePaymentMethod(
 ): Promise<Output<typeof paymentsApi.deleteMethod>> {
   const method = await findMethod(ctx, methodId);
   if (method.kind !== 'custom') throw new Refusal('wrong_state', 'This method can only be switched off.');
-  await saveMethod(ctx, methodId, { archived: true, enabled: false });
+  await transact(ctx, (tx) => saveMethod(tx, ctx, methodId, { archived: true, enabled: false }));
   return {};
 }
 
-async function checkGatewayAccount({ paymentGateway, store }: MemberContext): Promise<void> {
-  const isConnected = await paymentGateway?.checkAccount(store.id).catch(() => {
-    throw createCardUnavailableRefusal();
-  });
-  if (!isConnected) throw new Refusal('payment_unavailable', 'Connect a card payment account first.');
+async function checkGatewayAccount(ctx: MemberContext): Promise<void> {
+  const account = await requireConnectedAccount(ctx.db, ctx.store.id);
+  if (!(await isAccountHealthy(ctx, account))) throw createCardUnavailableRefusal();
 }
 
 async function findMethod(ctx: MemberContext, methodId: string): Promise<PaymentMethodRow> {
@@ -71,21 +79,20 @@ async function findMethod(ctx: MemberContext, methodId: string): Promise<Payment
   return found(await ctx.db.select().from(paymentMethods).where(condition), 'payment method');
 }
 
-function saveMethod(
+async function saveMethod(
+  tx: Tx,
   ctx: MemberContext,
   methodId: string,
   changes: Partial<PaymentMethodRow>,
 ): Promise<PaymentMethodRow> {
-  return transact(ctx, async (tx) => {
-    const rows = await tx
-      .update(paymentMethods)
-      .set(changes)
-      .where(matchMethods(ctx, eq(paymentMethods.id, methodId)))
-      .returning()
-      .catch(refuseDuplicateLabel);
-    announceChange(tx, ctx.store.id, 'payment-methods');
-    return found(rows, 'payment method');
-  });
+  const rows = await tx
+    .update(paymentMethods)
+    .set(changes)
+    .where(matchMethods(ctx, eq(paymentMethods.id, methodId)))
+    .returning()
+    .catch(refuseDuplicateLabel);
+  announceChange(tx, ctx.store.id, 'payment-methods');
+  return found(rows, 'payment method');
 }
 
 function matchMethods({ store }: MemberContext, condition?: SQL): SQL | undefined {

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { api } from '@grocer/core/api';
-import { enableCard } from '@grocer/dev/fixtures/payments';
-import { members, type Samples } from '../sample';
+import { enableCard, FAKE_API_KEY } from '@grocer/dev/fixtures/payments';
+import { members, owners, type Samples } from '../sample';
 
 async function createOwnCharge(shop, person) {
   await enableCard(shop);
@@ -19,4 +20,9 @@ export const samples: Samples = {
   },
   getCharge: { who: members, args: createOwnCharge },
   confirmCharge: { who: members, args: createOwnCharge },
+  getAppReturnPage: { who: 'public', args: () => ({ chargeId: randomUUID() }) },
+  getAccount: { who: owners },
+  connectAccount: { who: owners, args: () => ({ apiKey: FAKE_API_KEY }) },
+  testAccount: { who: owners, args: (shop) => enableCard(shop).then(() => ({})) },
+  disconnectAccount: { who: owners },
 };
