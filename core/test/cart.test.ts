@@ -3,8 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { DEFAULT_BILLING_SETTINGS } from '../src/billing/settings';
 import { applyCartChanges, mergeServerCart, recordCartChanges } from '../src/cart/cart-changes';
 import { priceCart } from '../src/cart/price-cart';
+import { indexOffers } from '../src/offers/offer-index';
 
 const TERMS = { fee: 300, minOrder: 1000, freeAbove: 4000 };
+const NO_OFFERS_OR_RULES = { offers: indexOffers([]), code: undefined, rules: [], facts: {} };
 const EMPTY_CART = { items: [], pendingChanges: [] };
 
 const createItem = (productId: string, qty: number) => ({ productId, name: productId, qty });
@@ -24,7 +26,7 @@ function createEntry(productId: string, qty: number, fields = {}): any {
   };
 }
 
-const priceEntries = (...entries) => priceCart(entries, TERMS, DEFAULT_BILLING_SETTINGS);
+const priceEntries = (...entries) => priceCart(entries, TERMS, DEFAULT_BILLING_SETTINGS, NO_OFFERS_OR_RULES);
 
 describe('priceCart', () => {
   test('reports the amounts missing for the minimum order and for free delivery', () => {

@@ -3,7 +3,9 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { type CurrentStore, StoreContext } from '../data/current-store';
 import { FormatContext, useFormatFor } from '../data/use-format';
 import { useQuery } from '../data/use-query';
+import { CartPricingProvider } from '../features/cart/CartPricingProvider';
 import { CartProvider } from '../features/cart/CartProvider';
+import { RunningOffersProvider } from '../features/offers/RunningOffersProvider';
 import { BrandColorContext } from '../ui/theme';
 import { Opening } from './Opening';
 
@@ -20,7 +22,11 @@ export function StoreProvider({ store, role, userId, children }: StoreProps): Re
     <StoreContext value={useMemo(() => ({ store, role, userId }), [store, role, userId])}>
       <FormatContext value={useFormatFor(store)}>
         <BrandColorContext value={store.primaryColor}>
-          <CartProvider>{children}</CartProvider>
+          <RunningOffersProvider>
+            <CartProvider>
+              <CartPricingProvider>{children}</CartPricingProvider>
+            </CartProvider>
+          </RunningOffersProvider>
         </BrandColorContext>
       </FormatContext>
     </StoreContext>

@@ -14,6 +14,7 @@ import { delivery } from '../features/delivery/feature';
 import { dispatch } from '../features/dispatch/feature';
 import { monitoring } from '../features/monitoring/feature';
 import { notices } from '../features/notices/feature';
+import { offers } from '../features/offers/feature';
 import { orders } from '../features/orders/feature';
 import { paymentMethods } from '../features/payment-methods/feature';
 import { payments } from '../features/payments/feature';
@@ -21,6 +22,7 @@ import { picking } from '../features/picking/feature';
 import { purchases } from '../features/purchases/feature';
 import { receipts } from '../features/receipts/feature';
 import { riders } from '../features/riders/feature';
+import { rules } from '../features/rules/feature';
 import { search } from '../features/search/feature';
 import { settings } from '../features/settings/feature';
 import { shop } from '../features/shop/feature';
@@ -48,6 +50,7 @@ export const features: Feature[] = [
   dispatch,
   monitoring,
   notices,
+  offers,
   orders,
   paymentMethods,
   payments,
@@ -55,6 +58,7 @@ export const features: Feature[] = [
   purchases,
   receipts,
   riders,
+  rules,
   search,
   settings,
   shop,

@@ -14,6 +14,7 @@ export type Workspace = 'manage' | 'ride' | 'shop';
 export const MENU_SECTIONS = [
   'Daily work',
   'Catalog and stock',
+  'Offers and rules',
   'Delivery',
   'Money',
   'Store',

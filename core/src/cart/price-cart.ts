@@ -1,9 +1,6 @@
-import {
-  type DeliveryTerms,
-  type PricedOrder,
-  priceOrder,
-  type PricingSettings,
-} from '../checkout/price-order';
+import type { DeliveryTerms, PricingSettings } from '../checkout/price-order';
+import { type Quote, type QuoteContext, quoteOrder } from '../checkout/quote-order';
+import { getDeliveryFee } from '../checkout/surcharge';
 import type { Money } from '../money';
 import type { Quantity } from '../quantity';
 import type { ShopProduct } from '../shop/shop-product';
@@ -29,7 +26,7 @@ export interface CartProblem {
   change: CartItem;
 }
 
-export interface PricedCart extends PricedOrder<CartLine> {
+export interface PricedCart extends Quote<CartLine> {
   problems: CartProblem[];
   /** The stock that the cart needs by product id, including items that are sold out. */
   demand: Map<string, Quantity>;
@@ -43,6 +40,7 @@ export function priceCart(
   entries: readonly CartEntry[],
   terms: CartTerms | null,
   settings: PricingSettings,
+  context: QuoteContext,
 ): PricedCart {
   const lines = entries.flatMap(({ product, ...item }) =>
     product ? [{ ...item, ...product, components: product.bundleItems }] : [],
@@ -51,20 +49,26 @@ export function priceCart(
   const unavailableIds = new Set(
     problems.filter(({ change }) => change.qty === 0).map(({ change }) => change.productId),
   );
-  const priced = priceOrder(
+  const priced = quoteOrder(
     lines.filter((line) => !unavailableIds.has(line.productId)),
     terms,
     settings,
+    context,
   );
-  const freeAbove = terms && terms.fee > 0 ? terms.freeAbove : null;
 
   return {
     ...priced,
     problems,
     demand: stockDemand(lines),
     amountToMinimum: Math.max(0, (terms?.minOrder ?? 0) - priced.subtotal),
-    amountToFreeDelivery: freeAbove === null ? null : Math.max(0, freeAbove - priced.subtotal),
+    amountToFreeDelivery: getAmountToFreeDelivery(priced, terms),
   };
+}
+
+function getAmountToFreeDelivery(quote: Quote<CartLine>, terms: CartTerms | null): Money | null {
+  if (!terms || terms.fee === 0) return null;
+  if (getDeliveryFee(quote) === 0) return 0;
+  return terms.freeAbove === null ? null : terms.freeAbove - quote.subtotal;
 }
 
 function findWithdrawnItems(entries: readonly CartEntry[]): CartProblem[] {

@@ -11,6 +11,8 @@ export interface Discount {
   name: string;
   numerator: number;
   denominator: number;
+  /** It comes from the order's discount code, which also applies to a substitute. */
+  isCode?: boolean;
   /** For a fixed amount off the whole order: that amount, of which `numerator` is this line's share. */
   orderAmount?: Money;
 }

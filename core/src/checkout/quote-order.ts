@@ -1,7 +1,7 @@
 import type { Money } from '../money';
 import { applyCode, applyOffers, getDiscountedSubtotal } from '../offers/apply-offers';
 import type { CodeTerms } from '../offers/discount-code';
-import { indexOffers, type OfferIndex, type ProductOffers } from '../offers/offer-index';
+import type { OfferIndex, ProductOffers } from '../offers/offer-index';
 import { evaluateRules, type RuleRestrictions } from '../rules/evaluate-rules';
 import type { OrderFacts, RuleLine } from '../rules/match-condition';
 import type { Rule } from '../rules/rule';
@@ -28,13 +28,6 @@ export interface Quote<Line> extends PricedOrder<Line & ProductOffers>, RuleRest
   discountCode: string | null;
   amountToCodeMinimum: Money;
 }
-
-export const EMPTY_QUOTE_CONTEXT: QuoteContext = {
-  offers: indexOffers([]),
-  code: undefined,
-  rules: [],
-  facts: {},
-};
 
 /**
  * Decides the discounts and fees of an order that is not placed yet, and prices it with `priceOrder`.

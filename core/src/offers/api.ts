@@ -85,7 +85,11 @@ export const offersApi = {
     method: 'POST',
     path: '/stores/:storeId/discount-code-check',
     access: MEMBERS,
-    input: z.object({ discountCode: enteredCode }),
+    input: z.object({
+      discountCode: enteredCode,
+      /** Checks the code for a caller with no account. */
+      isPhoneOrder: z.boolean().optional(),
+    }),
     output: codeTerms,
   }),
 };

@@ -43,7 +43,7 @@ export function applyCode<Line extends DiscountedLine>(
 ): Line[] {
   const addDiscount = (line: Line, fraction: Omit<Discount, 'name'>): Line => ({
     ...line,
-    discounts: [...line.discounts, { name: `Code ${code}`, ...fraction }],
+    discounts: [...line.discounts, { name: `Code ${code}`, isCode: true, ...fraction }],
   });
   if (deal.kind === 'percent_off') {
     const fraction = { numerator: toThousandths(deal.percent), denominator: HUNDRED_PERCENT };

@@ -51,7 +51,10 @@ export const shopApi = {
     method: 'GET',
     path: '/stores/:storeId/shop/products',
     access: 'public',
-    input: productQuery.omit({ state: true, stockStatus: true }),
+    input: productQuery.omit({ state: true, stockStatus: true }).extend({
+      /** Only the products that this offer, or `any` offer, applies to today. */
+      offer: id.or(z.literal('any')).optional(),
+    }),
     output: pageOf(shopProduct),
   }),
   getProduct: endpoint({

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-export const HOME_SECTIONS = ['categories', 'popular', 'fresh', 'bundles', 'newest'] as const;
+export const HOME_SECTIONS = ['categories', 'offers', 'popular', 'fresh', 'bundles', 'newest'] as const;
 export type HomeSection = (typeof HOME_SECTIONS)[number];
 
 export const HOME_SECTION_LABELS: Record<HomeSection, string> = {
   categories: 'Shop by category',
+  offers: 'Offers',
   popular: 'Best sellers',
   fresh: 'Fresh produce',
   bundles: 'Boxes and bundles',

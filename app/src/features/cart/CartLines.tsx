@@ -1,4 +1,5 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
+import { getNetAmount } from '@grocer/core/checkout/discounts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../data/use-format';
@@ -9,8 +10,10 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ProductPicture } from '../catalog/ProductPicture';
+import { OfferPrice } from '../offers/OfferPrice';
 import { CartStepper } from './CartStepper';
 import { ItemPreferencesButton } from './ItemPreferencesButton';
+import { MultibuyProgress } from './MultibuyProgress';
 
 export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
   if (cart.lines.length === 0) return null;
@@ -18,7 +21,7 @@ export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
     <RowGroup>
       {cart.lines.map((line) => (
         <View key={line.id} role="group" aria-label={line.name}>
-          <CartLineRow line={line} />
+          <CartLineRow line={line} cart={cart} />
           <ItemPreferencesButton item={line} />
         </View>
       ))}
@@ -26,10 +29,11 @@ export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
   );
 }
 
-function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElement {
+function CartLineRow({ line, cart }: { line: PricedCart['lines'][number]; cart: PricedCart }): ReactElement {
   const go = useGo();
   const format = useFormat();
-  const unitPrice = `${format.money(line.price)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
+  const offerDiscounts = line.discounts.filter((discount) => !discount.isCode);
+  const unitPrice = `${format.money(line.currentPrice)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
 
   return (
     <Row pad="md">
@@ -43,16 +47,13 @@ function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElem
           <Text size="small" numberOfLines={2}>
             {line.name}
           </Text>
-          <View style={styles.prices}>
-            <Text bold figures>
-              {format.money(line.amount)}
+          <OfferPrice price={getNetAmount(line.amount, offerDiscounts)} regularPrice={line.amount} />
+          {line.qty !== 1 && (
+            <Text size="caption" muted>
+              {unitPrice}
             </Text>
-            {line.qty !== 1 && (
-              <Text size="caption" muted>
-                {unitPrice}
-              </Text>
-            )}
-          </View>
+          )}
+          {line.multibuy && <MultibuyProgress multibuy={line.multibuy} cart={cart} />}
         </Stack>
       </Touchable>
       <CartStepper product={line} variant="line" />
@@ -62,5 +63,4 @@ function CartLineRow({ line }: { line: PricedCart['lines'][number] }): ReactElem
 
 const styles = StyleSheet.create({
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -15,6 +15,7 @@ import { CartProblems } from './CartProblems';
 import { CartTotals } from './CartTotals';
 import { DeliveryProgress } from './DeliveryProgress';
 import { EmptyCart } from './EmptyCart';
+import { RefusalNotices } from './RuleNotices';
 import { SummaryScreen } from './SummaryScreen';
 import { useCurrentDeliveryArea } from './use-delivery-area';
 import { usePricedCart } from './use-priced-cart';
@@ -49,7 +50,12 @@ export function CartScreen(): ReactElement {
         />
       }
       summary={<CartTotals cart={cart} area={area} />}
-      mainAction={<CheckoutButton cart={cart} />}
+      mainAction={
+        <>
+          <RefusalNotices messages={cart.refusalMessages} />
+          <CheckoutButton cart={cart} />
+        </>
+      }
     >
       <Stack>
         <CartProblems problems={cart.problems} />
@@ -60,7 +66,7 @@ export function CartScreen(): ReactElement {
   );
 }
 
-/** Stays enabled below the minimum, because the address given at checkout may have a lower one. */
+/** Stays enabled below the minimum or under a refusal, because both can depend on the address given at checkout. */
 function CheckoutButton({ cart }: { cart: PricedCart }): ReactElement {
   const go = useGo();
   const format = useFormat();

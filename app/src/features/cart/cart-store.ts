@@ -16,9 +16,11 @@ interface CartState extends LocalCart {
   products: ProductsById;
   /** The `Idempotency-Key` of this cart's order. It is persisted, so that a retry after a restart reuses it. */
   checkoutKey: string;
+  discountCode: string | undefined;
   applyChanges: (changes: readonly CartItem[]) => void;
   cacheProducts: (products: ProductsById) => void;
   renewCheckoutKey: () => void;
+  setDiscountCode: (discountCode: string | undefined) => void;
 }
 
 export type CartStore = StoreApi<CartState>;
@@ -34,10 +36,12 @@ export async function loadCartStore(storage: AsyncStorage, storeId: string): Pro
         pendingChanges: [],
         products: {},
         checkoutKey: nanoid(),
+        discountCode: undefined,
         applyChanges: (changes) => set((cart) => recordCartChanges(cart, changes)),
         cacheProducts: (products) =>
           set((cart) => ({ products: pickItemProducts({ ...cart.products, ...products }, cart.items) })),
         renewCheckoutKey: () => set({ checkoutKey: nanoid() }),
+        setDiscountCode: (discountCode) => set({ discountCode }),
       }),
       { name: `cart:${storeId}`, storage: createJSONStorage(() => storage), skipHydration: true },
     ),

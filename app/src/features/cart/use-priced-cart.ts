@@ -1,17 +1,23 @@
 import { type CartEntry, priceCart, type PricedCart } from '@grocer/core/cart/price-cart';
 import type { Output } from '@grocer/core/endpoint';
 import type { LiveMessage } from '@grocer/core/live/messages';
+import type { OrderFacts } from '@grocer/core/rules/match-condition';
 import { shopApi } from '@grocer/core/shop/api';
 import { useEffect, useMemo } from 'react';
 import { useStore } from '../../data/current-store';
 import { useLiveMessages } from '../../data/live';
 import { type Query, useQuery } from '../../data/use-query';
 import { type ProductsById, useCart } from './cart-store';
+import { useCartPricing } from './CartPricingProvider';
 import type { DeliveryArea } from './use-delivery-area';
 
 /** The cart at current prices and stock. Offline, it falls back to the product details saved with it. */
-export function usePricedCart({ branchArgs, terms }: DeliveryArea): Query<PricedCart> {
+export function usePricedCart(
+  { branchArgs, zoneId, terms }: DeliveryArea,
+  checkoutFacts?: Pick<OrderFacts, 'slot' | 'paymentMethodId'>,
+): Query<PricedCart> {
   const { billing } = useStore().store;
+  const { quoteContext } = useCartPricing();
   const { items, products: cachedProducts, cacheProducts } = useCart((state) => state);
   const productIds = items.map((item) => item.productId).sort();
   const lookup = useQuery(
@@ -27,7 +33,13 @@ export function usePricedCart({ branchArgs, terms }: DeliveryArea): Query<Priced
   const products = { ...cachedProducts, ...fetchedProducts };
   const entries = items.map((item) => ({ ...item, product: products[item.productId] }));
   const hasEveryProduct = entries.every((entry): entry is CartEntry => entry.product !== undefined);
-  const cart = hasEveryProduct ? priceCart(entries, terms, billing) : undefined;
+  // Without a destination, the products are those of the default branch.
+  const branchId = branchArgs?.branchId ?? entries[0]?.product?.branchId;
+  const facts = { ...quoteContext?.facts, ...checkoutFacts, branchId, zoneId };
+  const cart =
+    hasEveryProduct && quoteContext
+      ? priceCart(entries, terms, billing, { ...quoteContext, facts })
+      : undefined;
 
   useLiveMessages((message) => {
     if (cart && affectsAvailability(message, cart)) void lookup.refetch();

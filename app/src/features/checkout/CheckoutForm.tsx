@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { DefaultValues } from 'react-hook-form';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
@@ -13,6 +13,7 @@ import { useCartItemCount } from '../cart/cart-store';
 import { CartProblems } from '../cart/CartProblems';
 import { DeliveryProgress } from '../cart/DeliveryProgress';
 import { EmptyCart } from '../cart/EmptyCart';
+import { RefusalNotices } from '../cart/RuleNotices';
 import { SummaryScreen } from '../cart/SummaryScreen';
 import { usePricedCart } from '../cart/use-priced-cart';
 import { PaymentMethodField } from '../payments/PaymentMethodField';
@@ -23,6 +24,7 @@ import { OrderReview } from './OrderReview';
 import { SavedAddressField } from './SavedAddressField';
 import { SelectionErrorHint } from './SelectionErrorHint';
 import { SlotSection } from './SlotSection';
+import { useCheckoutFacts } from './use-checkout-facts';
 import { useFormDeliveryArea } from './use-form-delivery-area';
 import { usePlaceOrder } from './use-place-order';
 
@@ -36,9 +38,9 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
     onSubmit: async (values) => cart && placeOrder(values, cart),
   });
   const area = useFormDeliveryArea(form);
-  const [slotEndsAt, setSlotEndsAt] = useState<string>();
+  const [facts, setSlot] = useCheckoutFacts(form);
   const itemCount = useCartItemCount();
-  const cartQuery = usePricedCart(area);
+  const cartQuery = usePricedCart(area, facts);
   const cart = cartQuery.data;
 
   if (!cart || itemCount === 0) {
@@ -50,7 +52,8 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
   }
 
   const isBelowMinimum = area.hasExactTerms && cart.amountToMinimum > 0;
-  const isBlocked = isBelowMinimum || cart.problems.length > 0 || area.refusalMessage !== undefined;
+  const isRefused = area.refusalMessage !== undefined || cart.refusalMessages.length > 0;
+  const isBlocked = isBelowMinimum || isRefused || cart.problems.length > 0;
   return (
     <SummaryScreen
       title="Checkout"
@@ -59,6 +62,7 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
         <>
           <SelectionErrorHint form={form} />
           <CartProblems problems={cart.problems} />
+          <RefusalNotices messages={cart.refusalMessages} />
           {isBelowMinimum && <DeliveryProgress cart={cart} />}
           <SubmitButton
             form={form}
@@ -73,7 +77,7 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
         addressField={<SavedAddressField form={form} />}
         refusalMessage={area.refusalMessage}
       />
-      <SlotSection form={form} area={area} onSelect={(slot) => setSlotEndsAt(slot.endsAt)} />
+      <SlotSection form={form} area={area} onSelect={setSlot} />
       <Section title="Contact">
         <Card gap="lg">
           <TextField form={form} name="contactName" label="Your name" autoComplete="name" />
@@ -91,7 +95,8 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
         form={form}
         name="paymentMethodId"
         total={cart.total}
-        slotEndsAt={slotEndsAt}
+        slotEndsAt={facts.slot?.endsAt}
+        hiddenMethodIds={cart.hiddenPaymentMethodIds}
         fulfilment={area.fulfilment}
         hasAccount
       />

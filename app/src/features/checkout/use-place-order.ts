@@ -20,7 +20,7 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
   const openPurchase = useOpenPurchase();
   const setCurrentAddress = useSetCurrentAddress();
   const setCollectionBranch = useSetCollectionBranch();
-  const { checkoutKey, renewCheckoutKey, applyChanges } = useCart((state) => state);
+  const { checkoutKey, renewCheckoutKey, applyChanges, setDiscountCode } = useCart((state) => state);
 
   function saveDestination(values: CheckoutValues): Promise<unknown> {
     if (values.fulfilment === 'collection') return setCollectionBranch(values.collectionBranchId);
@@ -31,6 +31,7 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
   function finishCheckout(order: Order, values: CheckoutValues): void {
     openPurchase(order.id);
     applyChanges(order.items.map(({ productId, name }) => ({ productId, name, qty: 0 })));
+    setDiscountCode(undefined);
     renewCheckoutKey();
     markStale('orders');
     saveDestination(values).catch(() => showNotice("We couldn't save the address for next time."));
@@ -50,7 +51,13 @@ export function usePlaceOrder(): (values: CheckoutValues, cart: PricedCart) => P
       allowSubstitute,
       pickerNote,
     }));
-    const request = { ...values, items, expectedTotal: cart.total, returnTo: RETURN_TARGET };
+    const request = {
+      ...values,
+      items,
+      discountCode: cart.discountCode ?? undefined,
+      expectedTotal: cart.total,
+      returnTo: RETURN_TARGET,
+    };
     try {
       finishCheckout(await call(checkoutApi.placeOrder, request, { idempotencyKey: checkoutKey }), values);
     } catch (error) {

@@ -29,6 +29,8 @@ interface PaymentMethodFieldProps<Values extends FieldValues> extends Pick<
   fulfilment: Fulfilment;
   /** False for an order taken by phone. */
   hasAccount: boolean;
+  /** The methods that the store's rules hide for this order. */
+  hiddenMethodIds: string[];
 }
 
 /** The checkout's "Payment" section. The form holds the id of the selected method. */
@@ -39,11 +41,13 @@ export function PaymentMethodField<Values extends FieldValues>({
   slotEndsAt,
   fulfilment,
   hasAccount,
+  hiddenMethodIds,
 }: PaymentMethodFieldProps<Values>): ReactElement {
   const { value, onChange, error } = useField(form, name);
   const query = usePaymentMethods();
   const enabledMethods = (query.data?.items ?? [])
     .filter((method) => method.enabled && (hasAccount || !isAccountRequired(method.kind)))
+    .filter((method) => !hiddenMethodIds.includes(method.id))
     .map((method) => ({ ...method, label: getPaymentLabel(method, fulfilment) }));
   const cardNotice = getCardNotice(enabledMethods, slotEndsAt, useNow());
   const methods = enabledMethods.filter((method) => method.kind !== 'card' || !cardNotice);

@@ -17,9 +17,11 @@ export interface BrowseParams {
   categoryId?: string;
   section?: FilteredSection;
   sort?: ProductSort;
+  /** An offer's id, or `any`. */
+  offer?: string;
 }
 
-export function BrowseScreen({ categoryId, section, sort }: BrowseParams): ReactElement {
+export function BrowseScreen({ categoryId, section, sort, offer }: BrowseParams): ReactElement {
   const go = useGo();
   const categories = useShopCategories().data ?? [];
   const categoryName = categories.find(({ id }) => id === categoryId)?.name;
@@ -29,6 +31,7 @@ export function BrowseScreen({ categoryId, section, sort }: BrowseParams): React
     ...sectionFilters,
     ...(categoryId && { categoryId }),
     ...(sort && { sort }),
+    ...(offer && { offer }),
   });
 
   return (
@@ -50,14 +53,20 @@ export function BrowseScreen({ categoryId, section, sort }: BrowseParams): React
     >
       <ProductList
         // A new key scrolls the list back to the top.
-        key={`${categoryId}:${sort}`}
+        key={`${categoryId}:${sort}:${offer}`}
         query={query}
-        header={<ProductFilterBar sort={sort} defaultSort={sectionFilters.sort ?? 'name'} />}
+        header={
+          <ProductFilterBar
+            sort={sort}
+            defaultSort={sectionFilters.sort ?? 'name'}
+            isOffersOnly={section === 'offers' ? undefined : Boolean(offer)}
+          />
+        }
         empty={
           <EmptyState
             icon={ShoppingBasket}
             title="Nothing here right now"
-            detail="Try another category, or change the allergen filter."
+            detail="Try another category, or change the filters."
           />
         }
       />

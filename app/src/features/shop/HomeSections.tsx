@@ -2,13 +2,16 @@ import { HOME_SECTION_LABELS, type HomeSection } from '@grocer/core/stores/layou
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Skeleton } from '../../ui/Skeleton';
+import { useRunningOffers } from '../offers/RunningOffersProvider';
 import { CategoryTiles } from './CategoryTiles';
 import { ProductCarousel } from './ProductCarousel';
 import { type CollectionName, useCollection, useShopCategories, useShopProducts } from './queries';
 import { type FilteredSection, SECTION_FILTERS } from './section-filters';
 import { ShopSection } from './ShopSection';
 
-export function LayoutSection({ section }: { section: HomeSection }): ReactElement {
+export function LayoutSection({ section }: { section: HomeSection }): ReactElement | null {
+  const { hasOffers } = useRunningOffers();
+  if (section === 'offers' && !hasOffers) return null;
   if (section === 'categories') return <CategorySection />;
   if (section === 'popular')
     return <CollectionSection name="BestSellers" title={HOME_SECTION_LABELS.popular} />;

@@ -1,20 +1,11 @@
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import type { ReactElement } from 'react';
-import { useFormat } from '../../data/use-format';
-import { Row } from '../../ui/Stack';
-import { Text, type TextProps } from '../../ui/Text';
+import type { TextProps } from '../../ui/Text';
+import { OfferPrice } from '../offers/OfferPrice';
+import { useProductOffers } from '../offers/RunningOffersProvider';
 
 export function Price({ product, size }: { product: ShopProduct } & Pick<TextProps, 'size'>): ReactElement {
-  return (
-    <Row gap="none" align="baseline">
-      <Text size={size} bold figures>
-        {useFormat().money(product.price)}
-      </Text>
-      {product.sellByWeight && (
-        <Text size="small" muted>
-          /{product.unit}
-        </Text>
-      )}
-    </Row>
-  );
+  const { currentPrice } = useProductOffers(product);
+  const unit = product.sellByWeight ? product.unit : undefined;
+  return <OfferPrice price={currentPrice} regularPrice={product.price} unit={unit} size={size} />;
 }

@@ -11,6 +11,8 @@ import { Touchable } from '../../ui/Touchable';
 import { CartStepper } from '../cart/CartStepper';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { useLiveStock } from '../catalog/use-live-stock';
+import { OfferBadges } from '../offers/OfferBadges';
+import { useProductOffers } from '../offers/RunningOffersProvider';
 import { describeSize } from './describe-size';
 import { Price } from './Price';
 
@@ -24,6 +26,8 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Sho
   const { productView } = useStore().store.layout;
   const styles = productView === 'grid' ? gridStyles : listStyles;
   const isSoldOut = useLiveStock(product).stock <= 0;
+  const offers = useProductOffers(product);
+  const badges = <OfferBadges offers={offers} regularPrice={product.price} style={styles.badges} />;
 
   return (
     <Card role="article" aria-label={product.name} pad="none" gap="none" style={styles.card}>
@@ -39,13 +43,15 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Sho
             width={PICTURE_WIDTHS[productView]}
           />
         </View>
+        {productView === 'grid' && badges}
         <View style={styles.details}>
+          {productView === 'list' && badges}
           <Price product={product} />
           <Text size="small" numberOfLines={2}>
             {product.name}
           </Text>
           <Text size="caption" muted numberOfLines={1}>
-            {describeSize(product, format)}
+            {describeSize({ ...product, price: offers.currentPrice }, format)}
           </Text>
         </View>
       </Touchable>
@@ -60,6 +66,7 @@ const gridStyles = StyleSheet.create({
   card: { flexGrow: 1 },
   link: { flexGrow: 1, padding: space.xs },
   details: { gap: 2, padding: space.sm },
+  badges: { position: 'absolute', top: space.sm, start: space.sm, end: space.sm },
   // Covers the square picture, so that the stepper sits in the picture's bottom corner.
   stepper: {
     position: 'absolute',
@@ -76,5 +83,6 @@ const listStyles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
   details: { flex: 1 },
+  badges: { marginBottom: space.xs },
   stepper: { paddingEnd: space.md },
 });

@@ -10,7 +10,9 @@ import { Text } from '../../ui/Text';
 import { size, space } from '../../ui/tokens';
 import { CartStepper } from '../cart/CartStepper';
 import { useLiveStock } from '../catalog/use-live-stock';
+import { useProductOffers } from '../offers/RunningOffersProvider';
 import { describeSize } from './describe-size';
+import { OfferDetails } from './OfferDetails';
 import { Price } from './Price';
 
 /** The remaining stock is shown once it is at most this many steps. */
@@ -21,6 +23,8 @@ export function ProductDetails({ product }: { product: ShopProduct }): ReactElem
   const { stock } = useLiveStock(product);
   const isLowStock = stock > 0 && stock <= LOW_STOCK_STEPS * product.step;
   const facts = listFacts(product);
+  const { currentPrice, sale, multibuy } = useProductOffers(product);
+  const sizeLabel = describeSize({ ...product, price: currentPrice }, format);
 
   return (
     <Stack gap="lg">
@@ -29,12 +33,14 @@ export function ProductDetails({ product }: { product: ShopProduct }): ReactElem
         <Text size="title" role="heading" aria-level={2}>
           {product.name}
         </Text>
-        <Text muted>{[product.brand, describeSize(product, format)].filter(Boolean).join(' · ')}</Text>
+        <Text muted>{[product.brand, sizeLabel].filter(Boolean).join(' · ')}</Text>
       </Stack>
       <Row wrap justify="space-between" style={{ minHeight: size.target + space.xs }}>
         <Price product={product} size="display" />
         <CartStepper product={product} variant="page" />
       </Row>
+      {sale && <OfferDetails offer={sale} />}
+      {multibuy && <OfferDetails offer={multibuy} />}
       {facts.length > 0 && (
         <RowGroup>
           {facts.map(({ title, body }) => (

@@ -1,9 +1,10 @@
 import type { ProductSort } from '@grocer/core/catalog/product-query';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
-import type { Option } from '../../ui/Chips';
+import { Chip, type Option } from '../../ui/Chips';
 import { FilterChip } from '../../ui/FilterChip';
 import { Row } from '../../ui/Stack';
+import { useRunningOffers } from '../offers/RunningOffersProvider';
 import { AllergenFilter } from './AllergenFilter';
 
 const SORT_OPTIONS: Option<ProductSort>[] = [
@@ -18,10 +19,13 @@ interface ProductFilterBarProps {
   sort: ProductSort | undefined;
   /** Left out for a search, whose default order is relevance. */
   defaultSort?: ProductSort;
+  /** Whether the screen's `offer` parameter is set. Undefined hides that filter. */
+  isOffersOnly: boolean | undefined;
 }
 
-export function ProductFilterBar({ sort, defaultSort }: ProductFilterBarProps): ReactElement {
+export function ProductFilterBar({ sort, defaultSort, isOffersOnly }: ProductFilterBarProps): ReactElement {
   const go = useGo();
+  const { hasOffers } = useRunningOffers();
   const defaultLabel = SORT_OPTIONS.find(({ value }) => value === defaultSort)?.label ?? 'Best match';
   const options = [
     { value: undefined, label: defaultLabel },
@@ -35,6 +39,13 @@ export function ProductFilterBar({ sort, defaultSort }: ProductFilterBarProps): 
         value={sort}
         onChange={(value) => go.setParams({ sort: value })}
       />
+      {isOffersOnly !== undefined && (hasOffers || isOffersOnly) && (
+        <Chip
+          label="Offers"
+          selected={isOffersOnly}
+          onPress={() => go.setParams({ offer: isOffersOnly ? undefined : 'any' })}
+        />
+      )}
       <AllergenFilter />
     </Row>
   );

@@ -14,9 +14,10 @@ import { ShopScreen } from './ShopScreen';
 export interface SearchParams {
   q?: string | undefined;
   sort?: ProductSort;
+  offer?: string;
 }
 
-export function SearchScreen({ q, sort }: SearchParams): ReactElement {
+export function SearchScreen({ q, sort, offer }: SearchParams): ReactElement {
   const go = useGo();
   const isFocused = useIsFocused();
   return (
@@ -34,18 +35,18 @@ export function SearchScreen({ q, sort }: SearchParams): ReactElement {
         />
       }
     >
-      {q ? <SearchResults q={q} sort={sort} /> : <AllCategories />}
+      {q ? <SearchResults q={q} sort={sort} offer={offer} /> : <AllCategories />}
     </ShopScreen>
   );
 }
 
-function SearchResults({ q, sort }: SearchParams): ReactElement {
+function SearchResults({ q, sort, offer }: SearchParams): ReactElement {
   return (
     <ProductList
       // A new key scrolls the list back to the top.
-      key={`${q}:${sort}`}
-      query={useShopProducts({ q, sort })}
-      header={<ProductFilterBar sort={sort} />}
+      key={`${q}:${sort}:${offer}`}
+      query={useShopProducts({ q, sort, offer })}
+      header={<ProductFilterBar sort={sort} isOffersOnly={Boolean(offer)} />}
       empty={
         <EmptyState
           icon={SearchX}

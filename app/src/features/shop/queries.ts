@@ -7,7 +7,10 @@ import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 import { useSaved } from '../../data/use-saved';
 import { useCurrentDeliveryArea } from '../cart/use-delivery-area';
 
-export type ProductFilters = Pick<Args<typeof shopApi.listProducts>, 'q' | 'sort' | 'categoryId' | 'kind'>;
+export type ProductFilters = Pick<
+  Args<typeof shopApi.listProducts>,
+  'q' | 'sort' | 'categoryId' | 'kind' | 'offer'
+>;
 
 const LIVE_CATALOG: QueryOptions = { refetchOn: ['catalog'] };
 
@@ -34,7 +37,10 @@ export function useShopProducts(filters: ProductFilters): PagedQuery<ShopProduct
   const [allergens] = useExcludedAllergens();
   const args =
     branchArgs && allergens ? { ...filters, ...branchArgs, excludeAllergens: allergens.join() } : null;
-  return usePagedQuery(shopApi.listProducts, args, { ...LIVE_CATALOG, keepPrevious: Boolean(filters.q) });
+  return usePagedQuery(shopApi.listProducts, args, {
+    refetchOn: filters.offer ? ['catalog', 'pricing'] : ['catalog'],
+    keepPrevious: Boolean(filters.q),
+  });
 }
 
 export function useShopProduct(productId: string): Query<ShopProduct> {

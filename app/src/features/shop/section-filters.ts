@@ -2,6 +2,7 @@ import type { ProductFilters } from './queries';
 
 /** The home sections that are a filter over the product list. */
 export const SECTION_FILTERS = {
+  offers: { offer: 'any' },
   fresh: { kind: 'produce' },
   bundles: { kind: 'bundle' },
   newest: { sort: 'newest' },

@@ -1,5 +1,6 @@
 import type { Product } from '@grocer/core/catalog/product';
 import type { ProductQuery, ProductSort } from '@grocer/core/catalog/product-query';
+import type { ProductSelection } from '@grocer/core/catalog/product-selection';
 import type { StockStatus } from '@grocer/core/stock/stock-status';
 import { asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
@@ -18,6 +19,7 @@ export interface ProductFilters extends Pick<
   branchId: string;
   active?: boolean | undefined;
   productIds?: string[] | undefined;
+  selection?: ProductSelection | undefined;
 }
 
 /** The columns of a row that any sort order depends on. */
@@ -45,6 +47,8 @@ const FILTERS = {
   kind: eq(productTypes.baseKind, placeholder('kind')),
   excludeAllergens: sql`not ${containedAllergens} && ${placeholder('excludeAllergens')}`,
   productIds: sql`${products.id} = any(${placeholder('productIds')})`,
+  selection: sql`(${products.id} = any(${placeholder('selectedProductIds')})
+    or ${products.categoryId} = any(${placeholder('selectedCategoryIds')}))`,
 };
 const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];
 
@@ -92,5 +96,10 @@ export function filterProducts(
     sort: paging?.sort,
     hasCursor: paging?.lastKey !== undefined,
   });
-  return executeStatement(db, { ...filters, ...paging?.lastKey });
+  return executeStatement(db, {
+    ...filters,
+    ...paging?.lastKey,
+    selectedProductIds: filters.selection?.productIds,
+    selectedCategoryIds: filters.selection?.categoryIds,
+  });
 }

@@ -23,7 +23,7 @@ export function listProducts(ctx: MemberContext, query: ProductQuery): Promise<P
 export async function findProducts(
   services: Services,
   { storeId, role }: { storeId: string; role: Role },
-  { q, sort, cursor, state, branchId, ...query }: ProductQuery,
+  { q, sort, cursor, state, branchId, ...query }: ProductQuery & Pick<ProductFilters, 'selection'>,
 ): Promise<Page<Product>> {
   const { db } = services;
   const branch = await branchToShow(db, storeId, branchId);

@@ -15,11 +15,11 @@ const GUESSES_PER_CLIENT: RateLimit = { name: 'discount-code-client', tries: 200
 
 export async function checkCode(
   ctx: MemberContext,
-  { discountCode }: Input<typeof offersApi.checkCode>,
+  { discountCode, isPhoneOrder }: Input<typeof offersApi.checkCode>,
 ): Promise<CodeTerms> {
   await limitCodeGuesses(ctx, discountCode);
   const code = await getRunningCode(ctx.db, ctx, discountCode);
-  await checkUseLimits(ctx.db, code, ctx.userId);
+  await checkUseLimits(ctx.db, code, isPhoneOrder ? null : ctx.userId);
   return code;
 }
 

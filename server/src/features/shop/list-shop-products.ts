@@ -4,10 +4,12 @@ import type { shopApi } from '@grocer/core/shop/api';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import type { PublicContext } from '../../context';
 import { findProducts } from '../catalog/list-products';
+import { findOfferProducts } from '../offers/find-offer-products';
 
 export function listShopProducts(
   ctx: PublicContext,
-  { storeId, ...query }: Input<typeof shopApi.listProducts>,
+  { storeId, offer, ...query }: Input<typeof shopApi.listProducts>,
 ): Promise<Page<ShopProduct>> {
+  if (offer) return findOfferProducts(ctx, { storeId, offerId: offer === 'any' ? undefined : offer }, query);
   return findProducts(ctx, { storeId, role: 'customer' }, query);
 }

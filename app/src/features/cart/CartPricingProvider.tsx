@@ -1,0 +1,46 @@
+import type { QuoteContext } from '@grocer/core/checkout/quote-order';
+import { offersApi } from '@grocer/core/offers/api';
+import { rulesApi } from '@grocer/core/rules/api';
+import { hasFirstOrderCondition } from '@grocer/core/rules/rule';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from '../../data/current-store';
+import { useQuery } from '../../data/use-query';
+import { requiredContext } from '../../required-context';
+import { useRunningOffers } from '../offers/RunningOffersProvider';
+import { useCart } from './cart-store';
+
+interface CartPricing {
+  /** Undefined until the offers and the rules have loaded, or failed to. */
+  quoteContext: QuoteContext | undefined;
+  /** Why the cart's discount code cannot be used now. */
+  codeError: Error | undefined;
+}
+
+interface CartPricingProviderProps {
+  /** The cart is for a caller with no account, so the signed-in user's own orders do not count. */
+  isPhoneOrder?: boolean;
+  children: ReactNode;
+}
+
+export const [CartPricingContext, useCartPricing] = requiredContext<CartPricing>('cart pricing');
+
+/** Fetches what `quoteOrder` needs once, for every screen that shows the cart's total. */
+export function CartPricingProvider({ isPhoneOrder, children }: CartPricingProviderProps): ReactElement {
+  const isMember = useStore().userId !== null;
+  const discountCode = useCart((cart) => cart.discountCode);
+  const hasItems = useCart((cart) => cart.items.length > 0);
+  const offers = useRunningOffers();
+  const rulesQuery = useQuery(rulesApi.listActive, {}, { refetchOn: ['pricing'] });
+  const rules = rulesQuery.data?.items ?? [];
+
+  const codeArgs = isMember && discountCode ? { discountCode, isPhoneOrder } : null;
+  const codeQuery = useQuery(offersApi.checkCode, codeArgs, { refetchOn: ['pricing'] });
+  const factsArgs = isMember && !isPhoneOrder && hasItems && rules.some(hasFirstOrderCondition) ? {} : null;
+  const facts = useQuery(rulesApi.getCustomerFacts, factsArgs, { refetchOn: ['orders'] }).data ?? {};
+
+  const isLoading = offers.isLoading || (!rulesQuery.data && !rulesQuery.error);
+  const quoteContext = isLoading ? undefined : { offers: offers.index, rules, code: codeQuery.data, facts };
+  return (
+    <CartPricingContext value={{ quoteContext, codeError: codeQuery.error }}>{children}</CartPricingContext>
+  );
+}

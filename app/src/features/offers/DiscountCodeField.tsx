@@ -1,0 +1,94 @@
+import type { Money } from '@grocer/core/money';
+import { offersApi } from '@grocer/core/offers/api';
+import type { CodeTerms } from '@grocer/core/offers/discount-code';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { useApi } from '../../data/use-api';
+import { useFormat } from '../../data/use-format';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { FormSheet } from '../../ui/form/FormSheet';
+import { TextField } from '../../ui/form/TextField';
+import { useForm } from '../../ui/form/use-form';
+import { useRunningOffers } from './RunningOffersProvider';
+
+interface DiscountCodeFieldProps {
+  code: string | undefined;
+  amountToMinimum: Money;
+  /** Why `code` can no longer be used. */
+  errorMessage?: string | undefined;
+  onChange: (terms: CodeTerms | undefined) => void;
+}
+
+/** Adds a code to an order, or shows the one that was added. A store with no running code shows nothing. */
+export function DiscountCodeField({
+  code,
+  amountToMinimum,
+  errorMessage,
+  onChange,
+}: DiscountCodeFieldProps): ReactElement | null {
+  const format = useFormat();
+  const { acceptsCodes } = useRunningOffers();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (code) {
+    const problem =
+      amountToMinimum > 0 ? `Add ${format.money(amountToMinimum)} more to use it.` : errorMessage;
+    return (
+      <Banner
+        tone={problem ? 'amber' : 'green'}
+        icon={TicketPercent}
+        title={problem ? `${code} isn't applied` : `${code} applied`}
+        detail={problem}
+        action={
+          <Button label="Remove code" kind="plain" icon={X} iconOnly onPress={() => onChange(undefined)} />
+        }
+      />
+    );
+  }
+  if (!acceptsCodes) return null;
+  return (
+    <>
+      <Button
+        label="Add a discount code"
+        kind="secondary"
+        icon={TicketPercent}
+        writes
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <EnterCodeSheet onApply={onChange} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function EnterCodeSheet({
+  onApply,
+  onClose,
+}: {
+  onApply: (terms: CodeTerms) => void;
+  onClose: () => void;
+}): ReactElement {
+  const call = useApi();
+  const form = useForm({
+    schema: offersApi.checkCode.input,
+    defaults: { discountCode: '' },
+    async onSubmit(values) {
+      const terms = await call(offersApi.checkCode, values);
+      onClose();
+      onApply(terms);
+    },
+  });
+  return (
+    <FormSheet title="Add a discount code" form={form} submit={{ label: 'Apply code' }} onClose={onClose}>
+      <TextField
+        form={form}
+        name="discountCode"
+        label="Discount code"
+        autoFocus
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </FormSheet>
+  );
+}
