@@ -13,6 +13,7 @@ import { customersApi } from './customers/api';
 import { dashboardApi } from './dashboard/api';
 import { deliveryApi } from './delivery/api';
 import { dispatchApi } from './dispatch/api';
+import { doorstepApi } from './doorstep/api';
 import { imagesApi } from './images/api';
 import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
@@ -50,6 +51,7 @@ export const api = {
   dashboard: dashboardApi,
   delivery: deliveryApi,
   dispatch: dispatchApi,
+  doorstep: doorstepApi,
   images: imagesApi,
   monitoring: monitoringApi,
   notices: noticesApi,

@@ -322,6 +322,29 @@ CREATE TABLE "zones" (
 	CONSTRAINT "zones_amounts" CHECK ("zones"."fee" >= 0 and "zones"."min_order" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "proof_photos" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "proof_photos_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "refused_items" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"reason" text NOT NULL,
+	"refused_at" timestamp (3) with time zone NOT NULL,
+	"outcome" text,
+	CONSTRAINT "refused_items_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "refused_items_qty" CHECK ("refused_items"."qty" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "images" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -711,6 +734,7 @@ CREATE TABLE "stores" (
 	"pricing_revision" uuid,
 	"staff_refund_limit" bigint,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
+	"delivery_proof" text DEFAULT 'none' NOT NULL,
 	"cut_off_minutes" integer DEFAULT 30 NOT NULL,
 	"booking_days_ahead" integer DEFAULT 7 NOT NULL,
 	"riding_speed_kmh" integer DEFAULT 15 NOT NULL,
@@ -824,6 +848,8 @@ ALTER TABLE "closures" ADD CONSTRAINT "closures_branch" FOREIGN KEY ("store_id",
 ALTER TABLE "slot_bookings" ADD CONSTRAINT "slot_bookings_slot" FOREIGN KEY ("store_id","slot_id") REFERENCES "public"."slots"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slots" ADD CONSTRAINT "slots_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proof_photos" ADD CONSTRAINT "proof_photos_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refused_items" ADD CONSTRAINT "refused_items_item" FOREIGN KEY ("store_id","order_id","item_id") REFERENCES "public"."order_items"("store_id","order_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_membership" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -890,6 +916,9 @@ CREATE INDEX "products_by_price" ON "products" USING btree ("store_id","price","
 CREATE INDEX "products_by_writer" ON "products" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE INDEX "closures_by_end_date" ON "closures" USING btree ("store_id","end_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_times" ON "slots" USING btree ("store_id","branch_id","weekday","start","end") WHERE not "slots"."archived";--> statement-breakpoint
+CREATE INDEX "proof_photos_by_time" ON "proof_photos" USING btree ("taken_at");--> statement-breakpoint
+CREATE INDEX "refused_items_by_order" ON "refused_items" USING btree ("store_id","order_id");--> statement-breakpoint
+CREATE INDEX "refused_items_pending" ON "refused_items" USING btree ("store_id","branch_id") WHERE "refused_items"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_endpoint_index" ON "device_tokens" USING hash ("endpoint");--> statement-breakpoint

@@ -14,6 +14,7 @@ import { customers } from './features/customers/feature';
 import { dashboard } from './features/dashboard/feature';
 import { delivery } from './features/delivery/feature';
 import { dispatch } from './features/dispatch/feature';
+import { doorstep } from './features/doorstep/feature';
 import { images } from './features/images/feature';
 import { monitoring } from './features/monitoring/feature';
 import { notices } from './features/notices/feature';
@@ -50,6 +51,7 @@ export const features: Feature[] = [
   dashboard,
   delivery,
   dispatch,
+  doorstep,
   images,
   monitoring,
   notices,

@@ -1,6 +1,12 @@
-import ImagePicker, { type PickerErrorCode } from 'react-native-image-crop-picker';
+import ImagePicker, { type Image, type PickerErrorCode } from 'react-native-image-crop-picker';
 import { DeviceError } from '../../src/ports/device-error';
-import { CROPPED_IMAGE_PIXELS, type PickImage } from '../../src/ports/pick-image';
+import type { PickedFile } from '../../src/ports/pick-file';
+import {
+  CROPPED_IMAGE_PIXELS,
+  MAX_PHOTO_PIXELS,
+  type PickImage,
+  type TakePhoto,
+} from '../../src/ports/pick-image';
 import { toPickedFile } from './pick-file';
 
 const PICKER_OPTIONS = {
@@ -14,17 +20,30 @@ const PICKER_OPTIONS = {
   cropperChooseText: 'Use picture',
 } as const;
 
+const PHOTO_OPTIONS = {
+  mediaType: 'photo',
+  forceJpg: true,
+  compressImageMaxWidth: MAX_PHOTO_PIXELS,
+  compressImageMaxHeight: MAX_PHOTO_PIXELS,
+  compressImageQuality: 0.8,
+} as const;
+
 const ERROR_MESSAGES: Partial<Record<PickerErrorCode, string>> = {
   E_NO_LIBRARY_PERMISSION: 'Allow access to your photos in Settings, then try again.',
   E_NO_CAMERA_PERMISSION: 'Allow access to the camera in Settings, then try again.',
   E_NO_IMAGE_DATA_FOUND: "We can't read that picture. Choose another one.",
 };
 
-export const pickImage: PickImage = async (source) => {
+export const pickImage: PickImage = (source) =>
+  readPickerResult(
+    source === 'camera' ? ImagePicker.openCamera(PICKER_OPTIONS) : ImagePicker.openPicker(PICKER_OPTIONS),
+  );
+
+export const takePhoto: TakePhoto = () => readPickerResult(ImagePicker.openCamera(PHOTO_OPTIONS));
+
+async function readPickerResult(result: Promise<Image>): Promise<PickedFile | undefined> {
   try {
-    const { path, mime } = await (source === 'camera'
-      ? ImagePicker.openCamera(PICKER_OPTIONS)
-      : ImagePicker.openPicker(PICKER_OPTIONS));
+    const { path, mime } = await result;
     // Android returns a file URL, and iOS a bare path.
     const uri = path.startsWith('/') ? `file://${path}` : path;
     return toPickedFile({ uri, name: path.slice(path.lastIndexOf('/') + 1), type: mime });
@@ -34,4 +53,4 @@ export const pickImage: PickImage = async (source) => {
     const message = ERROR_MESSAGES[code];
     throw message ? new DeviceError(message, { cause: error }) : error;
   }
-};
+}

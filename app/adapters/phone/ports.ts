@@ -9,7 +9,7 @@ import { phoneLocation } from './location';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { PhoneMap } from './PhoneMap';
 import { pickFile } from './pick-file';
-import { pickImage } from './pick-image';
+import { pickImage, takePhoto } from './pick-image';
 import { playAlert } from './play-alert';
 import { printHtml } from './print-html';
 import { saveFile } from './save-file';
@@ -27,6 +27,7 @@ export function createPhonePorts(serverUrl: string): AppPorts {
     secret: keychainSecretStore,
     watchNetwork: (onChange) => addNetworkListener(({ isConnected }) => onChange(isConnected !== false)),
     pickImage,
+    takePhoto,
     pickFile,
     saveFile,
     printHtml,

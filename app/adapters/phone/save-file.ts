@@ -1,5 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import { readDataUrl } from '../../src/data/read-data-url';
 import type { SaveFile } from '../../src/ports/save-file';
 
 export const saveFile: SaveFile = async ({ fileName, blob }) => {
@@ -13,11 +14,6 @@ export async function shareFile(path: string): Promise<void> {
   await Share.open({ url: `file://${path}`, failOnCancel: false });
 }
 
-function readAsBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.addEventListener('load', () => resolve((reader.result as string).replace(/^data:.*?base64,/, '')));
-    reader.addEventListener('error', () => reject(reader.error));
-    reader.readAsDataURL(blob);
-  });
+async function readAsBase64(blob: Blob): Promise<string> {
+  return (await readDataUrl(blob)).replace(/^data:.*?base64,/, '');
 }

@@ -4,7 +4,7 @@ import type { AppPorts } from '../../src';
 import { BarcodeCamera } from './BarcodeCamera';
 import { webLocation } from './location';
 import { pickFile } from './pick-file';
-import { pickImage } from './pick-image';
+import { pickImage, takePhoto } from './pick-image';
 import { playAlert } from './play-alert';
 import { printHtml } from './print-html';
 import { webPush } from './push';
@@ -31,6 +31,7 @@ export const webPorts: AppPorts = {
     return () => controller.abort();
   },
   pickImage,
+  takePhoto,
   pickFile,
   saveFile,
   printHtml,

@@ -23,7 +23,7 @@ export function usePrint<E extends DownloadEndpoint>(endpoint: E): (args: Args<E
   };
 }
 
-function useFetchFile<E extends DownloadEndpoint>(endpoint: E): (args: Args<E>) => Promise<NamedBlob> {
+export function useFetchFile<E extends DownloadEndpoint>(endpoint: E): (args: Args<E>) => Promise<NamedBlob> {
   const call = useApi();
   return async (args) => (await call(endpoint, args)) as unknown as NamedBlob;
 }

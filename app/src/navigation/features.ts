@@ -12,6 +12,7 @@ import { customers } from '../features/customers/feature';
 import { dashboard } from '../features/dashboard/feature';
 import { delivery } from '../features/delivery/feature';
 import { dispatch } from '../features/dispatch/feature';
+import { doorstep } from '../features/doorstep/feature';
 import { monitoring } from '../features/monitoring/feature';
 import { notices } from '../features/notices/feature';
 import { offers } from '../features/offers/feature';
@@ -48,6 +49,7 @@ export const features: Feature[] = [
   dashboard,
   delivery,
   dispatch,
+  doorstep,
   monitoring,
   notices,
   offers,

@@ -9,7 +9,7 @@ import type { LocationPort } from './location';
 import type { MapSurfaceProps } from './map';
 import type { StartMonitor } from './monitor';
 import type { PickFile } from './pick-file';
-import type { PickImage } from './pick-image';
+import type { PickImage, TakePhoto } from './pick-image';
 import type { PrintHtml } from './print-html';
 import type { PushPort } from './push';
 import type { SaveFile } from './save-file';
@@ -31,6 +31,7 @@ export interface AppPorts {
   /** Reports each time the device gains or loses its network, until the returned function is called. */
   watchNetwork: (onChange: (connected: boolean) => void) => () => void;
   pickImage: PickImage;
+  takePhoto: TakePhoto;
   pickFile: PickFile;
   saveFile: SaveFile;
   printHtml: PrintHtml;

@@ -22,6 +22,7 @@ export function createTestPorts(person: Person | null): AppPorts {
     },
     watchNetwork: () => () => undefined,
     pickImage: async () => undefined,
+    takePhoto: async () => undefined,
     pickFile: async () => undefined,
     saveFile: async () => undefined,
     printHtml: async () => undefined,

@@ -14,6 +14,12 @@ const overview = z.object({
   /** New orders for any date. */
   newCount: z.int(),
   lateByStatus: countsByStatus,
+  /** Orders whose delivery failed, and that wait to be rebooked or returned. */
+  failedCount: z.int(),
+  /** Items refused at the door that wait to be restocked or wasted. */
+  refusedItemCount: z.int(),
+  /** Orders with money to repay, or that were delivered with money still due. */
+  unsettledCount: z.int(),
   /** Orders whose slot is today. */
   todayByStatus: countsByStatus,
   /** The totals of the orders delivered today, less their refunds. */

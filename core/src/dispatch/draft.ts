@@ -16,7 +16,7 @@ export const dispatchOrder = orderSummary
     slotStartsAt: true,
     slotEndsAt: true,
   })
-  .extend(place.shape);
+  .extend({ ...place.shape, failedAttemptReason: z.string().nullable() });
 export type DispatchOrder = z.output<typeof dispatchOrder>;
 
 const draftOrder = dispatchOrder.extend({ matrixIndex: z.int() });

@@ -4,6 +4,7 @@ import { calendarDate, id, requiredText, text } from '../fields';
 import { money } from '../money';
 import { pageOf, pageQuery } from '../page';
 import { MEMBERS, RIDERS, STAFF } from '../team/roles';
+import { handoverChecks } from './handover';
 import { order, orderStatus, timelineEntry } from './order';
 
 const orderFilters = z.object({
@@ -63,7 +64,7 @@ export const ordersApi = {
     path: '/stores/:storeId/orders/:orderId/status',
     access: RIDERS,
     idempotent: true,
-    input: z.object({ status: orderStatus, cashCollected: money.optional() }),
+    input: handoverChecks.extend({ status: orderStatus, cashCollected: money.optional() }),
     output: order,
   }),
   assignRider: endpoint({

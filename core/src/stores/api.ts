@@ -4,6 +4,7 @@ import { billingSettings } from '../billing/settings';
 import { endpoint, nothing } from '../endpoint';
 import { id, requiredText } from '../fields';
 import { currencyCode } from '../money';
+import { DELIVERY_PROOFS } from '../orders/handover';
 import { MEMBERS, OWNERS } from '../team/roles';
 import { layout } from './layout';
 import { branchFields, brandColor, policies, storeSettings } from './store';
@@ -26,6 +27,7 @@ export const store = z.object({
   layout,
   billing: billingSettings,
   workflowSkipReady: z.boolean(),
+  deliveryProof: z.enum(DELIVERY_PROOFS),
   contactPhone: z.string(),
   contactEmail: z.string(),
   branches: z.array(branch),

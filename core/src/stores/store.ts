@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { point } from '../addresses/point';
 import { email, phoneNumber, requiredText, text } from '../fields';
 import { imageUrl } from '../images/image-url';
+import { DELIVERY_PROOFS } from '../orders/handover';
 import { layout } from './layout';
 
 const MAX_POLICY_LENGTH = 30_000;
@@ -21,6 +22,7 @@ export const storeSettings = z.object({
   primaryColor: brandColor,
   layout,
   workflowSkipReady: z.boolean(),
+  deliveryProof: z.enum(DELIVERY_PROOFS),
   contactPhone: allowEmpty(phoneNumber, 'Enter a phone number, or leave it empty.'),
   contactEmail: allowEmpty(email, 'Enter an email address, or leave it empty.'),
 });

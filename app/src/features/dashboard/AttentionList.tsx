@@ -7,7 +7,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { type Go, useGo } from '../../navigation/use-go';
 import { RowGroup, Section } from '../../ui/Card';
@@ -45,6 +48,7 @@ export function AttentionList(props: OverviewProps): ReactElement {
   const { data: stockAlerts, error, refetch } = useStockAlerts(props.branchId);
   const items = [
     ...listOrderItems(props, go),
+    ...listDoorstepItems(props, go),
     ...(stockAlerts?.items.flatMap((alert) => listStockItems(alert, go)) ?? []),
   ];
   if (!stockAlerts && error) items.push({ ...STOCK_ERROR_ITEM, onPress: () => void refetch() });
@@ -84,6 +88,38 @@ function listOrderItems({ overview, branchId }: OverviewProps, go: Go): Attentio
       icon: ClockAlert,
       tone: 'red',
       onPress: () => go.toTab('Orders', { screen: status, branchId }),
+    });
+  }
+  return items;
+}
+
+function listDoorstepItems({ overview, branchId }: OverviewProps, go: Go): AttentionItem[] {
+  const items: AttentionItem[] = [];
+  if (overview.failedCount > 0) {
+    items.push({
+      title: plural(overview.failedCount, 'failed delivery', 'failed deliveries'),
+      subtitle: 'Rebook, or mark returned',
+      icon: DoorClosed,
+      tone: 'red',
+      onPress: () => go.to('Returns', { branchId }),
+    });
+  }
+  if (overview.refusedItemCount > 0) {
+    items.push({
+      title: plural(overview.refusedItemCount, 'refused item'),
+      subtitle: 'Restock or waste',
+      icon: Undo2,
+      tone: 'amber',
+      onPress: () => go.to('Returns', { branchId }),
+    });
+  }
+  if (overview.unsettledCount > 0) {
+    items.push({
+      title: `${plural(overview.unsettledCount, 'order')} to settle`,
+      subtitle: 'Money owed to you, or to repay',
+      icon: HandCoins,
+      tone: 'amber',
+      onPress: () => go.to('UnsettledOrders'),
     });
   }
   return items;

@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { FailedAttemptBadge } from '../doorstep/DoorstepBadges';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { UnseenBadge } from '../tracking/UnseenBadge';
 
@@ -40,6 +41,7 @@ export function StopRow({
             #{order.number} · {STATUS_LABELS[order.status]}
           </Text>
           <Row wrap gap="xs">
+            <FailedAttemptBadge order={order} />
             <ArrivalBadge order={order} expectedAt={expectedAt} />
             {isUnseen && <UnseenBadge />}
           </Row>

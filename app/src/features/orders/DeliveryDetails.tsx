@@ -12,8 +12,10 @@ import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
+import { Grid } from '../../ui/Grid';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { ProblemButtons } from '../doorstep/ProblemButtons';
 import { useOrderTracking } from '../tracking/queries';
 import { UnseenBadge } from '../tracking/UnseenBadge';
 import { AssignRiderButton } from './AssignRiderButton';
@@ -66,6 +68,7 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
         )}
       </RowGroup>
       {isDelivery && <SecondaryAction order={order} />}
+      <ProblemButtons order={order} />
     </Section>
   );
 }
@@ -74,6 +77,14 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
 function SecondaryAction({ order }: { order: Order }): ReactElement | null {
   const status = getNextStatus(order, useStore().store);
   if (!isOpen(order.status) || (!order.riderId && status === 'out')) return null;
+  if (order.failedAttemptReason !== null) {
+    return (
+      <Grid columnCount={2} gap="sm">
+        <AssignRiderButton order={order} kind="secondary" />
+        <DeliverButton order={order} kind="secondary" />
+      </Grid>
+    );
+  }
   if (!order.riderId && status === 'delivered') return <DeliverButton order={order} kind="secondary" />;
   return <AssignRiderButton order={order} kind="secondary" />;
 }

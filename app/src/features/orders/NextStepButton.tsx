@@ -4,6 +4,7 @@ import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { FailedOrderButtons } from '../doorstep/FailedOrderButtons';
 import { AssignRiderButton } from './AssignRiderButton';
 import { DeliverButton } from './DeliverButton';
 import { useAdvanceOrder } from './queries';
@@ -22,6 +23,7 @@ export function NextStepButton({ order, kind }: NextStepButtonProps): ReactEleme
   const status = getNextStatus(order, useStore().store);
 
   if (!status) return null;
+  if (order.failedAttemptReason !== null) return <FailedOrderButtons order={order} kind={kind} />;
   const needsRider = order.fulfilment === 'delivery' && !order.riderId;
   if ((status === 'out' || status === 'delivered') && needsRider)
     return <AssignRiderButton order={order} kind={kind} />;

@@ -16,6 +16,7 @@ import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { FailedAttemptBadge } from '../doorstep/DoorstepBadges';
 import { PaymentBadge } from '../payments/PaymentBadge';
 import { PickingBadge } from '../picking/PickingBadge';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
@@ -56,6 +57,7 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
           {order.cancelReason ?? order.address ?? branch?.name}
         </Text>
         <Row wrap gap="xs" style={styles.badges}>
+          <FailedAttemptBadge order={order} />
           <ArrivalBadge order={order} />
           {order.fulfilment === 'collection' && <CollectionBadge order={order} />}
           {order.customerId === null && <Badge label="By phone" icon={Phone} />}

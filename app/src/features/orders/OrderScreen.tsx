@@ -5,6 +5,8 @@ import { Banner } from '../../ui/Banner';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
+import { DeliveryProof } from '../doorstep/DeliveryProof';
+import { AgeCheckBadge } from '../doorstep/DoorstepBadges';
 import { PaymentActions } from '../payments/PaymentActions';
 import { PaymentBadge } from '../payments/PaymentBadge';
 import { PaymentSection } from '../payments/PaymentSection';
@@ -40,12 +42,21 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
         <StatusBadge status={order.status} fulfilment={order.fulfilment} />
         <PaymentBadge order={order} />
         <ArrivalBadge order={order} />
+        <AgeCheckBadge order={order} />
       </Row>
       {order.cancelReason !== null && (
-        <Banner tone="neutral" title="Why it was cancelled" detail={order.cancelReason} />
+        <Banner
+          tone="neutral"
+          title={order.status === 'returned' ? 'Why it was returned' : 'Why it was cancelled'}
+          detail={order.cancelReason}
+        />
+      )}
+      {order.failedAttemptReason !== null && (
+        <Banner tone="red" title="Delivery failed" detail={order.failedAttemptReason} />
       )}
       <OrderMap order={order} />
       <DeliveryDetails order={order} />
+      <DeliveryProof orderId={order.id} />
       <PickingSection order={order} />
       <OrderChanges order={order} />
       <OrderItems order={order} />

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
+import { Banner } from '../../ui/Banner';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -15,6 +16,7 @@ import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { DeliveryProof } from '../doorstep/DeliveryProof';
 import { CancelOrderButton } from '../orders/CancelOrderButton';
 import { OrderItems } from '../orders/OrderItems';
 import { useOrder } from '../orders/queries';
@@ -46,6 +48,10 @@ function PurchaseDetails({ order }: { order: Order }): ReactElement {
       <Stack>
         <PaymentPrompt order={order} />
         <StatusCard order={order} />
+        {order.failedAttemptReason !== null && (
+          <Banner title={order.failedAttemptReason} detail="Contact the shop to arrange another time." />
+        )}
+        <DeliveryProof orderId={order.id} />
         <OrderMap order={order} />
       </Stack>
       <OrderChanges order={order} />

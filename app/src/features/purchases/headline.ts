@@ -7,10 +7,12 @@ const CUSTOMER_HEADLINES: Partial<Record<OrderStatus, string>> = {
   new: 'Order received',
   preparing: 'Being prepared',
   ready: 'Packed and ready',
+  returned: 'Returned to the shop',
 };
 
 export function getHeadline(order: Order): string {
   if (isAwaitingCardPayment(order)) return 'Payment needed';
+  if (order.failedAttemptReason !== null) return "We couldn't deliver";
   if (isAwaitingCollection(order)) return getStatusLabel(order);
   return CUSTOMER_HEADLINES[order.status] ?? getStatusLabel(order);
 }

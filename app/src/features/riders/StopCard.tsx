@@ -8,8 +8,11 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
+import { AgeCheckBadge } from '../doorstep/DoorstepBadges';
+import { ProblemButtons } from '../doorstep/ProblemButtons';
 import { CallButton } from '../orders/CallButton';
 import { PaymentDue } from '../orders/PaymentDue';
+import { PickingBadge } from '../picking/PickingBadge';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { NavigateButton } from './NavigateButton';
 
@@ -40,6 +43,10 @@ export function StopCard({
         <Text muted>
           {format.slot(order)} · {plural(order.items.length, 'item')}
         </Text>
+        <Row wrap gap="xs">
+          <PickingBadge order={order} />
+          <AgeCheckBadge order={order} />
+        </Row>
       </Stack>
       {doorNote ? (
         <Row pad="md" gap="md" style={styles.doorNote}>
@@ -63,6 +70,7 @@ export function StopCard({
       </Row>
       <Divider />
       <PaymentDue order={order} />
+      <ProblemButtons key={order.id} order={order} large />
     </Card>
   );
 }

@@ -9,6 +9,8 @@ import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { AgeCheckBadge } from '../doorstep/DoorstepBadges';
+import { PickingBadge } from '../picking/PickingBadge';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { StopNumber } from '../tracking/StopNumber';
 
@@ -43,6 +45,8 @@ export function StopList({ title, stops, numbered, selectedId, onOpen }: StopLis
               </Text>
               <Row wrap gap="xs">
                 <ArrivalBadge order={order} expectedAt={expectedAt} />
+                <PickingBadge order={order} />
+                <AgeCheckBadge order={order} />
                 {order.paymentState === 'cod_due' && (
                   <Badge label={`Collect ${format.money(order.due)}`} tone="amber" />
                 )}

@@ -64,7 +64,7 @@ function FinishedStop(): ReactElement {
     <EmptyState
       icon={CircleCheck}
       title="Nothing left to do here"
-      detail="This order was delivered, cancelled or given to another rider."
+      detail="This order was delivered, cancelled, sent back or given to another rider."
       action={<Button label="Back to deliveries" large onPress={() => go.toTab('Deliveries')} />}
     />
   );

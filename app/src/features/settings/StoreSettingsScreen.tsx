@@ -1,9 +1,11 @@
+import type { DeliveryProof } from '@grocer/core/orders/handover';
 import { storeSettings } from '@grocer/core/stores/store';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from '../../data/current-store';
 import { Card, Section } from '../../ui/Card';
-import { SelectField } from '../../ui/form/SelectField';
+import type { Option } from '../../ui/Chips';
+import { ChipsField, SelectField } from '../../ui/form/SelectField';
 import { EmailField, TextField } from '../../ui/form/TextField';
 import { ToggleField } from '../../ui/form/ToggleField';
 import { Text } from '../../ui/Text';
@@ -18,8 +20,15 @@ const schema = storeSettings.pick({
   contactPhone: true,
   contactEmail: true,
   workflowSkipReady: true,
+  deliveryProof: true,
   timeZone: true,
 });
+
+const PROOF_OPTIONS: Option<DeliveryProof>[] = [
+  { value: 'none', label: 'None' },
+  { value: 'photo', label: 'Photo' },
+  { value: 'pin', label: "Customer's PIN" },
+];
 
 export function StoreSettingsScreen(): ReactElement {
   const { store } = useStore();
@@ -49,6 +58,17 @@ export function StoreSettingsScreen(): ReactElement {
             hint="For shops where orders leave as soon as they are packed. Orders already in Ready carry on as usual."
           />
           <WorkflowSteps workflow={{ workflowSkipReady }} />
+        </Card>
+      </Section>
+      <Section title="At the door">
+        <Card>
+          <ChipsField
+            form={form}
+            name="deliveryProof"
+            label="Proof of delivery"
+            hint="Riders can't finish a delivery without it. Customers find their PIN on their order."
+            options={PROOF_OPTIONS}
+          />
         </Card>
       </Section>
       <Section title="Time and currency">

@@ -14,7 +14,8 @@ const MAP_HEIGHT = 260;
 
 /** The live map and expected time of an order that is out for delivery. Other orders render nothing. */
 export function OrderMap({ order }: { order: Order }): ReactElement | null {
-  return order.status === 'out' ? <DeliveryMapCard order={order} mapHeight={MAP_HEIGHT} /> : null;
+  const isOnItsWay = order.status === 'out' && order.failedAttemptReason === null;
+  return isOnItsWay ? <DeliveryMapCard order={order} mapHeight={MAP_HEIGHT} /> : null;
 }
 
 /** Without `mapHeight`, the card fills its parent. */

@@ -3,7 +3,7 @@ import { customType, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/
 import { idColumn, instantColumn } from '../columns';
 import { stores } from './stores';
 
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 export const images = pgTable(
   'images',

@@ -1,4 +1,5 @@
 import { type BillingSettings, DEFAULT_BILLING_SETTINGS } from '@grocer/core/billing/settings';
+import { DELIVERY_PROOFS } from '@grocer/core/orders/handover';
 import type { Layout } from '@grocer/core/stores/layout';
 import { sql } from 'drizzle-orm';
 import {
@@ -30,6 +31,7 @@ export const stores = pgTable('stores', {
   /** Null means no limit. */
   staffRefundLimit: moneyColumn(),
   workflowSkipReady: boolean().notNull().default(false),
+  deliveryProof: text({ enum: DELIVERY_PROOFS }).notNull().default('none'),
   cutOffMinutes: integer().notNull().default(30),
   bookingDaysAhead: integer().notNull().default(7),
   /** Measured along a straight line, for estimates when there is no road router. */

@@ -6,8 +6,10 @@ import { and, between, count, eq, inArray, lt, type SQL, sql } from 'drizzle-orm
 import { sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { MemberContext } from '../../context';
-import { orders } from '../../db/tables/orders';
+import { refusedItems } from '../../db/tables/doorstep';
+import { isUnsettled, orders } from '../../db/tables/orders';
 import { getBranchScope, isInBranches } from '../analytics/report-scope';
+import { hasFailedAttempt, matchPendingRefusedItems } from '../doorstep/list-pending-returns';
 
 interface StatusTotal {
   status: OrderStatus;
@@ -42,6 +44,9 @@ export async function getOverview(
     openTotal: getNetTotal(dueToday.filter(({ status }) => isOpen(status))),
     newCount: getCounts(await sumByStatus(eq(orders.status, 'new'))).new ?? 0,
     lateByStatus: getCounts(await sumByStatus(isLateAt(now))),
+    failedCount: await ctx.db.$count(orders, and(isInBranches(orders, scope), hasFailedAttempt)),
+    refusedItemCount: await ctx.db.$count(refusedItems, matchPendingRefusedItems(scope)),
+    unsettledCount: await ctx.db.$count(orders, and(isInBranches(orders, scope), isUnsettled(orders))),
     revenue: getNetTotal(await sumByStatus(isDeliveredSinceMidnight(now))),
     lastWeekRevenue: getNetTotal(await sumByStatus(isDeliveredSinceMidnight(now.minus({ weeks: 1 })))),
   };

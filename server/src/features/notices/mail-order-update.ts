@@ -1,4 +1,5 @@
 import { getOrderLinkPath } from '@grocer/core/notices/notice';
+import { getRequiredProof } from '@grocer/core/orders/handover';
 import { isAwaitingCollection, isOpen, type OrderStatus } from '@grocer/core/orders/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
@@ -8,6 +9,7 @@ import { stores } from '../../db/tables/stores';
 import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
+import { getDeliveryPin } from '../handover/delivery-pin';
 import { listItems } from '../orders/present-order';
 import { branchToShow } from '../stores/branches';
 import { ORDER_MAILS } from './order-mails';
@@ -47,6 +49,7 @@ export const mailOrderUpdate: Job<{ storeId: string; orderId: string; status: Or
       ...row,
       branch: await branchToShow(db, storeId, row.order.branchId),
       items: await listItems(db, storeId, [orderId]),
+      pin: getRequiredProof(row.order, row.store) === 'pin' ? getDeliveryPin(settings.secret, orderId) : null,
       url: new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href,
     });
     await sendMail.run(services, composeMail(row.email, content, getMailBrand(row.store, settings)));

@@ -12,6 +12,8 @@ interface OrderMailData {
   branch: BranchRow;
   items: OrderItemRow[];
   url: string;
+  /** Null unless the rider will ask for it. */
+  pin: string | null;
 }
 
 /** The mail that a customer gets when an order reaches each status. */
@@ -42,11 +44,22 @@ function getReadyToCollectContent(data: OrderMailData): MailContent {
 }
 
 function getDepartureContent(data: OrderMailData): MailContent {
-  const { order, url } = data;
+  const { order, url, pin } = data;
+  const pinBlocks: MailBlock[] = pin
+    ? [
+        { type: 'paragraph', text: 'Tell the rider this PIN when you have your order.' },
+        { type: 'code', code: pin },
+      ]
+    : [];
   return {
     subject: `Order #${order.number} is on its way`,
     heading: 'Your order is on its way',
-    blocks: [getDetailsTable(data), { type: 'button', label: 'Track your order', url }, getBillTable(data)],
+    blocks: [
+      ...pinBlocks,
+      getDetailsTable(data),
+      { type: 'button', label: 'Track your order', url },
+      getBillTable(data),
+    ],
   };
 }
 

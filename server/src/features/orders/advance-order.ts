@@ -9,16 +9,19 @@ import type { MemberContext } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { settleStatusChange } from '../billing/settle-status-change';
+import { checkHandover } from '../handover/check-handover';
+import { countPinAttempt } from '../handover/delivery-pin';
 import { lockOrder } from './find-order';
 import { presentOrder } from './present-order';
 import { changeOrder } from './record-change';
 
 type Step = Omit<Input<typeof ordersApi.advance>, 'orderId'>;
 
-export function advanceOrder(
+export async function advanceOrder(
   ctx: MemberContext,
   { orderId, ...step }: Input<typeof ordersApi.advance>,
 ): Promise<Order> {
+  if (step.pin !== undefined) await countPinAttempt(ctx, orderId);
   return transact(ctx, async (tx) => {
     const order = await lockOrder(tx, ctx, orderId);
     return presentOrder(tx, ctx, await advanceLockedOrder(tx, ctx, order, step));
@@ -29,15 +32,20 @@ export async function advanceLockedOrder(
   tx: Tx,
   ctx: MemberContext,
   order: OrderRow,
-  { status, cashCollected }: Step,
+  { status, cashCollected, ...checks }: Step,
 ): Promise<OrderRow> {
   checkStep(ctx, order, status);
   if (isAwaitingCardPayment(order)) {
     throw new Refusal('wrong_state', "This card order hasn't been paid yet, so it can't be accepted.");
   }
+  const note = status === 'delivered' ? await checkHandover(tx, ctx, order, checks) : '';
   const settled = await settleStatusChange(tx, ctx, order, { status, cashCollected });
   const deliveredAt = status === 'delivered' ? ctx.clock.now() : null;
-  return changeOrder(tx, ctx, order, { kind: 'status', set: { ...settled, deliveredAt } });
+  return changeOrder(tx, ctx, order, {
+    kind: 'status',
+    note,
+    set: { ...settled, deliveredAt, failedAttemptReason: null },
+  });
 }
 
 function checkStep({ role, userId, store }: MemberContext, order: OrderRow, status: OrderStatus): void {

@@ -1,0 +1,26 @@
+import type { Order } from '@grocer/core/orders/order';
+import { type ReactElement, useState } from 'react';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Row, Stack } from '../../ui/Stack';
+import { RebookSheet } from './RebookSheet';
+import { ReturnSheet } from './ReturnSheet';
+
+export function FailedOrderButtons({
+  order,
+  kind,
+}: { order: Order } & Pick<ButtonProps, 'kind'>): ReactElement {
+  const [openSheet, setOpenSheet] = useState<'return' | 'rebook'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  return (
+    <>
+      <Row>
+        <Button label="Mark returned" kind="secondary" writes onPress={() => setOpenSheet('return')} />
+        <Stack fill>
+          <Button label="Rebook" kind={kind} writes onPress={() => setOpenSheet('rebook')} />
+        </Stack>
+      </Row>
+      {openSheet === 'return' && <ReturnSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'rebook' && <RebookSheet order={order} onClose={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Order } from '@grocer/core/orders/order';
+import { getNextStatus } from '@grocer/core/orders/status';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from '../../data/current-store';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Row, Stack } from '../../ui/Stack';
+import { FailAttemptSheet } from './FailAttemptSheet';
+import { RefuseItemsSheet } from './RefuseItemsSheet';
+
+/** Records a refused item or a failed attempt. Renders nothing unless the order's next step is its handover. */
+export function ProblemButtons({
+  order,
+  large,
+}: { order: Order } & Pick<ButtonProps, 'large'>): ReactElement | null {
+  const { store } = useStore();
+  const [openSheet, setOpenSheet] = useState<'refuse' | 'fail'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  if (getNextStatus(order, store) !== 'delivered' || order.failedAttemptReason !== null) return null;
+
+  const buttonProps = { kind: 'secondary', writes: true, large } as const;
+  return (
+    <>
+      <Row wrap>
+        <Stack style={styles.action}>
+          <Button {...buttonProps} label="Item refused" onPress={() => setOpenSheet('refuse')} />
+        </Stack>
+        {order.status === 'out' && (
+          <Stack style={styles.action}>
+            <Button {...buttonProps} label="Can't deliver" onPress={() => setOpenSheet('fail')} />
+          </Stack>
+        )}
+      </Row>
+      {openSheet === 'refuse' && <RefuseItemsSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'fail' && <FailAttemptSheet order={order} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,41 @@
+import type { doorstepApi, Proof } from '@grocer/core/doorstep/api';
+import type { Download, Input } from '@grocer/core/endpoint';
+import { getRequiredProof } from '@grocer/core/orders/handover';
+import { isOpen } from '@grocer/core/orders/status';
+import { notFound } from '@grocer/core/refusal';
+import { isStaff } from '@grocer/core/team/roles';
+import type { Member, MemberContext } from '../../context';
+import { found } from '../../db/rows';
+import { proofPhotos } from '../../db/tables/doorstep';
+import type { OrderRow } from '../../db/tables/orders';
+import { getDeliveryPin } from '../handover/delivery-pin';
+import { findPhotoTime, matchProofPhoto } from '../handover/proof-photos';
+import { findOrder } from '../orders/find-order';
+
+export async function getProof(
+  ctx: MemberContext,
+  { orderId }: Input<typeof doorstepApi.getProof>,
+): Promise<Proof> {
+  const order = await findOrder(ctx, orderId);
+  const isPinVisible =
+    order.customerId === ctx.userId && isOpen(order.status) && getRequiredProof(order, ctx.store) === 'pin';
+  const photoTime = isPhotoVisible(ctx, order) ? await findPhotoTime(ctx.db, order) : undefined;
+  return {
+    pin: isPinVisible ? getDeliveryPin(ctx.settings.secret, order.id) : null,
+    photoTakenAt: photoTime?.toISOString() ?? null,
+  };
+}
+
+export async function getProofPhoto(
+  ctx: MemberContext,
+  { orderId }: Input<typeof doorstepApi.getPhoto>,
+): Promise<Download> {
+  const order = await findOrder(ctx, orderId);
+  if (!isPhotoVisible(ctx, order)) throw notFound('photo');
+  const photo = found(await ctx.db.select().from(proofPhotos).where(matchProofPhoto(order)), 'photo');
+  return { contentType: photo.contentType, body: new Uint8Array(photo.bytes) };
+}
+
+function isPhotoVisible({ role, userId }: Member, order: OrderRow): boolean {
+  return isStaff(role) || order.customerId === userId;
+}

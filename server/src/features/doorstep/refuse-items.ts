@@ -1,0 +1,42 @@
+import type { doorstepApi } from '@grocer/core/doorstep/api';
+import type { Input } from '@grocer/core/endpoint';
+import type { Order } from '@grocer/core/orders/order';
+import { Refusal } from '@grocer/core/refusal';
+import type { MemberContext } from '../../context';
+import { refusedItems } from '../../db/tables/doorstep';
+import { transact } from '../../db/transact';
+import { listOrderItems } from '../billing/bill-lines';
+import { getItemById, reduceItems } from '../orders/change-items';
+import { presentOrder } from '../orders/present-order';
+import { changeOrder } from '../orders/record-change';
+import { lockOrderForPayment } from '../payments/lock-order-for-payment';
+import { checkAtHandover } from './check-state';
+import { formatGoods } from './return-goods';
+
+/** Moves no stock, because the goods are still with the rider. `resolveRefusedItem` does that. */
+export function refuseItems(
+  ctx: MemberContext,
+  { orderId, lines, reason }: Input<typeof doorstepApi.refuseItems>,
+): Promise<Order> {
+  return transact(ctx, async (tx) => {
+    const order = await lockOrderForPayment(tx, ctx, orderId);
+    checkAtHandover(ctx, order);
+
+    const quantities = new Map(lines.map(({ itemId, qty }) => [itemId, qty]));
+    const { set } = await reduceItems(tx, ctx, order, { quantities, reason: `Refused: ${reason}` });
+    const items = await listOrderItems(tx, order);
+    if (items.every(({ suppliedQty }) => suppliedQty === 0)) {
+      const remedy = order.status === 'out' ? `Use "Can't deliver"` : 'Cancel the order';
+      throw new Refusal('invalid_input', `That leaves nothing to hand over. ${remedy} instead.`, 'lines');
+    }
+
+    const { storeId, branchId } = order;
+    const refusedAt = ctx.clock.now();
+    await tx
+      .insert(refusedItems)
+      .values(lines.map((line) => ({ ...line, storeId, branchId, orderId, reason, refusedAt })));
+    const goods = lines.map(({ itemId, qty }) => formatGoods(getItemById(items, itemId), qty)).join(', ');
+    const note = `Refused ${goods}: ${reason}`;
+    return presentOrder(tx, ctx, await changeOrder(tx, ctx, order, { kind: 'doorstep', note, set }));
+  });
+}

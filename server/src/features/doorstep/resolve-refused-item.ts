@@ -1,0 +1,41 @@
+import type { doorstepApi } from '@grocer/core/doorstep/api';
+import type { Input } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { MemberContext } from '../../context';
+import { found } from '../../db/rows';
+import { refusedItems } from '../../db/tables/doorstep';
+import { transact } from '../../db/transact';
+import { listOrderItems } from '../billing/bill-lines';
+import { getItemById } from '../orders/change-items';
+import { lockOrder } from '../orders/find-order';
+import { changeOrder } from '../orders/record-change';
+import { formatGoods, returnGoods } from './return-goods';
+
+export function resolveRefusedItem(
+  ctx: MemberContext,
+  { refusedItemId, outcome }: Input<typeof doorstepApi.resolveRefusedItem>,
+): Promise<Record<string, never>> {
+  const isRequestedRow = and(eq(refusedItems.storeId, ctx.store.id), eq(refusedItems.id, refusedItemId));
+  return transact(ctx, async (tx) => {
+    const { orderId, itemId, qty, reason } = found(
+      await tx.select().from(refusedItems).where(isRequestedRow),
+      'item',
+    );
+    const order = await lockOrder(tx, ctx, orderId);
+    const { rowCount } = await tx
+      .update(refusedItems)
+      .set({ outcome })
+      .where(and(isRequestedRow, isNull(refusedItems.outcome)));
+    if (rowCount === 0) throw new Refusal('wrong_state', 'This item has already been dealt with.');
+
+    const item = getItemById(await listOrderItems(tx, order), itemId);
+    await returnGoods(tx, ctx, order, { lines: [{ ...item, qty, outcome }], note: `Refused: ${reason}` });
+    await changeOrder(tx, ctx, order, {
+      kind: 'doorstep',
+      note: `${formatGoods(item, qty)} ${outcome}`,
+      set: {},
+    });
+    return {};
+  });
+}
