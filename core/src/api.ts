@@ -1,5 +1,6 @@
 import { addressBookApi } from './address-book/api';
 import { addressesApi } from './addresses/api';
+import { amendmentsApi } from './amendments/api';
 import { analyticsApi } from './analytics/api';
 import { auditApi } from './audit/api';
 import { authApi } from './auth/api';
@@ -38,6 +39,7 @@ import { walletApi } from './wallet/api';
 export const api = {
   addressBook: addressBookApi,
   addresses: addressesApi,
+  amendments: amendmentsApi,
   analytics: analyticsApi,
   audit: auditApi,
   auth: authApi,

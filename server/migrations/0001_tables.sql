@@ -133,6 +133,8 @@ CREATE TABLE "card_charges" (
 	"user_id" uuid NOT NULL,
 	"account_id" uuid NOT NULL,
 	"order_id" uuid,
+	"is_increase" boolean DEFAULT false NOT NULL,
+	"is_current" boolean DEFAULT true NOT NULL,
 	"amount" bigint NOT NULL,
 	"currency" text NOT NULL,
 	"description" text NOT NULL,
@@ -146,7 +148,6 @@ CREATE TABLE "card_charges" (
 	"hold_expires_at" timestamp (3) with time zone,
 	"next_sync_at" timestamp (3) with time zone,
 	CONSTRAINT "card_charges_store_id_id_pk" PRIMARY KEY("store_id","id"),
-	CONSTRAINT "card_charges_one_per_order" UNIQUE("store_id","order_id"),
 	CONSTRAINT "card_charges_status" CHECK ("card_charges"."status" in ('pending', 'held', 'captured', 'cancelled')),
 	CONSTRAINT "card_charges_capture_amount" CHECK ("card_charges"."capture_amount" between 0 and "card_charges"."amount")
 );
@@ -901,6 +902,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "card_charges_one_per_order" ON "card_charges" USING btree ("store_id","order_id") WHERE "card_charges"."is_current";--> statement-breakpoint
 CREATE INDEX "card_charges_by_account" ON "card_charges" USING btree ("store_id","account_id","id");--> statement-breakpoint
 CREATE INDEX "card_charges_to_sync" ON "card_charges" USING btree ("next_sync_at") WHERE "card_charges"."next_sync_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "gateway_accounts_one_connected" ON "gateway_accounts" USING btree ("store_id") WHERE "gateway_accounts"."disconnected_at" is null;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import type { Feature } from './feature';
 import { addressBook } from './features/address-book/feature';
 import { addresses } from './features/addresses/feature';
+import { amendments } from './features/amendments/feature';
 import { analytics } from './features/analytics/feature';
 import { audit } from './features/audit/feature';
 import { auth } from './features/auth/feature';
@@ -38,6 +39,7 @@ import { wallet } from './features/wallet/feature';
 export const features: Feature[] = [
   addressBook,
   addresses,
+  amendments,
   analytics,
   audit,
   auth,

@@ -20,6 +20,8 @@ export const charge = z.object({
   id,
   /** Null for a wallet top-up. */
   orderId: id.nullable(),
+  /** Whether it replaces the order's hold with a larger one, so that items can be added. */
+  isIncrease: z.boolean(),
   status: z.enum(CHARGE_STATUSES),
   amount: z.int(),
   /** The gateway's payment page. Null unless `status` is `pending`. */

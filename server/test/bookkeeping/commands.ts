@@ -50,6 +50,20 @@ export const COMMANDS: Record<string, Command> = {
       await shop.setSuppliedQty(order.id, productId, suppliedQty);
     },
   },
+  addItems: {
+    weight: 4,
+    args: { itemIndex: fc.nat(2) },
+    async run({ customer }, order, { itemIndex }) {
+      const { productId, qty } = selectByIndex(order.items, itemIndex);
+      const addition = { orderId: order.id, items: [{ productId, qty }] };
+      if (order.paymentKind === 'card') {
+        const increase = await customer.call(api.amendments.increaseHold, addition);
+        await site.gateway.approvePayment(increase.id);
+        await site.server.catchUp();
+      }
+      await customer.call(api.amendments.addItems, addition);
+    },
+  },
   cancel: { weight: 1, run: (shop, order) => shop.cancelOrder(order.id) },
   refundAmount: {
     weight: 2,

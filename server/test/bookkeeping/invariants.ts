@@ -44,7 +44,7 @@ const INVARIANTS = {
       select -coalesce(sum(amount), 0) from wallet_entries where store_id = $1 and order_id = o.id)`,
   "an order's ledger equals the gateway's": `
     select * from orders o
-    join card_charges c on (c.store_id, c.order_id) = (o.store_id, o.id)
+    join card_charges c on (c.store_id, c.order_id) = (o.store_id, o.id) and c.is_current
     join fake_gateway.charges g on g.id = c.id::text
     where o.store_id = $1 and (
       (o.held > 0) <> (g.charge->>'status' = 'held')
@@ -52,6 +52,9 @@ const INVARIANTS = {
         select coalesce(sum(amount), 0)
         from jsonb_to_recordset(g.charge->'refunds') as refund (amount bigint, status text)
         where status <> 'failed'))`,
+  'a replaced or unused charge holds no money': `
+    select * from card_charges c join fake_gateway.charges g on g.id = c.id::text
+    where c.store_id = $1 and not c.is_current and g.charge->>'status' in ('held', 'captured')`,
   'receipt numbers have no gaps': `
     select kind from receipts where store_id = $1 group by kind having max(number) <> count(*)`,
 };

@@ -8,7 +8,6 @@ import {
   pgTable,
   primaryKey,
   text,
-  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -61,6 +60,10 @@ export const cardCharges = pgTable(
     accountId: uuid().notNull(),
     /** Null for a wallet top-up. */
     orderId: uuid(),
+    /** Whether it was created to replace the order's hold with a larger one. */
+    isIncrease: boolean().notNull().default(false),
+    /** False for an increase until it is approved, and then for the charge that it replaced. */
+    isCurrent: boolean().notNull().default(true),
     amount: moneyColumn().notNull(),
     currency: text().notNull(),
     description: text().notNull(),
@@ -77,7 +80,9 @@ export const cardCharges = pgTable(
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),
-    unique('card_charges_one_per_order').on(t.storeId, t.orderId),
+    uniqueIndex('card_charges_one_per_order')
+      .on(t.storeId, t.orderId)
+      .where(sql`${t.isCurrent}`),
     foreignKey({
       name: 'card_charges_order',
       columns: [t.storeId, t.orderId],

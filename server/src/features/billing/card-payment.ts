@@ -44,7 +44,7 @@ async function requestChargeOutcome(
     await tx
       .update(cardCharges)
       .set({ ...outcome, nextSyncAt: clock.now() })
-      .where(and(eq(cardCharges.storeId, storeId), eq(cardCharges.orderId, orderId)))
+      .where(and(eq(cardCharges.storeId, storeId), eq(cardCharges.orderId, orderId), cardCharges.isCurrent))
       .returning({ storeId: cardCharges.storeId, chargeId: cardCharges.id }),
   );
   await jobs.enqueue(tx, syncChargeQueue, chargeKey);

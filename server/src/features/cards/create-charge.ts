@@ -21,7 +21,7 @@ const START_FAILURE_REASON = "The card payment couldn't be started.";
 
 type NewCharge = Pick<
   typeof cardCharges.$inferInsert,
-  'orderId' | 'amount' | 'captureAmount' | 'description' | 'returnTo'
+  'orderId' | 'amount' | 'captureAmount' | 'description' | 'returnTo' | 'isIncrease' | 'isCurrent'
 >;
 
 /** Inserts a pending charge for the caller. Call `createPaymentPage` after the transaction commits. */
@@ -78,7 +78,7 @@ export async function createPaymentPage(ctx: MemberContext, charge: ChargeRow): 
 }
 
 /**
- * Cancels the charge with its order, frees the idempotency key and throws `refusal`.
+ * Cancels the charge, and its order unless that has another charge. Then frees the idempotency key and throws `refusal`.
  * If a concurrent duplicate of the request has created the payment page, it returns the charge instead.
  */
 async function undoRequest(
@@ -91,7 +91,8 @@ async function undoRequest(
     const charge = await lockCharge(tx, { storeId, id });
     if (charge.gatewayChargeId || isCancelled(charge)) return charge;
 
-    if (order) await cancelLockedOrder(tx, { ...ctx, userId: null }, order, START_FAILURE_REASON);
+    if (order && charge.isCurrent)
+      await cancelLockedOrder(tx, { ...ctx, userId: null }, order, START_FAILURE_REASON);
     else await tx.update(cardCharges).set({ cancelRequested: true }).where(matchCharge(charge));
     if (ctx.idempotent) await deleteIdempotencyKey(tx, ctx.idempotent);
     return charge;

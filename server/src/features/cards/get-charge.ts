@@ -22,12 +22,12 @@ export async function getOrderCharge(
 }
 
 export function findOrderCharge(ctx: MemberContext, orderId: string): Promise<ChargeRow> {
-  return findOwnCharge(ctx, eq(cardCharges.orderId, orderId));
+  return findOwnCharge(ctx, and(eq(cardCharges.orderId, orderId), cardCharges.isCurrent));
 }
 
 export async function findOwnCharge(
   { db, store, userId }: MemberContext,
-  condition: SQL,
+  condition: SQL | undefined,
 ): Promise<ChargeRow> {
   return found(
     await db

@@ -14,6 +14,7 @@ import type { GatewayCharge } from '../../payment-gateway';
 import { lockOrderById } from '../orders/find-order';
 import { changeWalletBalance } from '../wallet/change-balance';
 import { listRefunds, lockCharge, matchCharge, matchRefunds } from './charge-rows';
+import { replaceHold } from './replace-hold';
 import { getNextSyncTime } from './sync-schedule';
 import { applyChargeStatus, applyRefundFailure } from './update-card-order';
 
@@ -36,8 +37,9 @@ export function recordGatewayState(
     let charge = await lockCharge(tx, { storeId, id });
 
     if (NEXT_STATUSES[charge.status].includes(state.status)) {
-      if (order) order = await applyChargeStatus(tx, actor, order, { charge, state });
-      else if (state.status === 'captured') await creditTopUp(tx, actor, charge, state);
+      if (order && charge.isCurrent) order = await applyChargeStatus(tx, actor, order, { charge, state });
+      else if (order && state.status === 'held') charge = await replaceHold(tx, actor, order, charge);
+      else if (!order && state.status === 'captured') await creditTopUp(tx, actor, charge, state);
       charge = { ...charge, status: state.status, holdExpiresAt: state.holdExpiresAt };
       publish(tx, { storeId, userIds: [charge.userId] }, { type: 'changed', topic: 'charges' });
     }

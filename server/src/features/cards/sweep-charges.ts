@@ -49,7 +49,7 @@ async function processDueCharge(services: Services, charge: ChargeRow, now: Date
     await cancelUnpaidOrder(services, charge, PAYMENT_TIMEOUT_REASON);
   }
   const captureDeadline = getCaptureDeadline(charge);
-  if (captureDeadline && now >= captureDeadline)
+  if (charge.isCurrent && captureDeadline && now >= captureDeadline)
     await captureExpiringHold({ ...services, userId: null }, charge);
 }
 

@@ -6,7 +6,7 @@ import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { MemberContext } from '../../context';
 import { inserter } from '../../db/inserter';
 import { one } from '../../db/rows';
-import { orderItems, orders } from '../../db/tables/orders';
+import { orders } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
 import { createPaymentPage } from '../cards/create-charge';
 import { findOrderCharge } from '../cards/get-charge';
@@ -20,6 +20,7 @@ import { nextOrderNumber } from '../stores/order-numbers';
 import { checkRestrictions } from './check-restrictions';
 import { checkTotals } from './check-totals';
 import { freezeLines } from './freeze-lines';
+import { insertLines } from './insert-lines';
 import { loadQuoteContext } from './load-quote-context';
 import { resolveDestination } from './resolve-destination';
 import { selectPaymentMethod } from './select-payment-method';
@@ -27,7 +28,6 @@ import { getInitialPaymentColumns, startPayment } from './start-payment';
 import { takeStock } from './take-stock';
 
 const insertOrders = inserter(orders);
-const insertItems = inserter(orderItems);
 
 type OrderInput = Input<typeof checkoutApi.placeOrder>;
 
@@ -84,17 +84,7 @@ async function createOrder(ctx: MemberContext, input: OrderInput, customerId: st
         },
       ]),
     );
-    const items = await insertItems(
-      tx,
-      lines.map((line) => ({
-        ...line,
-        storeId,
-        orderId: order.id,
-        suppliedQty: line.qty,
-        billedQty: line.qty,
-        estimatedTotal: line.total,
-      })),
-    );
+    const items = await insertLines(tx, order, lines);
     await recordPlacement(tx, ctx, order);
     await startPayment(tx, ctx, order, input.returnTo);
 

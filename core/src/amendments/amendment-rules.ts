@@ -1,0 +1,19 @@
+import type { Money } from '../money';
+import type { Order, OrderItem } from '../orders/order';
+import { isStaff, type Role } from '../team/roles';
+
+type PickingProgress = Pick<Order, 'status' | 'pickerId'> & { items: Pick<OrderItem, 'pickedQty'>[] };
+
+/**
+ * Whether picking is known not to have started. A shop may pack an accepted order without recording any pick,
+ * so only its staff can tell for an order in `preparing`.
+ */
+export function isAmendable({ status, pickerId, items }: PickingProgress, role: Role): boolean {
+  if (status === 'new') return true;
+  const hasPickingStarted = pickerId !== null || items.some((item) => item.pickedQty !== null);
+  return status === 'preparing' && isStaff(role) && !hasPickingStarted;
+}
+
+export function isHoldTooSmall(order: Pick<Order, 'paymentKind' | 'held'>, maxTotal: Money): boolean {
+  return order.paymentKind === 'card' && order.held < maxTotal;
+}

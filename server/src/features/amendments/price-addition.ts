@@ -1,0 +1,66 @@
+import type { AdditionQuote, amendmentsApi } from '@grocer/core/amendments/api';
+import { MAX_ORDER_LINES } from '@grocer/core/checkout/api';
+import { type LinePrice, priceOrder } from '@grocer/core/checkout/price-order';
+import { mergeSavings } from '@grocer/core/checkout/discounts';
+import type { Input } from '@grocer/core/endpoint';
+import { applyOffers } from '@grocer/core/offers/apply-offers';
+import { isBillFinal } from '@grocer/core/payments/payment-state';
+import { Refusal } from '@grocer/core/refusal';
+import type { MemberContext } from '../../context';
+import type { OrderRow } from '../../db/tables/orders';
+import { transact, type Tx } from '../../db/transact';
+import { checkTotals } from '../checkout/check-totals';
+import { freezeLines, type FrozenLine } from '../checkout/freeze-lines';
+import { loadRunningOffers } from '../offers/load-running-offers';
+import { lockAmendableOrder } from './lock-amendable-order';
+
+interface PricedAddition {
+  /** Locked, and not yet changed. */
+  order: OrderRow;
+  addedLines: (FrozenLine & LinePrice)[];
+  /** Of the whole order, including `addedLines`. */
+  totals: Pick<OrderRow, 'subtotal' | 'savings' | 'tax' | 'total' | 'maxTotal'>;
+}
+
+export function quoteAddition(
+  ctx: MemberContext,
+  input: Input<typeof amendmentsApi.quoteAddition>,
+): Promise<AdditionQuote> {
+  return transact(ctx, async (tx) => (await priceAddition(tx, ctx, input)).totals);
+}
+
+/** Prices the new items at today's prices and offers. The order's own lines and fees stay as they are. */
+export async function priceAddition(
+  tx: Tx,
+  ctx: MemberContext,
+  { orderId, items, expectedTotal }: Input<typeof amendmentsApi.addItems>,
+): Promise<PricedAddition> {
+  const { order, items: savedItems } = await lockAmendableOrder(tx, ctx, orderId);
+  checkBillCanGrow(order);
+  if (savedItems.length + items.length > MAX_ORDER_LINES)
+    throw new Refusal('limit_reached', `An order holds at most ${MAX_ORDER_LINES} products.`, 'items');
+
+  const { index: offers } = await loadRunningOffers(tx, ctx);
+  const frozenLines = await freezeLines(tx, { storeId: order.storeId, branchId: order.branchId }, items);
+  const settings = { ...ctx.store.billing, pricesIncludeTax: order.pricesIncludeTax };
+  const added = priceOrder(applyOffers(frozenLines, offers), null, settings);
+  const totals = {
+    subtotal: order.subtotal + added.subtotal,
+    savings: mergeSavings([...order.savings, ...added.savings]),
+    tax: order.tax + added.tax,
+    total: order.total + added.total,
+    maxTotal: order.maxTotal + added.maxTotal,
+  };
+  checkTotals(
+    { ...totals, amountToCodeMinimum: 0 },
+    { currency: ctx.store.currency, minOrder: 0, expectedTotal },
+  );
+  return { order, addedLines: added.lines, totals };
+}
+
+function checkBillCanGrow(order: OrderRow): void {
+  if (isBillFinal(order))
+    throw new Refusal('wrong_state', 'This order has been billed, so anything else needs a new order.');
+  if (order.paymentKind === 'card' && order.held === 0)
+    throw new Refusal('wrong_state', 'Items can be added once the card payment for this order is confirmed.');
+}
