@@ -4,6 +4,7 @@ import type { OrderStatus } from '@grocer/core/orders/status';
 import type { PaymentKind } from '@grocer/core/payments/payment-state';
 import type { Demo } from '../demo';
 import type { OrderPlan } from '../orders/order-plan';
+import { pickOrder } from '../orders/pick-order';
 import { placeOrder } from '../orders/place-order';
 import { pickWeighted, random } from '../random';
 
@@ -36,7 +37,7 @@ function scheduleOrder(demo: Demo, plan: OrderPlan): void {
 
 async function applyTransition(
   { staff }: Demo,
-  { customer, rider }: OrderPlan,
+  { customer, rider, transitions }: OrderPlan,
   order: Order,
   status: OrderStatus,
 ): Promise<Order> {
@@ -45,6 +46,8 @@ async function applyTransition(
     return customer.call(api.orders.cancel, { orderId, reason: random.helpers.arrayElement(CANCEL_REASONS) });
   }
   if (status === 'ready') await staff.call(api.orders.assignRider, { orderId, riderId: rider.id });
+  // Only orders that are still open are picked line by line, because the whole history would load too slowly.
+  if (status === 'ready' && transitions.at(-1)?.status !== 'delivered') return pickOrder(staff, order);
   const actor = status === 'out' || status === 'delivered' ? rider : staff;
   const cashCollected = status === 'delivered' && order.paymentKind === 'cod' ? order.total : undefined;
   return actor.call(api.orders.advance, { orderId, status, cashCollected });

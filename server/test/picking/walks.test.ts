@@ -3,6 +3,7 @@ import { DEFAULT_SCALE_LABEL_LAYOUT } from '@grocer/core/picking/scale-label';
 import { listWalkLines, MAX_WALK_ORDERS } from '@grocer/core/picking/walk';
 import { pickProduct } from '@grocer/dev/fixtures/picking';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { listMailTo } from '../support/mail';
 import { openPickingShop } from './picking-shop';
 
 let shop: Awaited<ReturnType<typeof openPickingShop>>;
@@ -166,6 +167,15 @@ describe('packing', () => {
     expect(await pack(1)).toMatchObject({ status: 'preparing' });
 
     expect((await getWalk(shop.staff)).orders).toEqual([]);
+  });
+
+  test('packing an order with a shortage mails the customer', async () => {
+    await shop.pick(order, shop.product, 1);
+
+    await pack(1);
+
+    const mail = (await listMailTo(shop.customer.email)).find(({ subject }) => subject.startsWith('Changes'));
+    expect(mail.text).toContain('Ordered 2, only 1 available');
   });
 
   test('the packing slip lists shortages and substitutes, with names escaped', async () => {

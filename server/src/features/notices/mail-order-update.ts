@@ -14,7 +14,8 @@ import { listItems } from '../orders/present-order';
 import { branchToShow } from '../stores/branches';
 import { ORDER_MAILS } from './order-mails';
 
-const selectOrder = prepared((db) =>
+/** Selects no row for an order that has no account to mail. */
+export const selectOrderRecipient = prepared((db) =>
   db
     .select({ order: orders, store: stores, email: users.email })
     .from(orders)
@@ -41,7 +42,7 @@ export const mailOrderUpdate: Job<{ storeId: string; orderId: string; status: Or
   async run(services, { storeId, orderId, status }) {
     const { db, settings } = services;
     const getContent = ORDER_MAILS[status];
-    const [row] = await selectOrder(db, { storeId, orderId });
+    const [row] = await selectOrderRecipient(db, { storeId, orderId });
     // Checked again, because a retry can run long after the event.
     if (!row || !getContent || !isMailDue(status, row.order)) return;
 

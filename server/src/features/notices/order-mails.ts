@@ -92,10 +92,12 @@ function getDetailsTable({ order, branch }: OrderMailData): MailBlock {
 
 function getBillTable({ store, order, items }: OrderMailData): MailBlock {
   const formatMoney = moneyFormatter(store.currency, 'en');
-  const itemRows = items.map(({ qty, unit, sellByWeight, name, amount }) => ({
-    label: `${qty} ${sellByWeight ? unit : '×'} ${name}`,
-    value: formatMoney(amount),
-  }));
+  const itemRows = items
+    .filter((item) => item.suppliedQty > 0)
+    .map(({ suppliedQty, unit, sellByWeight, name, amount }) => ({
+      label: `${suppliedQty} ${sellByWeight ? unit : '×'} ${name}`,
+      value: formatMoney(amount),
+    }));
   const totalRows = getTotalRows(order).map(({ label, amount, ifZero, total }) => ({
     label,
     value: amount === 0 && ifZero ? ifZero : formatMoney(amount),

@@ -5,6 +5,7 @@ import { addSubstitute } from './add-substitute';
 import { claimOrders } from './claim-orders';
 import { getWalk } from './get-walk';
 import { listQueue } from './list-queue';
+import { mailShortages } from './mail-shortages';
 import { packOrder } from './pack-order';
 import { pickItem, undoPick } from './pick-item';
 import { printPackingSlip } from './print-packing-slip';
@@ -30,4 +31,5 @@ export const picking: Feature = {
     route(pickingApi.getScaleLabelLayout, getScaleLabelLayout),
     route(pickingApi.setScaleLabelLayout, setScaleLabelLayout),
   ],
+  jobs: [mailShortages],
 };
