@@ -1,11 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
+import { createHttpImageFetcher } from './adapters/http-image-fetcher';
 import { createOsrmRouter } from './adapters/osrm-router';
 import { createPhotonGeocoder } from './adapters/photon-geocoder';
 import { createPrometheusMetrics } from './adapters/prometheus-metrics';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createStripeGateway } from './adapters/stripe/stripe-gateway';
 import { createWebPushSender } from './adapters/web-push-sender';
+import { createWorkerCatalogParser } from './adapters/worker-catalog-parser';
 import { createWorkerRouteSolver } from './adapters/worker-route-solver';
 import { getSettings } from './get-settings';
 import { readEnvironment } from './read-environment';
@@ -26,6 +28,8 @@ const metrics = createPrometheusMetrics();
 const ports: Ports = {
   log,
   metrics,
+  catalogParser: createWorkerCatalogParser(new URL('catalog-worker.js', import.meta.url)),
+  imageFetcher: createHttpImageFetcher(),
   routeSolver: createWorkerRouteSolver(new URL('route-worker.js', import.meta.url)),
   clock: { now: () => new Date() },
   mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),

@@ -12,10 +12,12 @@ import { catalogApi } from './catalog/api';
 import { checkoutApi } from './checkout/api';
 import { customersApi } from './customers/api';
 import { dashboardApi } from './dashboard/api';
+import { dataExportsApi } from './data-exports/api';
 import { deliveryApi } from './delivery/api';
 import { dispatchApi } from './dispatch/api';
 import { doorstepApi } from './doorstep/api';
 import { imagesApi } from './images/api';
+import { importsApi } from './imports/api';
 import { monitoringApi } from './monitoring/api';
 import { noticesApi } from './notices/api';
 import { offersApi } from './offers/api';
@@ -51,10 +53,12 @@ export const api = {
   checkout: checkoutApi,
   customers: customersApi,
   dashboard: dashboardApi,
+  dataExports: dataExportsApi,
   delivery: deliveryApi,
   dispatch: dispatchApi,
   doorstep: doorstepApi,
   images: imagesApi,
+  imports: importsApi,
   monitoring: monitoringApi,
   notices: noticesApi,
   offers: offersApi,

@@ -20,6 +20,8 @@ export interface Endpoint {
   /** The body is a multipart form instead of JSON. */
   readonly multipart?: true;
   readonly maxBodyBytes?: number;
+  /** It processes a file, so clients wait as long as for a file transfer. */
+  readonly longRunning?: true;
 }
 
 export function endpoint<const E extends Endpoint>(declaration: E): E {

@@ -1,5 +1,6 @@
 import { createServer as createHttpServer, type RequestListener, type Server as HttpServer } from 'node:http';
 import { createSmtpMailer } from '@grocer/server/adapters/smtp-mailer';
+import { createWorkerCatalogParser } from '@grocer/server/adapters/worker-catalog-parser';
 import { createWorkerRouteSolver } from '@grocer/server/adapters/worker-route-solver';
 import { createServer, type Server } from '@grocer/server/create-server';
 import { requestChargeSync } from '@grocer/server/features/cards/request-sync';
@@ -15,6 +16,7 @@ import { localGeocoder } from './local-geocoder';
 import { createMapStyleRoutes } from './local-map-styles';
 import { type Mailbox, openMailbox } from './mailbox';
 import { type MovableClock, movableClock } from './movable-clock';
+import { offlineImageFetcher } from './offline-image-fetcher';
 
 export interface SiteOptions {
   databaseUrl: string;
@@ -36,6 +38,7 @@ export interface Site {
   close: () => Promise<void>;
 }
 
+const CATALOG_WORKER_URL = new URL('../../server/catalog-worker.ts', import.meta.url);
 const ROUTE_WORKER_URL = new URL('../../server/route-worker.ts', import.meta.url);
 const SERVER_PATHS = /^\/(api\/|dev\/|healthz$)/;
 
@@ -61,6 +64,8 @@ export async function startSite({
     {
       clock,
       geocoder: localGeocoder,
+      catalogParser: createWorkerCatalogParser(CATALOG_WORKER_URL, ['--import', 'tsx']),
+      imageFetcher: offlineImageFetcher,
       routeSolver: createWorkerRouteSolver(ROUTE_WORKER_URL, ['--import', 'tsx']),
       log: createLog('warn'),
       paymentGateway: paymentGateway ?? gateway.port,

@@ -356,6 +356,52 @@ CREATE TABLE "images" (
 	CONSTRAINT "images_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "catalog_imports" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"state" text NOT NULL,
+	"settings" jsonb NOT NULL,
+	"layout" jsonb NOT NULL,
+	"counts" jsonb NOT NULL,
+	"sample_changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"fetch_images" boolean DEFAULT false NOT NULL,
+	"pending_image_count" integer DEFAULT 0 NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "catalog_imports_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "catalog_imports_state" CHECK ("catalog_imports"."state" in ('needs_input', 'ready', 'running', 'done', 'failed'))
+);
+--> statement-breakpoint
+CREATE TABLE "import_batches" (
+	"store_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"batch_index" integer NOT NULL,
+	"rows_json" text NOT NULL,
+	CONSTRAINT "import_batches_store_id_import_id_batch_index_pk" PRIMARY KEY("store_id","import_id","batch_index")
+);
+--> statement-breakpoint
+CREATE TABLE "import_files" (
+	"store_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"gzipped_bytes" "bytea" NOT NULL,
+	CONSTRAINT "import_files_store_id_import_id_pk" PRIMARY KEY("store_id","import_id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_problems" (
+	"store_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"row" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"is_skipped" boolean NOT NULL,
+	"reason" text NOT NULL,
+	"message" text NOT NULL,
+	"cells" jsonb NOT NULL,
+	CONSTRAINT "import_problems_store_id_import_id_row_id_pk" PRIMARY KEY("store_id","import_id","row","id")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"store_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -852,6 +898,10 @@ ALTER TABLE "zones" ADD CONSTRAINT "zones_branch" FOREIGN KEY ("store_id","branc
 ALTER TABLE "proof_photos" ADD CONSTRAINT "proof_photos_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refused_items" ADD CONSTRAINT "refused_items_item" FOREIGN KEY ("store_id","order_id","item_id") REFERENCES "public"."order_items"("store_id","order_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "catalog_imports" ADD CONSTRAINT "catalog_imports_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_batches" ADD CONSTRAINT "import_batches_import" FOREIGN KEY ("store_id","import_id") REFERENCES "public"."catalog_imports"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_files" ADD CONSTRAINT "import_files_import" FOREIGN KEY ("store_id","import_id") REFERENCES "public"."catalog_imports"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_problems" ADD CONSTRAINT "import_problems_import" FOREIGN KEY ("store_id","import_id") REFERENCES "public"."catalog_imports"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_membership" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "discount_code_uses" ADD CONSTRAINT "discount_code_uses_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -922,6 +972,7 @@ CREATE INDEX "proof_photos_by_time" ON "proof_photos" USING btree ("taken_at");-
 CREATE INDEX "refused_items_by_order" ON "refused_items" USING btree ("store_id","order_id");--> statement-breakpoint
 CREATE INDEX "refused_items_pending" ON "refused_items" USING btree ("store_id","branch_id") WHERE "refused_items"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "images_by_expiry" ON "images" USING btree ("expires_at") WHERE "images"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "catalog_imports_by_age" ON "catalog_imports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_id_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_endpoint_index" ON "device_tokens" USING hash ("endpoint");--> statement-breakpoint
 CREATE INDEX "discount_code_uses_by_customer" ON "discount_code_uses" USING btree ("store_id","code_id","customer_id");--> statement-breakpoint

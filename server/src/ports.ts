@@ -4,6 +4,7 @@ import type { DeviceToken } from '@grocer/core/notices/api';
 import type { PushMessage } from '@grocer/core/notices/notice';
 import type { RoutingProblem, RoutingResult } from '@grocer/core/routing/problem';
 import type { Logger } from 'pino';
+import type { ParsedFile, ParseRequest } from './catalog-file/parsed-file';
 import type { PaymentGateway } from './payment-gateway';
 
 export interface Mail {
@@ -58,12 +59,24 @@ export interface Metrics {
   observeRequest: (request: RequestObservation) => void;
 }
 
+export interface CatalogParser {
+  /** Runs `parseCatalogFile` off the request thread. */
+  parse: (request: ParseRequest) => Promise<ParsedFile>;
+}
+
+export interface ImageFetcher {
+  /** Downloads an untrusted `url`, never from a private address. Rejects with a `Refusal` on any failure. */
+  fetch: (url: string) => Promise<Uint8Array>;
+}
+
 /** Everything outside the server and its database. An entry point chooses each one. */
 export interface Ports {
   clock: Clock;
   log: Logger;
   mailer: Mailer;
   routeSolver: RouteSolver;
+  catalogParser: CatalogParser;
+  imageFetcher: ImageFetcher;
   metrics?: Metrics;
   /** Without one, notices are shown only while the app is open. */
   pushSender?: PushSender | undefined;

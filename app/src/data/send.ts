@@ -35,7 +35,8 @@ export async function sendRequest(
 ): Promise<unknown> {
   const { path, ...request } = toHttpRequest(endpoint, args, options);
   const isDownload = endpoint.output === download;
-  const timeoutMs = endpoint.multipart || isDownload ? FILE_TRANSFER_TIMEOUT_MS : TIMEOUT_MS;
+  const timeoutMs =
+    endpoint.multipart || endpoint.longRunning || isDownload ? FILE_TRANSFER_TIMEOUT_MS : TIMEOUT_MS;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
 

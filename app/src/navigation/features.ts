@@ -10,9 +10,11 @@ import { catalog } from '../features/catalog/feature';
 import { checkout } from '../features/checkout/feature';
 import { customers } from '../features/customers/feature';
 import { dashboard } from '../features/dashboard/feature';
+import { dataExports } from '../features/data-exports/feature';
 import { delivery } from '../features/delivery/feature';
 import { dispatch } from '../features/dispatch/feature';
 import { doorstep } from '../features/doorstep/feature';
+import { imports } from '../features/imports/feature';
 import { monitoring } from '../features/monitoring/feature';
 import { notices } from '../features/notices/feature';
 import { offers } from '../features/offers/feature';
@@ -47,9 +49,11 @@ export const features: Feature[] = [
   checkout,
   customers,
   dashboard,
+  dataExports,
   delivery,
   dispatch,
   doorstep,
+  imports,
   monitoring,
   notices,
   offers,

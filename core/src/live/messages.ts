@@ -28,6 +28,7 @@ export type Topic =
   | 'store'
   | 'team'
   | 'catalog'
+  | 'imports'
   | 'pricing'
   | 'delivery'
   | 'payment-methods'

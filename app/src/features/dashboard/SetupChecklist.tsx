@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Apple from 'lucide-react-native/icons/apple';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import FileUp from 'lucide-react-native/icons/file-up';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Store from 'lucide-react-native/icons/store';
@@ -10,6 +11,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
 import { type Go, useGo } from '../../navigation/use-go';
+import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -51,6 +53,14 @@ export function SetupChecklist(): ReactElement | null {
           />
         ))}
       </RowGroup>
+      {!progress.hasProductInStock && (
+        <Button
+          label="Import your products"
+          kind="secondary"
+          icon={FileUp}
+          onPress={() => go.to('Imports')}
+        />
+      )}
     </Section>
   );
 }

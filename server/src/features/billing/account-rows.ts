@@ -114,7 +114,7 @@ function selectLocalDate(column: AnyPgColumn, { timeZone }: AccountPeriod): SQL.
   return sql<string>`(${column} at time zone ${timeZone})::date`.as('local_date');
 }
 
-function isInPeriod(column: AnyPgColumn, { from, to, timeZone }: AccountPeriod): SQL {
+export function isInPeriod(column: AnyPgColumn, { from, to, timeZone }: AccountPeriod): SQL {
   return sql`${column} >= ${from}::date::timestamp at time zone ${timeZone}
     and ${column} < (${to}::date + 1)::timestamp at time zone ${timeZone}`;
 }

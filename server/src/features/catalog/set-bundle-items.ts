@@ -9,7 +9,7 @@ import type { Tx } from '../../db/transact';
 
 export async function setBundleItems(
   tx: Tx,
-  { storeId, id: bundleId }: ProductRow,
+  { storeId, id: bundleId }: Pick<ProductRow, 'storeId' | 'id'>,
   type: ProductType,
   items: ProductQuantity[],
 ): Promise<void> {

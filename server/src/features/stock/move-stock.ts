@@ -21,6 +21,8 @@ export interface Movement extends BranchKey {
   orderId?: string;
   userId: string | null;
   at: Date;
+  /** For products created in this transaction, whose stock no client has yet. */
+  skipLiveEvents?: true;
 }
 
 const { placeholder } = sql;
@@ -75,7 +77,7 @@ export async function moveStock(tx: Tx, movement: Movement): Promise<Map<string,
     deltas: [...deltas.values()],
   });
 
-  for (const { id, delta, stock, stockVersion } of moves) {
+  for (const { id, delta, stock, stockVersion } of movement.skipLiveEvents ? [] : moves) {
     publish(
       tx,
       { storeId, roles: MEMBERS },

@@ -1,10 +1,13 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { useStore } from '../../../data/current-store';
 import { useGo } from '../../../navigation/use-go';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { Stack } from '../../../ui/Stack';
 
 const CLEARED_FILTERS = {
   q: undefined,
@@ -16,6 +19,7 @@ const CLEARED_FILTERS = {
 
 export function NoProducts({ isFiltered }: { isFiltered: boolean }): ReactElement {
   const go = useGo();
+  const { role } = useStore();
   return isFiltered ? (
     <EmptyState
       icon={SearchX}
@@ -31,7 +35,17 @@ export function NoProducts({ isFiltered }: { isFiltered: boolean }): ReactElemen
       title="No products yet"
       detail="What you add here appears in your shop straight away."
       action={
-        <Button label="Add your first product" icon={Plus} writes onPress={() => go.to('NewProduct')} />
+        <Stack gap="sm">
+          <Button label="Add your first product" icon={Plus} writes onPress={() => go.to('NewProduct')} />
+          {role === 'owner' && (
+            <Button
+              label="Import a spreadsheet"
+              kind="secondary"
+              icon={FileUp}
+              onPress={() => go.to('Imports')}
+            />
+          )}
+        </Stack>
       }
     />
   );

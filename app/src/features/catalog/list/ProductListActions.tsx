@@ -1,10 +1,13 @@
 import Boxes from 'lucide-react-native/icons/boxes';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Tags from 'lucide-react-native/icons/tags';
 import { type ReactElement, useState } from 'react';
+import { useStore } from '../../../data/current-store';
 import { useGo } from '../../../navigation/use-go';
 import { Button } from '../../../ui/Button';
 import { RowGroup } from '../../../ui/Card';
@@ -26,9 +29,24 @@ export function ProductListActions({
   onStartSelection,
 }: ProductListActionsProps): ReactElement {
   const go = useGo();
+  const { role } = useStore();
   const lookUpProduct = useProductLookup();
   const [openSheet, setOpenSheet] = useState<'scan' | 'menu'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const ownerMenuItems = [
+    {
+      title: 'Import',
+      subtitle: 'New products, prices or a count from a spreadsheet',
+      icon: FileUp,
+      onPress: () => go.to('Imports'),
+    },
+    {
+      title: 'Export',
+      subtitle: 'Every product, as a spreadsheet',
+      icon: FileDown,
+      onPress: () => go.to('Exports', { branchId }),
+    },
+  ];
   const menuItems = [
     {
       title: 'Change many at once',
@@ -48,6 +66,7 @@ export function ProductListActions({
       icon: Tags,
       onPress: () => go.to('Categories'),
     },
+    ...(role === 'owner' ? ownerMenuItems : []),
   ];
 
   async function openScannedProduct(barcode: string): Promise<void> {

@@ -1,0 +1,32 @@
+import { Refusal } from '@grocer/core/refusal';
+import { Piscina } from 'piscina';
+import type { ParsedFile, ParseRequest } from '../src/catalog-file/parsed-file';
+import type { CatalogParser } from '../src/ports';
+
+/** A `Refusal` is returned as data, because an error loses its class between threads. */
+export type WorkerResult = { file: ParsedFile } | { refusal: Pick<Refusal, 'code' | 'message' | 'field'> };
+
+const PARSE_TIMEOUT_MS = 150_000;
+
+/** Runs `catalog-worker.ts`, or its bundle, at `workerUrl`. The thread exits when idle, which frees its memory. */
+export function createWorkerCatalogParser(workerUrl: URL, execArgv: string[] = []): CatalogParser {
+  const pool = new Piscina<ParseRequest, WorkerResult>({
+    filename: workerUrl.href,
+    execArgv,
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: 10_000,
+    resourceLimits: { maxOldGenerationSizeMb: 1536 },
+  });
+  return {
+    async parse(request) {
+      const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
+      const result = await pool.run(request, { signal }).catch((error: NodeJS.ErrnoException) => {
+        if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+        throw new Refusal('too_large', 'This file has too many cells to read. Split it into smaller files.');
+      });
+      if ('file' in result) return result.file;
+      throw new Refusal(result.refusal.code, result.refusal.message, result.refusal.field);
+    },
+  };
+}

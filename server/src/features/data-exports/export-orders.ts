@@ -1,0 +1,65 @@
+import type { DateRange } from '@grocer/core/date-range';
+import type { Download } from '@grocer/core/endpoint';
+import { moneyFigure } from '@grocer/core/money';
+import { STATUS_LABELS } from '@grocer/core/orders/status';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import type { MemberContext } from '../../context';
+import { type OrderRow, orders } from '../../db/tables/orders';
+import { branches } from '../../db/tables/stores';
+import { isInPeriod } from '../billing/account-rows';
+import { selectLocalTime } from './select-local-time';
+import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
+
+interface ExportedOrder extends OrderRow {
+  placedTime: string;
+  deliveredTime: string;
+  branchName: string;
+}
+
+export async function exportOrders({ db, store }: MemberContext, range: DateRange): Promise<Download> {
+  const { id: storeId, timeZone, currency } = store;
+  return streamCsv<ExportedOrder>({
+    fileName: `orders-${range.from}-to-${range.to}.csv`,
+    columns: [
+      ['Order', ({ number }) => number],
+      ['Placed', ({ placedTime }) => placedTime],
+      ['Status', ({ status }) => STATUS_LABELS[status]],
+      ['Branch', ({ branchName }) => branchName],
+      ['Customer', ({ contactName }) => contactName],
+      ['Phone', ({ phone }) => phone],
+      ['Address', ({ address }) => address],
+      ['Slot date', ({ slotDate }) => slotDate],
+      ['Slot', ({ slotStart, slotEnd }) => `${slotStart}-${slotEnd}`],
+      ['Rider', ({ riderName }) => riderName],
+      ['Delivered', ({ deliveredTime }) => deliveredTime],
+      ['Subtotal', ({ subtotal }) => moneyFigure(subtotal, currency)],
+      ['Fee', ({ fee }) => moneyFigure(fee, currency)],
+      ['Tax', ({ tax }) => moneyFigure(tax, currency)],
+      ['Total', ({ total }) => moneyFigure(total, currency)],
+      ['Refunded', ({ refunded }) => moneyFigure(refunded, currency)],
+      ['Still to pay', ({ due }) => moneyFigure(due, currency)],
+      ['Currency', () => currency],
+      ['Payment method', ({ paymentLabel }) => paymentLabel],
+      ['Reason for cancelling', ({ cancelReason }) => cancelReason],
+    ],
+    readPage: (last) =>
+      db
+        .select({
+          ...getTableColumns(orders),
+          placedTime: selectLocalTime(orders.createdAt, timeZone),
+          deliveredTime: selectLocalTime(orders.deliveredAt, timeZone),
+          branchName: branches.name,
+        })
+        .from(orders)
+        .innerJoin(branches, and(eq(branches.storeId, storeId), eq(branches.id, orders.branchId)))
+        .where(
+          and(
+            eq(orders.storeId, storeId),
+            isInPeriod(orders.createdAt, { ...range, storeId, timeZone }),
+            last && gt(orders.number, last.number),
+          ),
+        )
+        .orderBy(orders.number)
+        .limit(EXPORT_PAGE_SIZE),
+  });
+}
