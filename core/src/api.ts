@@ -24,6 +24,7 @@ import { offersApi } from './offers/api';
 import { ordersApi } from './orders/api';
 import { paymentsApi } from './payments/api';
 import { pickingApi } from './picking/api';
+import { privacyApi } from './privacy/api';
 import { receiptsApi } from './receipts/api';
 import { ridersApi } from './riders/api';
 import { rulesApi } from './rules/api';
@@ -65,6 +66,7 @@ export const api = {
   orders: ordersApi,
   payments: paymentsApi,
   picking: pickingApi,
+  privacy: privacyApi,
   receipts: receiptsApi,
   riders: ridersApi,
   rules: rulesApi,

@@ -10,6 +10,7 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
+import { getSessionOptions } from './session';
 
 interface Fixtures {
   shop: Shop;
@@ -34,13 +35,7 @@ export const test = base.extend<Fixtures, { site: Site }>({
     const devices: BrowserContext[] = [];
     const crashes: Error[] = [];
     await provide(async (person, path = '/', options = {}) => {
-      const session = person && {
-        token: person.token,
-        user: { id: person.id, email: person.email, name: person.name },
-      };
-      const localStorage = session ? [{ name: 'grocer.session', value: JSON.stringify(session) }] : [];
-      const storageState = { cookies: [], origins: [{ origin: site.url, localStorage }] };
-      const device = await browser.newContext({ baseURL: site.url, storageState, ...options });
+      const device = await browser.newContext({ ...getSessionOptions(site, person), ...options });
       devices.push(device);
       const page = await device.newPage();
       page.on('pageerror', (error) => crashes.push(error));

@@ -117,6 +117,7 @@ CREATE TABLE "users" (
 	"password_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -459,6 +460,7 @@ CREATE TABLE "order_events" (
 	"kind" text NOT NULL,
 	"status" text NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
+	"rider_id" uuid,
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	"notified" boolean DEFAULT false NOT NULL,
@@ -560,6 +562,7 @@ CREATE TABLE "orders" (
 	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('new', 'preparing', 'ready', 'out', 'delivered', 'cancelled', 'returned')),
 	CONSTRAINT "orders_destination" CHECK (case "orders"."fulfilment"
         when 'delivery' then num_nulls("orders"."zone_id", "orders"."address", "orders"."lat", "orders"."lng") = 0
+          or "orders"."status" in ('delivered', 'cancelled', 'returned')
         when 'collection' then num_nonnulls("orders"."zone_id", "orders"."address", "orders"."lat", "orders"."lng", "orders"."rider_id") = 0
         else false end),
 	CONSTRAINT "orders_account" CHECK ("orders"."customer_id" is not null or "orders"."payment_kind" in ('cod', 'custom')),
@@ -947,10 +950,12 @@ ALTER TABLE "till_keys" ADD CONSTRAINT "till_keys_branch" FOREIGN KEY ("store_id
 ALTER TABLE "wallet_entries" ADD CONSTRAINT "wallet_entries_wallet" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."wallets"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_member" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "product_rollups_by_amount" ON "product_rollups" USING btree ("store_id","period","date","branch_id","amount");--> statement-breakpoint
+CREATE INDEX "audit_events_by_email" ON "audit_events" USING btree (("event" ->> 'email'));--> statement-breakpoint
 CREATE INDEX "price_changes_by_time" ON "price_changes" USING btree ("store_id","at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_email_index" ON "sign_in_challenges" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "users_to_erase" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_charges_one_per_order" ON "card_charges" USING btree ("store_id","order_id") WHERE "card_charges"."is_current";--> statement-breakpoint
 CREATE INDEX "card_charges_by_account" ON "card_charges" USING btree ("store_id","account_id","id");--> statement-breakpoint
@@ -978,6 +983,7 @@ CREATE INDEX "device_tokens_endpoint_index" ON "device_tokens" USING hash ("endp
 CREATE INDEX "discount_code_uses_by_customer" ON "discount_code_uses" USING btree ("store_id","code_id","customer_id");--> statement-breakpoint
 CREATE INDEX "offers_by_end" ON "offers" USING btree ("store_id","end_date");--> statement-breakpoint
 CREATE INDEX "order_events_unnotified" ON "order_events" USING btree ("id") WHERE not "order_events"."notified";--> statement-breakpoint
+CREATE INDEX "order_events_by_rider" ON "order_events" USING btree ("store_id","rider_id") WHERE "order_events"."rider_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "order_items_substitute" ON "order_items" USING btree ("store_id","order_id","substitute_for_id") WHERE "order_items"."substitute_for_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint

@@ -25,6 +25,7 @@ import { offers } from './features/offers/feature';
 import { orders } from './features/orders/feature';
 import { payments } from './features/payments/feature';
 import { picking } from './features/picking/feature';
+import { privacy } from './features/privacy/feature';
 import { receipts } from './features/receipts/feature';
 import { riders } from './features/riders/feature';
 import { rules } from './features/rules/feature';
@@ -65,6 +66,7 @@ export const features: Feature[] = [
   orders,
   payments,
   picking,
+  privacy,
   receipts,
   riders,
   rules,

@@ -22,6 +22,7 @@ import { orders } from '../features/orders/feature';
 import { paymentMethods } from '../features/payment-methods/feature';
 import { payments } from '../features/payments/feature';
 import { picking } from '../features/picking/feature';
+import { privacy } from '../features/privacy/feature';
 import { purchases } from '../features/purchases/feature';
 import { receipts } from '../features/receipts/feature';
 import { riders } from '../features/riders/feature';
@@ -61,6 +62,7 @@ export const features: Feature[] = [
   paymentMethods,
   payments,
   picking,
+  privacy,
   purchases,
   receipts,
   riders,

@@ -1,8 +1,9 @@
 import { Refusal } from '@grocer/core/refusal';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, like, lt, sql } from 'drizzle-orm';
 import type { Db } from './connect';
 import { prepared } from './prepared';
 import { idempotencyKeys } from './tables/system';
+import { containing } from './text-match';
 
 export interface IdempotentRequest {
   /** Keys are the caller's own, so two callers may use the same one. */
@@ -37,6 +38,18 @@ export async function findAnswer(
     throw new Refusal('key_reused', 'This Idempotency-Key was already used for a different request.');
   }
   return earlier;
+}
+
+/**
+ * Erases the responses that were sent to `userId` or that mention it. Other callers' keys stay used,
+ * so that a retry is refused and not run twice. Scans the table.
+ */
+export async function eraseStoredResponses(db: Db, userId: string): Promise<void> {
+  await db.delete(idempotencyKeys).where(eq(idempotencyKeys.callerId, userId));
+  await db
+    .update(idempotencyKeys)
+    .set({ answer: null, fingerprint: '' })
+    .where(like(sql`${idempotencyKeys.answer}::text`, containing(userId)));
 }
 
 /** Makes a key reusable, for a request that committed but was then undone and refused. */

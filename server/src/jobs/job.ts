@@ -17,4 +17,10 @@ export interface JobQueue {
   enqueue: <Payload extends object>(tx: Tx, job: Queue<Payload>, payload: Payload) => Promise<void>;
   /** Enqueues one job per payload, with a single statement. */
   enqueueBatch: <Payload extends object>(tx: Tx, job: Job<Payload>, payloads: Payload[]) => Promise<void>;
+  /** Deletes the jobs, in any state, whose payload contains `fields`. */
+  deleteMatching: <Payload extends object>(
+    tx: Tx,
+    job: Job<Payload>,
+    fields: Partial<Payload>,
+  ) => Promise<void>;
 }

@@ -61,6 +61,11 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
         { db: fromDrizzle(tx, sql) },
       );
     },
+    async deleteMatching(tx, job, fields) {
+      const db = fromDrizzle(tx, sql);
+      const jobIds = (await boss.findJobs(job.name, { data: fields, db })).map(({ id }) => id);
+      if (jobIds.length > 0) await boss.deleteJob(job.name, jobIds, { db });
+    },
     async work(services, jobs) {
       await Promise.all(jobs.map((job) => startWorker(services, job)));
     },

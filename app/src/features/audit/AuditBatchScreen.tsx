@@ -4,11 +4,11 @@ import { Screen } from '../../ui/Screen';
 import { AuditList } from './AuditList';
 
 /** One user's changes. With `at`, those of one bulk edit, import or stock sheet, product by product. */
-export function AuditBatchScreen({ userId, at }: { userId: string; at?: string }): ReactElement {
+export function AuditBatchScreen({ actorId, at }: { actorId: string; at?: string }): ReactElement {
   const format = useFormat();
   return (
     <Screen title="Changes" subtitle={at && format.moment(at)} scroll={false}>
-      <AuditList filters={{ userId, at }} />
+      <AuditList filters={{ userId: actorId, at }} />
     </Screen>
   );
 }

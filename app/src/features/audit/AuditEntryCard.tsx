@@ -25,7 +25,7 @@ export function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
 
 function getPressHandler(entry: AuditEntry, go: Go): (() => void) | undefined {
   const { category, at, userId, productCount, productId, orderId, walletUserId } = entry;
-  if (productCount > 1) return () => go.to('AuditBatch', { userId, at });
+  if (productCount > 1) return () => go.to('AuditBatch', { actorId: userId, at });
   if (productId) return () => go.to(category === 'stock' ? 'ProductStock' : 'EditProduct', { productId });
   if (orderId) return () => go.to('Order', { orderId });
   if (walletUserId) return () => go.to('MemberWallet', { userId: walletUserId });

@@ -5,7 +5,7 @@ import type { Feature } from '../../navigation/routes';
 declare module '../../navigation/routes' {
   interface ScreenParams {
     AuditLog: undefined;
-    AuditBatch: { userId: string; at?: string };
+    AuditBatch: { actorId: string; at?: string };
   }
 }
 
@@ -27,7 +27,7 @@ export const audit: Feature = {
     {
       name: 'AuditBatch',
       title: 'Changes',
-      path: 'activity/:userId',
+      path: 'activity/:actorId',
       roles: OWNERS,
       load: async () => (await import('./AuditBatchScreen')).AuditBatchScreen,
     },

@@ -41,11 +41,11 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
           title={order.contactName ?? ''}
           subtitle={order.customerId === null ? `${order.phone} · Ordered by phone` : (order.phone ?? '')}
           leading={<IconTile icon={User} />}
-          trailing={order.phone !== null && <CallButton phone={order.phone} iconOnly />}
+          trailing={order.phone ? <CallButton phone={order.phone} iconOnly /> : null}
         />
-        {isDelivery && (
+        {order.address !== null && (
           <ListRow
-            title={order.address ?? ''}
+            title={order.address}
             subtitle={order.doorNote ?? ''}
             leading={<IconTile icon={MapPin} />}
             trailing={

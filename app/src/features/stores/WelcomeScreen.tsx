@@ -53,6 +53,7 @@ export function WelcomeScreen(): ReactElement {
           Want to open a store of your own? Ask whoever runs this service to allow your email address.
         </Text>
       )}
+      <Button label="Your data" kind="plain" onPress={() => go.to('YourData')} />
     </Screen>
   );
 }

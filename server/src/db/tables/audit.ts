@@ -1,5 +1,6 @@
 import type { Money } from '@grocer/core/money';
 import type { Role } from '@grocer/core/team/roles';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, moneyColumn } from '../columns';
 import { stores } from './stores';
@@ -31,7 +32,7 @@ export type AuditEvent =
   /** `description` is a noun phrase, such as `the offer "3 for 2 on yoghurt"`. */
   | { type: 'offer'; action: 'created' | 'changed' | 'ended' | 'deleted'; description: string }
   | { type: 'member_invited'; email: string | null; role: Role }
-  | { type: 'member_joined'; role: Role }
+  | { type: 'member_joined' | 'member_left'; role: Role }
   | { type: 'role_changed'; memberId: string; oldRole: Role; newRole: Role }
   | { type: 'member_removed'; memberId: string }
   | { type: 'customer_blocked' | 'customer_unblocked'; memberId: string }
@@ -50,5 +51,8 @@ export const auditEvents = pgTable(
     userId: uuid().notNull(),
     at: instantColumn().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.storeId, t.at, t.id] })],
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.at, t.id] }),
+    index('audit_events_by_email').on(sql`(${t.event} ->> 'email')`),
+  ],
 );

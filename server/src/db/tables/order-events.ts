@@ -14,6 +14,8 @@ export const orderEvents = pgTable(
     kind: text({ enum: TIMELINE_KINDS }).notNull(),
     status: text({ enum: ORDER_STATUSES }).notNull(),
     note: text().notNull().default(''),
+    /** Set on `assigned` and `unassigned` events, whose `note` is this rider's name. */
+    riderId: uuid(),
     /** Null when the server acted by itself. */
     userId: uuid(),
     at: instantColumn().notNull(),
@@ -25,6 +27,9 @@ export const orderEvents = pgTable(
     index('order_events_unnotified')
       .on(t.id)
       .where(sql`not ${t.notified}`),
+    index('order_events_by_rider')
+      .on(t.storeId, t.riderId)
+      .where(sql`${t.riderId} is not null`),
     foreignKey({
       name: 'order_events_order',
       columns: [t.storeId, t.orderId],

@@ -5,7 +5,7 @@ import type { Surcharge } from '@grocer/core/checkout/surcharge';
 import { FULFILMENTS } from '@grocer/core/orders/fulfilment';
 import { DEFAULT_ITEM_PREFERENCES } from '@grocer/core/orders/item-preferences';
 import type { OrderItem } from '@grocer/core/orders/order';
-import { ORDER_STATUSES } from '@grocer/core/orders/status';
+import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
 import type { WriteOff } from '@grocer/core/picking/pick-stock';
 import { type SQL, sql } from 'drizzle-orm';
@@ -32,6 +32,8 @@ import { slots, zones } from './delivery';
 import { paymentMethods } from './payment-methods';
 import { branches } from './stores';
 import { memberships } from './team';
+
+const CLOSED_STATUSES = ORDER_STATUSES.filter((status) => !isOpen(status));
 
 /** The predicate of the `orders_unsettled` index. A query must repeat it to use that index. */
 export function isUnsettled(t: Record<'status' | 'paymentKind' | 'due' | 'toRepay', AnyPgColumn>): SQL {
@@ -150,10 +152,12 @@ export const orders = pgTable(
       .where(sql`${t.deliveredAt} is not null`),
     index('orders_unsettled').on(t.storeId, t.number).where(isUnsettled(t)),
     check('orders_status', isOneOf(t.status, ORDER_STATUSES)),
+    // A closed delivery loses its address when its customer's account is erased.
     check(
       'orders_destination',
       sql`case ${t.fulfilment}
         when 'delivery' then num_nulls(${t.zoneId}, ${t.address}, ${t.lat}, ${t.lng}) = 0
+          or ${isOneOf(t.status, CLOSED_STATUSES)}
         when 'collection' then num_nonnulls(${t.zoneId}, ${t.address}, ${t.lat}, ${t.lng}, ${t.riderId}) = 0
         else false end`,
     ),

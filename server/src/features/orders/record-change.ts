@@ -46,7 +46,9 @@ export async function changeOrder(
       .where(and(eq(orders.storeId, storeId), eq(orders.id, orderId)))
       .returning(),
   );
-  await addToTimeline(tx, actor, order, change);
+  const isAssignment = change.kind === 'assigned' || change.kind === 'unassigned';
+  const riderId = isAssignment ? (order.riderId ?? before.riderId) : null;
+  await addToTimeline(tx, actor, order, { ...change, riderId });
   await syncStop(tx, before, order);
   await queueRollupChange(tx, before, order);
 
@@ -68,8 +70,8 @@ async function addToTimeline(
   tx: Tx,
   { userId, clock }: Actor,
   { storeId, id: orderId, status }: OrderRow,
-  { kind, note }: Omit<OrderChange, 'set'>,
+  { kind, note, riderId }: Omit<OrderChange, 'set'> & { riderId?: string | null },
 ): Promise<void> {
   if (kind === null) return;
-  await insertEvents(tx, [{ storeId, orderId, kind, status, note, userId, at: clock.now() }]);
+  await insertEvents(tx, [{ storeId, orderId, kind, status, note, riderId, userId, at: clock.now() }]);
 }

@@ -2,6 +2,7 @@ import { Refusal } from '@grocer/core/refusal';
 import type { TeamMember } from '@grocer/core/team/api';
 import type { Role } from '@grocer/core/team/roles';
 import { and, eq } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
 import { memberships } from '../../db/tables/team';
 import type { Tx } from '../../db/transact';
 import { announceChange, disconnect } from '../../live/publish';
@@ -24,14 +25,17 @@ export async function updateMembership(
     .set(changes)
     .where(and(eq(memberships.storeId, storeId), eq(memberships.userId, userId)));
 
-  const ownerCount = await tx.$count(
-    memberships,
-    and(eq(memberships.storeId, storeId), eq(memberships.role, 'owner'), memberships.active),
-  );
-  if (ownerCount === 0)
+  if ((await countOwners(tx, storeId)) === 0)
     throw new Refusal('last_owner', 'A store needs an owner. Make someone else an owner first.');
 
   disconnect(tx, { userId, storeId });
   announceChange(tx, storeId, 'team');
   return member;
+}
+
+export async function countOwners(db: Db, storeId: string): Promise<number> {
+  return db.$count(
+    memberships,
+    and(eq(memberships.storeId, storeId), eq(memberships.role, 'owner'), memberships.active),
+  );
 }

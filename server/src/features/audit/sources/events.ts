@@ -11,6 +11,7 @@ const CATEGORIES_BY_TYPE: Record<AuditEvent['type'], AuditCategory> = {
   offer: 'prices',
   member_invited: 'people',
   member_joined: 'people',
+  member_left: 'people',
   role_changed: 'people',
   member_removed: 'people',
   customer_blocked: 'people',
@@ -63,6 +64,8 @@ function describeEvent(event: AuditEvent, memberName: string | null, { formatMon
       return `invited ${event.email ?? 'someone'} to the team as ${ROLE_LABELS[event.role]}.`;
     case 'member_joined':
       return `joined the team as ${ROLE_LABELS[event.role]}.`;
+    case 'member_left':
+      return `(${ROLE_LABELS[event.role]}) left the team.`;
     case 'role_changed':
       return `changed ${memberName}'s role from ${ROLE_LABELS[event.oldRole]} to ${ROLE_LABELS[event.newRole]}.`;
     case 'member_removed':

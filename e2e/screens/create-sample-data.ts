@@ -1,0 +1,30 @@
+import { api } from '@grocer/core/api';
+import { createOffer, createRule } from '@grocer/dev/fixtures/offers';
+import { creditWallet, enableCard } from '@grocer/dev/fixtures/payments';
+import { HOME } from '@grocer/dev/fixtures/places';
+import { createReadyOrder } from '@grocer/dev/fixtures/runs';
+import type { Shop } from '@grocer/dev/fixtures/shop';
+
+/** Gives `shop` the rows that `fillPath` needs and that most lists show, far faster than loading the demo. */
+export async function createSampleData(shop: Shop): Promise<void> {
+  const { owner, staff, rider, customer } = shop;
+  const category = await owner.call(api.catalog.createCategory, { name: 'Dairy' });
+  const product = await shop.addProduct({ name: 'Butter', categoryId: category.id });
+  await createOffer(shop, [product], { kind: 'percent_off', percent: 10 });
+  await enableCard(shop);
+  await creditWallet(owner, customer, 1000);
+
+  await shop.placeOrder([[product, 1]]);
+  await createReadyOrder(shop);
+  const outOrder = await createReadyOrder(shop);
+  await rider.call(api.orders.advance, { orderId: outOrder.id, status: 'out' });
+  const { id: orderId, total } = await createReadyOrder(shop);
+  await rider.call(api.orders.advance, { orderId, status: 'out' });
+  await rider.call(api.orders.advance, { orderId, status: 'delivered', cashCollected: total });
+  await staff.call(api.cashUp.create, { riderId: rider.id, expected: total, counted: total });
+  await staff.call(api.picking.claim, { orderIds: [(await shop.placeOrder([[product, 2]])).id] });
+
+  await createRule(shop, [], { kind: 'free_delivery' });
+  await customer.call(api.addressBook.setCurrent, HOME);
+  await customer.call(api.cart.update, { items: [{ productId: product.id, qty: 2 }] });
+}

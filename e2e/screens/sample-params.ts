@@ -1,0 +1,58 @@
+import assert from 'node:assert';
+import { api } from '@grocer/core/api';
+import type { Role } from '@grocer/core/team/roles';
+import type { Shop } from '@grocer/dev/fixtures/shop';
+
+export type SampleShop = Pick<Shop, Role | 'store'>;
+type Params = Record<string, string>;
+
+/** One resolver for each path parameter. A resolver may also override a parameter that comes before its own. */
+const RESOLVERS: Record<string, (shop: SampleShop, viewer: string) => Params | Promise<Params>> = {
+  storeId: ({ store }) => ({ storeId: store.id }),
+  userId: ({ customer }) => ({ userId: customer.id }),
+  actorId: ({ owner }) => ({ actorId: owner.id }),
+  riderId: ({ rider }) => ({ riderId: rider.id }),
+  productId: async ({ owner }) => ({ productId: getFirstId(await owner.call(api.catalog.listProducts, {})) }),
+  zoneId: async ({ owner }) => ({ zoneId: getFirstId(await owner.call(api.delivery.listZones, {})) }),
+  ruleId: async ({ owner }) => ({ ruleId: getFirstId(await owner.call(api.rules.list, {})) }),
+  cashUpId: async ({ owner }) => ({ cashUpId: getFirstId(await owner.call(api.cashUp.list, {})) }),
+  chargeId: async ({ customer }) => ({
+    chargeId: (await customer.call(api.cards.createTopUp, { amount: 2000 })).id,
+  }),
+  async orderId({ customer, rider }, viewer) {
+    const orders =
+      viewer === 'rider'
+        ? await rider.call(api.orders.list, { status: 'ready' })
+        : await customer.call(api.orders.list, { status: 'out' });
+    return { orderId: getFirstId(orders) };
+  },
+  async receiptId({ customer }) {
+    const orderId = getFirstId(await customer.call(api.orders.list, { status: 'delivered' }));
+    return { orderId, receiptId: getFirstId(await customer.call(api.receipts.list, { orderId })) };
+  },
+};
+
+export async function fillPath(
+  shop: SampleShop,
+  screen: Record<'name' | 'path' | 'viewer', string>,
+): Promise<string> {
+  const paramPattern = /:(\w+)\??/g;
+  const params: Params = {};
+  for (const [, paramName] of screen.path.matchAll(paramPattern)) {
+    const resolveParams = RESOLVERS[paramName];
+    assert(
+      resolveParams,
+      `${screen.name} needs a resolver for :${paramName} in e2e/screens/sample-params.ts`,
+    );
+    Object.assign(params, await resolveParams(shop, screen.viewer));
+  }
+  return `/${screen.path.replaceAll(paramPattern, (_match, paramName) => params[paramName])}`;
+}
+
+function getFirstId({ items }: { items: { id: string }[] }): string {
+  assert(
+    items[0],
+    'The store has no row for this parameter. Add one to the demo and to create-sample-data.ts',
+  );
+  return items[0].id;
+}
