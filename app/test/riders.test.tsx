@@ -5,7 +5,7 @@ import { openShop } from '@grocer/dev/fixtures/shop';
 import { act, screen, waitFor } from '@testing-library/react-native/pure';
 import { Linking } from 'react-native';
 import { renderApp, site } from './support/render-app';
-import { pressButton } from './support/user-actions';
+import { fillField, pressButton } from './support/user-actions';
 
 async function renderDeliveries() {
   const shop = await openShop(site);
@@ -58,4 +58,17 @@ test.each([
   await renderActiveRun();
   await pressButton(label);
   expect(jest.mocked(Linking).openURL.mock.lastCall).toEqual([expectedUrl]);
+});
+
+test("a delivery is completed with the customer's PIN", async () => {
+  const { shop } = await renderActiveRun();
+  await shop.owner.call(api.stores.update, { deliveryProof: 'pin' });
+  const [order] = (await shop.customer.call(api.orders.list, {})).items;
+  const { pin } = await shop.customer.call(api.doorstep.getProof, { orderId: order.id });
+
+  await pressButton('Delivered');
+  await fillField("Customer's PIN", pin);
+  await pressButton('Mark delivered');
+
+  expect(await screen.findByText('Nothing to deliver')).toBeOnTheScreen();
 });

@@ -10,11 +10,13 @@ import { createCatalog } from './steps/create-catalog';
 import { createClosures } from './steps/create-closures';
 import { createCustomers } from './steps/create-customers';
 import { createPaymentMethods } from './steps/create-payment-methods';
+import { createReturns } from './steps/create-returns';
 import { createShoppingHabits } from './steps/create-shopping-habits';
 import { createSlots } from './steps/create-slots';
 import { createStore } from './steps/create-store';
 import { createTeam } from './steps/create-team';
 import { createZones } from './steps/create-zones';
+import { scheduleCashUps } from './steps/schedule-cash-ups';
 import { scheduleOrders } from './steps/schedule-orders';
 import { scheduleStock } from './steps/schedule-stock';
 import { scheduleUseByDates } from './steps/schedule-use-by-dates';
@@ -57,11 +59,13 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
   scheduleStock(demo, orderPlans);
   scheduleUseByDates(demo);
   scheduleOrders(demo, orderPlans);
+  scheduleCashUps(demo);
   await demo.timeline.replay();
 
   site.clock.set(now.toJSDate());
   await creditWallet(demo.owner, demo.customer, CUSTOMER_WALLET_CREDIT);
   await startShifts(demo);
+  await createReturns(demo);
   await site.server.catchUp();
 }
 

@@ -1,5 +1,5 @@
 import ImagePicker from 'react-native-image-crop-picker';
-import { pickImage } from '../../adapters/phone/pick-image';
+import { pickImage, takePhoto } from '../../adapters/phone/pick-image';
 
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn(), openCamera: jest.fn() }));
@@ -27,4 +27,13 @@ test('a denied camera permission says how to allow it', async () => {
   imagePicker.openCamera.mockRejectedValue({ code: 'E_NO_CAMERA_PERMISSION' });
 
   await expect(pickImage('camera')).rejects.toThrow('Allow access to the camera in Settings');
+});
+
+test('takePhoto opens the camera without a crop step', async () => {
+  imagePicker.openCamera.mockResolvedValue({ path: '/tmp/door.jpg', mime: 'image/jpeg' } as any);
+
+  const { uri } = await takePhoto();
+
+  expect(uri).toBe('file:///tmp/door.jpg');
+  expect(imagePicker.openCamera.mock.lastCall[0]).not.toHaveProperty('cropping');
 });

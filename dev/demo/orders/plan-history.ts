@@ -60,7 +60,7 @@ function planOrder(demo: Demo, placedAt: DateTime): OrderPlan {
           { status: 'out', at: slot.startsAt.minus({ minutes: 5 }) },
           {
             status: 'delivered',
-            at: slot.startsAt.plus({ minutes: random.number.int({ min: 10, max: 80, multipleOf: 7 }) }),
+            at: slot.startsAt.plus({ minutes: random.number.int({ min: 10, max: 126, multipleOf: 7 }) }),
           },
         ],
   };

@@ -46,6 +46,8 @@ export function planToday(demo: Demo): OrderPlan[] {
     planOrder('cancelled', 'next', rider),
     planOrder('out', 'current', movingRider, demo.customer),
     planOrder('out', 'current', movingRider),
+    planOrder('out', 'current', secondBranchRider),
+    planOrder('out', 'current', secondBranchRider),
     planOrder('ready', 'next', rider),
     planOrder('ready', 'next', rider),
     planOrder('ready', 'next', rider),

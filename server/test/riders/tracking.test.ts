@@ -181,3 +181,14 @@ describe("a customer's expected time", () => {
     await expect(shop.getProgress(shop.firstCustomer)).rejects.toMatchObject({ code: 'not_found' });
   });
 });
+
+test('active riders are filtered by the branch whose orders they carry', async () => {
+  const shop = await openShopWithTwoStops();
+  const otherBranch = await shop.owner.call(api.stores.createBranch, { name: 'North', ...SHOP });
+  await shop.startRun();
+  const listRiders = async (branchId) =>
+    (await shop.staff.call(api.tracking.listActiveRiders, { branchId })).items;
+
+  expect(await listRiders(shop.branchId)).toMatchObject([{ riderId: shop.rider.id }]);
+  expect(await listRiders(otherBranch.id)).toEqual([]);
+});
