@@ -1,0 +1,132 @@
+import { newEmail } from '@grocer/dev/fixtures/person';
+import { getPlaceOrderButton } from './support/checkout';
+import { button, field, openTab, sheet, signInByCode, text } from './support/screen';
+import { expect, test } from './support/test';
+
+test('three new users take a new store to a delivered order @tablet', async ({ site, open }) => {
+  test.slow();
+  const riderEmail = newEmail('rider');
+  const [owner, customer, rider] = await Promise.all(
+    [newEmail('owner'), newEmail('customer'), riderEmail].map(async (email) => {
+      const page = await open(null, '/', { timezoneId: 'Europe/London' });
+      await signInByCode(page, site, email);
+      return page;
+    }),
+  );
+
+  await test.step('the owner creates a store', async () => {
+    await button(owner, /^Create store/).click();
+    await field(owner, 'Store name').fill('Corner Grocer');
+    await field(owner, 'Address').fill('1 High');
+    await button(owner, '1 High Street').click();
+    await button(owner, 'Create store').click();
+  });
+
+  await test.step('the owner draws a zone', async () => {
+    await button(owner, /^Draw a delivery zone/).click();
+    await button(owner, /^(Draw|Add) a zone/).click();
+    const canvas = owner.getByRole('group', { name: 'Zone map' }).locator('canvas');
+    const { width, height } = await canvas.boundingBox();
+    for (const [x, y] of [
+      [0.2, 0.3],
+      [0.75, 0.3],
+      [0.5, 0.8],
+    ]) {
+      await canvas.tap({ position: { x: x * width, y: y * height } });
+    }
+    await field(owner, 'Name').fill('Town');
+    await field(owner, 'Delivery fee').fill('3');
+    await button(owner, 'Save zone').click();
+    await expect(text(owner, 'Zone saved')).toBeVisible();
+  });
+
+  await test.step('the owner adds slots', async () => {
+    await owner.goto('/delivery/slots');
+    await button(owner, 'Add a slot').click();
+    await button(owner, 'Save slot').click();
+    await button(owner, 'Copy to other days').click();
+    await owner.getByRole('checkbox', { name: 'Every day' }).click();
+    await button(owner, 'Copy slots').click();
+    await expect(sheet(owner)).toBeHidden();
+  });
+
+  await test.step('the owner invites a rider', async () => {
+    await owner.goto('/settings/team');
+    await button(owner, 'Invite someone').click();
+    await field(owner, 'Email').fill(riderEmail);
+    await owner.getByRole('radio', { name: 'Rider' }).click();
+    await button(owner, 'Send invitation').click();
+    const findLink = () =>
+      site.mailbox.received.find((mail) => mail.to === riderEmail).text.match(/http\S+invitations/)?.[0];
+    await expect.poll(findLink).toBeDefined();
+    await rider.goto(findLink());
+    await button(rider, 'Accept').click();
+  });
+
+  await test.step('the customer joins by store code', async () => {
+    await owner.goto('/share');
+    const storeCode = await text(owner, /^[A-Z\d]{6}$/).innerText();
+    await button(customer, /Shop at a store/).click();
+    await field(customer, 'Store code').fill(storeCode);
+    await button(customer, 'Open the shop').click();
+  });
+
+  await test.step('the owner adds a category and a product', async () => {
+    await owner.goto('/categories');
+    await button(owner, /^Add .*category/)
+      .first()
+      .click();
+    await field(owner, 'Name').fill('Dairy');
+    await button(sheet(owner), 'Save').click();
+    await expect(sheet(owner)).toBeHidden();
+
+    await owner.goto('/products');
+    await button(owner, 'Add product').first().click();
+    await field(owner, 'Name').fill('Whole milk');
+    await field(owner, 'SKU').fill('MILK-1');
+    await field(owner, 'Price').fill('1,20');
+    await field(owner, 'Opening stock').fill('5');
+    await button(owner, /^Category/).click();
+    await button(sheet(owner), /^Dairy/).click();
+    await button(owner, 'Save').click();
+    await expect(button(owner, /Whole milk/)).toContainText('5 in stock');
+  });
+
+  await test.step('the customer orders to a dropped pin', async () => {
+    await button(customer, 'Search the shop').click();
+    await customer.getByRole('searchbox').fill('milk');
+    await customer.getByRole('link', { name: 'Whole milk' }).click();
+    await button(customer, 'Add to cart').click();
+    await button(customer, 'Increase Whole milk').click();
+    await button(customer, /^View cart/).click();
+    await button(customer, /^Check out/).click();
+    await field(customer, 'Address').fill('The Old Forge');
+    await button(customer, 'Drop a pin').click();
+    await sheet(customer).locator('canvas').tap({ force: true });
+    await button(customer, 'Use this spot').click();
+    await customer.getByRole('radio', { name: /^\d\d:\d\d–/ }).click();
+    await field(customer, 'Phone').fill('07700 900123');
+    await customer.getByRole('radio', { name: 'Cash on delivery' }).click();
+    await getPlaceOrderButton(customer).click();
+    await expect(customer.getByRole('heading', { name: 'Order received' })).toBeVisible();
+  });
+
+  await test.step('the owner sees the lower stock, prepares the order and assigns the rider', async () => {
+    await expect(button(owner, /Whole milk/)).toContainText('3 in stock');
+    await openTab(owner, 'Orders');
+    await button(owner, /#1001/).click();
+    await button(owner, 'Accept').last().click();
+    await button(owner, 'Mark ready').last().click();
+    await button(owner, 'Assign rider').last().click();
+    await button(sheet(owner), /^rider/i).click();
+  });
+
+  await test.step('the rider delivers while the customer follows', async () => {
+    await button(rider, 'Start run').click();
+    await expect(customer.getByRole('heading', { name: 'Out for delivery' })).toBeVisible();
+    await button(rider, 'Delivered').click();
+    await field(rider, 'Cash received').fill('5.40');
+    await button(sheet(rider), 'Mark delivered').click();
+    await expect(customer.getByRole('heading', { name: 'Delivered' })).toBeVisible();
+  });
+});
