@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 export const id = z.uuid('Choose one.').toLowerCase();
-export const instant = z.iso.datetime();
+// PostgreSQL has no year zero.
+export const instant = z.iso.datetime().refine((value) => !value.startsWith('0000'), 'Enter a later date.');
 export const calendarDate = z.iso
   .date('Enter a date as YYYY-MM-DD.')
   .regex(/^2/, 'Enter a date from the year 2000 on.');
@@ -22,13 +23,14 @@ export const phoneNumber = z
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const STORABLE = /^[^\0\p{Surrogate}]*$/u;
 
+export const storable = z.refine<string>(
+  (value) => STORABLE.test(value),
+  'This has a character that cannot be saved.',
+);
+
 /** Trimmed text that may be empty. */
 export function text(maxLength: number, ifMissing = 'Enter some text.'): z.ZodString {
-  return z
-    .string(ifMissing)
-    .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((value) => STORABLE.test(value), 'This has a character that cannot be saved.');
+  return z.string(ifMissing).trim().max(maxLength, `Use at most ${maxLength} characters.`).check(storable);
 }
 
 export function requiredText(maxLength: number, ifMissing: string): z.ZodString {

@@ -50,7 +50,7 @@ export function notFound(thing: string): Refusal {
   return new Refusal('not_found', `We couldn't find that ${thing}.`);
 }
 
-const refusalBody = z.object({
+export const refusalBody = z.object({
   error: z.object({
     code: z.enum(Object.keys(REFUSAL_STATUS) as RefusalCode[]),
     message: z.string(),

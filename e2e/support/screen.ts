@@ -13,13 +13,13 @@ export const text = (scope: Scope, words: string | RegExp) =>
 export const sheet = (page: Page) => page.getByRole('dialog').last();
 export const openTab = (page: Page, name: string) => button(page.getByRole('navigation'), name).click();
 
-export async function mailedCode(site: Site, email: string) {
+export async function mailedCode(site: Pick<Site, 'mailbox'>, email: string) {
   const latest = () => site.mailbox.received.find((mail) => mail.to === email && /^\d{6}/.test(mail.subject));
   await expect.poll(latest).toBeDefined();
   return latest().subject.slice(0, 6);
 }
 
-export async function signInByCode(page: Page, site: Site, email: string) {
+export async function signInByCode(page: Page, site: Pick<Site, 'mailbox'>, email: string) {
   await field(page, 'Email').fill(email);
   await button(page, 'Email me a code').click();
   await field(page, 'Code').fill(await mailedCode(site, email));

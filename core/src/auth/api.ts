@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { endpoint, nothing } from '../endpoint';
-import { email, id, requiredText, text } from '../fields';
+import { email, id, requiredText, storable, text } from '../fields';
 import { ROLES } from '../team/roles';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFE_MINUTES = 10;
 
-const password = z.string('Enter a password.').max(128, 'Use at most 128 characters.');
+const password = z.string('Enter a password.').max(128, 'Use at most 128 characters.').check(storable);
 export const newPassword = password.min(8, 'Use at least 8 characters.');
 const code = z
   .string('Enter the code from the email.')

@@ -2,7 +2,8 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { z } from 'zod';
 import type { Point } from '../addresses/point';
 
-const NOT_WGS84 = 'Positions must be longitude and latitude (WGS 84).';
+// A shape can have a million elements, so each check aborts validation at its first failure.
+const NOT_WGS84 = { error: 'Positions must be longitude and latitude (WGS 84).', abort: true };
 const longitude = z.number().min(-180, NOT_WGS84).max(180, NOT_WGS84);
 const latitude = z.number().min(-90, NOT_WGS84).max(90, NOT_WGS84);
 
@@ -11,13 +12,13 @@ const position = z.tuple([longitude, latitude], z.number());
 
 const ring = z
   .array(position)
-  .min(4, 'A zone needs at least three corners.')
-  .refine(
-    (corners) => String(corners[0]) === String(corners.at(-1)),
-    'The outline must end where it starts.',
-  );
+  .min(4, { error: 'A zone needs at least three corners.', abort: true })
+  .refine((corners) => String(corners[0]) === String(corners.at(-1)), {
+    error: 'The outline must end where it starts.',
+    abort: true,
+  });
 
-const rings = z.array(ring).min(1, 'Draw the zone on the map.');
+const rings = z.array(ring).min(1, { error: 'Draw the zone on the map.', abort: true });
 
 export const zoneShape = z.discriminatedUnion(
   'type',

@@ -2,6 +2,7 @@ import type { Access } from '@grocer/core/endpoint';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context } from 'hono';
 import { checkMembership, checkSession, readToken } from '../access/check-access';
+import { limitPublicRequests } from '../access/public-rate-limit';
 import { authenticateTill } from '../access/till-keys';
 import type { MemberContext, PublicContext, Services, TillContext, UserContext } from '../context';
 import { readPathId } from './read-input';
@@ -12,7 +13,10 @@ export async function identifyCaller(
   services: Services,
 ): Promise<PublicContext | TillContext | UserContext | MemberContext> {
   const clientAddress = readClientAddress(c, services.settings.proxyHops);
-  if (access === 'public') return { ...services, clientAddress };
+  if (access === 'public') {
+    await limitPublicRequests(clientAddress);
+    return { ...services, clientAddress };
+  }
 
   const token = c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
   if (access === 'till') {

@@ -9,6 +9,12 @@ export function getMaxBodyBytes(endpoint: Endpoint): number {
   return endpoint.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES;
 }
 
+/** A chunked body, whose length is not declared, counts as the largest that `endpoint` accepts. */
+export function isLargeJsonBody(c: Context, { multipart, maxBodyBytes }: Endpoint): boolean {
+  if (multipart || !maxBodyBytes) return false;
+  return Number(c.req.header('Content-Length') ?? maxBodyBytes) > DEFAULT_MAX_BODY_BYTES;
+}
+
 export function createBodyReader(endpoint: Endpoint): (c: Context) => Promise<unknown> {
   const maxBytes = getMaxBodyBytes(endpoint);
   const refuseBody = (): never => {

@@ -1,6 +1,6 @@
 import { api } from '@grocer/core/api';
 import { caller } from '@grocer/dev/fixtures/person';
-import { vi } from 'vitest';
+import { listMailTo } from '../../support/mail';
 import { site } from '../../support/site';
 import { type Samples, unique } from '../sample';
 
@@ -9,7 +9,7 @@ const newEmail = () => `${unique('visitor')}@shop.example`;
 
 async function proofOf(email: string) {
   const { challengeId } = await call(api.auth.requestCode, { email });
-  const mail = await vi.waitUntil(() => site.mailbox.received.find(({ to }) => to === email), 30_000);
+  const [mail] = await listMailTo(email);
   return { challengeId, code: mail.subject.slice(0, 6) };
 }
 
