@@ -50,7 +50,7 @@ async function applyTransition(
   if (status === 'ready' && transitions.at(-1)?.status !== 'delivered') return pickOrder(staff, order);
   const actor = status === 'out' || status === 'delivered' ? rider : staff;
   const cashCollected = status === 'delivered' && order.paymentKind === 'cod' ? order.total : undefined;
-  return actor.call(api.orders.advance, { orderId, status, cashCollected });
+  return actor.call(api.orders.advance, { orderId, status, cashCollected, ageCheck: 'passed' });
 }
 
 async function refundFirstLine({ staff }: Demo, { id: orderId, items }: Order): Promise<void> {
