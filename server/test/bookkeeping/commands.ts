@@ -17,6 +17,8 @@ export interface Command {
 const percentage = fc.oneof(fc.constant(100), fc.integer({ min: 1, max: 120 }));
 const getShare = (amount, percent) => Math.round((amount * percent) / 100);
 const selectByIndex = (items, index) => items[index % items.length];
+const getPickedQty = ({ qty, sellByWeight }, percent) =>
+  sellByWeight ? getShare(qty * 1000, percent) / 1000 : Math.min(getShare(qty, percent), qty);
 
 /** To cover another action with the bookkeeping invariants, add it here. */
 export const COMMANDS: Record<string, Command> = {
@@ -38,16 +40,45 @@ export const COMMANDS: Record<string, Command> = {
         cashCollected: order.paymentState === 'cod_due' ? getShare(order.due, cashPercent) : undefined,
       }),
   },
-  changeSuppliedQty: {
-    weight: 4,
+  pick: {
+    weight: 6,
     args: { itemIndex: fc.nat(2), percent: fc.integer({ min: 0, max: 130 }) },
-    async run(shop, order, { itemIndex, percent }) {
-      if (getNextStatus(order, shop.store) === null) return;
-      const { productId, qty, sellByWeight } = selectByIndex(order.items, itemIndex);
-      const suppliedQty = sellByWeight
-        ? getShare(qty * 1000, percent) / 1000
-        : Math.min(getShare(qty, percent), qty);
-      await shop.setSuppliedQty(order.id, productId, suppliedQty);
+    run({ staff }, order, { itemIndex, percent }) {
+      const item = selectByIndex(order.items, itemIndex);
+      return staff.call(api.picking.pick, {
+        orderId: order.id,
+        itemId: item.id,
+        qty: getPickedQty(item, percent),
+      });
+    },
+  },
+  undoPick: {
+    weight: 1,
+    args: { itemIndex: fc.nat(2) },
+    run: ({ staff }, order, { itemIndex }) =>
+      staff.call(api.picking.undoPick, {
+        orderId: order.id,
+        itemId: selectByIndex(order.items, itemIndex).id,
+      }),
+  },
+  substitute: {
+    weight: 6,
+    args: { itemIndex: fc.nat(2), foundPercent: fc.nat(60), price: fc.integer({ min: 1, max: 999 }) },
+    async run({ staff, addProduct }, order, { itemIndex, foundPercent, price }) {
+      const item = selectByIndex(order.items, itemIndex);
+      const itemKey = { orderId: order.id, itemId: item.id };
+      await staff.call(api.picking.pick, { ...itemKey, qty: getPickedQty(item, foundPercent) });
+      const product = await addProduct({ price, taxRate: 20 });
+      await staff.call(api.picking.addSubstitute, { ...itemKey, productId: product.id, qty: 2 });
+    },
+  },
+  withdrawSubstitute: {
+    weight: 6,
+    args: { endpointName: fc.constantFrom('declineSubstitute', 'declineSubstitute', 'removeSubstitute') },
+    async run({ staff }, order, { endpointName }) {
+      const substitute = order.items.findLast((item) => item.substituteForId !== null);
+      if (substitute)
+        await staff.call(api.picking[endpointName], { orderId: order.id, substituteId: substitute.id });
     },
   },
   addItems: {
