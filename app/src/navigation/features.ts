@@ -1,5 +1,6 @@
 import { account } from '../features/account/feature';
 import { addressBook } from '../features/address-book/feature';
+import { amendments } from '../features/amendments/feature';
 import { analytics } from '../features/analytics/feature';
 import { audit } from '../features/audit/feature';
 import { billing } from '../features/billing/feature';
@@ -21,6 +22,7 @@ import { offers } from '../features/offers/feature';
 import { orders } from '../features/orders/feature';
 import { paymentMethods } from '../features/payment-methods/feature';
 import { payments } from '../features/payments/feature';
+import { phoneOrders } from '../features/phone-orders/feature';
 import { picking } from '../features/picking/feature';
 import { privacy } from '../features/privacy/feature';
 import { purchases } from '../features/purchases/feature';
@@ -30,6 +32,7 @@ import { rules } from '../features/rules/feature';
 import { search } from '../features/search/feature';
 import { settings } from '../features/settings/feature';
 import { shop } from '../features/shop/feature';
+import { shoppingList } from '../features/shopping-list/feature';
 import { stock } from '../features/stock/feature';
 import { stores } from '../features/stores/feature';
 import { team } from '../features/team/feature';
@@ -40,6 +43,7 @@ import type { Feature } from './routes';
 export const features: Feature[] = [
   account,
   addressBook,
+  amendments,
   analytics,
   audit,
   billing,
@@ -61,6 +65,7 @@ export const features: Feature[] = [
   orders,
   paymentMethods,
   payments,
+  phoneOrders,
   picking,
   privacy,
   purchases,
@@ -70,6 +75,7 @@ export const features: Feature[] = [
   search,
   settings,
   shop,
+  shoppingList,
   stock,
   stores,
   team,

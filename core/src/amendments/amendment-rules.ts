@@ -1,5 +1,6 @@
 import type { Money } from '../money';
 import type { Order, OrderItem } from '../orders/order';
+import { isBillFinal } from '../payments/payment-state';
 import { isStaff, type Role } from '../team/roles';
 
 type PickingProgress = Pick<Order, 'status' | 'pickerId'> & { items: Pick<OrderItem, 'pickedQty'>[] };
@@ -12,6 +13,10 @@ export function isAmendable({ status, pickerId, items }: PickingProgress, role: 
   if (status === 'new') return true;
   const hasPickingStarted = pickerId !== null || items.some((item) => item.pickedQty !== null);
   return status === 'preparing' && isStaff(role) && !hasPickingStarted;
+}
+
+export function canAddItems(order: Order, role: Role): boolean {
+  return isAmendable(order, role) && !isBillFinal(order) && !isHoldTooSmall(order, order.maxTotal);
 }
 
 export function isHoldTooSmall(order: Pick<Order, 'paymentKind' | 'held'>, maxTotal: Money): boolean {

@@ -10,7 +10,7 @@ import { BASE_KINDS } from './kinds';
 import { packSize } from './pack-size';
 
 export const MAX_PRODUCT_IMAGES = 6;
-const MAX_ITEM_QUANTITY = 10_000;
+export const MAX_ITEM_QUANTITY = 10_000;
 
 /** So much of a product: a line of a cart or a part of a bundle. */
 export const productQuantity = z.object({

@@ -1,5 +1,6 @@
 import { api } from '@grocer/core/api';
 import { expect, test } from 'vitest';
+import { listMailTo } from '../support/mail';
 import { openPaymentShop } from '../support/payments';
 import { site } from '../support/site';
 
@@ -19,6 +20,14 @@ test('a moved order frees its slot and fills the new one', async () => {
 
   expect(order).toMatchObject({ slotDate: laterSlot.date, slotStartsAt: laterSlot.startsAt });
   expect(await listFullDates()).toEqual([laterSlot.date]);
+});
+
+test('the customer is mailed when staff move their order', async () => {
+  const { shop, laterSlot, changeSlot } = await openShopWithSlots();
+  const { number } = await changeSlot(await shop.placeOrder('cod'), laterSlot, shop.staff);
+
+  const subjects = (await listMailTo(shop.customer.email)).map((mail) => mail.subject);
+  expect(subjects).toContain(`Order #${number} was updated`);
 });
 
 test('an order keeps its slot when the new one is full', async () => {

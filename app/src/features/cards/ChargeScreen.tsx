@@ -16,7 +16,8 @@ export function ChargeScreen({ chargeId }: { chargeId: string }): ReactElement {
   function leaveScreen(): void {
     const orderId = query.data?.orderId;
     // On a phone the previous screen is still in the stack. On the web this is a new tab, with no history.
-    if (orderId && RETURN_TARGET === 'web') go.instead('Purchase', { orderId });
+    if (orderId && RETURN_TARGET === 'web')
+      go.instead(query.data?.isIncrease ? 'AddItems' : 'Purchase', { orderId });
     else go.back();
   }
 

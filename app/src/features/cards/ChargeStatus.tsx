@@ -23,8 +23,12 @@ export function ChargeStatus({ charge }: { charge: Charge }): ReactElement {
     return (
       <EmptyState
         icon={CircleCheck}
-        title="Payment confirmed"
-        detail="The shop can now start on your order."
+        title={charge.isIncrease ? 'One more step' : 'Payment confirmed'}
+        detail={
+          charge.isIncrease
+            ? 'Your card is approved. Continue to add the items to your order.'
+            : 'The shop can now start on your order.'
+        }
       />
     );
   }

@@ -3,7 +3,6 @@ import { getNetAmount } from '@grocer/core/checkout/discounts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../data/use-format';
-import { useGo } from '../../navigation/use-go';
 import { RowGroup } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -15,13 +14,19 @@ import { CartStepper } from './CartStepper';
 import { ItemPreferencesButton } from './ItemPreferencesButton';
 import { MultibuyProgress } from './MultibuyProgress';
 
-export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
+interface CartLinesProps {
+  cart: PricedCart;
+  /** Without it, the products are not links. */
+  onOpenProduct?: ((productId: string) => void) | undefined;
+}
+
+export function CartLines({ cart, onOpenProduct }: CartLinesProps): ReactElement | null {
   if (cart.lines.length === 0) return null;
   return (
     <RowGroup>
       {cart.lines.map((line) => (
         <View key={line.id} role="group" aria-label={line.name}>
-          <CartLineRow line={line} cart={cart} />
+          <CartLineRow line={line} cart={cart} onOpenProduct={onOpenProduct} />
           <ItemPreferencesButton item={line} />
         </View>
       ))}
@@ -29,33 +34,42 @@ export function CartLines({ cart }: { cart: PricedCart }): ReactElement | null {
   );
 }
 
-function CartLineRow({ line, cart }: { line: PricedCart['lines'][number]; cart: PricedCart }): ReactElement {
-  const go = useGo();
+function CartLineRow({
+  line,
+  cart,
+  onOpenProduct,
+}: CartLinesProps & { line: PricedCart['lines'][number] }): ReactElement {
   const format = useFormat();
   const offerDiscounts = line.discounts.filter((discount) => !discount.isCode);
   const unitPrice = `${format.money(line.currentPrice)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
 
+  const summary = (
+    <>
+      <ProductPicture image={line.images[0]} categoryIcon={line.categoryIcon} width={56} />
+      <Stack fill gap="none">
+        <Text size="small" numberOfLines={2}>
+          {line.name}
+        </Text>
+        <OfferPrice price={getNetAmount(line.amount, offerDiscounts)} regularPrice={line.amount} />
+        {line.qty !== 1 && (
+          <Text size="caption" muted>
+            {unitPrice}
+          </Text>
+        )}
+        {line.multibuy && <MultibuyProgress multibuy={line.multibuy} cart={cart} />}
+      </Stack>
+    </>
+  );
+
   return (
     <Row pad="md">
-      <Touchable
-        role="link"
-        onPress={() => go.to('ShopProduct', { productId: line.id })}
-        style={styles.product}
-      >
-        <ProductPicture image={line.images[0]} categoryIcon={line.categoryIcon} width={56} />
-        <Stack fill gap="none">
-          <Text size="small" numberOfLines={2}>
-            {line.name}
-          </Text>
-          <OfferPrice price={getNetAmount(line.amount, offerDiscounts)} regularPrice={line.amount} />
-          {line.qty !== 1 && (
-            <Text size="caption" muted>
-              {unitPrice}
-            </Text>
-          )}
-          {line.multibuy && <MultibuyProgress multibuy={line.multibuy} cart={cart} />}
-        </Stack>
-      </Touchable>
+      {onOpenProduct ? (
+        <Touchable role="link" onPress={() => onOpenProduct(line.id)} style={styles.product}>
+          {summary}
+        </Touchable>
+      ) : (
+        <View style={styles.product}>{summary}</View>
+      )}
       <CartStepper product={line} variant="line" />
     </Row>
   );

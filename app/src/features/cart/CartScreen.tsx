@@ -1,29 +1,32 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
 import { plural } from '@grocer/core/words';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
-import { ConfirmButton } from '../../ui/Confirm';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
+import { AddToOrderBanner } from './AddToOrderBanner';
 import { useCart } from './cart-store';
 import { CartLines } from './CartLines';
 import { CartProblems } from './CartProblems';
 import { CartTotals } from './CartTotals';
 import { DeliveryProgress } from './DeliveryProgress';
 import { EmptyCart } from './EmptyCart';
+import { EmptyCartButton } from './EmptyCartButton';
 import { RefusalNotices } from './RuleNotices';
 import { SummaryScreen } from './SummaryScreen';
 import { useCurrentDeliveryArea } from './use-delivery-area';
 import { usePricedCart } from './use-priced-cart';
 
 export function CartScreen(): ReactElement {
+  const go = useGo();
+  const isSignedIn = useStore().userId !== null;
   const area = useCurrentDeliveryArea();
   const query = usePricedCart(area);
-  const { items, applyChanges } = useCart((state) => state);
+  const items = useCart((state) => state.items);
   const cart = query.data;
 
   if (!cart || items.length === 0) {
@@ -37,18 +40,7 @@ export function CartScreen(): ReactElement {
     <SummaryScreen
       title="Cart"
       subtitle={plural(items.length, 'item')}
-      actions={
-        <ConfirmButton
-          label="Empty cart"
-          icon={Trash}
-          iconOnly
-          kind="secondary"
-          writes={false}
-          question="Empty your cart?"
-          consequence="Everything in it is removed."
-          onPress={() => applyChanges(items.map((item) => ({ ...item, qty: 0 })))}
-        />
-      }
+      actions={<EmptyCartButton />}
       summary={<CartTotals cart={cart} area={area} />}
       mainAction={
         <>
@@ -59,8 +51,9 @@ export function CartScreen(): ReactElement {
     >
       <Stack>
         <CartProblems problems={cart.problems} />
+        {isSignedIn && <AddToOrderBanner />}
         <DeliveryProgress cart={cart} />
-        <CartLines cart={cart} />
+        <CartLines cart={cart} onOpenProduct={(productId) => go.to('ShopProduct', { productId })} />
       </Stack>
     </SummaryScreen>
   );

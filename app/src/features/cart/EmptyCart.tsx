@@ -4,6 +4,8 @@ import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SurroundingsContext } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { ShoppingListButton } from './ShoppingListButton';
 
 export function EmptyCart(): ReactElement {
   const go = useGo();
@@ -13,7 +15,12 @@ export function EmptyCart(): ReactElement {
       icon={ShoppingCart}
       title="Your cart is empty"
       detail="Whatever you add is kept here until you're ready."
-      action={!secondPane && <Button label="Start shopping" onPress={() => go.toTab('ShopHome')} />}
+      action={
+        <Stack gap="sm">
+          {!secondPane && <Button label="Start shopping" onPress={() => go.toTab('ShopHome')} />}
+          <ShoppingListButton />
+        </Stack>
+      }
     />
   );
 }

@@ -27,8 +27,7 @@ export type CartStore = StoreApi<CartState>;
 
 export const [CartStoreContext, useCartStore] = requiredContext<CartStore>('cart store');
 
-/** The storage key has no user id, so a guest's cart survives sign-in. Sign-out clears the storage. */
-export async function loadCartStore(storage: AsyncStorage, storeId: string): Promise<CartStore> {
+export async function loadCartStore(storage: AsyncStorage, storageKey: string): Promise<CartStore> {
   const cartStore = createStore<CartState>()(
     persist(
       (set) => ({
@@ -43,7 +42,7 @@ export async function loadCartStore(storage: AsyncStorage, storeId: string): Pro
         renewCheckoutKey: () => set({ checkoutKey: nanoid() }),
         setDiscountCode: (discountCode) => set({ discountCode }),
       }),
-      { name: `cart:${storeId}`, storage: createJSONStorage(() => storage), skipHydration: true },
+      { name: storageKey, storage: createJSONStorage(() => storage), skipHydration: true },
     ),
   );
   await cartStore.persist.rehydrate();

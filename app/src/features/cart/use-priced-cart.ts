@@ -13,7 +13,7 @@ import type { DeliveryArea } from './use-delivery-area';
 
 /** The cart at current prices and stock. Offline, it falls back to the product details saved with it. */
 export function usePricedCart(
-  { branchArgs, zoneId, terms }: DeliveryArea,
+  { branchArgs, zoneId, terms }: Pick<DeliveryArea, 'branchArgs' | 'zoneId' | 'terms'>,
   checkoutFacts?: Pick<OrderFacts, 'slot' | 'paymentMethodId'>,
 ): Query<PricedCart> {
   const { billing } = useStore().store;

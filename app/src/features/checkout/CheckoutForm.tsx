@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import type { DefaultValues } from 'react-hook-form';
-import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { SubmitButton } from '../../ui/form/SubmitButton';
 import { TextField } from '../../ui/form/TextField';
 import { type Form, useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { useCartItemCount } from '../cart/cart-store';
-import { CartProblems } from '../cart/CartProblems';
-import { DeliveryProgress } from '../cart/DeliveryProgress';
 import { EmptyCart } from '../cart/EmptyCart';
-import { RefusalNotices } from '../cart/RuleNotices';
 import { SummaryScreen } from '../cart/SummaryScreen';
 import { usePricedCart } from '../cart/use-priced-cart';
 import { PaymentMethodField } from '../payments/PaymentMethodField';
@@ -21,8 +16,8 @@ import { type CheckoutValues, checkoutValues } from './checkout-values';
 import { CheckoutLeaveGuard } from './CheckoutLeaveGuard';
 import { DestinationSection } from './DestinationSection';
 import { OrderReview } from './OrderReview';
+import { PlaceOrderAction } from './PlaceOrderAction';
 import { SavedAddressField } from './SavedAddressField';
-import { SelectionErrorHint } from './SelectionErrorHint';
 import { SlotSection } from './SlotSection';
 import { useCheckoutFacts } from './use-checkout-facts';
 import { useFormDeliveryArea } from './use-form-delivery-area';
@@ -30,7 +25,6 @@ import { usePlaceOrder } from './use-place-order';
 
 export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutValues> }): ReactElement {
   const go = useGo();
-  const format = useFormat();
   const placeOrder = usePlaceOrder();
   const form: Form<CheckoutValues> = useForm({
     schema: checkoutValues,
@@ -51,26 +45,11 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
     );
   }
 
-  const isBelowMinimum = area.hasExactTerms && cart.amountToMinimum > 0;
-  const isRefused = area.refusalMessage !== undefined || cart.refusalMessages.length > 0;
-  const isBlocked = isBelowMinimum || isRefused || cart.problems.length > 0;
   return (
     <SummaryScreen
       title="Checkout"
       summary={<OrderReview cart={cart} area={area} />}
-      mainAction={
-        <>
-          <SelectionErrorHint form={form} />
-          <CartProblems problems={cart.problems} />
-          <RefusalNotices messages={cart.refusalMessages} />
-          {isBelowMinimum && <DeliveryProgress cart={cart} />}
-          <SubmitButton
-            form={form}
-            label={`Place order · ${format.money(cart.total)}`}
-            disabled={isBlocked}
-          />
-        </>
-      }
+      mainAction={<PlaceOrderAction form={form} cart={cart} area={area} />}
     >
       <DestinationSection
         form={form}

@@ -14,6 +14,7 @@ import { OrderChanges } from '../picking/OrderChanges';
 import { PickingSection } from '../picking/PickingSection';
 import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { OrderMap } from '../tracking/OrderMap';
+import { AmendmentActions } from './AmendmentActions';
 import { CancelOrderButton } from './CancelOrderButton';
 import { DeliveryDetails } from './DeliveryDetails';
 import { NextStepButton } from './NextStepButton';
@@ -60,6 +61,7 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <PickingSection order={order} />
       <OrderChanges order={order} />
       <OrderItems order={order} />
+      <AmendmentActions order={order} />
       <PaymentSection order={order}>
         <PaymentActions order={order} />
       </PaymentSection>

@@ -1,6 +1,7 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import Route from 'lucide-react-native/icons/route';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
@@ -42,6 +43,13 @@ export function OrdersScreen({ branchId, date, q, payment, selected }: BoardPara
                 icon={ShoppingBasket}
                 iconOnly
                 onPress={() => go.to('PickingQueue', { branchId })}
+              />
+              <Button
+                label="Take a phone order"
+                kind="secondary"
+                icon={PhoneIncoming}
+                iconOnly
+                onPress={() => go.to('PhoneOrder')}
               />
               <Button label="Dispatch" kind="secondary" icon={Route} onPress={() => go.to('Dispatch')} />
             </>

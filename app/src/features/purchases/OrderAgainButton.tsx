@@ -1,5 +1,6 @@
 import type { Order } from '@grocer/core/orders/order';
 import { getOrderedItems } from '@grocer/core/orders/supply';
+import { sumByProduct } from '@grocer/core/stock/demand';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
@@ -16,12 +17,15 @@ export function OrderAgainButton({
 
   function addItemsToCart(): void {
     const cart = cartStore.getState();
+    const orderedItems = getOrderedItems(order.items);
+    // A product that was added to the order later can have several lines.
+    const orderedQuantities = sumByProduct(orderedItems);
     // The larger quantity wins instead of the sum, so that a second tap changes nothing.
     cart.applyChanges(
-      getOrderedItems(order.items).map(({ productId, name, qty }) => ({
+      orderedItems.map(({ productId, name }) => ({
         productId,
         name,
-        qty: Math.max(qty, getCartQuantity(cart, productId)),
+        qty: Math.max(orderedQuantities.get(productId) ?? 0, getCartQuantity(cart, productId)),
       })),
     );
     go.toTab('Cart');

@@ -17,6 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { DeliveryProof } from '../doorstep/DeliveryProof';
+import { AmendmentActions } from '../orders/AmendmentActions';
 import { CancelOrderButton } from '../orders/CancelOrderButton';
 import { OrderItems } from '../orders/OrderItems';
 import { useOrder } from '../orders/queries';
@@ -28,6 +29,7 @@ import { OrderMap } from '../tracking/OrderMap';
 import { getHeadline } from './headline';
 import { OrderAgainButton } from './OrderAgainButton';
 import { StepBar } from './StepBar';
+import { UnfinishedAdditionBanner } from './UnfinishedAdditionBanner';
 
 export function PurchaseScreen({ orderId }: { orderId: string }): ReactElement {
   const query = useOrder(orderId);
@@ -48,6 +50,8 @@ function PurchaseDetails({ order }: { order: Order }): ReactElement {
       <Stack>
         <PaymentPrompt order={order} />
         <StatusCard order={order} />
+        <UnfinishedAdditionBanner order={order} />
+        <AmendmentActions order={order} />
         {order.failedAttemptReason !== null && (
           <Banner title={order.failedAttemptReason} detail="Contact the shop to arrange another time." />
         )}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchBox } from '../../ui/SearchBox';
+import { ShoppingListButton } from '../cart/ShoppingListButton';
 import { AllCategories } from './CategoriesScreen';
 import { ProductFilterBar } from './ProductFilterBar';
 import { ProductList } from './ProductList';
@@ -23,6 +24,7 @@ export function SearchScreen({ q, sort, offer }: SearchParams): ReactElement {
   return (
     <ShopScreen
       title="Search"
+      actions={<ShoppingListButton />}
       scroll={!q}
       toolbar={
         <SearchBox

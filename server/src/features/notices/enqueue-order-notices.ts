@@ -21,9 +21,11 @@ async function enqueueNextBatch(tx: Tx, { clock, jobs, pushSender }: Services): 
   const events = await claimOrderEvents(tx, BATCH_SIZE);
   const recentEvents = events.filter(({ at }) => isRecentEvent(at, clock.now()));
 
-  const mailRequests = recentEvents
-    .filter(({ kind, status, order }) => kind === 'status' && isMailDue(status, order))
-    .map(({ storeId, orderId, status }) => ({ storeId, orderId, status }));
+  const mailRequests = recentEvents.flatMap(({ storeId, orderId, kind, status, order }) => {
+    if (kind !== 'status' && kind !== 'amended') return [];
+    const topic = kind === 'status' ? status : kind;
+    return isMailDue(topic, order) ? [{ storeId, orderId, topic }] : [];
+  });
   await jobs.enqueueBatch(tx, mailOrderUpdate, mailRequests);
   if (pushSender)
     await jobs.enqueueBatch(

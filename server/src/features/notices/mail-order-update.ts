@@ -1,6 +1,6 @@
 import { getOrderLinkPath } from '@grocer/core/notices/notice';
 import { getRequiredProof } from '@grocer/core/orders/handover';
-import { isAwaitingCollection, isOpen, type OrderStatus } from '@grocer/core/orders/status';
+import { isAwaitingCollection, isOpen } from '@grocer/core/orders/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { prepared } from '../../db/prepared';
 import { users } from '../../db/tables/auth';
@@ -12,7 +12,7 @@ import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { getDeliveryPin } from '../handover/delivery-pin';
 import { listItems } from '../orders/present-order';
 import { branchToShow } from '../stores/branches';
-import { ORDER_MAILS } from './order-mails';
+import { type MailTopic, ORDER_MAILS } from './order-mails';
 
 /** Selects no row for an order that has no account to mail. */
 export const selectOrderRecipient = prepared((db) =>
@@ -24,27 +24,27 @@ export const selectOrderRecipient = prepared((db) =>
     .where(and(eq(orders.storeId, sql.placeholder('storeId')), eq(orders.id, sql.placeholder('orderId')))),
 );
 
-/** A confirmation is due while the order is open; any other mail only while its status is current. */
+/** A confirmation or an amendment is due while the order is open; any other mail only while its status is current. */
 export function isMailDue(
-  eventStatus: OrderStatus,
+  topic: MailTopic,
   order: Pick<OrderRow, 'status' | 'fulfilment' | 'customerId'>,
 ): boolean {
   if (order.customerId === null) return false;
-  if (eventStatus === 'new') return isOpen(order.status);
-  if (eventStatus === 'ready') return isAwaitingCollection(order);
-  return eventStatus in ORDER_MAILS && eventStatus === order.status;
+  if (topic === 'new' || topic === 'amended') return isOpen(order.status);
+  if (topic === 'ready') return isAwaitingCollection(order);
+  return topic in ORDER_MAILS && topic === order.status;
 }
 
 /** Has its own queue, so that a backlog of confirmations does not delay codes or invitations. */
-export const mailOrderUpdate: Job<{ storeId: string; orderId: string; status: OrderStatus }> = {
+export const mailOrderUpdate: Job<{ storeId: string; orderId: string; topic: MailTopic }> = {
   name: 'mail-order-update',
   concurrency: MAIL_CONCURRENCY,
-  async run(services, { storeId, orderId, status }) {
+  async run(services, { storeId, orderId, topic }) {
     const { db, settings } = services;
-    const getContent = ORDER_MAILS[status];
+    const getContent = ORDER_MAILS[topic];
     const [row] = await selectOrderRecipient(db, { storeId, orderId });
     // Checked again, because a retry can run long after the event.
-    if (!row || !getContent || !isMailDue(status, row.order)) return;
+    if (!row || !getContent || !isMailDue(topic, row.order)) return;
 
     const content = getContent({
       ...row,

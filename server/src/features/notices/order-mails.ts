@@ -16,9 +16,12 @@ interface OrderMailData {
   pin: string | null;
 }
 
-/** The mail that a customer gets when an order reaches each status. */
-export const ORDER_MAILS: Partial<Record<OrderStatus, (data: OrderMailData) => MailContent>> = {
+/** The status that an order reached, or a change of its slot or items. */
+export type MailTopic = OrderStatus | 'amended';
+
+export const ORDER_MAILS: Partial<Record<MailTopic, (data: OrderMailData) => MailContent>> = {
   new: getConfirmationContent,
+  amended: getAmendmentContent,
   ready: getReadyToCollectContent,
   out: getDepartureContent,
   cancelled: getCancellationContent,
@@ -34,12 +37,19 @@ function getConfirmationContent(data: OrderMailData): MailContent {
   };
 }
 
-function getReadyToCollectContent(data: OrderMailData): MailContent {
-  const { order, url } = data;
+function getAmendmentContent(data: OrderMailData): MailContent {
   return {
-    subject: `Order #${order.number} is ready to collect`,
+    ...getConfirmationContent(data),
+    subject: `Order #${data.order.number} was updated`,
+    heading: 'Here is your updated order',
+  };
+}
+
+function getReadyToCollectContent(data: OrderMailData): MailContent {
+  return {
+    ...getConfirmationContent(data),
+    subject: `Order #${data.order.number} is ready to collect`,
     heading: 'Your order is ready to collect',
-    blocks: [getDetailsTable(data), { type: 'button', label: 'View your order', url }, getBillTable(data)],
   };
 }
 

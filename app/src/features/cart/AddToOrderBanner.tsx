@@ -1,0 +1,28 @@
+import { canAddItems } from '@grocer/core/amendments/amendment-rules';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../data/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { useOrders } from '../orders/queries';
+
+/** Offers to add the cart to the signed-in customer's latest order that still takes items. */
+export function AddToOrderBanner(): ReactElement | null {
+  const go = useGo();
+  const format = useFormat();
+  const order = useOrders({ mine: 'placed' }).data?.find((purchase) => canAddItems(purchase, 'customer'));
+
+  if (!order) return null;
+  return (
+    <Card pad="none">
+      <ListRow
+        title={`Add these to order #${order.number}`}
+        subtitle={`${format.slot(order)} · No second fee`}
+        leading={<IconTile icon={PackagePlus} tone="blue" />}
+        onPress={() => go.to('AddItems', { orderId: order.id })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { Card, Section } from '../../ui/Card';
+import { TextField } from '../../ui/form/TextField';
+import { type Form, useForm } from '../../ui/form/use-form';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { AddressField } from '../addresses/AddressField';
+import { CartLines } from '../cart/CartLines';
+import { CartTotals } from '../cart/CartTotals';
+import { DraftCart } from '../cart/DraftCart';
+import { EmptyCartButton } from '../cart/EmptyCartButton';
+import { SummaryScreen } from '../cart/SummaryScreen';
+import { usePricedCart } from '../cart/use-priced-cart';
+import { BLANK_CHECKOUT_VALUES, type CheckoutValues, checkoutValues } from '../checkout/checkout-values';
+import { CheckoutLeaveGuard } from '../checkout/CheckoutLeaveGuard';
+import { DestinationSection } from '../checkout/DestinationSection';
+import { PlaceOrderAction } from '../checkout/PlaceOrderAction';
+import { SlotSection } from '../checkout/SlotSection';
+import { useCheckoutFacts } from '../checkout/use-checkout-facts';
+import { useFormDeliveryArea } from '../checkout/use-form-delivery-area';
+import { PaymentMethodField } from '../payments/PaymentMethodField';
+import { QuickEntry } from '../shopping-list/QuickEntry';
+import { usePlacePhoneOrder } from './use-place-phone-order';
+
+export function PhoneOrderScreen(): ReactElement {
+  return (
+    <DraftCart name="phone-order">
+      <PhoneOrderForm />
+    </DraftCart>
+  );
+}
+
+function PhoneOrderForm(): ReactElement {
+  const placePhoneOrder = usePlacePhoneOrder();
+  const form: Form<CheckoutValues> = useForm({
+    schema: checkoutValues,
+    defaults: BLANK_CHECKOUT_VALUES,
+    onSubmit: async (values) => cart && placePhoneOrder(values, cart),
+  });
+  const area = useFormDeliveryArea(form);
+  const [facts, setSlot] = useCheckoutFacts(form);
+  const cartQuery = usePricedCart(area, facts);
+  const cart = cartQuery.data;
+
+  if (!cart) {
+    return (
+      <Screen title="Phone order" width="page">
+        <Loaded query={cartQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <SummaryScreen
+      title="Phone order"
+      actions={<EmptyCartButton />}
+      summary={cart.lines.length > 0 && <CartTotals cart={cart} area={area} />}
+      mainAction={<PlaceOrderAction form={form} cart={cart} area={area} />}
+    >
+      <Section title="Caller">
+        <Card gap="lg">
+          <TextField form={form} name="contactName" label="Name" autoCapitalize="words" autoComplete="off" />
+          <TextField form={form} name="phone" label="Phone" inputMode="tel" autoComplete="off" />
+        </Card>
+      </Section>
+      <DestinationSection
+        form={form}
+        addressField={<AddressField form={form} name="address" label="Address" />}
+        refusalMessage={area.refusalMessage}
+      />
+      <Section title="Items">
+        <CartLines cart={cart} />
+        <QuickEntry branchId={area.branchArgs?.branchId} />
+      </Section>
+      <SlotSection form={form} area={area} onSelect={setSlot} />
+      <PaymentMethodField
+        form={form}
+        name="paymentMethodId"
+        total={cart.total}
+        slotEndsAt={facts.slot?.endsAt}
+        hiddenMethodIds={cart.hiddenPaymentMethodIds}
+        fulfilment={area.fulfilment}
+        hasAccount={false}
+      />
+      <CheckoutLeaveGuard form={form} />
+    </SummaryScreen>
+  );
+}
