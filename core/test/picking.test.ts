@@ -124,7 +124,7 @@ test("a substitute's cap is the largest amount whose taxed total is within the r
   await fc.assert(
     fc.property(fc.nat(100_000), fc.nat(100_000), (maxTotal, rateThousandths) => {
       const taxRate = rateThousandths / 1000;
-      const amount = getAmountWithinTotal(maxTotal, taxRate, settings);
+      const amount = getAmountWithinTotal(maxTotal, { taxRate, discounts: [] }, settings);
       expect(getTotal(amount, taxRate)).toBeLessThanOrEqual(maxTotal);
       expect(getTotal(amount + 1, taxRate)).toBeGreaterThan(maxTotal);
     }),

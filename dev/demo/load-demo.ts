@@ -9,6 +9,7 @@ import { random } from './random';
 import { createCatalog } from './steps/create-catalog';
 import { createClosures } from './steps/create-closures';
 import { createCustomers } from './steps/create-customers';
+import { createOffers } from './steps/create-offers';
 import { createPaymentMethods } from './steps/create-payment-methods';
 import { createReturns } from './steps/create-returns';
 import { createShoppingHabits } from './steps/create-shopping-habits';
@@ -65,6 +66,7 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
   site.clock.set(now.toJSDate());
   await creditWallet(demo.owner, demo.customer, CUSTOMER_WALLET_CREDIT);
   await startShifts(demo);
+  await createOffers(demo);
   await createReturns(demo);
   await site.server.catchUp();
 }

@@ -80,9 +80,7 @@ export function priceOrder<Line extends PriceableLine>(
 ): PricedOrder<Line> {
   const { pricesIncludeTax, feeTaxRate } = settings;
   const lines = priceLines(unpricedLines, settings);
-  const maxLines = lines.map((line) =>
-    applyTax(getNetAmount(line.maxAmount, line.discounts), line.taxRate, settings),
-  );
+  const maxLineTotals = lines.map((line) => getLineTotal(line.maxAmount, line, settings));
   const subtotal = sum(lines.map((line) => line.amount - line.discount));
 
   const deliveryFee = terms && subtotal < (terms.freeAbove ?? Infinity) ? terms.fee : 0;
@@ -101,8 +99,17 @@ export function priceOrder<Line extends PriceableLine>(
     pricesIncludeTax,
     tax: sum([...lines, ...fees].map(({ tax }) => tax)),
     total: sum([...lines, ...fees].map(({ total }) => total)),
-    maxTotal: sum([...maxLines, ...fees].map(({ total }) => total)),
+    maxTotal: sum([...maxLineTotals, ...fees.map(({ total }) => total)]),
   };
+}
+
+/** The most that a line costs at `amount`. It costs less only if it takes over a short line's fixed discount. */
+export function getLineTotal(
+  amount: Money,
+  { discounts, taxRate }: Pick<LinePrice, 'discounts' | 'taxRate'>,
+  settings: PricingSettings,
+): Money {
+  return applyTax(getNetAmount(amount, discounts), taxRate, settings).total;
 }
 
 function priceLines<Line extends PriceableLine>(

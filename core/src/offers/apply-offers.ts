@@ -7,16 +7,22 @@ import type { CodeTerms } from './discount-code';
 import { getMultibuySaving } from './multibuy';
 import { getProductOffers, type OfferableProduct, type OfferIndex, type ProductOffers } from './offer-index';
 
+type OfferableLine = OfferableProduct & { qty: Quantity };
+
 interface DiscountedLine {
   price: Money;
   qty: Quantity;
   discounts: Discount[];
 }
 
-/** Gives each line the discount of its sale price, and then its share of its multibuy's saving. */
-export function applyOffers<Line extends OfferableProduct & { qty: Quantity }>(
+/**
+ * Gives each line the discount of its sale price, and then its share of its multibuy's saving.
+ * `orderedLines` are already on the order. They count towards a multibuy, and `cartLines` get the extra saving.
+ */
+export function applyOffers<Line extends OfferableLine>(
   cartLines: readonly Line[],
   index: OfferIndex,
+  orderedLines: readonly OfferableLine[] = [],
 ): (Line & ProductOffers & DiscountedLine)[] {
   const lines = cartLines.map((line) => {
     const offers = getProductOffers(index, line);
@@ -26,9 +32,14 @@ export function applyOffers<Line extends OfferableProduct & { qty: Quantity }>(
     return { ...line, ...offers, discounts };
   });
 
+  const orderedOfferLines = orderedLines.map((line) => ({ ...line, ...getProductOffers(index, line) }));
   for (const multibuy of new Set(lines.flatMap((line) => line.multibuy ?? []))) {
     const multibuyLines = lines.filter((line) => line.multibuy === multibuy);
-    const saving = getMultibuySaving(multibuy.deal, multibuyLines);
+    const earlierLines = orderedOfferLines.filter((line) => line.multibuy === multibuy);
+    const extraSaving =
+      getMultibuySaving(multibuy.deal, [...earlierLines, ...multibuyLines]) -
+      getMultibuySaving(multibuy.deal, earlierLines);
+    const saving = Math.min(extraSaving, getDiscountedSubtotal(multibuyLines));
     for (const [line, share] of allocateProportionally(saving, multibuyLines, getDiscountedAmount)) {
       line.discounts.push({ name: multibuy.name, numerator: share, denominator: getDiscountedAmount(line) });
     }

@@ -10,7 +10,7 @@ export interface RuleRestrictions {
   refusalMessages: string[];
 }
 
-interface RuleOutcome extends RuleRestrictions {
+export interface RuleOutcome extends RuleRestrictions {
   surcharges: UntaxedSurcharge[];
   isDeliveryFree: boolean;
 }

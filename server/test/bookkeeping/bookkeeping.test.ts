@@ -4,6 +4,7 @@ import { sum } from '@grocer/core/decimal';
 import { parseMoney } from '@grocer/core/money';
 import { PAYMENT_KINDS } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
+import { createCode, createOffer, createRule } from '@grocer/dev/fixtures/offers';
 import { creditWallet, payByCard } from '@grocer/dev/fixtures/payments';
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
@@ -27,6 +28,7 @@ const step = fc.oneof(
 const scenario = fc.record({
   pricesIncludeTax: fc.boolean(),
   isCardPaid: fc.constantFrom(true, true, false),
+  hasOffers: fc.boolean(),
   price: fc.integer({ min: 1, max: 999 }),
   count: fc.integer({ min: 1, max: 3 }),
   grams: fc.integer({ min: 150, max: 2000 }),
@@ -34,19 +36,28 @@ const scenario = fc.record({
 });
 
 /** Returns a shop with one new order for each kind of payment, and an empty wallet. */
-async function openShopWithOrders({ pricesIncludeTax, isCardPaid, price, count, grams }) {
+async function openShopWithOrders({ pricesIncludeTax, isCardPaid, hasOffers, price, count, grams }) {
   const shop = await openPaymentShop({ zone: { fee: 299 } });
   await shop.owner.call(api.billing.updateSettings, { pricesIncludeTax, feeTaxRate: 20 });
   const basket = [
     [await shop.addProduct({ price, taxRate: 8.875 }), count],
     [await shop.addProduct({ price, taxRate: 5, typeId: shop.types.weighed }), grams / 1000],
   ];
-  const orderIds: Record<string, string> = { cod: await shop.placeOrder('cod', basket) };
+  const fields = hasOffers ? await createPromotions(shop, basket[0][0]) : {};
+  const orderIds: Record<string, string> = { cod: await shop.placeOrder('cod', basket, fields) };
   const walletCredit = (await shop.getOrder(orderIds.cod)).total;
   await creditWallet(shop.owner, shop.customer, walletCredit);
-  for (const kind of ['card', 'wallet', 'custom']) orderIds[kind] = await shop.placeOrder(kind, basket);
+  for (const kind of ['card', 'wallet', 'custom'])
+    orderIds[kind] = await shop.placeOrder(kind, basket, fields);
   if (isCardPaid) await payByCard(site, shop.customer, orderIds.card);
   return { shop, orderIds };
+}
+
+/** Adds a multibuy, a code and a fee, and returns the order fields that use the code. */
+async function createPromotions(shop, product) {
+  await createOffer(shop, [product], { kind: 'multibuy_free', qty: 2, paidQty: 1 });
+  await createRule(shop, [], { kind: 'add_fee', name: 'Bags', amount: 37 });
+  return { discountCode: (await createCode(shop, { deal: { kind: 'amount_off', amount: 101 } })).code };
 }
 
 function ignoreRefusal(error: unknown) {

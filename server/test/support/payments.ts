@@ -26,8 +26,8 @@ export async function openPaymentShop(options = {}) {
   const getOrder = (orderId) => owner.call(api.orders.get, { orderId });
 
   /** Returns the id of a new order, by default for 20.00. */
-  async function placeOrder(kind, basket: any = [[product, 2]]) {
-    return (await shop.placeOrder(basket, { paymentMethodId: methods[kind] })).id;
+  async function placeOrder(kind, basket: any = [[product, 2]], fields = {}) {
+    return (await shop.placeOrder(basket, { paymentMethodId: methods[kind], ...fields })).id;
   }
 
   /** On delivery the cash due is collected, unless `cashCollected` is given. */

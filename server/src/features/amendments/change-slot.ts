@@ -3,12 +3,14 @@ import { isWithinHoldLifetime, MAX_CARD_LEAD_DAYS } from '@grocer/core/cards/cha
 import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { Refusal } from '@grocer/core/refusal';
+import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
 import { transact } from '../../db/transact';
 import { formatSlot } from '../delivery/format-slot';
 import { moveSlotBooking } from '../delivery/move-slot-booking';
 import { orderAsSeenBy } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
+import { checkAmendmentRules } from './check-amendment-rules';
 import { lockAmendableOrder } from './lock-amendable-order';
 
 export function changeSlot(
@@ -26,11 +28,24 @@ export function changeSlot(
       throw new Refusal('payment_unavailable', message, 'slotId');
     }
 
+    const amended = { order: { ...order, ...slot }, items };
+    const { minimumAge, addedSurcharges, losesFreeDelivery } = await checkAmendmentRules(
+      tx,
+      ctx.store,
+      { order, items },
+      amended,
+    );
+    // A move never changes the total. Staff may waive the difference, and a customer may not.
+    if ((addedSurcharges.length > 0 || losesFreeDelivery) && !isStaff(ctx.role)) {
+      const message = 'That time costs more than the one you booked. Choose another, or ask the shop.';
+      throw new Refusal('slot_unavailable', message, 'slotId');
+    }
+
     const movedOrder = await changeOrder(tx, ctx, order, {
       kind: 'amended',
       note: `Moved to ${formatSlot(slot)}`,
       // The rider was planned for the previous slot.
-      set: { ...slot, riderId: null, riderName: null },
+      set: { ...slot, minimumAge, riderId: null, riderName: null },
     });
     return orderAsSeenBy(ctx, movedOrder, items);
   });

@@ -1,17 +1,19 @@
 import type { AdditionQuote, amendmentsApi } from '@grocer/core/amendments/api';
 import { MAX_ORDER_LINES } from '@grocer/core/checkout/api';
 import { type LinePrice, priceOrder } from '@grocer/core/checkout/price-order';
-import { mergeSavings } from '@grocer/core/checkout/discounts';
+import { type Discount, mergeSavings } from '@grocer/core/checkout/discounts';
 import type { Input } from '@grocer/core/endpoint';
-import { applyOffers } from '@grocer/core/offers/apply-offers';
+import { applyOffers, getDiscountedSubtotal } from '@grocer/core/offers/apply-offers';
 import { isBillFinal } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
-import type { OrderRow } from '../../db/tables/orders';
+import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
+import { attachCategories } from '../catalog/attach-categories';
 import { checkTotals } from '../checkout/check-totals';
 import { freezeLines, type FrozenLine } from '../checkout/freeze-lines';
 import { loadRunningOffers } from '../offers/load-running-offers';
+import { checkAmendmentRules } from './check-amendment-rules';
 import { lockAmendableOrder } from './lock-amendable-order';
 
 interface PricedAddition {
@@ -19,7 +21,10 @@ interface PricedAddition {
   order: OrderRow;
   addedLines: (FrozenLine & LinePrice)[];
   /** Of the whole order, including `addedLines`. */
-  totals: Pick<OrderRow, 'subtotal' | 'savings' | 'tax' | 'total' | 'maxTotal'>;
+  totals: Pick<
+    OrderRow,
+    'subtotal' | 'savings' | 'fee' | 'surcharges' | 'tax' | 'total' | 'maxTotal' | 'minimumAge'
+  >;
 }
 
 export function quoteAddition(
@@ -29,7 +34,7 @@ export function quoteAddition(
   return transact(ctx, async (tx) => (await priceAddition(tx, ctx, input)).totals);
 }
 
-/** Prices the new items at today's prices and offers. The order's own lines and fees stay as they are. */
+/** Prices the new items at today's prices, offers and rules. The order's own lines and fees stay as they are. */
 export async function priceAddition(
   tx: Tx,
   ctx: MemberContext,
@@ -40,22 +45,55 @@ export async function priceAddition(
   if (savedItems.length + items.length > MAX_ORDER_LINES)
     throw new Refusal('limit_reached', `An order holds at most ${MAX_ORDER_LINES} products.`, 'items');
 
-  const { index: offers } = await loadRunningOffers(tx, ctx);
   const frozenLines = await freezeLines(tx, { storeId: order.storeId, branchId: order.branchId }, items);
-  const settings = { ...ctx.store.billing, pricesIncludeTax: order.pricesIncludeTax };
-  const added = priceOrder(applyOffers(frozenLines, offers), null, settings);
+  const lines = await discountAddedLines(tx, ctx, frozenLines, savedItems);
+  const { minimumAge, addedSurcharges } = await checkAmendmentRules(
+    tx,
+    ctx.store,
+    { order, items: savedItems },
+    {
+      order: { ...order, subtotal: order.subtotal + getDiscountedSubtotal(lines) },
+      items: [...savedItems, ...lines],
+    },
+  );
+
+  const settings = {
+    ...ctx.store.billing,
+    pricesIncludeTax: order.pricesIncludeTax,
+    feeTaxRate: order.feeTaxRate,
+  };
+  const added = priceOrder(lines, { fee: 0, freeAbove: null, surcharges: addedSurcharges }, settings);
   const totals = {
     subtotal: order.subtotal + added.subtotal,
     savings: mergeSavings([...order.savings, ...added.savings]),
+    fee: order.fee + added.fee,
+    surcharges: [...order.surcharges, ...added.surcharges],
     tax: order.tax + added.tax,
     total: order.total + added.total,
     maxTotal: order.maxTotal + added.maxTotal,
+    minimumAge,
   };
   checkTotals(
     { ...totals, amountToCodeMinimum: 0 },
     { currency: ctx.store.currency, minOrder: 0, expectedTotal },
   );
   return { order, addedLines: added.lines, totals };
+}
+
+/** A percentage code also applies to added lines. A fixed amount has already been taken off the order. */
+async function discountAddedLines(
+  tx: Tx,
+  ctx: MemberContext,
+  lines: FrozenLine[],
+  savedItems: OrderItemRow[],
+): Promise<(FrozenLine & { discounts: Discount[] })[]> {
+  const { index } = await loadRunningOffers(tx, ctx);
+  const offerLines = applyOffers(lines, index, await attachCategories(tx, ctx.store.id, savedItems));
+  const percentageCode = savedItems
+    .flatMap((item) => item.discounts)
+    .find(({ isCode, orderAmount }) => isCode && orderAmount === undefined);
+  if (!percentageCode) return offerLines;
+  return offerLines.map((line) => ({ ...line, discounts: [...line.discounts, percentageCode] }));
 }
 
 function checkBillCanGrow(order: OrderRow): void {

@@ -9,7 +9,7 @@ export function checkRestrictions(
   if (hiddenPaymentMethodIds.includes(paymentMethodId)) {
     throw new Refusal(
       'payment_unavailable',
-      "That way to pay isn't available for this order. Choose another.",
+      "That way to pay isn't available for an order like this.",
       'paymentMethodId',
     );
   }

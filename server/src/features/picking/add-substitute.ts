@@ -1,18 +1,10 @@
 import type { Allergen } from '@grocer/core/catalog/allergens';
-import { priceOrder } from '@grocer/core/checkout/price-order';
 import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { findSubstitute, getOrderedItems, getSuppliedDemand } from '@grocer/core/orders/supply';
 import { isBillFinal } from '@grocer/core/payments/payment-state';
 import type { pickingApi } from '@grocer/core/picking/api';
-import { getAmountWithinTotal } from '@grocer/core/picking/substitute-price';
-import {
-  describeNewAllergens,
-  getNewAllergens,
-  getReplacedQty,
-  isDeclined,
-} from '@grocer/core/picking/substitutes';
-import { addQuantities } from '@grocer/core/quantity';
+import { describeNewAllergens, getNewAllergens, isDeclined } from '@grocer/core/picking/substitutes';
 import { notFound, Refusal } from '@grocer/core/refusal';
 import { negateQuantities } from '@grocer/core/stock/demand';
 import type { MemberContext } from '../../context';
@@ -20,15 +12,16 @@ import { one } from '../../db/rows';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { listOrderItems } from '../billing/bill-lines';
-import { priceSuppliedItems } from '../billing/reprice-order';
 import { settleBill } from '../billing/settle-bill';
 import { filterProducts } from '../catalog/filter-products';
 import { freezeLines } from '../checkout/freeze-lines';
 import { getItemById, moveOrderStock } from '../orders/change-items';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
+import { evaluateOrderRules } from '../rules/evaluate-order-rules';
 import { lockStockLevels } from '../stock/lock-stock-levels';
 import { lockOrderForPicking } from './claim-orders';
+import { priceSubstitute } from './price-substitute';
 import { describeShortage, findShortages } from '@grocer/core/stock/shortages';
 
 type SubstituteInput = Input<typeof pickingApi.addSubstitute>;
@@ -47,7 +40,8 @@ export function addSubstitute(ctx: MemberContext, input: SubstituteInput): Promi
     checkSubstitutable(order, item, findSubstitute(items, item.id));
 
     const substitute = await insertSubstitute(tx, ctx, { ...input, order, item });
-    const set = await settleBill(tx, ctx, order, 'Not supplied');
+    const { minimumAge } = await evaluateOrderRules(tx, ctx.store, order, [...items, substitute]);
+    const set = await settleBill(tx, ctx, { ...order, minimumAge }, 'Not supplied');
     await takeSubstituteStock(tx, ctx, order, substitute);
     const note = `${substitute.name} instead of ${item.name}`;
     return presentOrder(tx, ctx, await changeOrder(tx, ctx, order, { kind: 'picking', note, set }));
@@ -67,18 +61,13 @@ function checkSubstitutable(order: OrderRow, item: OrderItemRow, substitute: Ord
 
 async function insertSubstitute(
   tx: Tx,
-  { store }: MemberContext,
+  ctx: MemberContext,
   substitution: Substitution,
 ): Promise<OrderItemRow> {
   const { order, item, productId, qty, replacesAll } = substitution;
   const newAllergens = await checkNewAllergens(tx, substitution);
-  const settings = { ...store.billing, pricesIncludeTax: order.pricesIncludeTax };
-  const frozenLines = await freezeLines(tx, order, [{ productId, qty }]);
-  const line = one(priceOrder(frozenLines, null, settings).lines);
-
-  const fullQty = addQuantities(item.suppliedQty, getReplacedQty(item, { ...line, replacesAll }));
-  const replacedTotal =
-    one(priceSuppliedItems(order, [{ ...item, suppliedQty: fullQty }]).lines).total - item.total;
+  const frozenLine = one(await freezeLines(tx, order, [{ productId, qty }]));
+  const line = await priceSubstitute(tx, ctx, { order, item, line: frozenLine, replacesAll });
   const values = {
     ...line,
     storeId: order.storeId,
@@ -89,7 +78,6 @@ async function insertSubstitute(
     suppliedQty: qty,
     billedQty: qty,
     estimatedTotal: 0,
-    maxAmount: getAmountWithinTotal(replacedTotal, line.taxRate, settings),
   };
   return one(await tx.insert(orderItems).values(values).returning());
 }

@@ -4,11 +4,11 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { prepared } from '../../db/prepared';
-import { orders } from '../../db/tables/orders';
+import { type OrderRow, orders } from '../../db/tables/orders';
 import { memberships } from '../../db/tables/team';
 import type { Tx } from '../../db/transact';
 
-const selectEarlierOrder = prepared((db) =>
+const selectFirstOrder = prepared((db) =>
   db
     .select({ id: orders.id })
     .from(orders)
@@ -19,6 +19,7 @@ const selectEarlierOrder = prepared((db) =>
         ne(orders.status, 'cancelled'),
       ),
     )
+    .orderBy(orders.number)
     .limit(1),
 );
 
@@ -44,6 +45,11 @@ export async function claimFirstOrder(tx: Tx, storeId: string, customerId: strin
   return !(await hasEarlierOrder(tx, storeId, customerId));
 }
 
+export async function isCustomersFirstOrder(db: Db, { storeId, customerId, id }: OrderRow): Promise<boolean> {
+  const [firstOrder] = await selectFirstOrder(db, { storeId, customerId });
+  return firstOrder?.id === id;
+}
+
 async function hasEarlierOrder(db: Db, storeId: string, customerId: string): Promise<boolean> {
-  return (await selectEarlierOrder(db, { storeId, customerId })).length > 0;
+  return (await selectFirstOrder(db, { storeId, customerId })).length > 0;
 }
