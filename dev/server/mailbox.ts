@@ -23,6 +23,8 @@ export interface Mailbox {
   received: ReceivedMail[];
   /** Answers the next `RCPT TO` for `email` with this SMTP error code. */
   failOnce: (email: string, responseCode: number) => void;
+  /** Accepts further mail without parsing or storing it, for load tests. */
+  stopRecording: () => void;
   page: Hono;
   close: () => Promise<void>;
 }
@@ -31,9 +33,12 @@ export interface Mailbox {
 export async function openMailbox(): Promise<Mailbox> {
   const received: ReceivedMail[] = [];
   const pendingFailures = new Map<string, number>();
+  let isRecording = true;
 
   async function storeMail(message: NodeJS.ReadableStream, session: SMTPServerSession): Promise<void> {
-    const mail = await PostalMime.parse(await buffer(message));
+    const source = await buffer(message);
+    if (!isRecording) return;
+    const mail = await PostalMime.parse(source);
     received.unshift({
       connectionId: session.id,
       from: mail.from,
@@ -63,6 +68,7 @@ export async function openMailbox(): Promise<Mailbox> {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     received,
     failOnce: (email, responseCode) => void pendingFailures.set(email, responseCode),
+    stopRecording: () => void (isRecording = false),
     page: new Hono()
       .get('/', (c) => c.html(renderPage(received)))
       .get('/:number', (c) => {

@@ -159,6 +159,7 @@ CREATE TABLE "card_refunds" (
 	"id" uuid NOT NULL,
 	"amount" bigint NOT NULL,
 	"status" text DEFAULT 'requested' NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "card_refunds_store_id_charge_id_id_pk" PRIMARY KEY("store_id","charge_id","id"),
 	CONSTRAINT "card_refunds_status" CHECK ("card_refunds"."status" in ('requested', 'pending', 'succeeded', 'failed')),
 	CONSTRAINT "card_refunds_amount" CHECK ("card_refunds"."amount" > 0)

@@ -31,7 +31,7 @@ export type GatewayAccount = z.output<typeof gatewayAccount>;
 export const gatewayStatus = z.object({
   /** The account that takes new charges. */
   account: gatewayAccount.nullable(),
-  /** The number of unsettled charges on accounts that were disconnected or replaced. */
+  /** The number of pending and held charges on accounts that were disconnected or replaced. */
   previousAccountChargeCount: z.int(),
 });
 export type GatewayStatus = z.output<typeof gatewayStatus>;

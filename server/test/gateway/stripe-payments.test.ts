@@ -1,5 +1,5 @@
 import { api } from '@grocer/core/api';
-import { MINUTE } from '@grocer/core/clock';
+import { DAY, MINUTE } from '@grocer/core/clock';
 import { postSignedEvent, serializeEvent } from '@grocer/dev/stripe/event-sender';
 import { getEpochSeconds } from '@grocer/dev/stripe/objects';
 import { describe, expect, test, vi } from 'vitest';
@@ -106,6 +106,17 @@ describe('webhooks', () => {
     const { orderId, chargeId } = await shop.placeHeldOrder();
     await shop.refundOrder(orderId, 500);
     await stripe.failRefunds(chargeId);
+    await processEvents();
+    expect(await shop.getOrder(orderId)).toMatchObject({ toRepay: 500 });
+  });
+
+  test('a refund failure whose event is lost is found within a day', async () => {
+    const shop = await openStripeShop();
+    const { orderId, chargeId } = await shop.placeHeldOrder();
+    stripe.faults.notificationCount = 0;
+    await shop.refundOrder(orderId, 500);
+    await stripe.failRefunds(chargeId);
+    site.clock.advance(DAY);
     await processEvents();
     expect(await shop.getOrder(orderId)).toMatchObject({ toRepay: 500 });
   });

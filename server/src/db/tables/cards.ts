@@ -116,6 +116,7 @@ export const cardRefunds = pgTable(
     id: idColumn(),
     amount: moneyColumn().notNull(),
     status: text({ enum: CARD_REFUND_STATUSES }).notNull().default('requested'),
+    requestedAt: instantColumn().notNull(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.chargeId, t.id] }),

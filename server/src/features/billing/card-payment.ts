@@ -29,7 +29,7 @@ export async function cancelCardCharge(tx: Tx, actor: Actor, order: OrderRow): P
 export async function refundToCard(tx: Tx, actor: Actor, order: OrderRow, amount: Money): Promise<OrderRow> {
   if (amount === 0) return order;
   const chargeKey = await requestChargeOutcome(tx, actor, order, {});
-  await tx.insert(cardRefunds).values({ ...chargeKey, amount });
+  await tx.insert(cardRefunds).values({ ...chargeKey, amount, requestedAt: actor.clock.now() });
   return recordEntry(tx, actor, order, { kind: 'refunded', amount });
 }
 

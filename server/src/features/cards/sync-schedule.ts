@@ -1,8 +1,11 @@
-import { after, HOUR, MINUTE } from '@grocer/core/clock';
+import { after, DAY, HOUR, MINUTE } from '@grocer/core/clock';
 import type { CardRefundRow, ChargeRow } from '../../db/tables/cards';
 
 export const POLL_INTERVAL_MS = MINUTE;
 const PENDING_REFUND_POLL_INTERVAL_MS = HOUR;
+const SUCCEEDED_REFUND_POLL_INTERVAL_MS = DAY;
+/** How long after it was made a refund can still fail. */
+const REFUND_FAILURE_WINDOW_MS = 30 * DAY;
 const HOLD_EXPIRY_MARGIN_MS = 12 * HOUR;
 
 /** Returns the time at which a hold is captured even if its order is still in the shop. */
@@ -20,9 +23,15 @@ export function getNextSyncTime(charge: ChargeRow, refunds: CardRefundRow[], now
       return charge.cancelRequested || charge.captureAmount > 0 ? nextPoll : getCaptureDeadline(charge);
     case 'captured':
     case 'cancelled':
-      if (refunds.some(({ status }) => status === 'requested')) return nextPoll;
-      return refunds.some(({ status }) => status === 'pending')
-        ? after(now, PENDING_REFUND_POLL_INTERVAL_MS)
-        : null;
+      return getNextRefundPoll(refunds, now);
   }
+}
+
+function getNextRefundPoll(refunds: CardRefundRow[], now: Date): Date | null {
+  if (refunds.some(({ status }) => status === 'requested')) return after(now, POLL_INTERVAL_MS);
+  if (refunds.some(({ status }) => status === 'pending')) return after(now, PENDING_REFUND_POLL_INTERVAL_MS);
+  const canStillFail = refunds.some(
+    ({ status, requestedAt }) => status === 'succeeded' && now < after(requestedAt, REFUND_FAILURE_WINDOW_MS),
+  );
+  return canStillFail ? after(now, SUCCEEDED_REFUND_POLL_INTERVAL_MS) : null;
 }

@@ -1,5 +1,5 @@
 import type { GatewayStatus } from '@grocer/core/cards/account';
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne } from 'drizzle-orm';
 import type { MemberContext } from '../../../context';
 import { cardCharges } from '../../../db/tables/cards';
 import { findConnectedAccount } from './account-rows';
@@ -11,6 +11,7 @@ export async function getGatewayStatus({ db, store }: MemberContext): Promise<Ga
     and(
       eq(cardCharges.storeId, store.id),
       isNotNull(cardCharges.nextSyncAt),
+      inArray(cardCharges.status, ['pending', 'held']),
       account && ne(cardCharges.accountId, account.id),
     ),
   );
