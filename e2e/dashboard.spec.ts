@@ -16,7 +16,7 @@ test('an order and the low stock it causes appear live, and open their lists', a
   await button(page, /^1 new order/).click();
   await expect(button(page, /#1001/)).toBeVisible();
   await openTab(page, 'Dashboard');
-  await button(page, 'Delivered: 0').click();
+  await button(page, '0 Delivered').click();
   await expect(page).toHaveURL(/\/orders\/delivered/);
   await openTab(page, 'Dashboard');
   await button(page, /^1 product low on stock/).click();

@@ -62,7 +62,7 @@ test('the owner adds a slot and copies it to every day', async ({ shop, open }) 
   await page.getByRole('checkbox', { name: 'Every day' }).click();
   await button(page, 'Copy slots').click();
 
-  await page.getByRole('radio', { name: 'Sunday, 2 slots' }).click();
+  await page.getByRole('radio', { name: 'Sun 2 slots' }).click();
   await expect(button(page, /^12:00–13:30/)).toBeVisible();
 });
 

@@ -24,7 +24,7 @@ test('check 1: a new user creates a store, which starts empty @tablet', async ({
   await button(page, 'Create store').click();
 
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
-  await expect(button(page, 'New: 0')).toBeVisible();
+  await expect(button(page, '0 New')).toBeVisible();
   await openTab(page, 'Products');
   await expect(text(page, 'Add your first product').first()).toBeVisible();
   const [{ storeId }] = (await user.call(api.auth.getAccount, {})).memberships;

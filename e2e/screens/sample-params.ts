@@ -19,6 +19,10 @@ const RESOLVERS: Record<string, (shop: SampleShop, viewer: string) => Params | P
   chargeId: async ({ customer }) => ({
     chargeId: (await customer.call(api.cards.createTopUp, { amount: 2000 })).id,
   }),
+  async importId({ owner, store }) {
+    const file = new File(['name,price\nOat milk,1.80\nRye bread,2.40\nHoney,ask'], 'new-products.csv');
+    return { importId: (await owner.call(api.imports.create, { file, branchId: store.branches[0].id })).id };
+  },
   async orderId({ customer, rider }, viewer) {
     const orders =
       viewer === 'rider'

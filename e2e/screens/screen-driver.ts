@@ -4,6 +4,7 @@ import type { ScreenVisit } from './list-visits';
 
 const IDLE_MS = 120;
 const TIMEOUT_MS = 30_000;
+const TRACKED_RESOURCE_TYPES = ['fetch', 'image', 'font'];
 const REDIRECTING_SCREENS = ['OrderLink'];
 
 export interface ScreenDriver {
@@ -19,18 +20,25 @@ export function createScreenDriver(page: Page): ScreenDriver {
     pendingRequests.delete(request);
     lastActivityAt = Date.now();
   };
-  page.on('request', (request) => pendingRequests.add(request));
+  page.on('request', (request) => {
+    // The page is never told that a worker's script has finished. A screen's own script shows a skeleton.
+    if (TRACKED_RESOURCE_TYPES.includes(request.resourceType())) pendingRequests.add(request);
+  });
   page.on('requestfinished', finishRequest).on('requestfailed', finishRequest);
+
+  /** Returns what the page is still waiting for, or null once it is idle. */
+  async function getPendingWork(): Promise<string | null> {
+    const [request] = pendingRequests;
+    if (request) return request.url();
+    if (Date.now() - lastActivityAt < IDLE_MS) return 'recent network activity';
+    if ((await page.getByRole('heading').count()) === 0) return 'a heading';
+    const skeletonCount = await page.getByRole('progressbar', { name: 'Loading', exact: true }).count();
+    return skeletonCount > 0 ? 'a skeleton' : null;
+  }
 
   async function waitUntilLoaded(): Promise<void> {
     lastActivityAt = Date.now();
-    const isNetworkIdle = (): boolean => pendingRequests.size === 0 && Date.now() - lastActivityAt > IDLE_MS;
-    await page.getByRole('heading').first().waitFor();
-    await expect.poll(isNetworkIdle, { intervals: [30], timeout: TIMEOUT_MS }).toBe(true);
-    await page
-      .getByRole('progressbar', { name: 'Loading', exact: true })
-      .first()
-      .waitFor({ state: 'detached' });
+    await expect.poll(getPendingWork, { intervals: [30], timeout: TIMEOUT_MS }).toBeNull();
   }
 
   async function openScreen({ name, path }: ScreenVisit): Promise<void> {

@@ -35,21 +35,23 @@ export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElemen
         .map((tab) => {
           const color = tab === active ? theme.accent : theme.muted;
           return (
-            <Touchable
-              key={tab.name}
-              aria-label={tab.title}
-              aria-current={tab === active ? 'page' : undefined}
-              onPress={() => onOpen(tab.name)}
-              style={[styles.tab, layout === 'bar' && styles.share]}
-            >
-              <View style={[styles.pill, tab === active && styles.activePill]}>
-                <tab.icon size={22} color={color} />
-                {tab.useBadge && <Count useBadge={tab.useBadge} />}
-              </View>
-              <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {tab.title}
-              </Text>
-            </Touchable>
+            <View key={tab.name} style={layout === 'bar' && styles.share}>
+              <Touchable
+                aria-label={tab.title}
+                aria-current={tab === active ? 'page' : undefined}
+                onPress={() => onOpen(tab.name)}
+                style={styles.tab}
+              >
+                <View style={[styles.pill, tab === active && styles.activePill]}>
+                  <tab.icon size={22} color={color} />
+                </View>
+                <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                  {tab.title}
+                </Text>
+              </Touchable>
+              {/* Outside the button, whose label would hide the count from screen readers. */}
+              {tab.useBadge && <Count useBadge={tab.useBadge} />}
+            </View>
           );
         })}
     </View>
@@ -85,8 +87,10 @@ const useStyles = themedStyles((theme) => ({
   activePill: { backgroundColor: theme.accentTint },
   count: {
     position: 'absolute',
-    top: -space.xs,
-    start: space.xxl,
+    top: space.xs,
+    start: '50%',
+    marginStart: space.xs,
+    pointerEvents: 'none',
     minWidth: 20,
     paddingHorizontal: space.xs,
     borderRadius: radius.control,

@@ -20,7 +20,6 @@ export function Toggle({ label, hint, value, onChange, disabled }: ToggleProps):
   return (
     <Touchable
       role="switch"
-      aria-label={label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -32,7 +32,6 @@ export function StatusTiles({ overview: { todayByStatus, date }, branchId }: Ove
           return (
             <Touchable
               key={status}
-              aria-label={`${STATUS_LABELS[status]}: ${orderCount}`}
               style={styles.tile}
               onPress={() => go.toTab('Orders', { screen: status, date, branchId })}
             >

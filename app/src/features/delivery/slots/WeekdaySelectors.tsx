@@ -31,7 +31,7 @@ export function WeekdayStrip({ slots, value, onChange }: WeekdaySelectorProps): 
             key={weekday}
             role="radio"
             aria-checked={isSelected}
-            aria-label={`${formatWeekday(weekday)}, ${plural(slotCount, 'slot')}`}
+
             onPress={() => onChange(weekday)}
             style={[styles.day, isSelected && styles.selectedDay]}
           >
