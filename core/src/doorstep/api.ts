@@ -15,7 +15,7 @@ const goodsOutcome = z.enum(['restocked', 'wasted']);
 export type GoodsOutcome = z.output<typeof goodsOutcome>;
 
 const proof = z.object({
-  /** Sent only to the order's customer, while the order is open and needs a PIN. */
+  /** Sent only to the order's customer, while a delivery that needs a PIN is due. */
   pin: z.string().nullable(),
   photoTakenAt: instant.nullable(),
 });

@@ -5,6 +5,7 @@ import { creditWallet, payByCard } from '@grocer/dev/fixtures/payments';
 import * as fc from 'fast-check';
 import { advanceClock } from '../support/payments';
 import { site } from '../support/site';
+import { DOORSTEP_COMMANDS } from './doorstep-commands';
 
 export interface Command {
   /** The relative frequency of the command. */
@@ -127,4 +128,5 @@ export const COMMANDS: Record<string, Command> = {
     run: async (shop, order, { failure }) => site.gateway[failure](await shop.getChargeId(order.id)),
   },
   advanceClock: { weight: 1, run: () => advanceClock(8 * MINUTE) },
+  ...DOORSTEP_COMMANDS,
 };

@@ -43,6 +43,7 @@ export function RefuseItemsSheet({ order, onClose }: { order: Order; onClose: ()
       submit={{ label: 'Take off the bill', large: true }}
       onClose={onClose}
     >
+      <ReasonField form={form} name="reason" presets={REASONS} />
       <Field label="Items to take back" error={error}>
         <Stack gap="sm">
           {suppliedItems.map((item) => (
@@ -61,7 +62,6 @@ export function RefuseItemsSheet({ order, onClose }: { order: Order; onClose: ()
           ))}
         </Stack>
       </Field>
-      <ReasonField form={form} name="reason" presets={REASONS} />
     </FormSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Fulfilment } from '@grocer/core/orders/fulfilment';
-import { getNextStatus, type OrderProgress, type OrderStatus } from '@grocer/core/orders/status';
+import type { Order } from '@grocer/core/orders/order';
+import { getNextStatus, type OrderStatus } from '@grocer/core/orders/status';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/current-store';
@@ -34,11 +35,14 @@ const STEPS: Record<Fulfilment, Step[]> = {
 };
 
 interface StepBarProps {
-  order: OrderProgress;
+  order: Order;
   showLabels?: boolean;
 }
 
-export function StepBar({ order: { status, fulfilment }, showLabels }: StepBarProps): ReactElement | null {
+export function StepBar({
+  order: { status, fulfilment, failedAttemptReason },
+  showLabels,
+}: StepBarProps): ReactElement | null {
   const theme = useTheme();
   const statusAfterPreparing = getNextStatus({ status: 'preparing', fulfilment }, useStore().store);
   const hasReadyStep = statusAfterPreparing === 'ready' || status === 'ready';
@@ -46,7 +50,7 @@ export function StepBar({ order: { status, fulfilment }, showLabels }: StepBarPr
   const currentIndex = steps.findIndex((step) => step.status === status);
   const { ink } = theme.tones[STATUS_LOOKS[status].tone];
 
-  if (currentIndex === -1) return null;
+  if (currentIndex === -1 || failedAttemptReason !== null) return null;
   return (
     <Row
       accessible

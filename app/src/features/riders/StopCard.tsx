@@ -28,6 +28,7 @@ export function StopCard({
   const styles = useStyles();
   const noteColor = useTheme().tones.blue.ink;
   const { lat, lng, phone, doorNote } = order;
+  const itemCount = order.items.filter(({ suppliedQty }) => suppliedQty > 0).length;
 
   return (
     <Card role="region" aria-label={title}>
@@ -41,7 +42,7 @@ export function StopCard({
         <Text size="display">{order.address}</Text>
         <Text bold>{order.contactName}</Text>
         <Text muted>
-          {format.slot(order)} · {plural(order.items.length, 'item')}
+          {format.slot(order)} · {plural(itemCount, 'item')}
         </Text>
         <Row wrap gap="xs">
           <PickingBadge order={order} />

@@ -17,8 +17,9 @@ export async function getProof(
   { orderId }: Input<typeof doorstepApi.getProof>,
 ): Promise<Proof> {
   const order = await findOrder(ctx, orderId);
+  const isDeliveryDue = isOpen(order.status) && order.failedAttemptReason === null;
   const isPinVisible =
-    order.customerId === ctx.userId && isOpen(order.status) && getRequiredProof(order, ctx.store) === 'pin';
+    order.customerId === ctx.userId && isDeliveryDue && getRequiredProof(order, ctx.store) === 'pin';
   const photoTime = isPhotoVisible(ctx, order) ? await findPhotoTime(ctx.db, order) : undefined;
   return {
     pin: isPinVisible ? getDeliveryPin(ctx.settings.secret, order.id) : null,
