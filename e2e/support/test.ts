@@ -43,7 +43,8 @@ export const test = base.extend<Fixtures, { site: Site }>({
       return page;
     });
     await Promise.all(devices.map((device) => device.close()));
-    site.clock.set(new Date());
+    // The production build has no movable clock.
+    site.clock?.set(new Date());
     expect(crashes).toEqual([]);
   },
 });
