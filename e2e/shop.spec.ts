@@ -1,7 +1,7 @@
 import { api } from '@grocer/core/api';
 import { newEmail, signIn } from '@grocer/dev/fixtures/person';
 import { openShop } from '@grocer/dev/fixtures/shop';
-import { fillCheckoutForm, getPlaceOrderButton, getSlotOption } from './support/checkout';
+import { enterAddress, fillCheckoutForm, getPlaceOrderButton, getSlotOption } from './support/checkout';
 import { button, openTab, signInByCode, text } from './support/screen';
 import { expect, test } from './support/test';
 
@@ -40,6 +40,41 @@ test('a guest fills a cart from the shop link and signs in at checkout', async (
   const customer = (await signIn(site, email)).at(shop.store.id);
   const { items: orders } = await customer.call(api.orders.list, {});
   expect(orders).toMatchObject([{ total: 420, items: [{ name: 'Whole milk', qty: 1 }] }]);
+});
+
+test("a product's address opens for a guest, who can check delivery before signing in", async ({
+  site,
+  shop,
+  open,
+}) => {
+  const product = await shop.addProduct();
+  const memberPage = await open(shop.customer, `/shop/products/${product.id}`);
+  await expect(memberPage).toHaveURL(/store=/);
+
+  const page = await open(null, memberPage.url());
+  await button(page, 'Add to cart').click();
+  await button(page, 'Back').click();
+  await button(page, /Add your address$/).click();
+  await enterAddress(page);
+  await button(page, 'Check this address').click();
+  await expect(button(page, '£3.00 delivery to: 12 Orchard Road')).toBeVisible();
+
+  await button(page, /^View cart/).click();
+  await button(page, /^Check out/).click();
+  await signInByCode(page, site, newEmail());
+  await expect(page.getByRole('region', { name: 'Deliver to' })).toContainText('12 Orchard Road');
+});
+
+test("the heart on a product's page saves it as a favourite", async ({ shop, open }) => {
+  const product = await shop.addProduct();
+  const page = await open(shop.customer, `/shop/products/${product.id}`);
+  await button(page, 'Add to favourites').click();
+  await expect
+    .poll(() => shop.customer.call(api.shop.listFavourites, {}))
+    .toEqual({ productIds: [product.id] });
+
+  await page.reload();
+  await expect(button(page, 'Remove from favourites')).toBeVisible();
 });
 
 test("a shop link takes another store's owner into the shop as a customer", async ({ site, shop, open }) => {

@@ -8,6 +8,7 @@ import { planToday } from './orders/plan-today';
 import { random } from './random';
 import { createCatalog } from './steps/create-catalog';
 import { createClosures } from './steps/create-closures';
+import { createCollections } from './steps/create-collections';
 import { createCustomers } from './steps/create-customers';
 import { createOffers } from './steps/create-offers';
 import { createPaymentMethods } from './steps/create-payment-methods';
@@ -68,6 +69,7 @@ async function runSteps(site: Site, now: DateTime): Promise<void> {
   await startShifts(demo);
   await createOffers(demo);
   await createReturns(demo);
+  await createCollections(demo);
   await site.server.catchUp();
 }
 

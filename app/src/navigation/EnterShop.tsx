@@ -1,4 +1,4 @@
-import type { Store } from '@grocer/core/stores/api';
+import type { PublicStore } from '@grocer/core/shop/public-store';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useAccount } from '../data/current-store';
 import { useJoinStore } from '../features/stores/queries';
@@ -13,7 +13,7 @@ import type { StartScreen } from './initial-state';
 import { useShopVisit } from './shop-visit';
 
 interface EnterShopProps {
-  store: Store;
+  store: PublicStore;
   onEnter: (storeId: string, startScreen: StartScreen) => Promise<void>;
 }
 

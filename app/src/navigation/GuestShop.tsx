@@ -1,4 +1,4 @@
-import type { Store } from '@grocer/core/stores/api';
+import type { PublicStore } from '@grocer/core/shop/public-store';
 import { type ReactElement, useEffect } from 'react';
 import { AppState } from 'react-native';
 import { StoreIdContext } from '../data/current-store';
@@ -7,7 +7,7 @@ import { StoreProvider } from './InStore';
 import { Navigator } from './Navigator';
 import { useShopVisit } from './shop-visit';
 
-export function GuestShop({ store }: { store: Store }): ReactElement {
+export function GuestShop({ store }: { store: PublicStore }): ReactElement {
   const { linkedScreen } = useShopVisit();
 
   // A guest has no socket, so queries refetch when the app returns to the foreground instead.

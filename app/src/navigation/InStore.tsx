@@ -1,6 +1,6 @@
 import { storesApi } from '@grocer/core/stores/api';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { type CurrentStore, StoreContext } from '../data/current-store';
+import { type CurrentStore, MemberStoreContext, StoreContext } from '../data/current-store';
 import { FormatContext, useFormatFor } from '../data/use-format';
 import { useQuery } from '../data/use-query';
 import { CartPricingProvider } from '../features/cart/CartPricingProvider';
@@ -14,7 +14,12 @@ type StoreProps = CurrentStore & { children: ReactNode };
 /** Loads the store, and gives everything beneath it the store's colour, currency and clock. */
 export function InStore(props: Omit<StoreProps, 'store'>): ReactElement {
   const query = useQuery(storesApi.get, {}, { refetchOn: ['store'] });
-  return query.data ? <StoreProvider {...props} store={query.data} /> : <Opening query={query} />;
+  if (!query.data) return <Opening query={query} />;
+  return (
+    <MemberStoreContext value={query.data}>
+      <StoreProvider {...props} store={query.data} />
+    </MemberStoreContext>
+  );
 }
 
 export function StoreProvider({ store, role, userId, children }: StoreProps): ReactElement {

@@ -1,6 +1,6 @@
 import { Refusal } from '@grocer/core/refusal';
 import { shopApi } from '@grocer/core/shop/api';
-import type { Store } from '@grocer/core/stores/api';
+import type { PublicStore } from '@grocer/core/shop/public-store';
 import StoreIcon from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { useQuery } from '../data/use-query';
@@ -13,7 +13,7 @@ import { useShopVisit } from './shop-visit';
 
 interface LinkedStoreProps {
   storeCode: string;
-  children: (store: Store) => ReactElement;
+  children: (store: PublicStore) => ReactElement;
 }
 
 /** Loads the store that a shop link names. If that fails, the visit can be ended to reach the rest of the app. */

@@ -5,8 +5,9 @@ import { MAX_ORDER_LINES } from '../checkout/api';
 import { download, endpoint, nothing } from '../endpoint';
 import { calendarDate, id, timeOfDay } from '../fields';
 import { pageOf } from '../page';
-import { store, storesApi } from '../stores/api';
+import { storesApi } from '../stores/api';
 import { MEMBERS, STAFF } from '../team/roles';
+import { publicStore } from './public-store';
 import { shopProduct } from './shop-product';
 
 const MAX_LOOKUP_IDS = MAX_ORDER_LINES;
@@ -36,7 +37,7 @@ export const shopApi = {
     path: '/shop',
     access: 'public',
     input: storesApi.join.input,
-    output: store,
+    output: publicStore,
   }),
   listCategories: endpoint({
     summary: 'List the categories that have products on sale, each with a picture',

@@ -14,6 +14,8 @@ const listOption = z.object({
   qty: z.number(),
   isApproximate: z.boolean(),
   isPreferred: z.boolean(),
+  /** False for a match that relies on a spelling correction, a synonym, the category or the brand alone. */
+  isLiteralMatch: z.boolean(),
 });
 export type ListOption = z.output<typeof listOption>;
 

@@ -19,6 +19,12 @@ test('a store is found by its code in any letter case', async () => {
   });
 });
 
+test("a guest is not sent the store's own settings", async () => {
+  const { guest, store } = await openShopWithGuest();
+  const response = await guest.send(api.shop.findStore, { code: store.code });
+  expect(await response.text()).not.toMatch(/workflowSkipReady|deliveryProof|sellerDetails/);
+});
+
 test('an unknown store code is refused', async () => {
   await expect(caller(site).call(api.shop.findStore, { code: '000000' })).rejects.toThrow(
     "We couldn't find that shop.",

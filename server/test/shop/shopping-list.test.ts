@@ -69,6 +69,13 @@ test('"and" separates entries only if no product has the whole name', async () =
   ]);
 });
 
+test.for<[string, boolean]>([
+  ['banana', true],
+  ['bnanas', false],
+])('"%s" has isLiteralMatch %s', async ([text, isLiteralMatch]) => {
+  expect(await matchList(text)).toMatchObject([{ options: [{ isLiteralMatch }] }]);
+});
+
 test('unknown and inactive products are returned without options', async () => {
   expect(await matchList('- 2 saffron\n- quince')).toEqual([
     { text: '2 saffron', options: [] },

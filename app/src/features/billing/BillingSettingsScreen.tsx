@@ -1,6 +1,6 @@
 import { billingSettings } from '@grocer/core/billing/settings';
 import type { ReactElement } from 'react';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { showDone } from '../../data/toast';
 import { useGo } from '../../navigation/use-go';
 import { Card, Section } from '../../ui/Card';
@@ -23,7 +23,7 @@ export function BillingSettingsScreen(): ReactElement {
   const updateSettings = useUpdateBillingSettings();
   const form = useForm({
     schema: billingSettings,
-    defaults: useStore().store.billing,
+    defaults: useMemberStore().billing,
     async onSubmit(settings) {
       await updateSettings(settings);
       showDone('Saved. This applies to new orders.');

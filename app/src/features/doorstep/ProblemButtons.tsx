@@ -2,7 +2,7 @@ import type { Order } from '@grocer/core/orders/order';
 import { getNextStatus } from '@grocer/core/orders/status';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Row, Stack } from '../../ui/Stack';
 import { FailAttemptSheet } from './FailAttemptSheet';
@@ -13,7 +13,7 @@ export function ProblemButtons({
   order,
   large,
 }: { order: Order } & Pick<ButtonProps, 'large'>): ReactElement | null {
-  const { store } = useStore();
+  const store = useMemberStore();
   const [openSheet, setOpenSheet] = useState<'refuse' | 'fail'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   if (getNextStatus(order, store) !== 'delivered' || order.failedAttemptReason !== null) return null;

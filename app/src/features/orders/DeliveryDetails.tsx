@@ -7,7 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapIcon from 'lucide-react-native/icons/map';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
@@ -25,7 +25,7 @@ import { DeliverButton } from './DeliverButton';
 export function DeliveryDetails({ order }: { order: Order }): ReactElement {
   const go = useGo();
   const format = useFormat();
-  const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
+  const branch = useMemberStore().branches.find(({ id }) => id === order.branchId);
   const isUnseen = useOrderTracking(order.id).data?.isUnseen;
   const isDelivery = order.fulfilment === 'delivery';
 
@@ -75,7 +75,7 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
 
 /** The delivery action that `NextStepButton` does not already offer. */
 function SecondaryAction({ order }: { order: Order }): ReactElement | null {
-  const status = getNextStatus(order, useStore().store);
+  const status = getNextStatus(order, useMemberStore());
   if (!isOpen(order.status) || (!order.riderId && status === 'out')) return null;
   if (order.failedAttemptReason !== null) {
     return (

@@ -2,7 +2,7 @@ import type { Order } from '@grocer/core/orders/order';
 import { type ForwardStatus, getNextStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { ReactElement } from 'react';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { FailedOrderButtons } from '../doorstep/FailedOrderButtons';
 import { AssignRiderButton } from './AssignRiderButton';
@@ -20,7 +20,7 @@ type NextStepButtonProps = { order: Order } & Pick<ButtonProps, 'kind'>;
 /** The action that advances `order` to its next status. */
 export function NextStepButton({ order, kind }: NextStepButtonProps): ReactElement | null {
   const advanceOrder = useAdvanceOrder();
-  const status = getNextStatus(order, useStore().store);
+  const status = getNextStatus(order, useMemberStore());
 
   if (!status) return null;
   if (order.failedAttemptReason !== null) return <FailedOrderButtons order={order} kind={kind} />;

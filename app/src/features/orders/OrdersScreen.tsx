@@ -51,7 +51,13 @@ export function OrdersScreen({ branchId, date, q, payment, selected }: BoardPara
                 iconOnly
                 onPress={() => go.to('PhoneOrder')}
               />
-              <Button label="Dispatch" kind="secondary" icon={Route} onPress={() => go.to('Dispatch')} />
+              <Button
+                label="Dispatch"
+                kind="secondary"
+                icon={Route}
+                iconOnly
+                onPress={() => go.to('Dispatch')}
+              />
             </>
           }
           scroll={false}

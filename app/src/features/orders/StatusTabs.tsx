@@ -3,7 +3,7 @@ import { BOARD_STATUSES, type BoardStatus, getListedCount } from '@grocer/core/o
 import { STATUS_LABELS } from '@grocer/core/orders/status';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import type { ReactElement } from 'react';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -25,7 +25,7 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
   const styles = useStyles();
   const counts = useOrderCounts(filters).data ?? {};
   // Orders that were ready before the store began to skip the step keep the tab until they leave.
-  const isReadyHidden = useStore().store.workflowSkipReady && !counts.ready;
+  const isReadyHidden = useMemberStore().workflowSkipReady && !counts.ready;
   const statuses = BOARD_STATUSES.filter((status) => status !== 'ready' || !isReadyHidden);
 
   function renderLabel(status: BoardStatus, focused: boolean): ReactElement {

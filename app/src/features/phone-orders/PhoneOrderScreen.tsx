@@ -68,8 +68,9 @@ function PhoneOrderForm(): ReactElement {
         refusalMessage={area.refusalMessage}
       />
       <Section title="Items">
-        <CartLines cart={cart} />
         <QuickEntry branchId={area.branchArgs?.branchId} />
+        {/* Newest first, so that each entry appears under the field. */}
+        <CartLines cart={{ ...cart, lines: [...cart.lines].reverse() }} />
       </Section>
       <SlotSection form={form} area={area} onSelect={setSlot} />
       <PaymentMethodField

@@ -3,7 +3,7 @@ import type { Order } from '@grocer/core/orders/order';
 import { getNextStatus, type OrderStatus } from '@grocer/core/orders/status';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -44,7 +44,7 @@ export function StepBar({
   showLabels,
 }: StepBarProps): ReactElement | null {
   const theme = useTheme();
-  const statusAfterPreparing = getNextStatus({ status: 'preparing', fulfilment }, useStore().store);
+  const statusAfterPreparing = getNextStatus({ status: 'preparing', fulfilment }, useMemberStore());
   const hasReadyStep = statusAfterPreparing === 'ready' || status === 'ready';
   const steps = STEPS[fulfilment].filter((step) => hasReadyStep || step.status !== 'ready');
   const currentIndex = steps.findIndex((step) => step.status === status);

@@ -2,7 +2,7 @@ import type { Deliveries } from '@grocer/core/riders/api';
 import { plural } from '@grocer/core/words';
 import Bike from 'lucide-react-native/icons/bike';
 import type { ReactElement } from 'react';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { useGo } from '../../navigation/use-go';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
@@ -60,7 +60,7 @@ function DeliveriesPane({
 }): ReactElement {
   const go = useGo();
   const isTablet = useIsTablet();
-  const { carried, ready, unpacked } = groupStops(stops, useStore().store);
+  const { carried, ready, unpacked } = groupStops(stops, useMemberStore());
   const runStops = run ? carried : [...carried, ...ready];
   // A tablet shows the next stop in its second pane instead.
   const nextStop = run && !isTablet ? carried[0] : undefined;

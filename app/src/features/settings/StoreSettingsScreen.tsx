@@ -2,7 +2,7 @@ import type { DeliveryProof } from '@grocer/core/orders/handover';
 import { storeSettings } from '@grocer/core/stores/store';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { Card, Section } from '../../ui/Card';
 import type { Option } from '../../ui/Chips';
 import { ChipsField, SelectField } from '../../ui/form/SelectField';
@@ -31,7 +31,7 @@ const PROOF_OPTIONS: Option<DeliveryProof>[] = [
 ];
 
 export function StoreSettingsScreen(): ReactElement {
-  const { store } = useStore();
+  const store = useMemberStore();
   const form = useSettingsForm({ schema, saved: store, save: useUpdateStore() });
   const workflowSkipReady = useWatch({ control: form.control, name: 'workflowSkipReady' });
 

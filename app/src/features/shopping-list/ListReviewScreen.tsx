@@ -56,7 +56,8 @@ function ListReview({ matches }: { matches: ListMatch[] }): ReactElement {
   async function addSelections(): Promise<void> {
     addToCart(additions);
     go.toTab('Cart');
-    await saveText(() => missingTexts.join('\n'));
+    const remainingTexts = rows.filter(({ selection }) => !selection?.qty).map(({ match }) => match.text);
+    await saveText(() => remainingTexts.join('\n'));
   }
 
   return (
@@ -100,6 +101,7 @@ function ListReview({ matches }: { matches: ListMatch[] }): ReactElement {
   );
 }
 
+/** An uncertain match is shown, but added only if the shopper chooses it. */
 function selectBestOption([option]: ListOption[]): ListSelection | undefined {
-  return option && { option, qty: getAvailableQuantity(option) };
+  return option && { option, qty: option.isLiteralMatch ? getAvailableQuantity(option) : 0 };
 }

@@ -59,7 +59,9 @@ export function MatchRow({ match, selection: { option, qty }, onChange }: MatchR
           step={product.step}
           max={product.stock}
           formatValue={(value) => formatQuantity(value, product)}
-          onChange={(nextQty) => onChange({ option, qty: nextQty })}
+          onChange={(nextQty) =>
+            onChange({ option, qty: qty === 0 ? getAvailableQuantity(option) : nextQty })
+          }
         />
       </Row>
       {isSheetOpen && (
@@ -83,11 +85,12 @@ export function MatchRow({ match, selection: { option, qty }, onChange }: MatchR
 
 /** Shows only the most important remark. */
 function OptionBadge({
-  option: { product, qty, isApproximate, isPreferred },
+  option: { product, qty, isApproximate, isPreferred, isLiteralMatch },
 }: {
   option: ListOption;
 }): ReactElement | null {
   if (product.stock <= 0) return <Badge label="Sold out" tone="red" />;
+  if (!isLiteralMatch) return <Badge label="Closest we found" tone="amber" />;
   if (product.stock < qty)
     return <Badge label={describeShortage({ line: product, left: product.stock })} tone="amber" />;
   if (isApproximate) return <Badge label="Check the amount" tone="amber" />;

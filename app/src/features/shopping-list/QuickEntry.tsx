@@ -35,8 +35,8 @@ export function QuickEntry({ branchId }: { branchId: string | undefined }): Reac
     setText('');
     try {
       const { items } = await call(shoppingListApi.match, { text, branchId });
-      addToCart(items.flatMap(({ options }) => options.slice(0, 1)));
-      reportFailed(items.filter(({ options }) => options.length === 0).map((match) => match.text));
+      addToCart(items.flatMap(({ options: [best] }) => (best?.isLiteralMatch ? [best] : [])));
+      reportFailed(items.filter(({ options: [best] }) => !best?.isLiteralMatch).map((match) => match.text));
     } catch (error) {
       reportFailed([text]);
       showFailure(error);

@@ -5,6 +5,7 @@ import type { ListEntry } from '@grocer/core/shopping-list/parse-entry';
 import { partition, sortBy } from 'es-toolkit';
 import pluralize from 'pluralize';
 import { findHeadToken } from '../search/document';
+import { isCode, tokenize } from '../search/tokenize';
 
 const MAX_OPTIONS = 6;
 
@@ -25,6 +26,7 @@ export function rankOptions(
     product,
     ...getListQuantity(entry, product),
     isPreferred: preferredProductIds.includes(product.id),
+    isLiteralMatch: isLiteralMatch(entry, product),
   }));
   const [sameKind, otherKinds] = partition(options, ({ product }) => getHeadNoun(product) === headNoun);
   const ranked = sortBy(sameKind, [
@@ -37,4 +39,18 @@ export function rankOptions(
 
 function getHeadNoun({ name }: ShopProduct): string {
   return pluralize.singular(findHeadToken(name) ?? '');
+}
+
+function isLiteralMatch({ query }: ListEntry, { name, brand }: ShopProduct): boolean {
+  const queryTokens = tokenize(query);
+  // The search never corrects a SKU or a barcode.
+  if (queryTokens.some(isCode)) return true;
+  return (
+    queryTokens.some((token) => containsToken(name, token)) &&
+    queryTokens.every((token) => containsToken(`${brand} ${name}`, token))
+  );
+}
+
+function containsToken(text: string, queryToken: string): boolean {
+  return tokenize(text).some((token) => pluralize.singular(token).startsWith(pluralize.singular(queryToken)));
 }

@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Image, StyleSheet } from 'react-native';
-import { useStore } from '../../../data/current-store';
+import { useMemberStore, useStore } from '../../../data/current-store';
 import { usePorts } from '../../../ports/ports';
 import { Button } from '../../../ui/Button';
 import { Field } from '../../../ui/form/Field';
@@ -18,7 +18,8 @@ import type { HandoverFieldProps } from './handover-form';
 const STAFF_HINT = 'You can leave this out. The timeline will say so.';
 
 export function ProofField({ form, order }: HandoverFieldProps): ReactElement | null {
-  const { store, role } = useStore();
+  const store = useMemberStore();
+  const { role } = useStore();
   switch (getRequiredProof(order, store)) {
     case 'none':
       return null;
