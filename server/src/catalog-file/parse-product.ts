@@ -124,6 +124,8 @@ function parsePricing(
   const priceCell = fields.price ?? fields.pricePerKg;
   const isPricePerKg = fields.price === undefined && fields.pricePerKg !== undefined;
   const price = priceCell === undefined ? undefined : parseMoneyCell(priceCell, 'price', format);
+  if (price?.amount === 0)
+    throw new RowError('Price is 0', 'A product needs a price above 0, even as a draft.');
   if (price?.isRounded) {
     warnings.push({
       reason: 'Price rounded',

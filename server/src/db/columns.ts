@@ -12,7 +12,6 @@ export const moneyColumn = () => bigint({ mode: 'number' });
 export const quantityColumn = () => numeric({ precision: 15, scale: 3, mode: 'number' });
 export const percentColumn = () => numeric({ precision: 6, scale: 3, mode: 'number' });
 export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
-export const bytesColumn = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
 export const currentTransactionId = sql`pg_current_xact_id()`;

@@ -100,7 +100,11 @@ describe('products', () => {
     ['name,price', 'Milk,1.50'],
     ['sku,name,barcode,brand,price', '17,Milk,36000291452,,1.50'],
   ])('a file of %s changes only the price', async (lines) => {
-    const milk = await shop.addProduct({ sku: '0017', brand: 'Dale', barcodes: ['036000291452'] });
+    const milk = await shop.addProduct({
+      sku: '0017',
+      brand: 'Dale',
+      barcodes: ['036000291452', '96385074'],
+    });
     await importCsv(shop, ...lines);
     expect(await findProduct(shop, '0017')).toEqual({ ...milk, price: 150 });
   });

@@ -35,7 +35,7 @@ export function ExportsScreen(params: { branchId?: string }): ReactElement {
   const downloadStockMoves = useDownload(dataExportsApi.stockMoves);
 
   return (
-    <Screen title="Export" subtitle="Files that open in Excel, Numbers or Google Sheets.">
+    <Screen title="Export" subtitle="Files that open in any spreadsheet.">
       <Section title="Catalog">
         <StockBranchChip branchId={branchId} />
         <RowGroup>

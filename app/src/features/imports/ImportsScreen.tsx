@@ -68,7 +68,7 @@ export function ImportsScreen(): ReactElement {
   return (
     <Screen
       title="Import products"
-      subtitle="You'll see what changes before anything is saved."
+      subtitle="You'll see a preview first."
       toolbar={
         refusal && (
           <Banner tone="red" title={`We couldn't read ${refusal.fileName}`} detail={refusal.message} />
@@ -92,7 +92,7 @@ export function ImportsScreen(): ReactElement {
           ))}
         </RowGroup>
         <Text size="small" muted>
-          {`Excel (.xlsx), CSV or TSV, up to ${plural(MAX_IMPORT_ROWS, 'row')} or ${MAX_IMPORT_BYTES / 1e6} MB.`}
+          {`XLSX, CSV or TSV, up to ${plural(MAX_IMPORT_ROWS, 'row')} or ${MAX_IMPORT_BYTES / 1e6} MB.`}
         </Text>
       </Section>
       <RecentImports />

@@ -31,6 +31,7 @@ export function MappingStep({
   const isTablet = useIsTablet();
   const [mapping, setMapping] = useState(layout.columns.map(({ field }) => field));
   const [selectSheet] = useTask((sheetName: string) => actions.update({ sheetName }));
+  const hasPrice = mapping.includes('price') || mapping.includes('pricePerKg');
   const errorMessage = columnMapping.safeParse(mapping).error?.issues[0]?.message;
 
   /** Moves `field` to the column at `index`, from any column that has it. */
@@ -64,6 +65,13 @@ export function MappingStep({
         onChange={selectSheet}
       />
       {errorMessage && <Banner title={errorMessage} />}
+      {!errorMessage && !hasPrice && (
+        <Banner
+          tone="blue"
+          title="No column is the price yet"
+          detail="New products need a name and a price."
+        />
+      )}
       <Grid columnCount={isTablet ? 2 : 1}>
         {layout.columns.map(({ header, samples }, index) => {
           const title = header || `Column ${index + 1}`;

@@ -20,7 +20,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { bytesColumn, idColumn, instantColumn, isOneOf } from '../columns';
+import { idColumn, instantColumn, isOneOf } from '../columns';
+import { bytea } from './images';
 import { stores } from './stores';
 
 export const catalogImports = pgTable(
@@ -57,7 +58,7 @@ export type CatalogImportRow = typeof catalogImports.$inferSelect;
 /** The upload, kept until the import starts so that it can be parsed again with other settings. */
 export const importFiles = pgTable(
   'import_files',
-  { storeId: uuid().notNull(), importId: uuid().notNull(), gzippedBytes: bytesColumn().notNull() },
+  { storeId: uuid().notNull(), importId: uuid().notNull(), gzippedBytes: bytea().notNull() },
   (t) => [primaryKey({ columns: [t.storeId, t.importId] }), referenceImport('import_files_import', t)],
 );
 

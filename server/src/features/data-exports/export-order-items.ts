@@ -1,7 +1,8 @@
 import type { DateRange } from '@grocer/core/date-range';
+import { sum } from '@grocer/core/decimal';
 import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
-import { STATUS_LABELS } from '@grocer/core/orders/status';
+import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt, gte, or } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { products } from '../../db/tables/catalog';
@@ -10,7 +11,7 @@ import { isInPeriod } from '../billing/account-rows';
 import { selectLocalTime } from './select-local-time';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
-interface ExportedItem extends OrderItemRow, Pick<OrderRow, 'number' | 'status'> {
+interface ExportedItem extends OrderItemRow, Pick<OrderRow, 'number' | 'status' | 'fulfilment'> {
   placedTime: string;
   sku: string;
 }
@@ -22,13 +23,15 @@ export async function exportOrderItems({ db, store }: MemberContext, range: Date
     columns: [
       ['Order', ({ number }) => number],
       ['Placed', ({ placedTime }) => placedTime],
-      ['Status', ({ status }) => STATUS_LABELS[status]],
+      ['Status', getStatusLabel],
       ['SKU', ({ sku }) => sku],
       ['Product', ({ name }) => name],
+      ['Substitute', ({ substituteForId }) => substituteForId !== null],
       ['Ordered', ({ qty }) => qty],
       ['Supplied', ({ suppliedQty }) => suppliedQty],
       ['Unit', ({ unit }) => unit],
       ['Price', ({ price }) => moneyFigure(price, currency)],
+      ['Savings', ({ savings }) => moneyFigure(sum(savings.map(({ amount }) => amount)), currency)],
       ['Tax rate', ({ taxRate }) => `${taxRate}%`],
       ['Tax', ({ tax }) => moneyFigure(tax, currency)],
       ['Total', ({ total }) => moneyFigure(total, currency)],
@@ -40,6 +43,7 @@ export async function exportOrderItems({ db, store }: MemberContext, range: Date
           ...getTableColumns(orderItems),
           number: orders.number,
           status: orders.status,
+          fulfilment: orders.fulfilment,
           placedTime: selectLocalTime(orders.createdAt, timeZone),
           sku: products.sku,
         })

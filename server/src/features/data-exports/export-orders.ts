@@ -1,7 +1,8 @@
 import type { DateRange } from '@grocer/core/date-range';
+import { sum } from '@grocer/core/decimal';
 import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
-import { STATUS_LABELS } from '@grocer/core/orders/status';
+import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { type OrderRow, orders } from '../../db/tables/orders';
@@ -23,23 +24,29 @@ export async function exportOrders({ db, store }: MemberContext, range: DateRang
     columns: [
       ['Order', ({ number }) => number],
       ['Placed', ({ placedTime }) => placedTime],
-      ['Status', ({ status }) => STATUS_LABELS[status]],
+      ['Status', getStatusLabel],
       ['Branch', ({ branchName }) => branchName],
+      ['For collection', ({ fulfilment }) => fulfilment === 'collection'],
+      ['Taken by phone', ({ customerId }) => customerId === null],
       ['Customer', ({ contactName }) => contactName],
       ['Phone', ({ phone }) => phone],
       ['Address', ({ address }) => address],
       ['Slot date', ({ slotDate }) => slotDate],
       ['Slot', ({ slotStart, slotEnd }) => `${slotStart}-${slotEnd}`],
+      ['Picker', ({ pickerName }) => pickerName],
       ['Rider', ({ riderName }) => riderName],
       ['Delivered', ({ deliveredTime }) => deliveredTime],
       ['Subtotal', ({ subtotal }) => moneyFigure(subtotal, currency)],
-      ['Fee', ({ fee }) => moneyFigure(fee, currency)],
+      ['Fees', ({ fee }) => moneyFigure(fee, currency)],
       ['Tax', ({ tax }) => moneyFigure(tax, currency)],
       ['Total', ({ total }) => moneyFigure(total, currency)],
       ['Refunded', ({ refunded }) => moneyFigure(refunded, currency)],
       ['Still to pay', ({ due }) => moneyFigure(due, currency)],
+      ['Savings', ({ savings }) => moneyFigure(sum(savings.map(({ amount }) => amount)), currency)],
+      ['Discount code', ({ discountCode }) => discountCode],
       ['Currency', () => currency],
       ['Payment method', ({ paymentLabel }) => paymentLabel],
+      ['Receipt', ({ receiptNumber }) => receiptNumber],
       ['Reason for cancelling', ({ cancelReason }) => cancelReason],
     ],
     readPage: (last) =>

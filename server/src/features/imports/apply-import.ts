@@ -22,15 +22,17 @@ import { insertCategories, writeProducts } from './write-products';
 
 /** After this many batches the job enqueues its successor, so that other stores' imports get a turn. */
 const BATCHES_PER_JOB = 40;
+const BATCHES_BEFORE_ANALYZE = 2;
 const MAX_FAILURE_COUNT = 5;
 
 export const applyImport: Job<ImportKey> = {
   name: 'apply-import',
   async run(services, key) {
     try {
-      let shouldContinue = true;
-      while (shouldContinue)
-        shouldContinue = await transact(services, (tx) => applyNextBatch(tx, services, key));
+      let appliedCount = 0;
+      while (await transact(services, (tx) => applyNextBatch(tx, services, key))) {
+        if (++appliedCount === BATCHES_BEFORE_ANALYZE) await analyzeStoreColumns(services);
+      }
     } catch (error) {
       await transact(services, (tx) => recordFailure(tx, key));
       throw error;
@@ -120,6 +122,16 @@ async function applyRows(
       failureCount: 0,
     })
     .where(isImport(key));
+}
+
+/**
+ * While the statistics show no products for a store, every index that starts with `store_id` looks equally
+ * cheap to the planner, and a lookup by SKU or id may scan the whole store. Autovacuum is too late to help.
+ */
+async function analyzeStoreColumns({ db }: Services): Promise<void> {
+  await db.execute(
+    sql`analyze (skip_locked) products (store_id), product_barcodes (store_id), stock_levels (store_id, branch_id)`,
+  );
 }
 
 async function recordFailure(tx: Tx, key: ImportKey): Promise<void> {

@@ -5,7 +5,7 @@ import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { Quantity } from '@grocer/core/quantity';
 import { sumByProduct } from '@grocer/core/stock/demand';
-import { isEqual, xor } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 import { getCaseKey } from '../../catalog-file/case-key';
 import type { ProductValues } from '../../catalog-file/parsed-file';
@@ -81,7 +81,7 @@ export function resolveCategoryId({ values, catalog, pending, warnings }: RowCon
   return category.id;
 }
 
-/** Returns the row's barcodes less those of other products, or undefined if they are the current ones. */
+/** Returns the row's barcodes less those of other products, or undefined if the product has them all. */
 export function resolveBarcodes({ values, existing, catalog, warnings }: RowContext): string[] | undefined {
   const barcodes: string[] = [];
   for (const barcode of values.barcodes ?? []) {
@@ -93,9 +93,8 @@ export function resolveBarcodes({ values, existing, catalog, warnings }: RowCont
         message: `${holder.name} already has the barcode ${barcode}.`,
       });
   }
-  const isChanged =
-    xor(barcodes.map(normalizeBarcode), existing?.barcodes.map(normalizeBarcode) ?? []).length > 0;
-  return barcodes.length > 0 && isChanged ? barcodes : undefined;
+  const hasNewBarcode = barcodes.some((barcode) => !catalog.productsByBarcode.has(normalizeBarcode(barcode)));
+  return hasNewBarcode ? barcodes : undefined;
 }
 
 /** Returns the bundle's items, or undefined if they are the current ones. */
