@@ -1,7 +1,7 @@
 import type { Role } from '@grocer/core/team/roles';
 import type { Database } from './db/connect';
 import type { IdempotentRequest } from './db/idempotency';
-import type { StoreRow } from './db/tables/stores';
+import type { BranchRow, StoreRow } from './db/tables/stores';
 import type { TillKeyRow } from './db/tables/tills';
 import type { JobQueue } from './jobs/job';
 import type { Ports } from './ports';
@@ -35,8 +35,12 @@ export interface Member {
   role: Role;
 }
 
+export type BranchState = Pick<BranchRow, 'id' | 'open'>;
+
 export interface MemberContext extends UserContext, Member {
   store: StoreRow;
+  /** In creation order, as they were when the request began. */
+  branches: BranchState[];
 }
 
 /** Whoever a change is recorded against: a person, or with no id the server itself. */

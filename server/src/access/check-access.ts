@@ -1,16 +1,19 @@
 import { notFound, Refusal } from '@grocer/core/refusal';
 import type { Role } from '@grocer/core/team/roles';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { Services } from '../context';
+import type { BranchState, MemberContext, Services } from '../context';
 import { prepared } from '../db/prepared';
 import { sessions } from '../db/tables/auth';
-import { type StoreRow, stores } from '../db/tables/stores';
+import { branches, stores } from '../db/tables/stores';
 import { memberships } from '../db/tables/team';
 import type { SessionClaims } from './session-tokens';
 
+const branchStates = sql<BranchState[]>`(
+  select json_agg(branch order by id) from (select id, open from ${branches} where store_id = ${stores.id}) branch)`;
+
 const selectSession = prepared((db) =>
   db
-    .select({ expiresAt: sessions.expiresAt, role: memberships.role, store: stores })
+    .select({ expiresAt: sessions.expiresAt, role: memberships.role, store: stores, branches: branchStates })
     .from(sessions)
     .leftJoin(
       memberships,
@@ -47,11 +50,11 @@ export async function checkMembership(
   { sessionId }: SessionClaims,
   storeId: string,
   allowed: readonly Role[],
-): Promise<{ role: Role; store: StoreRow; expiresAt: Date }> {
+): Promise<Pick<MemberContext, 'role' | 'store' | 'branches'> & { expiresAt: Date }> {
   const [session] = await selectSession(db, { sessionId, storeId, now: clock.now() });
   if (!session) throw notSignedIn();
-  const { role, store, expiresAt } = session;
+  const { role, store } = session;
   if (!role || !store) throw notFound('store');
   if (!allowed.includes(role)) throw new Refusal('forbidden', "Your role doesn't allow this.");
-  return { role, store, expiresAt };
+  return { ...session, role, store };
 }

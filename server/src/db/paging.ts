@@ -1,9 +1,16 @@
 import { type Page, PAGE_SIZE } from '@grocer/core/page';
 import { Refusal } from '@grocer/core/refusal';
+import { type Placeholder, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 /** One row more than a page, to learn whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
+
+/**
+ * For `limit` in a prepared statement. Drizzle binds a number as a parameter, and PostgreSQL plans a query
+ * with an unknown limit again on every execution.
+ */
+export const INLINE_PAGE_LIMIT = sql.raw(String(PAGE_LIMIT)) as unknown as Placeholder;
 
 export function toPage<Row>(rows: Row[], sortKey: (row: Row) => unknown): Page<Row> {
   const items = rows.slice(0, PAGE_SIZE);

@@ -7,7 +7,7 @@ export const currentSnapshot = sql<string>`pg_current_snapshot()::text`;
  * The upper bound excludes rows restored from a dump, which hold another cluster's transaction ids.
  */
 export function isWrittenSince(writer: SQLWrapper, snapshot: SQLWrapper | string | null): SQL {
-  return sql`(
-    ${writer} >= pg_snapshot_xmax(${snapshot}::pg_snapshot) and ${writer} < pg_snapshot_xmax(pg_current_snapshot())
-    or ${writer} = any(array(select pg_snapshot_xip(${snapshot}::pg_snapshot))))`;
+  return sql`(${writer} >= pg_snapshot_xmin(${snapshot}::pg_snapshot)
+    and ${writer} < pg_snapshot_xmax(pg_current_snapshot())
+    and not pg_visible_in_snapshot(${writer}, ${snapshot}::pg_snapshot))`;
 }

@@ -29,8 +29,8 @@ export async function identifyCaller(
     await checkSession(services, claims);
     return { ...services, ...claims, clientAddress };
   }
-  const { role, store } = await checkMembership(services, claims, readPathId(c, 'storeId'), access);
-  return { ...services, ...claims, clientAddress, role, store };
+  const { role, store, branches } = await checkMembership(services, claims, readPathId(c, 'storeId'), access);
+  return { ...services, ...claims, clientAddress, role, store, branches };
 }
 
 /** Counts back through our own proxies only, since a client can write the rest of the header itself. */

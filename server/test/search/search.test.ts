@@ -41,6 +41,20 @@ test('a write that commits after a later one is still indexed', async () => {
   expect(await listNames({ q: 'arugula' })).toEqual(['Arugula']);
 });
 
+test('a listed product reflects a price change at once', async () => {
+  const { id: productId } = await shop.addProduct({ price: 100 });
+  await listNames({});
+  await shop.owner.call(api.catalog.updateProduct, { productId, price: 150 });
+  expect((await shop.customer.call(api.catalog.listProducts, {})).items).toMatchObject([{ price: 150 }]);
+});
+
+test('a listed product reflects a sale at once', async () => {
+  const product = await shop.addProduct({ stock: 5 });
+  await listNames({});
+  await shop.placeOrder([[product, 3]]);
+  expect((await shop.customer.call(api.catalog.listProducts, {})).items).toMatchObject([{ stock: 2 }]);
+});
+
 test('a product that sells ranks higher', async () => {
   await shop.addProduct({ name: 'Goat milk' });
   const bestSeller = await shop.addProduct({ name: 'Whole milk' });

@@ -6,10 +6,16 @@ import { asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import type { Db } from '../../db/connect';
-import { PAGE_LIMIT } from '../../db/paging';
+import { INLINE_PAGE_LIMIT } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import { products, productTypes } from '../../db/tables/catalog';
-import { containedAllergens, selectProducts, sellableStock } from './select-products';
+import { loadProducts, type ProductVersion } from './load-products';
+import {
+  containedAllergens,
+  joinProductTables,
+  PRODUCT_VERSION_FIELDS,
+  sellableStock,
+} from './select-products';
 
 export interface ProductFilters extends Pick<
   ProductQuery,
@@ -22,12 +28,8 @@ export interface ProductFilters extends Pick<
   selection?: ProductSelection | undefined;
 }
 
-/** The columns of a row that any sort order depends on. */
-export interface SortKey {
-  id: string;
-  sortName: string;
-  price: number;
-}
+/** The value of the sort column, and the product's id. */
+export type SortKey = [value: string | number, id: string];
 
 /** What decides a query's SQL text. Each distinct shape is prepared once. */
 interface QueryShape {
@@ -58,48 +60,60 @@ export const STOCK_FILTERS: Record<StockStatus, SQL> = {
   out: sql`${sellableStock} <= 0`,
 };
 
-const SORTS: Record<ProductSort, { key: keyof SortKey; isDescending: boolean }> = {
-  name: { key: 'sortName', isDescending: false },
-  'price-low': { key: 'price', isDescending: false },
-  'price-high': { key: 'price', isDescending: true },
-  newest: { key: 'id', isDescending: true },
+const SORTS: Record<ProductSort, { column: AnyPgColumn; isDescending: boolean }> = {
+  name: { column: products.sortName, isDescending: false },
+  'price-low': { column: products.price, isDescending: false },
+  'price-high': { column: products.price, isDescending: true },
+  newest: { column: products.id, isDescending: true },
 };
 
 const getStatement = memoize(
   ({ filterNames, stockStatus, sort, hasCursor }: QueryShape) =>
     prepared((db) => {
-      const conditions = [
+      const { column, isDescending } = SORTS[sort ?? 'newest'];
+      const sortColumns = [column, products.id];
+      const comparison = isDescending ? sql`<` : sql`>`;
+      const fields = {
+        ...PRODUCT_VERSION_FIELDS,
+        sortValue: sql`${column}`.mapWith(column) as SQL<SortKey[0]>,
+      };
+      const query = joinProductTables(db.select(fields).from(products).$dynamic(), [
         ...filterNames.map((name) => FILTERS[name]),
         stockStatus && STOCK_FILTERS[stockStatus],
-      ];
-      if (!sort) return selectProducts(db, ...conditions);
-
-      const { key, isDescending } = SORTS[sort];
-      const columns: AnyPgColumn[] = [products[key], products.id];
-      const afterCursor = sql`${columns} ${isDescending ? sql`<` : sql`>`} (${placeholder(key)}, ${placeholder('id')})`;
-      return selectProducts(db, ...conditions, hasCursor ? afterCursor : undefined)
-        .orderBy(...columns.map((column) => (isDescending ? desc(column) : asc(column))))
-        .limit(PAGE_LIMIT);
+        hasCursor
+          ? sql`${sortColumns} ${comparison} (${placeholder('lastValue')}, ${placeholder('lastId')})`
+          : undefined,
+      ]);
+      return sort
+        ? query.orderBy(...sortColumns.map(isDescending ? desc : asc)).limit(INLINE_PAGE_LIMIT)
+        : query;
     }),
   { getCacheKey: (shape) => JSON.stringify(shape) },
 );
 
 /** With `paging`, at most `PAGE_LIMIT` sorted rows after `lastKey`. Without it, every match, unsorted. */
-export function filterProducts(
+export function findProductVersions(
   db: Db,
   filters: ProductFilters,
   paging?: { sort: ProductSort; lastKey: SortKey | undefined },
-): Promise<(Product & SortKey)[]> {
+): Promise<(ProductVersion & { sortValue: SortKey[0] })[]> {
   const executeStatement = getStatement({
     filterNames: FILTER_NAMES.filter((name) => filters[name] !== undefined),
     stockStatus: filters.stockStatus,
     sort: paging?.sort,
     hasCursor: paging?.lastKey !== undefined,
   });
+  const [lastValue, lastId] = paging?.lastKey ?? [];
   return executeStatement(db, {
     ...filters,
-    ...paging?.lastKey,
+    lastValue,
+    lastId,
     selectedProductIds: filters.selection?.productIds,
     selectedCategoryIds: filters.selection?.categoryIds,
   });
+}
+
+/** Every match, unsorted. */
+export async function filterProducts(db: Db, filters: ProductFilters): Promise<Product[]> {
+  return loadProducts(db, filters, await findProductVersions(db, filters));
 }

@@ -8,16 +8,16 @@ import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { prepared } from '../../db/prepared';
 import { products } from '../../db/tables/catalog';
-import { branchToShow } from '../stores/branches';
+import { chooseBranch } from '../stores/branches';
 import { productAsSeenBy, selectProducts } from './select-products';
 
 const selectProduct = prepared((db) => selectProducts(db, eq(products.id, sql.placeholder('productId'))));
 
 export async function getProduct(
-  { db, store, role }: Pick<MemberContext, 'store' | 'role'> & { db: Db },
+  { db, store, role, branches }: Pick<MemberContext, 'store' | 'role' | 'branches'> & { db: Db },
   { productId, branchId }: Input<typeof catalogApi.getProduct>,
 ): Promise<Product> {
-  const branch = await branchToShow(db, store.id, branchId);
+  const branch = chooseBranch(branches, branchId);
   const [product] = await selectProduct(db, { storeId: store.id, branchId: branch.id, productId });
   if (!product || !(product.active || isStaff(role))) throw notFound('product');
   return productAsSeenBy(role, product);

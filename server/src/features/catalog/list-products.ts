@@ -1,46 +1,50 @@
 import type { Product } from '@grocer/core/catalog/product';
 import type { ProductQuery } from '@grocer/core/catalog/product-query';
-import { id, text } from '@grocer/core/fields';
 import type { Page } from '@grocer/core/page';
 import { isStaff, type Role } from '@grocer/core/team/roles';
-import { z } from 'zod';
-import type { MemberContext, Services } from '../../context';
-import { readCursor, toPage } from '../../db/paging';
+import type { BranchState, MemberContext, Services } from '../../context';
 import { loadSearchIndex } from '../search/load-index';
 import { recordSearchMiss } from '../search/search-misses';
-import { branchToShow } from '../stores/branches';
-import { filterProducts, type ProductFilters } from './filter-products';
+import { chooseBranch, listBranches } from '../stores/branches';
+import type { ProductFilters } from './filter-products';
 import { pageByRelevance } from './page-by-relevance';
+import { pageBySort } from './page-by-sort';
 import { productAsSeenBy } from './select-products';
 
-const sortKeySchema = z.object({ id, sortName: text(4000), price: z.int() });
+type Query = ProductQuery & Pick<ProductFilters, 'selection'>;
 
 export function listProducts(ctx: MemberContext, query: ProductQuery): Promise<Page<Product>> {
-  return findProducts(ctx, { storeId: ctx.store.id, role: ctx.role }, query);
+  return findProducts(ctx, { storeId: ctx.store.id, role: ctx.role, branches: ctx.branches }, query);
 }
 
-/** A guest is given the `customer` role. */
-export async function findProducts(
+export async function listPublicProducts(
   services: Services,
-  { storeId, role }: { storeId: string; role: Role },
-  { q, sort, cursor, state, branchId, ...query }: ProductQuery & Pick<ProductFilters, 'selection'>,
+  storeId: string,
+  query: Query,
 ): Promise<Page<Product>> {
-  const { db } = services;
-  const branch = await branchToShow(db, storeId, branchId);
+  const branches = await listBranches(services.db, storeId);
+  return findProducts(services, { storeId, role: 'customer', branches }, query);
+}
+
+async function findProducts(
+  services: Services,
+  { storeId, role, branches }: { storeId: string; role: Role; branches: BranchState[] },
+  { q, sort, cursor, state, branchId, ...query }: Query,
+): Promise<Page<Product>> {
   const active = isStaff(role) ? state && state === 'active' : true;
-  const filters: ProductFilters = { ...query, storeId, branchId: branch.id, active };
+  const filters: ProductFilters = {
+    ...query,
+    storeId,
+    branchId: chooseBranch(branches, branchId).id,
+    active,
+  };
 
   const productIds = q ? (await loadSearchIndex(services, storeId)).search(q) : undefined;
   if (q && productIds?.length === 0 && !isStaff(role)) await recordSearchMiss(services, storeId, q);
 
-  let page: Page<Product>;
-  if (productIds && !sort) {
-    page = await pageByRelevance(db, productIds, filters, cursor);
-  } else {
-    const paging = { sort: sort ?? 'name', lastKey: readCursor(cursor, sortKeySchema) };
-    page = toPage(await filterProducts(db, { ...filters, productIds }, paging), (row) =>
-      sortKeySchema.parse(row),
-    );
-  }
+  const page =
+    productIds && !sort
+      ? await pageByRelevance(services.db, productIds, filters, cursor)
+      : await pageBySort(services.db, sort ?? 'name', { ...filters, productIds }, cursor);
   return { ...page, items: page.items.map((product) => productAsSeenBy(role, product)) };
 }

@@ -1,6 +1,8 @@
 import type { Product } from '@grocer/core/catalog/product';
 import { isStaff, type Role } from '@grocer/core/team/roles';
 import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import type { PgSelect } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
 import type { Db } from '../../db/connect';
 import { bundleItems, categories, products, productTypes } from '../../db/tables/catalog';
 import { stockLevels } from '../../db/tables/stock';
@@ -41,23 +43,39 @@ export const containedAllergens = sql<
     where (item.store_id, item.bundle_id) = (${products.storeId}, ${products.id})
     order by 1) else ${products.allergens} end`;
 
+/** `xmin` is the transaction that wrote a row. A bundle also depends on its items, so it has no version. */
+const version = sql<string | null>`case when ${productTypes.baseKind} <> 'bundle'
+  then concat_ws(':', ${products}.xmin, ${productTypes}.xmin, ${categories}.xmin) end`;
+
+export const PRODUCT_VERSION_FIELDS = {
+  id: products.id,
+  version,
+  stock: sql`${sellableStock}`.mapWith(Number),
+  stockVersion: sql<number>`coalesce(${stockLevels.version}, 0)`,
+};
+
+const PRODUCT_FIELDS = {
+  ...omit(getTableColumns(products), ['storeId', 'sortName', 'archived', 'updatedAt', 'writer']),
+  ...PRODUCT_VERSION_FIELDS,
+  baseKind: productTypes.baseKind,
+  sellByWeight: productTypes.sellByWeight,
+  step: sql`case when ${productTypes.sellByWeight} then ${products.step} else 1 end`.mapWith(Number),
+  containedAllergens,
+  categoryIcon: categories.icon,
+  branchId: sql<string>`${branchId}::uuid`,
+  bundleItems: sql<Product['bundleItems']>`coalesce(${bundleContents}, '[]')`,
+};
+
 /** A store's products with their stock at one branch. Fill the placeholders `storeId` and `branchId`. */
 // oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
 export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
-  return db
-    .select({
-      ...getTableColumns(products),
-      baseKind: productTypes.baseKind,
-      sellByWeight: productTypes.sellByWeight,
-      step: sql`case when ${productTypes.sellByWeight} then ${products.step} else 1 end`.mapWith(Number),
-      containedAllergens,
-      categoryIcon: categories.icon,
-      branchId: sql<string>`${branchId}::uuid`,
-      stock: sql`${sellableStock}`.mapWith(Number),
-      stockVersion: sql<number>`coalesce(${stockLevels.version}, 0)`,
-      bundleItems: sql<Product['bundleItems']>`coalesce(${bundleContents}, '[]')`,
-    })
-    .from(products)
+  return joinProductTables(db.select(PRODUCT_FIELDS).from(products).$dynamic(), conditions);
+}
+
+// oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
+export function joinProductTables<Query extends PgSelect>(query: Query, conditions: (SQL | undefined)[]) {
+  return query
+    .where(and(eq(products.storeId, storeId), not(products.archived), ...conditions))
     .innerJoin(
       productTypes,
       and(eq(productTypes.storeId, products.storeId), eq(productTypes.id, products.typeId)),
@@ -73,8 +91,7 @@ export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
         eq(stockLevels.branchId, branchId),
         eq(stockLevels.productId, products.id),
       ),
-    )
-    .where(and(eq(products.storeId, storeId), not(products.archived), ...conditions));
+    );
 }
 
 export function productAsSeenBy(role: Role, product: Product): Product {

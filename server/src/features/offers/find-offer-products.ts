@@ -4,7 +4,7 @@ import type { Offer } from '@grocer/core/offers/offer';
 import { getProductOffers } from '@grocer/core/offers/offer-index';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { Services } from '../../context';
-import { findProducts } from '../catalog/list-products';
+import { listPublicProducts } from '../catalog/list-products';
 import { loadStore } from '../stores/load-store';
 import { loadRunningOffers } from './load-running-offers';
 
@@ -25,7 +25,7 @@ export async function findOfferProducts(
     productIds: offers.flatMap((offer) => offer.selection.productIds),
     categoryIds: offers.flatMap((offer) => offer.selection.categoryIds),
   };
-  const page = await findProducts(services, { storeId, role: 'customer' }, { ...query, selection });
+  const page = await listPublicProducts(services, storeId, { ...query, selection });
   // An offer can name a product that it does not apply to, such as a weighed one in a multibuy's category.
   const productsOnOffer = page.items.filter((product) => {
     const { sale, multibuy } = getProductOffers(index, { ...product, productId: product.id });

@@ -17,8 +17,9 @@ const BATCH_SIZE = 2000;
 const RECENT_ORDER_COUNT = 2000;
 
 const selectCatalogState = prepared((db) => {
+  // `exists` would be planned as a sequential scan, on the assumption that a match comes early.
   const changeChecks = [products, categories, searchSynonyms].map(
-    (table) => sql`exists (select from ${table}
+    (table) => sql`0 < (select count(*) from ${table}
       where ${table.storeId} = ${sql.placeholder('storeId')} and ${isWrittenSince(table.writer, sql.placeholder('snapshot'))})`,
   );
   return db

@@ -3,7 +3,7 @@ import type { Page } from '@grocer/core/page';
 import type { shopApi } from '@grocer/core/shop/api';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import type { PublicContext } from '../../context';
-import { findProducts } from '../catalog/list-products';
+import { listPublicProducts } from '../catalog/list-products';
 import { findOfferProducts } from '../offers/find-offer-products';
 
 export function listShopProducts(
@@ -11,5 +11,5 @@ export function listShopProducts(
   { storeId, offer, ...query }: Input<typeof shopApi.listProducts>,
 ): Promise<Page<ShopProduct>> {
   if (offer) return findOfferProducts(ctx, { storeId, offerId: offer === 'any' ? undefined : offer }, query);
-  return findProducts(ctx, { storeId, role: 'customer' }, query);
+  return listPublicProducts(ctx, storeId, query);
 }

@@ -1,5 +1,6 @@
 import { notFound, Refusal } from '@grocer/core/refusal';
 import { eq, sql } from 'drizzle-orm';
+import type { BranchState } from '../../context';
 import type { Db } from '../../db/connect';
 import { prepared } from '../../db/prepared';
 import { one } from '../../db/rows';
@@ -17,22 +18,23 @@ export function listBranches(db: Db, storeId: string): Promise<BranchRow[]> {
   return selectBranches(db, { storeId });
 }
 
-/** For reading: the branch named, or else the first that is open. */
 export async function branchToShow(db: Db, storeId: string, branchId?: string): Promise<BranchRow> {
-  const all = await listBranches(db, storeId);
-  return branchId ? named(all, branchId) : (all.find((branch) => branch.open) ?? one(all));
+  return chooseBranch(await listBranches(db, storeId), branchId);
 }
 
 /** For writing: the branch named, which may be left out only while there is no choice. */
 export async function branchToChange(db: Db, storeId: string, branchId?: string): Promise<BranchRow> {
   const all = await listBranches(db, storeId);
-  if (branchId) return named(all, branchId);
+  if (branchId) return chooseBranch(all, branchId);
   if (all.length > 1) throw new Refusal('invalid_input', 'Choose a branch.', 'branchId');
   return one(all);
 }
 
-function named(all: BranchRow[], branchId: string): BranchRow {
-  const branch = all.find(({ id }) => id === branchId);
-  if (!branch) throw notFound('branch');
+/** The branch with `branchId`. Without one, the first open branch, or else the first. */
+export function chooseBranch<Branch extends BranchState>(candidates: Branch[], branchId?: string): Branch {
+  const branch = branchId
+    ? candidates.find(({ id }) => id === branchId)
+    : (candidates.find(({ open }) => open) ?? candidates[0]);
+  if (!branch) throw notFound(branchId ? 'branch' : 'store');
   return branch;
 }

@@ -1,0 +1,28 @@
+import type { Product } from '@grocer/core/catalog/product';
+import type { ProductSort } from '@grocer/core/catalog/product-query';
+import { id, text } from '@grocer/core/fields';
+import type { Page } from '@grocer/core/page';
+import { z } from 'zod';
+import type { Db } from '../../db/connect';
+import { readCursor, toPage } from '../../db/paging';
+import { findProductVersions, type ProductFilters, type SortKey } from './filter-products';
+import { loadProducts } from './load-products';
+
+const SORT_KEY_SCHEMAS: Record<ProductSort, z.ZodType<SortKey>> = {
+  name: z.tuple([text(4000), id]),
+  'price-low': z.tuple([z.int(), id]),
+  'price-high': z.tuple([z.int(), id]),
+  newest: z.tuple([id, id]),
+};
+
+export async function pageBySort(
+  db: Db,
+  sort: ProductSort,
+  filters: ProductFilters,
+  cursor: string | undefined,
+): Promise<Page<Product>> {
+  const lastKey = readCursor(cursor, SORT_KEY_SCHEMAS[sort]);
+  const versions = await findProductVersions(db, filters, { sort, lastKey });
+  const { items, nextCursor } = toPage(versions, (row): SortKey => [row.sortValue, row.id]);
+  return { items: await loadProducts(db, filters, items), nextCursor };
+}
