@@ -74,7 +74,9 @@ export function listWalkLines({ orders, products }: Pick<Walk, 'orders' | 'produ
         order: walkOrder,
         item,
         product: getProduct(item.productId),
-        components: item.components.map((part) => ({ ...part, product: getProduct(part.productId) })),
+        components: item.components
+          .map((part) => ({ ...part, product: getProduct(part.productId) }))
+          .sort((a, b) => a.product.index - b.product.index),
         substitute: findSubstitute(walkOrder.items, item.id),
       })),
     )

@@ -49,7 +49,7 @@ function ChangeGroup({ order, change }: { order: Order; change: ItemChange }): R
         <ChangeRow
           item={substitute}
           title={formatItem(substitute.qty, substitute)}
-          description={substitute.reductionReason ?? 'Substitute, at no extra cost'}
+          description={substitute.reductionReason ?? 'Substitute'}
           totalDelta={substitute.total}
         />
       )}

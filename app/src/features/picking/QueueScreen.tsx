@@ -79,6 +79,15 @@ function SlotSection({ slot, orders, freeCrateCount }: SlotSectionProps): ReactE
 
   return (
     <Section title={[format.slot(slot), branchName].filter(Boolean).join(' · ')}>
+      {orderIds.length > 1 && (
+        <Button
+          label={`Pick ${orderIds.length} orders together`}
+          kind="soft"
+          icon={ShoppingBasket}
+          writes
+          onPress={() => startPicking({ orderIds })}
+        />
+      )}
       <RowGroup>
         {orders.map((order) => (
           <ListRow
@@ -89,15 +98,6 @@ function SlotSection({ slot, orders, freeCrateCount }: SlotSectionProps): ReactE
           />
         ))}
       </RowGroup>
-      {orderIds.length > 1 && (
-        <Button
-          label={`Pick ${orderIds.length} orders together`}
-          kind="soft"
-          icon={ShoppingBasket}
-          writes
-          onPress={() => startPicking({ orderIds })}
-        />
-      )}
     </Section>
   );
 }

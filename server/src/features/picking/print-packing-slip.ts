@@ -26,7 +26,7 @@ export async function printPackingSlip(
     sections: [
       { name: 'Details', rows: getDetailRows(order) },
       ...getTitledSection('In your bags', packedRows),
-      ...getTitledSection("What we couldn't supply", getShortageRows(order.items)),
+      ...getTitledSection('Shortages', getShortageRows(order.items)),
     ],
   });
 }

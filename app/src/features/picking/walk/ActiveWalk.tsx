@@ -20,7 +20,7 @@ import { WalkScanField } from './WalkScanField';
 import type { OpenSheet } from './sheet-types';
 import { WalkSheet } from './WalkSheet';
 
-const UP_NEXT_COUNT = 2;
+const UP_NEXT_COUNT = 5;
 
 export function ActiveWalk({ walk }: { walk: Walk }): ReactElement {
   const isTablet = useIsTablet();
@@ -29,7 +29,8 @@ export function ActiveWalk({ walk }: { walk: Walk }): ReactElement {
 
   const lines = listWalkLines(walk);
   const unpickedLines = lines.filter(({ item }) => item.pickedQty === null);
-  const currentLine = lines.find(({ item }) => item.id === selectedItemId) ?? unpickedLines[0];
+  const currentItemId = openSheet && 'itemId' in openSheet ? openSheet.itemId : selectedItemId;
+  const currentLine = lines.find(({ item }) => item.id === currentItemId) ?? unpickedLines[0];
   const [firstOrder] = walk.orders;
   const progress = countPickedItems(lines.map(({ item }) => item));
 
@@ -111,13 +112,11 @@ export function ActiveWalk({ walk }: { walk: Walk }): ReactElement {
         />
       )}
       {!currentLine && !isTablet && overview}
-      {!isTablet && (
-        <LineList
-          title="Up next"
-          lines={unpickedLines.filter((line) => line !== currentLine).slice(0, UP_NEXT_COUNT)}
-          {...listProps}
-        />
-      )}
+      <LineList
+        title="Up next"
+        lines={unpickedLines.filter((line) => line !== currentLine).slice(0, UP_NEXT_COUNT)}
+        {...listProps}
+      />
     </Screen>
   );
 
