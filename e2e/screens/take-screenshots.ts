@@ -38,6 +38,9 @@ process.exit();
 async function captureDemo(site: Site): Promise<number> {
   if (options.isStress) await applyStressData(site);
   const shop = await signInToDemo(site);
+  // Otherwise the new-order alert would be in every picture of a staff screen.
+  const [latestOrder] = (await shop.owner.call(api.orders.list, {})).items;
+  await shop.owner.call(api.notices.markOrdersSeen, { latestNumber: latestOrder.number });
   simulateRider(site).catch(console.error);
   const browser = await chromium.launch(launchOptions);
   let fileCount = 0;

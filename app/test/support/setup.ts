@@ -24,6 +24,16 @@ for (const name of [
 delete Intl.NumberFormat.prototype.formatToParts;
 delete globalThis.crypto;
 
+// SWR never cancels its slow-load and retry timers, which would keep Jest alive after the last test.
+const startTimer = globalThis.setTimeout;
+const timers = [];
+globalThis.setTimeout = ((...args: Parameters<typeof setTimeout>) => {
+  const timer = startTimer(...args);
+  timers.push(timer);
+  return timer;
+}) as typeof setTimeout;
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
+
 expect.extend({ ...matchers });
 configure({ asyncUtilTimeout: 20_000 });
 

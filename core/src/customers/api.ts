@@ -21,7 +21,7 @@ const customer = z.object({
 export type Customer = z.output<typeof customer>;
 
 const customerFilters = z.object({
-  /** Part of the account's name or email, or of the name or phone number on one of its orders. */
+  /** Part of the account's name or email, or of the name or phone number on its latest order. */
   q: text(100).optional(),
   status: z.literal('blocked').optional(),
 });

@@ -36,7 +36,7 @@ function RefundLimitForm({ saved }: { saved: RefundLimit }): ReactElement {
       </Card>
       <Banner
         tone="neutral"
-        title="Goods that never reach the customer aren't limited"
+        title="What the limit doesn't cover"
         detail="Staff can still cancel an order, and money for missing or refused items always goes back."
       />
     </SettingsScreen>

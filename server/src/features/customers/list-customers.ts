@@ -2,7 +2,7 @@ import type { Customer, customersApi } from '@grocer/core/customers/api';
 import type { Input } from '@grocer/core/endpoint';
 import { id, text } from '@grocer/core/fields';
 import type { Page } from '@grocer/core/page';
-import { and, eq, ilike, inArray, like, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, ilike, like, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
@@ -37,13 +37,12 @@ function matchSearchText({ db, store }: MemberContext, q: string): SQL | undefin
   const matchesContact = PHONE_QUERY.test(q)
     ? like(sql`translate(${orders.phone}, ' ()./-', '')`, containing(q.replaceAll(/\D/g, '')))
     : ilike(orders.contactName, containing(q));
-  const orderCustomerIds = db
-    .select({ customerId: orders.customerId })
+  // Only each customer's latest order is read, so the cost does not grow with the store's history.
+  const latestOrderMatches = db
+    .select({ matchesContact })
     .from(orders)
-    .where(and(eq(orders.storeId, store.id), matchesContact));
-  return or(
-    ilike(users.name, containing(q)),
-    ilike(users.email, containing(q)),
-    inArray(users.id, orderCustomerIds),
-  );
+    .where(and(eq(orders.storeId, store.id), eq(orders.customerId, memberships.userId)))
+    .orderBy(desc(orders.number))
+    .limit(1);
+  return or(ilike(users.name, containing(q)), ilike(users.email, containing(q)), sql`${latestOrderMatches}`);
 }

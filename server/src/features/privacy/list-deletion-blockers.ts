@@ -52,7 +52,7 @@ async function runCustomerChecks(db: Db, member: Membership): Promise<Check[]> {
     {
       kind: 'open_orders',
       isBlocking: openOrderCount > 0,
-      message: `You have ${plural(openOrderCount, 'open order')}. Wait for your shopping, or cancel.`,
+      message: `You have ${plural(openOrderCount, 'open order')}. Wait until you have your shopping, or cancel.`,
     },
     {
       kind: 'unsettled_orders',
