@@ -10,14 +10,17 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** Swaps the tone's two colours, so that the badge stands out on a picture. */
+  solid?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon: Icon }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon: Icon, solid }: BadgeProps): ReactElement {
   const { ink, tint } = useTheme().tones[tone];
+  const [color, backgroundColor] = solid ? [tint, ink] : [ink, tint];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: tint }]}>
-      {Icon && <Icon size={14} color={ink} />}
-      <Text size="caption" bold color={ink}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+      {Icon && <Icon size={14} color={color} />}
+      <Text size="caption" bold color={color}>
         {label}
       </Text>
     </Row>

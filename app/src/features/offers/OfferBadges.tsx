@@ -22,8 +22,8 @@ export function OfferBadges({ offers, regularPrice, style }: OfferBadgesProps): 
       : `Save ${money(regularPrice - currentPrice)}`;
   return (
     <Row gap="xs" wrap style={style}>
-      {sale && <Badge tone="red" label={saleLabel} />}
-      {multibuy && <Badge tone="red" label={describeDeal(multibuy.deal, money)} />}
+      {sale && <Badge tone="red" solid label={saleLabel} />}
+      {multibuy && <Badge tone="red" solid label={describeDeal(multibuy.deal, money)} />}
     </Row>
   );
 }

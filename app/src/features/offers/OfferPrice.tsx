@@ -1,6 +1,6 @@
 import type { Money } from '@grocer/core/money';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { Row } from '../../ui/Stack';
 import { Text, type TextProps } from '../../ui/Text';
@@ -22,7 +22,7 @@ export function OfferPrice({ price, regularPrice, unit, size }: OfferPriceProps)
   const regularPriceSize = size === 'display' ? 'body' : 'caption';
 
   return (
-    <Row gap="none" align="baseline" wrap style={styles.prices}>
+    <View style={styles.prices}>
       <Row gap="none" align="baseline">
         <Text size={size} bold figures color={isReduced ? red.ink : undefined}>
           {money(price)}
@@ -41,11 +41,11 @@ export function OfferPrice({ price, regularPrice, unit, size }: OfferPriceProps)
           </Text>
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  prices: { columnGap: space.sm },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   regularPrice: { textDecorationLine: 'line-through' },
 });
