@@ -3,26 +3,28 @@ import * as fc from 'fast-check';
 
 const outcome = fc.constantFrom('restocked', 'wasted');
 
-async function failAttempt({ staff }, order) {
-  if (order.failedAttemptReason === null)
-    await staff.call(api.doorstep.failAttempt, { orderId: order.id, reason: 'Nobody home' });
+/** Few random sequences would reach the door unaided, so an accepted order is first sent out. */
+async function sendOut({ staff, rider, advanceTo }, order) {
+  if (order.status !== 'preparing' && order.status !== 'ready') return;
+  await staff.call(api.orders.assignRider, { orderId: order.id, riderId: rider.id });
+  await advanceTo(order.id, 'out');
+}
+
+async function failAttempt(shop, order) {
+  if (order.failedAttemptReason !== null) return;
+  await sendOut(shop, order);
+  await shop.staff.call(api.doorstep.failAttempt, { orderId: order.id, reason: 'Nobody home' });
 }
 
 export const DOORSTEP_COMMANDS = {
-  sendOutWithRider: {
-    weight: 3,
-    async run({ staff, rider, advanceTo }, order) {
-      await staff.call(api.orders.assignRider, { orderId: order.id, riderId: rider.id });
-      if (order.status !== 'new') await advanceTo(order.id, 'out');
-    },
-  },
   refuseItem: {
-    weight: 6,
+    weight: 4,
     args: { itemIndex: fc.nat(2) },
-    run({ staff }, order, { itemIndex }) {
+    async run(shop, order, { itemIndex }) {
+      await sendOut(shop, order);
       const item = order.items[itemIndex % order.items.length];
       const lines = [{ itemId: item.id, qty: item.sellByWeight ? 0.137 : 1 }];
-      return staff.call(api.doorstep.refuseItems, { orderId: order.id, lines, reason: 'Damaged' });
+      await shop.staff.call(api.doorstep.refuseItems, { orderId: order.id, lines, reason: 'Damaged' });
     },
   },
   resolveRefusedItem: {
@@ -43,7 +45,7 @@ export const DOORSTEP_COMMANDS = {
     },
   },
   returnOrder: {
-    weight: 3,
+    weight: 2,
     args: { outcomes: fc.tuple(outcome, outcome) },
     async run(shop, order, { outcomes }) {
       await failAttempt(shop, order);

@@ -56,9 +56,11 @@ async function listCashHolders(db: Db, storeId: string, riderId?: string): Promi
     db.select({ id: cashCollections.riderId }).from(cashCollections).where(isUncounted),
   );
   const collected = db
-    .select({ amount: sum(cashCollections.amount) })
+    .select({ riderId: cashCollections.riderId, total: sum(cashCollections.amount).as('collected_total') })
     .from(cashCollections)
-    .where(and(isUncounted, eq(cashCollections.riderId, users.id)));
+    .where(isUncounted)
+    .groupBy(cashCollections.riderId)
+    .as('collected');
 
   const rows = await db
     .select({
@@ -68,10 +70,11 @@ async function listCashHolders(db: Db, storeId: string, riderId?: string): Promi
       isActive: memberships.active,
       isOnShift: isNotNull(shifts.id).mapWith(Boolean),
       float: sql`coalesce(${riderFloats.amount}, 0)`.mapWith(Number),
-      collected: sql`coalesce(${collected}, 0)`.mapWith(Number),
+      collected: sql`coalesce(${collected.total}, 0)`.mapWith(Number),
     })
     .from(users)
     .innerJoin(memberships, and(eq(memberships.storeId, storeId), eq(memberships.userId, users.id)))
+    .leftJoin(collected, eq(collected.riderId, users.id))
     .leftJoin(riderFloats, and(eq(riderFloats.storeId, storeId), eq(riderFloats.riderId, users.id)))
     .leftJoin(shifts, and(eq(shifts.storeId, storeId), eq(shifts.riderId, users.id), isNull(shifts.endedAt)))
     .where(and(inArray(users.id, holderIds), riderId ? eq(users.id, riderId) : undefined))

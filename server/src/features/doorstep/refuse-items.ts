@@ -23,7 +23,7 @@ export function refuseItems(
     checkAtHandover(ctx, order);
 
     const quantities = new Map(lines.map(({ itemId, qty }) => [itemId, qty]));
-    const { set } = await reduceItems(tx, ctx, order, { quantities, reason: `Refused: ${reason}` });
+    const { set } = await reduceItems(tx, ctx, order, { quantities, reason: `Refused (${reason})` });
     const items = await listOrderItems(tx, order);
     if (items.every(({ suppliedQty }) => suppliedQty === 0)) {
       const remedy = order.status === 'out' ? `Use "Can't deliver"` : 'Cancel the order';
