@@ -24,9 +24,7 @@ export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElemen
   const { tabs } = useDestinations();
   const active = tabs.find((tab) => tab.name === activeName) ?? tabs[0];
   const clearance =
-    layout === 'bar'
-      ? { paddingBottom: insets.bottom }
-      : { paddingTop: insets.top + space.lg, marginStart: insets.left };
+    layout === 'bar' ? { paddingBottom: insets.bottom } : { paddingTop: insets.top + space.lg };
 
   return (
     <View role="navigation" aria-label="Main" style={[styles[layout], clearance]}>

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, use, useEffect, useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StoreContext } from '../data/current-store';
 import { WelcomeScreen } from '../features/stores/WelcomeScreen';
 import { usePorts } from '../ports/ports';
@@ -28,6 +29,8 @@ export function Navigator({ startScreen }: { startScreen?: StartScreen | undefin
   const current = use(StoreContext);
   const { dark, background } = useTheme();
   const isTablet = useIsTablet();
+  // Non-zero in landscape, beside a display cutout or Android's navigation buttons.
+  const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
   const role = current?.role;
   const isGuest = current?.userId === null;
   const destinations = useMemo(() => getDestinations(features, { role, isGuest }), [role, isGuest]);
@@ -55,7 +58,12 @@ export function Navigator({ startScreen }: { startScreen?: StartScreen | undefin
         <Pages.Navigator
           screenOptions={{ headerShown: false, statusBarStyle: dark ? 'light' : 'dark' }}
           layout={({ state, navigation, children }) => (
-            <Row fill gap="none" align="stretch">
+            <Row
+              fill
+              gap="none"
+              align="stretch"
+              style={{ paddingLeft, paddingRight, backgroundColor: background }}
+            >
               {isTablet && current && (
                 <NavBar
                   layout="rail"

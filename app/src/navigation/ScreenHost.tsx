@@ -4,6 +4,7 @@ import useSWRImmutable from 'swr/immutable';
 import { ErrorState, Loaded } from '../ui/Loaded';
 import { Screen, SurroundingsContext } from '../ui/Screen';
 import { useIsTablet } from '../ui/theme';
+import { features } from './features';
 import type { ScreenDefinition, TabDefinition } from './routes';
 import { useGo } from './use-go';
 
@@ -53,6 +54,7 @@ export function ScreenHost({
           </Screen>
         )}
       </ErrorBoundary>
+      {features.map(({ BottomBar }, index) => BottomBar && <BottomBar key={index} />)}
     </SurroundingsContext>
   );
 }

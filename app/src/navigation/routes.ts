@@ -67,4 +67,6 @@ export interface Feature {
   screens?: ScreenDefinition[];
   /** Runs for as long as a store is open, whichever screen is in view. */
   Background?: ComponentType;
+  /** Rendered below every screen, and above the tab bar. */
+  BottomBar?: ComponentType;
 }

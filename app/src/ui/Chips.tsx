@@ -82,6 +82,42 @@ export function Chips<Value>({
   );
 }
 
+interface MultiChipsProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {
+  value: readonly Value[];
+  /** Receives the selected values in the order of `options`. */
+  onChange: (values: Value[]) => void;
+  large?: boolean;
+}
+
+export function MultiChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  large,
+}: MultiChipsProps<Value>): ReactElement {
+  function toggleValue(toggledValue: Value): void {
+    const nextValues = new Set(value);
+    if (nextValues.has(toggledValue)) nextValues.delete(toggledValue);
+    else nextValues.add(toggledValue);
+    onChange(options.map((option) => option.value).filter((optionValue) => nextValues.has(optionValue)));
+  }
+
+  return (
+    <Row role="group" aria-label={label} wrap>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          large={large}
+          label={option.label}
+          selected={value.includes(option.value)}
+          onPress={() => toggleValue(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 export const chipStyles = StyleSheet.create({
   chip: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { size } from './tokens';
+import { size, space } from './tokens';
 
 export interface HeaderProps {
   title: string;
@@ -18,7 +18,7 @@ export function Header({ title, subtitle, leading, actions, onBack }: HeaderProp
     <Row gap="md" style={{ minHeight: size.largeTarget }}>
       {onBack && <Button label="Back" kind="secondary" icon={ArrowLeft} iconOnly onPress={onBack} />}
       {leading}
-      <Stack fill gap="none">
+      <Stack fill gap="none" style={{ paddingTop: subtitle ? space.sm : space.none }}>
         <Text role="heading" size={onBack || leading ? 'title' : 'display'} numberOfLines={2}>
           {title}
         </Text>

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Row, Stack } from './Stack';
@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { themedStyles, useIsTablet } from './theme';
 import { Toasts } from './Toasts';
 import { radius, space } from './tokens';
+
+const IOS_PRESENTATION_DELAY_MS = 50;
 
 interface SheetProps {
   title: string;
@@ -21,17 +23,22 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const isTablet = useIsTablet();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isVisible = useCanPresentModal();
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isTablet && styles.centred]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top }, isTablet && styles.centred]}
+      >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
           <Row justify="space-between" style={styles.header}>
@@ -50,10 +57,19 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           ) : null}
         </View>
       </KeyboardAvoidingView>
-      {/* A modal covers the app's own toasts. */}
       <Toasts />
     </Modal>
   );
+}
+
+/** UIKit can drop a presentation that starts during a dismissal, as when one sheet replaces another. */
+function useCanPresentModal(): boolean {
+  const [canPresent, setCanPresent] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setCanPresent(true), IOS_PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return canPresent;
 }
 
 const useStyles = themedStyles((theme) => ({

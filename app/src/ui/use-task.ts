@@ -1,24 +1,30 @@
 import { useRef, useState } from 'react';
 import { showFailure } from '../data/toast';
 
-/** Runs what a tap starts: never twice at once, and with a toast if it fails. */
+/** Wraps a press handler. Calls are ignored while `task` is pending, and an error is shown as a toast. */
 export function useTask<Args extends unknown[]>(
   task: (...args: Args) => unknown,
-): [start: (...args: Args) => void, busy: boolean] {
-  const [busy, setBusy] = useState(false);
-  const running = useRef(false);
+): [startTask: (...args: Args) => void, isPending: boolean] {
+  const [isPending, setIsPending] = useState(false);
+  // A second press can arrive before the state has been rendered.
+  const isPendingRef = useRef(false);
 
-  function mark(isRunning: boolean): void {
-    running.current = isRunning;
-    setBusy(isRunning);
+  function updatePending(value: boolean): void {
+    isPendingRef.current = value;
+    setIsPending(value);
   }
 
-  function start(...args: Args): void {
-    if (running.current) return;
-    const outcome = task(...args);
-    if (!(outcome instanceof Promise)) return;
-    mark(true);
-    outcome.finally(() => mark(false)).catch((error: unknown) => showFailure(error, () => start(...args)));
+  // A synchronous error is caught too, because an uncaught one terminates a release build on a phone.
+  async function runTask(...args: Args): Promise<void> {
+    if (isPendingRef.current) return;
+    try {
+      const result = task(...args);
+      if (!(result instanceof Promise)) return;
+      updatePending(true);
+      await result.finally(() => updatePending(false));
+    } catch (error) {
+      showFailure(error, () => runTask(...args));
+    }
   }
-  return [start, busy];
+  return [(...args) => void runTask(...args), isPending];
 }

@@ -1,6 +1,5 @@
 import type { BusyHour } from '@grocer/core/analytics/api';
 import { plural } from '@grocer/core/words';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Section } from '../../ui/Card';
@@ -8,8 +7,8 @@ import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { formatWeekday, WEEKDAYS } from '../delivery/slots/weekdays';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const LABELLED_HOURS = [0, 6, 12, 18];
 const MIN_OPACITY = 0.15;
@@ -21,7 +20,7 @@ export function BusyHours({ hours }: { hours: BusyHour[] }): ReactElement | null
   const peak = hours.reduce((busiest, candidate) =>
     candidate.orderCount > busiest.orderCount ? candidate : busiest,
   );
-  const peakTime = `${dayjs().day(peak.weekday).format('dddd')}s, ${formatHour(peak.hour)}–${formatHour(peak.hour + 1)}`;
+  const peakTime = `${formatWeekday(peak.weekday)}s, ${formatHour(peak.hour)}–${formatHour(peak.hour + 1)}`;
 
   function renderCell(weekday: number, hour: number): ReactElement {
     const orderCount = hours.find((cell) => cell.weekday === weekday && cell.hour === hour)?.orderCount ?? 0;
@@ -43,7 +42,7 @@ export function BusyHours({ hours }: { hours: BusyHour[] }): ReactElement | null
           <Stack gap="xs">
             {WEEKDAYS.map((weekday) => (
               <Text key={weekday} size="caption" muted>
-                {dayjs().day(weekday).format('ddd')}
+                {formatWeekday(weekday, 'ddd')}
               </Text>
             ))}
             <Text size="caption"> </Text>

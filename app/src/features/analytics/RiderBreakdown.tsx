@@ -1,15 +1,13 @@
 import type { RiderDeliveries } from '@grocer/core/analytics/api';
 import { getPercentage } from '@grocer/core/analytics/percentages';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Section } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { themedStyles } from '../../ui/theme';
-import { radius, space } from '../../ui/tokens';
 
 export function RiderBreakdown({ riders }: { riders: RiderDeliveries[] }): ReactElement | null {
-  const styles = useStyles();
   if (riders.length === 0) return null;
 
   const maxCount = Math.max(...riders.map(({ deliveryCount }) => deliveryCount));
@@ -29,9 +27,7 @@ export function RiderBreakdown({ riders }: { riders: RiderDeliveries[] }): React
                 {deliveryCount.toLocaleString('en')}
               </Text>
             </Row>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width: `${getPercentage(deliveryCount, maxCount)}%` }]} />
-            </View>
+            <ProgressBar fraction={deliveryCount / maxCount} tone="teal" />
           </Stack>
         ))}
       </Card>
@@ -39,8 +35,4 @@ export function RiderBreakdown({ riders }: { riders: RiderDeliveries[] }): React
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  name: { flexGrow: 1 },
-  track: { borderRadius: radius.control, backgroundColor: theme.sunken },
-  bar: { height: space.sm, borderRadius: radius.control, backgroundColor: theme.tones.teal.ink },
-}));
+const styles = StyleSheet.create({ name: { flexGrow: 1 } });

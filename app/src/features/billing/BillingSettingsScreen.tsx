@@ -1,16 +1,14 @@
 import { billingSettings } from '@grocer/core/billing/settings';
 import type { ReactElement } from 'react';
 import { useMemberStore } from '../../data/current-store';
-import { showDone } from '../../data/toast';
 import { useGo } from '../../navigation/use-go';
 import { Card, Section } from '../../ui/Card';
-import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { NumberField } from '../../ui/form/NumberField';
 import { ChipsField } from '../../ui/form/SelectField';
-import { SubmitButton } from '../../ui/form/SubmitButton';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
 import { TextField } from '../../ui/form/TextField';
-import { useForm } from '../../ui/form/use-form';
-import { Screen } from '../../ui/Screen';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
+import { Text } from '../../ui/Text';
 import { useUpdateBillingSettings } from './queries';
 
 const TAX_MODES = [
@@ -21,18 +19,15 @@ const TAX_MODES = [
 export function BillingSettingsScreen(): ReactElement {
   const go = useGo();
   const updateSettings = useUpdateBillingSettings();
-  const form = useForm({
+  const form = useSettingsForm({
     schema: billingSettings,
-    defaults: useMemberStore().billing,
-    async onSubmit(settings) {
-      await updateSettings(settings);
-      showDone('Saved. This applies to new orders.');
-      go.back();
-    },
+    saved: useMemberStore().billing,
+    save: (settings) => updateSettings(settings).then(go.back),
   });
 
   return (
-    <Screen title="Tax and receipts" footer={<SubmitButton form={form} label="Save" />}>
+    <SettingsScreen title="Tax and receipts" form={form}>
+      <Text muted>Changes apply to new orders.</Text>
       <Section title="Tax">
         <Card gap="lg">
           <ChipsField form={form} name="pricesIncludeTax" label="Your prices and fees" options={TAX_MODES} />
@@ -68,7 +63,6 @@ export function BillingSettingsScreen(): ReactElement {
           />
         </Card>
       </Section>
-      <LeaveGuard form={form} />
-    </Screen>
+    </SettingsScreen>
   );
 }

@@ -10,7 +10,7 @@ import { useCartPricing } from './CartPricingProvider';
 export function CartDiscountCode({ cart }: { cart: PricedCart }): ReactElement {
   const isGuest = useStore().userId === null;
   const { acceptsCodes } = useRunningOffers();
-  const { codeError } = useCartPricing();
+  const { codeError, isPhoneOrder } = useCartPricing();
   const { discountCode, setDiscountCode } = useCart((state) => state);
 
   // Checking a code needs an account, which is what its limits and its guesses are counted against.
@@ -24,6 +24,7 @@ export function CartDiscountCode({ cart }: { cart: PricedCart }): ReactElement {
   return (
     <DiscountCodeField
       code={discountCode}
+      isPhoneOrder={isPhoneOrder}
       amountToMinimum={cart.amountToCodeMinimum}
       errorMessage={codeError?.message}
       onChange={(terms) => setDiscountCode(terms?.code)}

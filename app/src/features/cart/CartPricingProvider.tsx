@@ -14,6 +14,7 @@ interface CartPricing {
   quoteContext: QuoteContext | undefined;
   /** Why the cart's discount code cannot be used now. */
   codeError: Error | undefined;
+  isPhoneOrder: boolean | undefined;
 }
 
 interface CartPricingProviderProps {
@@ -41,6 +42,8 @@ export function CartPricingProvider({ isPhoneOrder, children }: CartPricingProvi
   const isLoading = offers.isLoading || (!rulesQuery.data && !rulesQuery.error);
   const quoteContext = isLoading ? undefined : { offers: offers.index, rules, code: codeQuery.data, facts };
   return (
-    <CartPricingContext value={{ quoteContext, codeError: codeQuery.error }}>{children}</CartPricingContext>
+    <CartPricingContext value={{ quoteContext, codeError: codeQuery.error, isPhoneOrder }}>
+      {children}
+    </CartPricingContext>
   );
 }

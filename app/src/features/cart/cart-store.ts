@@ -1,5 +1,5 @@
 import type { CartItem } from '@grocer/core/cart/api';
-import { type LocalCart, recordCartChanges } from '@grocer/core/cart/cart-changes';
+import { checkCartSize, type LocalCart, recordCartChanges } from '@grocer/core/cart/cart-changes';
 import type { Quantity } from '@grocer/core/quantity';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
@@ -17,6 +17,7 @@ interface CartState extends LocalCart {
   /** The `Idempotency-Key` of this cart's order. It is persisted, so that a retry after a restart reuses it. */
   checkoutKey: string;
   discountCode: string | undefined;
+  /** Throws a `Refusal` if the cart would exceed its size limit. */
   applyChanges: (changes: readonly CartItem[]) => void;
   cacheProducts: (products: ProductsById) => void;
   renewCheckoutKey: () => void;
@@ -30,13 +31,17 @@ export const [CartStoreContext, useCartStore] = requiredContext<CartStore>('cart
 export async function loadCartStore(storage: AsyncStorage, storageKey: string): Promise<CartStore> {
   const cartStore = createStore<CartState>()(
     persist(
-      (set) => ({
+      (set, get) => ({
         items: [],
         pendingChanges: [],
         products: {},
         checkoutKey: nanoid(),
         discountCode: undefined,
-        applyChanges: (changes) => set((cart) => recordCartChanges(cart, changes)),
+        applyChanges(changes) {
+          const nextCart = recordCartChanges(get(), changes);
+          checkCartSize(get().items, nextCart.items);
+          set(nextCart);
+        },
         cacheProducts: (products) =>
           set((cart) => ({ products: pickItemProducts({ ...cart.products, ...products }, cart.items) })),
         renewCheckoutKey: () => set({ checkoutKey: nanoid() }),

@@ -1,5 +1,4 @@
 import type { CartItem } from '@grocer/core/cart/api';
-import { applyCartChanges, checkCartSize } from '@grocer/core/cart/cart-changes';
 import { MAX_ITEM_QUANTITY } from '@grocer/core/catalog/product';
 import { addQuantities, type Quantity } from '@grocer/core/quantity';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
@@ -23,9 +22,7 @@ export function useAddToCart(): (additions: CartAddition[]) => void {
       changesByProductId.set(product.id, { productId: product.id, name: product.name, qty });
     }
 
-    const changes = [...changesByProductId.values()];
-    checkCartSize(cart.items, applyCartChanges(cart.items, changes));
-    cart.applyChanges(changes);
+    cart.applyChanges([...changesByProductId.values()]);
     cart.cacheProducts(Object.fromEntries(additions.map(({ product }) => [product.id, product])));
   };
 }

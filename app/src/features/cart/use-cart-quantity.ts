@@ -1,8 +1,8 @@
-import { MAX_ORDER_LINES } from '@grocer/core/checkout/api';
 import type { Quantity } from '@grocer/core/quantity';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import { describeShortage } from '@grocer/core/stock/shortages';
 import { showNotice } from '../../data/toast';
+import { useTask } from '../../ui/use-task';
 import { getCartQuantity, useCart, useCartStore } from './cart-store';
 
 /** One product's quantity in the cart. An increase is capped at `product.stock`, with a notice. */
@@ -10,17 +10,13 @@ export function useCartQuantity(product: ShopProduct): [Quantity, (quantity: Qua
   const cartStore = useCartStore();
   const quantity = useCart((cart) => getCartQuantity(cart, product.id));
 
-  function setQuantity(requestedQuantity: Quantity): void {
-    const { items, applyChanges, cacheProducts } = cartStore.getState();
-    if (quantity === 0 && items.length >= MAX_ORDER_LINES) {
-      showNotice(`A cart holds at most ${MAX_ORDER_LINES} products.`);
-      return;
-    }
+  const [setQuantity] = useTask((requestedQuantity: Quantity) => {
+    const { applyChanges, cacheProducts } = cartStore.getState();
     const qty = Math.min(requestedQuantity, Math.max(quantity, product.stock));
     if (qty < requestedQuantity)
       showNotice(describeShortage({ line: product, left: Math.max(0, product.stock) }));
     applyChanges([{ productId: product.id, name: product.name, qty }]);
     cacheProducts({ [product.id]: product });
-  }
+  });
   return [quantity, setQuantity];
 }

@@ -1,6 +1,7 @@
 import type { Branch } from '@grocer/core/stores/api';
 import type { ReactElement } from 'react';
 import { useStore } from '../../data/current-store';
+import { useBranchOptions } from '../../data/use-branch-options';
 import { useSaved } from '../../data/use-saved';
 import { useGo } from '../../navigation/use-go';
 import { FilterChip } from '../../ui/FilterChip';
@@ -20,14 +21,14 @@ export function useStockBranch(branchId: string | undefined): Branch {
 /** Sets the screen's `branchId` parameter and saves the choice. Hidden in a store with one branch. */
 export function StockBranchChip({ branchId }: { branchId: string }): ReactElement | null {
   const go = useGo();
-  const { branches } = useStore().store;
+  const { branchOptions, hasSeveralBranches } = useBranchOptions();
   const [, saveBranchId] = useSaved(STORAGE_KEY, '');
-  if (branches.length < 2) return null;
+  if (!hasSeveralBranches) return null;
   return (
     <Row>
       <FilterChip
         label="Branch"
-        options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+        options={branchOptions}
         value={branchId}
         onChange={(selectedId) => {
           go.setParams({ branchId: selectedId });

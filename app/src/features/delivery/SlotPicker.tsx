@@ -1,15 +1,15 @@
-import { MINUTE } from '@grocer/core/clock';
 import type { AvailableSlot } from '@grocer/core/delivery/api';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
+import { FieldError } from '../../ui/form/Field';
 import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
@@ -30,26 +30,14 @@ interface SlotPickerProps extends SlotSelection {
 }
 
 export function SlotPicker({ branchId, error, ...selection }: SlotPickerProps): ReactElement {
-  const { red } = useTheme().tones;
   const query = useAvailableSlots(branchId);
-
-  // No live event reports a passed cut-off or another customer's booking.
-  const refetch = useEffectEvent(query.refetch);
-  useEffect(() => {
-    const timer = setInterval(() => void refetch(), MINUTE);
-    return () => clearInterval(timer);
-  }, []);
 
   return (
     <Stack gap="sm">
       <Loaded query={query} skeleton={<Skeleton rows={3} height={size.target} />}>
         {({ items }) => <SlotsByDay slots={items} {...selection} />}
       </Loaded>
-      {error ? (
-        <Text size="small" role="alert" color={red.ink}>
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </Stack>
   );
 }

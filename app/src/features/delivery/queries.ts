@@ -1,4 +1,5 @@
 import type { Point } from '@grocer/core/addresses/point';
+import { MINUTE } from '@grocer/core/clock';
 import { deliveryApi } from '@grocer/core/delivery/api';
 import type { Closure } from '@grocer/core/delivery/closure';
 import type { AvailableSlot, BookingRules, Slot, SlotUsage } from '@grocer/core/delivery/slot';
@@ -27,7 +28,12 @@ export function useWeeklySlots(branchId: string | undefined): Query<Page<Slot>> 
 }
 
 export function useAvailableSlots(branchId: string | undefined): Query<Page<AvailableSlot>> {
-  return useQuery(deliveryApi.listAvailableSlots, { branchId }, LIVE_WITH_ORDERS);
+  // Polled, because no live event reports a passed cut-off or another customer's booking.
+  return useQuery(
+    deliveryApi.listAvailableSlots,
+    { branchId },
+    { ...LIVE_WITH_ORDERS, refetchIntervalMs: MINUTE },
+  );
 }
 
 export function useSlotUsage(args: Args<typeof deliveryApi.listSlotUsage>): Query<Page<SlotUsage>> {

@@ -1,20 +1,18 @@
 import { dispatchApi, type RidingTimes } from '@grocer/core/dispatch/api';
 import type { ReactElement } from 'react';
-import { showDone } from '../../data/toast';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { NumberField } from '../../ui/form/NumberField';
 import { SubmitButton } from '../../ui/form/SubmitButton';
-import { useForm } from '../../ui/form/use-form';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { useRidingTimes, useUpdateRidingTimes } from './queries';
 
 export function RidingTimesScreen(): ReactElement {
   const query = useRidingTimes();
-  // The key resets the form when a fetched value replaces a cached one.
-  if (query.data) return <RidingTimesForm key={JSON.stringify(query.data)} {...query.data} />;
+  if (query.data) return <RidingTimesForm saved={query.data} />;
   return (
     <Screen title="Riding times">
       <Loaded query={query} />
@@ -22,18 +20,11 @@ export function RidingTimesScreen(): ReactElement {
   );
 }
 
-function RidingTimesForm({
-  hasRoadTimes,
-  ...defaults
-}: RidingTimes & { hasRoadTimes: boolean }): ReactElement {
-  const updateRidingTimes = useUpdateRidingTimes();
-  const form = useForm({
+function RidingTimesForm({ saved }: { saved: RidingTimes & { hasRoadTimes: boolean } }): ReactElement {
+  const form = useSettingsForm({
     schema: dispatchApi.updateRidingTimes.input,
-    defaults,
-    async onSubmit(values) {
-      form.reset(await updateRidingTimes(values));
-      showDone('Riding times saved');
-    },
+    saved,
+    save: useUpdateRidingTimes(),
   });
 
   return (
@@ -42,7 +33,7 @@ function RidingTimesForm({
       subtitle="Used to plan runs and to tell customers when to expect you"
       footer={<SubmitButton form={form} label="Save" />}
     >
-      {hasRoadTimes && (
+      {saved.hasRoadTimes && (
         <Banner
           tone="green"
           title="Times follow the roads"

@@ -2,8 +2,8 @@ import { type DispatchRider, MAX_LOAD_LIMIT, type Shift } from '@grocer/core/dis
 import { ROLE_LABELS } from '@grocer/core/team/roles';
 import { type ReactElement, useState } from 'react';
 import { useConnection } from '../../data/connection';
-import { useStore } from '../../data/current-store';
 import { showFailure } from '../../data/toast';
+import { useBranchOptions } from '../../data/use-branch-options';
 import { useFormat } from '../../data/use-format';
 import { Chips } from '../../ui/Chips';
 import { Row, Stack } from '../../ui/Stack';
@@ -53,7 +53,7 @@ function ShiftSettings({
   name: string;
   savedShift: Shift;
 }): ReactElement {
-  const { branches } = useStore().store;
+  const { branchOptions, hasSeveralBranches } = useBranchOptions();
   const startShift = useStartShift();
   // Updated optimistically, so that quick taps on the stepper accumulate.
   const [shift, setShift] = useState(savedShift);
@@ -81,10 +81,10 @@ function ShiftSettings({
           onChange={(loadLimit) => updateShift({ loadLimit })}
         />
       </Row>
-      {branches.length > 1 && (
+      {hasSeveralBranches && (
         <Chips
           label={`Branch of ${name}`}
-          options={branches.map((branch) => ({ value: branch.id, label: branch.name }))}
+          options={branchOptions}
           value={shift.branchId}
           onChange={(branchId) => updateShift({ branchId })}
         />

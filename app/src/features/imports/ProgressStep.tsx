@@ -8,11 +8,11 @@ import { useGo } from '../../navigation/use-go';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { OutcomeCounts } from './OutcomeCounts';
 import { ProblemList } from './ProblemList';
-import { ProgressBar } from './ProgressBar';
 import type { ImportStepProps } from './queries';
 
 /** Shows an import that is running, done or failed. */
@@ -57,7 +57,7 @@ export function ProgressStep({ catalogImport, actions }: ImportStepProps): React
             bold
             figures
           >{`${processedCount.toLocaleString('en')} of ${plural(layout.rowCount, 'row')}`}</Text>
-          <ProgressBar label="Import progress" value={processedCount} max={layout.rowCount} />
+          <ProgressBar fraction={processedCount / layout.rowCount} tone="blue" />
           {state === 'running' && (
             <Text size="small" muted>
               You can leave this screen. The import carries on, and your shop stays open.

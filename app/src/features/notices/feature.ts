@@ -1,5 +1,6 @@
 import { MEMBERS } from '@grocer/core/team/roles';
 import type { Feature } from '../../navigation/routes';
+import { NewOrderBar } from './NewOrderBar';
 import { Notices } from './Notices';
 import type { OrderLink } from './pending-link';
 
@@ -20,4 +21,5 @@ export const notices: Feature = {
     },
   ],
   Background: Notices,
+  BottomBar: NewOrderBar,
 };

@@ -15,6 +15,8 @@ import { useRunningOffers } from './RunningOffersProvider';
 
 interface DiscountCodeFieldProps {
   code: string | undefined;
+  /** Checks a code's per-customer limit for a caller with no account, not for the signed-in user. */
+  isPhoneOrder: boolean | undefined;
   amountToMinimum: Money;
   /** Why `code` can no longer be used. */
   errorMessage?: string | undefined;
@@ -24,6 +26,7 @@ interface DiscountCodeFieldProps {
 /** Adds a code to an order, or shows the one that was added. A store with no running code shows nothing. */
 export function DiscountCodeField({
   code,
+  isPhoneOrder,
   amountToMinimum,
   errorMessage,
   onChange,
@@ -57,15 +60,23 @@ export function DiscountCodeField({
         writes
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <EnterCodeSheet onApply={onChange} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <EnterCodeSheet
+          isPhoneOrder={isPhoneOrder}
+          onApply={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
 
 function EnterCodeSheet({
+  isPhoneOrder,
   onApply,
   onClose,
 }: {
+  isPhoneOrder: boolean | undefined;
   onApply: (terms: CodeTerms) => void;
   onClose: () => void;
 }): ReactElement {
@@ -74,7 +85,7 @@ function EnterCodeSheet({
     schema: offersApi.checkCode.input,
     defaults: { discountCode: '' },
     async onSubmit(values) {
-      const terms = await call(offersApi.checkCode, values);
+      const terms = await call(offersApi.checkCode, { ...values, isPhoneOrder });
       onClose();
       onApply(terms);
     },

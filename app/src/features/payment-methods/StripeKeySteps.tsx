@@ -1,7 +1,7 @@
 import { STRIPE_PERMISSIONS } from '@grocer/core/cards/account';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement, ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { openUrl } from '../../data/open-url';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
@@ -21,7 +21,7 @@ export function StripeKeySteps({ form }: { form: KeyForm }): ReactElement {
           label="Open Stripe"
           kind="secondary"
           icon={ExternalLink}
-          onPress={() => Linking.openURL(API_KEYS_URL)}
+          onPress={() => openUrl(API_KEYS_URL)}
         />
       </Step>
       <Step number={2} title="Press “Create restricted key”">

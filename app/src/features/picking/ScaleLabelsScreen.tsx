@@ -2,19 +2,17 @@ import { parseScaleLabel, type ScaleLabelLayout, scaleLabelLayout } from '@groce
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { showDone } from '../../data/toast';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Banner } from '../../ui/Banner';
 import { Card, Section } from '../../ui/Card';
 import { FieldRow } from '../../ui/form/FieldRow';
-import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { NumberField } from '../../ui/form/NumberField';
 import { ChipsField } from '../../ui/form/SelectField';
-import { SubmitButton } from '../../ui/form/SubmitButton';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
 import { TextField } from '../../ui/form/TextField';
 import { ToggleField } from '../../ui/form/ToggleField';
-import { useForm } from '../../ui/form/use-form';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { Loaded } from '../../ui/Loaded';
 import { ScanField } from '../../ui/scanner/ScanField';
 import { Screen } from '../../ui/Screen';
@@ -30,8 +28,7 @@ const VALUE_KINDS = [
 
 export function ScaleLabelsScreen(): ReactElement {
   const query = useScaleLabelLayout();
-  // The key resets the form when a refetch replaces a cached layout.
-  if (query.data) return <LayoutForm key={JSON.stringify(query.data)} savedLayout={query.data} />;
+  if (query.data) return <LayoutForm savedLayout={query.data} />;
   return (
     <Screen title={TITLE}>
       <Loaded query={query} />
@@ -43,19 +40,15 @@ function LayoutForm({ savedLayout }: { savedLayout: ScaleLabelLayout }): ReactEl
   const go = useGo();
   const setLayout = useSetScaleLabelLayout();
   const [sampleBarcode, setSampleBarcode] = useState('');
-  const form = useForm({
+  const form = useSettingsForm({
     schema: scaleLabelLayout,
-    defaults: savedLayout,
-    async onSubmit(layout) {
-      await setLayout(layout);
-      showDone('Saved');
-      go.back();
-    },
+    saved: savedLayout,
+    save: (layout) => setLayout(layout).then(go.back),
   });
   const draftLayout = scaleLabelLayout.safeParse(useWatch({ control: form.control })).data;
 
   return (
-    <Screen title={TITLE} footer={<SubmitButton form={form} label="Save" />}>
+    <SettingsScreen title={TITLE} form={form}>
       <Card>
         <ToggleField
           form={form}
@@ -93,8 +86,7 @@ function LayoutForm({ savedLayout }: { savedLayout: ScaleLabelLayout }): ReactEl
           )}
         </Card>
       </Section>
-      <LeaveGuard form={form} />
-    </Screen>
+    </SettingsScreen>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { Point } from '@grocer/core/addresses/point';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { openUrl } from '../../data/open-url';
 import { Button } from '../../ui/Button';
 
 /** Opens the device's navigation app at the pin, which is more precise than the typed address. */
@@ -12,5 +13,5 @@ export function NavigateButton({ destination }: { destination: Point }): ReactEl
     android: `geo:${coordinates}?q=${coordinates}`,
     default: `https://www.google.com/maps/dir/?api=1&destination=${coordinates}`,
   });
-  return <Button label="Navigate" kind="soft" icon={Navigation} large onPress={() => Linking.openURL(url)} />;
+  return <Button label="Navigate" kind="soft" icon={Navigation} large onPress={() => openUrl(url)} />;
 }

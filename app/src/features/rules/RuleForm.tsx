@@ -2,7 +2,7 @@ import { rulesApi } from '@grocer/core/rules/api';
 import { describeRule } from '@grocer/core/rules/describe-rule';
 import { type Rule, ruleFields } from '@grocer/core/rules/rule';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { showDone } from '../../data/toast';
 import { useGo } from '../../navigation/use-go';
@@ -12,6 +12,7 @@ import { ConfirmButton } from '../../ui/Confirm';
 import { LeaveGuard } from '../../ui/form/LeaveGuard';
 import { SubmitButton } from '../../ui/form/SubmitButton';
 import { ToggleField } from '../../ui/form/ToggleField';
+import { useDeletion } from '../../ui/form/use-deletion';
 import { useForm } from '../../ui/form/use-form';
 import { SummaryScreen } from '../cart/SummaryScreen';
 import { EFFECT_OPTIONS } from './clause-options';
@@ -29,7 +30,6 @@ export function RuleForm({ rule }: { rule: Rule | undefined }): ReactElement {
   const createRule = useRulesAction(rulesApi.create);
   const updateRule = useRulesAction(rulesApi.update);
   const deleteRule = useRulesAction(rulesApi.delete);
-  const [isDeleting, setIsDeleting] = useState(false);
   const form = useForm({
     schema: ruleFields,
     defaults: { conditions: [], active: true, ...rule, effect: { ...EFFECT_DEFAULTS, ...rule?.effect } },
@@ -42,11 +42,7 @@ export function RuleForm({ rule }: { rule: Rule | undefined }): ReactElement {
   const validRule = ruleFields.safeParse(useWatch({ control: form.control })).data;
   const options = useRuleOptions(validRule);
 
-  async function deleteAndLeave(ruleId: string): Promise<void> {
-    setIsDeleting(true);
-    await deleteRule({ ruleId });
-    go.back();
-  }
+  const [deleteAndLeave, isDeleting] = useDeletion((ruleId: string) => deleteRule({ ruleId }).then(go.back));
 
   return (
     <SummaryScreen

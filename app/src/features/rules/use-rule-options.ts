@@ -2,11 +2,11 @@ import type { Zone } from '@grocer/core/delivery/zone';
 import type { DescriptionContext } from '@grocer/core/rules/describe-rule';
 import { listReferences } from '@grocer/core/rules/references';
 import type { RuleFields } from '@grocer/core/rules/rule';
+import { useBranchOptions } from '../../data/use-branch-options';
 import { useFormat } from '../../data/use-format';
 import type { Option } from '../../ui/Chips';
 import { useCategories } from '../catalog/queries';
 import { useZones } from '../delivery/queries';
-import { useBranchOptions } from '../delivery/use-branch-options';
 import { useSelectedProducts } from '../offers/use-selected-products';
 import { usePaymentMethods } from '../payment-methods/queries';
 

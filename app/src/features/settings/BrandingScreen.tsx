@@ -4,15 +4,15 @@ import { useWatch } from 'react-hook-form';
 import { useStore } from '../../data/current-store';
 import type { PickedFile } from '../../ports/pick-file';
 import { Card } from '../../ui/Card';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
 import { TextField } from '../../ui/form/TextField';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { BrandColorContext } from '../../ui/theme';
 import { useUploadImage } from '../images/queries';
 import { ColorField } from '../stores/ColorField';
 import { LogoField } from '../stores/LogoField';
 import { useUpdateStore } from './queries';
-import { SettingsScreen } from './SettingsScreen';
 import { ShopPreview } from './ShopPreview';
-import { useSettingsForm } from './use-settings-form';
 
 const schema = storeSettings.pick({ name: true, logoUrl: true, primaryColor: true });
 

@@ -2,14 +2,14 @@ import { type Policies, policies } from '@grocer/core/stores/store';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../ui/Card';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
 import { TextField } from '../../ui/form/TextField';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { usePolicies } from '../stores/queries';
 import { useUpdatePolicies } from './queries';
-import { SettingsScreen } from './SettingsScreen';
-import { useSettingsForm } from './use-settings-form';
 
 const TITLE = 'Terms and privacy';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { MoneyField } from '../../ui/form/NumberField';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { useRefundLimit, useSetRefundLimit } from '../payments/queries';
-import { SettingsScreen } from './SettingsScreen';
-import { useSettingsForm } from './use-settings-form';
 
 const TITLE = 'Refund limit';
 

@@ -4,11 +4,11 @@ import { useController } from 'react-hook-form';
 import { useStore } from '../../data/current-store';
 import { Section } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { HomeSectionsEditor } from './HomeSectionsEditor';
 import { useUpdateStore } from './queries';
-import { SettingsScreen } from './SettingsScreen';
 import { ShopPreview } from './ShopPreview';
-import { useSettingsForm } from './use-settings-form';
 
 const PRODUCT_VIEW_OPTIONS = [
   { value: 'grid', label: 'Grid' },

@@ -6,14 +6,14 @@ import { useMemberStore } from '../../data/current-store';
 import { Card, Section } from '../../ui/Card';
 import type { Option } from '../../ui/Chips';
 import { ChipsField, SelectField } from '../../ui/form/SelectField';
+import { SettingsScreen } from '../../ui/form/SettingsScreen';
 import { EmailField, TextField } from '../../ui/form/TextField';
 import { ToggleField } from '../../ui/form/ToggleField';
+import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { Text } from '../../ui/Text';
 import { getTimeZoneOptions } from '../stores/region';
 import { useUpdateStore } from './queries';
-import { SettingsScreen } from './SettingsScreen';
 import { StoreCodeCard } from './StoreCodeCard';
-import { useSettingsForm } from './use-settings-form';
 import { WorkflowSteps } from './WorkflowSteps';
 
 const schema = storeSettings.pick({

@@ -1,11 +1,9 @@
-import { storesApi } from '@grocer/core/stores/api';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { useStore } from '../../data/current-store';
-import { useQuery } from '../../data/use-query';
+import { dialPhoneNumber, openUrl } from '../../data/open-url';
 import { Badge } from '../../ui/Badge';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
@@ -15,31 +13,25 @@ import { Screen } from '../../ui/Screen';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { useTask } from '../../ui/use-task';
+import { usePolicies } from '../stores/queries';
 import { StoreLogo } from '../stores/StoreLogo';
 
 export function AboutShopScreen(): ReactElement {
   const { store } = useStore();
   const { contactPhone, contactEmail } = store;
-  const policies = useQuery(storesApi.getPolicies, {}, { refetchOn: ['store'] });
-  const [openUrl] = useTask((url: string) => Linking.openURL(url));
+  const policies = usePolicies();
+  const [callShop] = useTask(() => dialPhoneNumber(contactPhone));
+  const [emailShop] = useTask(() => openUrl(`mailto:${contactEmail}`));
 
   return (
     <Screen title={store.name} leading={<StoreLogo store={store} size={44} />}>
       <Section title="Contact us">
         <RowGroup>
           {contactPhone !== '' && (
-            <ListRow
-              title={contactPhone}
-              leading={<IconTile icon={Phone} />}
-              onPress={() => openUrl(`tel:${contactPhone.replace(/[^+\d]/g, '')}`)}
-            />
+            <ListRow title={contactPhone} leading={<IconTile icon={Phone} />} onPress={callShop} />
           )}
           {contactEmail !== '' && (
-            <ListRow
-              title={contactEmail}
-              leading={<IconTile icon={Mail} />}
-              onPress={() => openUrl(`mailto:${contactEmail}`)}
-            />
+            <ListRow title={contactEmail} leading={<IconTile icon={Mail} />} onPress={emailShop} />
           )}
           {store.branches.map((branch) => (
             <ListRow

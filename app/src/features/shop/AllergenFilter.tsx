@@ -2,12 +2,12 @@ import type { Allergen } from '@grocer/core/catalog/allergens';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../ui/Button';
-import { chipStyles } from '../../ui/Chips';
+import { chipStyles, MultiChips } from '../../ui/Chips';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { AllergenChips } from '../catalog/AllergenChips';
+import { ALLERGEN_OPTIONS } from '../catalog/allergen-options';
 import { useExcludedAllergens } from './queries';
 
 export function AllergenFilter(): ReactElement {
@@ -58,7 +58,7 @@ function AllergenSheet({ initialSelection, onApply, onClose }: AllergenSheetProp
       onClose={onClose}
       footer={<Button label="Show products" onPress={() => onApply(selection)} />}
     >
-      <AllergenChips value={selection} onChange={setSelection} />
+      <MultiChips label="Allergens" options={ALLERGEN_OPTIONS} value={selection} onChange={setSelection} />
       <Text size="small" muted>
         This goes by what the shop has entered for each product. Always check the label.
       </Text>

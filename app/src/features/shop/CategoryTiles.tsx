@@ -2,12 +2,12 @@ import type { ShopCategory } from '@grocer/core/shop/api';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/use-go';
+import { Grid } from '../../ui/Grid';
 import { Text } from '../../ui/Text';
 import { useIsTablet } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ProductPicture } from '../catalog/ProductPicture';
-import { Grid } from './Grid';
 import { useColumnCount } from './use-shop-layout';
 
 const TILE_WIDTH = 116;
@@ -23,19 +23,23 @@ export function CategoryTiles({ categories, maxRows }: CategoryTilesProps): Reac
   const isCompact = !useIsTablet() && maxRows !== undefined;
   const columnCount = useColumnCount(isCompact ? COMPACT_TILE_WIDTH : TILE_WIDTH);
 
+  const visibleCategories = maxRows ? categories.slice(0, columnCount * maxRows) : categories;
   return (
-    <Grid
-      items={maxRows ? categories.slice(0, columnCount * maxRows) : categories}
-      columnCount={columnCount}
-      renderItem={({ id, name, image, icon }) => (
-        <Touchable role="link" onPress={() => go.to('Browse', { categoryId: id })} style={styles.tile}>
+    <Grid columnCount={columnCount} gap="sm">
+      {visibleCategories.map(({ id, name, image, icon }) => (
+        <Touchable
+          key={id}
+          role="link"
+          onPress={() => go.to('Browse', { categoryId: id })}
+          style={styles.tile}
+        >
           <ProductPicture image={image} categoryIcon={icon} width="100%" />
           <Text size={isCompact ? 'caption' : 'small'} bold align="center" numberOfLines={2}>
             {name}
           </Text>
         </Touchable>
-      )}
-    />
+      ))}
+    </Grid>
   );
 }
 

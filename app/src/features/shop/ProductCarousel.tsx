@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/current-store';
 import type { Query } from '../../data/use-query';
+import { Grid } from '../../ui/Grid';
 import { Skeleton } from '../../ui/Skeleton';
 import { useIsTablet } from '../../ui/theme';
 import { space } from '../../ui/tokens';
-import { Grid } from './Grid';
 import { ProductCard } from './ProductCard';
 import { ShopSection } from './ShopSection';
 import { useProductColumnCount } from './use-shop-layout';
@@ -46,11 +46,11 @@ export function ProductCarousel({ title, query, onSeeAll }: ProductCarouselProps
           contentContainerStyle={styles.content}
         />
       ) : (
-        <Grid
-          items={products.slice(0, columnCount * ROW_COUNTS[productView])}
-          columnCount={columnCount}
-          renderItem={(product) => <ProductCard product={product} />}
-        />
+        <Grid columnCount={columnCount} gap="sm">
+          {products.slice(0, columnCount * ROW_COUNTS[productView]).map((product) => (
+            <ProductCard key={product.id} product={product} />
+          ))}
+        </Grid>
       )}
     </ShopSection>
   );

@@ -5,6 +5,7 @@ import { useFormat } from '../../data/use-format';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DateField } from '../../ui/form/DateTimeField';
+import { FieldRow } from '../../ui/form/FieldRow';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { describeProduct } from '../catalog/describe-product';
@@ -42,27 +43,23 @@ export function StockLineCard({
         </Stack>
         <Button label={`Remove ${product.name}`} kind="plain" icon={X} iconOnly onPress={onRemove} />
       </Row>
-      <Row gap="md" align="flex-start">
-        <Stack fill>
-          <QuantityField
-            form={form}
-            name={`items.${index}.qty`}
-            label="Quantity"
-            product={product}
-            onSubmitEditing={onQuantitySubmit}
-          />
-        </Stack>
+      <FieldRow>
+        <QuantityField
+          form={form}
+          name={`items.${index}.qty`}
+          label="Quantity"
+          product={product}
+          onSubmitEditing={onQuantitySubmit}
+        />
         {hasUseBy && (
-          <Stack fill>
-            <DateField
-              form={form}
-              name={`items.${index}.useBy`}
-              label="Use by (optional)"
-              min={format.today()}
-            />
-          </Stack>
+          <DateField
+            form={form}
+            name={`items.${index}.useBy`}
+            label="Use by (optional)"
+            min={format.today()}
+          />
         )}
-      </Row>
+      </FieldRow>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { toHttpRequest } from '@grocer/core/request';
 import { tillsApi } from '@grocer/core/tills/api';
 import { type ReactElement, useState } from 'react';
 import { useStore } from '../../data/current-store';
+import { useBranchOptions } from '../../data/use-branch-options';
 import { usePorts } from '../../ports/ports';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -16,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { useCreateTillKey } from './queries';
 
 export function NewTillKeySheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { branches } = useStore().store;
+  const { branchOptions, hasSeveralBranches } = useBranchOptions();
   const createKey = useCreateTillKey();
   const [secret, setSecret] = useState<string>();
   const form = useForm({
@@ -36,13 +37,8 @@ export function NewTillKeySheet({ onClose }: { onClose: () => void }): ReactElem
         hint="Shown in stock history beside its sales."
         autoFocus
       />
-      {branches.length > 1 && (
-        <ChipsField
-          form={form}
-          name="branchId"
-          label="Branch"
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-        />
+      {hasSeveralBranches && (
+        <ChipsField form={form} name="branchId" label="Branch" options={branchOptions} />
       )}
     </FormSheet>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Chip, type Option } from '../Chips';
-import { Row } from '../Stack';
+import { MultiChips, type Option } from '../Chips';
 import { Field } from './Field';
 import { type FieldProps, useField } from './use-field';
 
@@ -12,29 +11,12 @@ export function MultiChipsField<Values extends FieldValues>({
   label,
   hint,
   options,
-}: FieldProps<Values> & { options: readonly Option<string | number>[] }): ReactElement {
+  large,
+}: FieldProps<Values> & { options: readonly Option<string | number>[]; large?: boolean }): ReactElement {
   const { value, onChange, error } = useField(form, name);
-  const selectedValues: (string | number)[] = value ?? [];
-
-  function toggleValue(toggledValue: string | number): void {
-    const nextValues = new Set(selectedValues);
-    if (nextValues.has(toggledValue)) nextValues.delete(toggledValue);
-    else nextValues.add(toggledValue);
-    onChange(options.map((option) => option.value).filter((optionValue) => nextValues.has(optionValue)));
-  }
-
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row role="group" aria-label={label} wrap>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            selected={selectedValues.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
-          />
-        ))}
-      </Row>
+      <MultiChips label={label} options={options} large={large} value={value ?? []} onChange={onChange} />
     </Field>
   );
 }

@@ -2,13 +2,14 @@ import { PACK_UNITS } from '@grocer/core/catalog/pack-size';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { Card, RowGroup, Section } from '../../../ui/Card';
+import { FieldRow } from '../../../ui/form/FieldRow';
+import { MultiChipsField } from '../../../ui/form/MultiChipsField';
 import { MoneyField, NumberField } from '../../../ui/form/NumberField';
 import { SelectField } from '../../../ui/form/SelectField';
 import { TextField } from '../../../ui/form/TextField';
 import { ListRow } from '../../../ui/ListRow';
-import { Row, Stack } from '../../../ui/Stack';
 import { useTheme } from '../../../ui/theme';
-import { AllergensField } from './AllergensField';
+import { ALLERGEN_OPTIONS } from '../allergen-options';
 import { BarcodesField } from './BarcodesField';
 import type { ProductForm } from './product-form';
 
@@ -37,16 +38,12 @@ export function DetailFields({ form }: { form: ProductForm }): ReactElement {
       <Section title="For customers">
         <Card gap="lg">
           <TextField form={form} name="brand" label="Brand" />
-          <Row gap="md" align="flex-start">
-            <Stack fill>
-              <NumberField form={form} name="packSize.amount" label="Pack size" />
-            </Stack>
-            <Stack fill>
-              <SelectField form={form} name="packSize.unit" label="Measured in" options={PACK_UNIT_OPTIONS} />
-            </Stack>
-          </Row>
+          <FieldRow>
+            <NumberField form={form} name="packSize.amount" label="Pack size" />
+            <SelectField form={form} name="packSize.unit" label="Measured in" options={PACK_UNIT_OPTIONS} />
+          </FieldRow>
           <TextField form={form} name="description" label="Description" multiline />
-          <AllergensField form={form} />
+          <MultiChipsField form={form} name="allergens" label="Allergens" options={ALLERGEN_OPTIONS} />
         </Card>
       </Section>
       <Section title="For your team">

@@ -1,11 +1,12 @@
 import type { Product } from '@grocer/core/catalog/product';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useFormState } from 'react-hook-form';
 import { showDone } from '../../../data/toast';
 import { ConfirmButton } from '../../../ui/Confirm';
 import { LeaveGuard } from '../../../ui/form/LeaveGuard';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
+import { useDeletion } from '../../../ui/form/use-deletion';
 import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import { useDeleteProduct, useProduct } from '../queries';
@@ -40,7 +41,6 @@ function LoadedEditor({
   onDirtyChange,
 }: EditorCallbacks & { product: Product }): ReactElement {
   const deleteProduct = useDeleteProduct();
-  const [isDeleting, setIsDeleting] = useState(false);
   const form = useEditProductForm(product, onSaved);
   const { isDirty } = useFormState({ control: form.control });
   useEffect(() => {
@@ -48,16 +48,11 @@ function LoadedEditor({
     return () => onDirtyChange?.(false);
   }, [isDirty, onDirtyChange]);
 
-  async function handleDelete(): Promise<void> {
-    setIsDeleting(true);
-    try {
-      await deleteProduct({ productId: product.id });
-      showDone(`${product.name} deleted`);
-      onDeleted();
-    } finally {
-      setIsDeleting(false);
-    }
-  }
+  const [deleteAndLeave, isDeleting] = useDeletion(async () => {
+    await deleteProduct({ productId: product.id });
+    showDone(`${product.name} deleted`);
+    onDeleted();
+  });
 
   return (
     <Screen title={product.name} footer={<SubmitButton form={form} label="Save" disabled={!isDirty} />}>
@@ -68,7 +63,7 @@ function LoadedEditor({
         icon={Trash}
         question={`Delete ${product.name}?`}
         consequence="It leaves the shop and this list for good. Orders that include it are kept."
-        onPress={handleDelete}
+        onPress={deleteAndLeave}
       />
       {!isDeleting && <LeaveGuard form={form} />}
     </Screen>

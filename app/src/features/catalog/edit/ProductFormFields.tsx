@@ -3,10 +3,10 @@ import type { Product } from '@grocer/core/catalog/product';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card, Section } from '../../../ui/Card';
+import { FieldRow } from '../../../ui/form/FieldRow';
 import { MoneyField, NumberField } from '../../../ui/form/NumberField';
 import { TextField } from '../../../ui/form/TextField';
 import { ToggleField } from '../../../ui/form/ToggleField';
-import { Row, Stack } from '../../../ui/Stack';
 import { TaxRateField } from '../../billing/TaxRateField';
 import { QuantityField } from '../QuantityField';
 import { useProductTypes } from '../queries';
@@ -40,14 +40,10 @@ export function ProductFormFields({ form, branchId, product }: ProductFormFields
         <TextField form={form} name="name" label="Name" />
         <ImagesField form={form} />
         <TypeField form={form} types={allowedTypes} />
-        <Row gap="md" align="flex-start">
-          <Stack fill>
-            <MoneyField form={form} name="price" label="Price" />
-          </Stack>
-          <Stack fill>
-            <TextField form={form} name="unit" label="Unit" autoCapitalize="none" />
-          </Stack>
-        </Row>
+        <FieldRow>
+          <MoneyField form={form} name="price" label="Price" />
+          <TextField form={form} name="unit" label="Unit" autoCapitalize="none" />
+        </FieldRow>
         {sellByWeight && (
           <NumberField
             form={form}

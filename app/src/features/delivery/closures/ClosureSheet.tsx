@@ -3,6 +3,7 @@ import { type Closure, closureFields } from '@grocer/core/delivery/closure';
 import { plural } from '@grocer/core/words';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useBranchOptions } from '../../../data/use-branch-options';
 import { useFormat } from '../../../data/use-format';
 import { Banner } from '../../../ui/Banner';
 import { ConfirmButton } from '../../../ui/Confirm';
@@ -14,7 +15,6 @@ import { TextField } from '../../../ui/form/TextField';
 import { useForm } from '../../../ui/form/use-form';
 import { Toggle } from '../../../ui/Toggle';
 import { useDeliveryAction } from '../queries';
-import { useBranchOptions } from '../use-branch-options';
 
 interface ClosureSheetProps {
   closure: Closure | undefined;

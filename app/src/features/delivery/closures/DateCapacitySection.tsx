@@ -3,6 +3,7 @@ import { overlapsClosure } from '@grocer/core/delivery/closure';
 import { getEffectiveCapacity, type SlotUsage } from '@grocer/core/delivery/slot';
 import { calendarDate } from '@grocer/core/fields';
 import { type ReactElement, useState } from 'react';
+import { useBranchOptions } from '../../../data/use-branch-options';
 import { useFormat } from '../../../data/use-format';
 import { usePorts } from '../../../ports/ports';
 import { Badge } from '../../../ui/Badge';
@@ -14,7 +15,6 @@ import { useForm } from '../../../ui/form/use-form';
 import { ListRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { useClosures, useDeliveryAction, useSlotUsage } from '../queries';
-import { useBranchOptions } from '../use-branch-options';
 
 export function DateCapacitySection(): ReactElement {
   const { DateTimeInput } = usePorts();

@@ -2,6 +2,7 @@ import { deliveryApi } from '@grocer/core/delivery/api';
 import { type BookingRules, bookingRules } from '@grocer/core/delivery/slot';
 import { plural } from '@grocer/core/words';
 import { type ReactElement, useState } from 'react';
+import { useBranchOptions } from '../../../data/use-branch-options';
 import { RowGroup, Section } from '../../../ui/Card';
 import { FormSheet } from '../../../ui/form/FormSheet';
 import { SelectField } from '../../../ui/form/SelectField';
@@ -10,7 +11,6 @@ import { ListRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { Skeleton } from '../../../ui/Skeleton';
 import { useBookingRules, useDeliveryAction } from '../queries';
-import { useBranchOptions } from '../use-branch-options';
 
 const CUT_OFF_MINUTES = [0, 15, 30, 45, 60, 90, 120, 180, 240, 360, 720, 1440, 2880];
 const DAYS_AHEAD = [0, 1, 2, 3, 4, 5, 6, 7, 10, 14, 21, 28];

@@ -2,9 +2,9 @@ import { MAX_EDITABLE_VERTICES } from '@grocer/core/delivery/outline';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Button } from '../../../ui/Button';
+import { FieldError } from '../../../ui/form/Field';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { useTheme } from '../../../ui/theme';
 import type { OutlineEditor } from './use-outline-editor';
 
 interface OutlineControlsProps {
@@ -14,14 +14,10 @@ interface OutlineControlsProps {
 
 export function OutlineControls({ editor, error }: OutlineControlsProps): ReactElement {
   const { vertices, undoChange, removeSelectedVertex, clearOutline } = editor;
-  const { red } = useTheme().tones;
+
   return (
     <Stack gap="sm">
-      {error ? (
-        <Text size="small" role="alert" color={red.ink}>
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       <Text size="small" muted>
         {getInstruction(vertices?.length)}
       </Text>

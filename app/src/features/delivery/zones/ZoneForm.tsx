@@ -3,7 +3,7 @@ import { deliveryApi } from '@grocer/core/delivery/api';
 import { isSelfIntersecting, toPolygon } from '@grocer/core/delivery/outline';
 import { type Zone, zoneFields } from '@grocer/core/delivery/zone';
 import { shapeCorners, type ZoneShape } from '@grocer/core/delivery/zone-shape';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from '../../../data/current-store';
 import { showDone } from '../../../data/toast';
@@ -13,6 +13,7 @@ import { LeaveGuard } from '../../../ui/form/LeaveGuard';
 import { SubmitButton } from '../../../ui/form/SubmitButton';
 import { TextField } from '../../../ui/form/TextField';
 import { ToggleField } from '../../../ui/form/ToggleField';
+import { useDeletion } from '../../../ui/form/use-deletion';
 import { useField } from '../../../ui/form/use-field';
 import { useForm } from '../../../ui/form/use-form';
 import type { MapZone } from '../../../ui/map/MapView';
@@ -38,8 +39,6 @@ export function ZoneForm({ zone, storeZones }: ZoneFormProps): ReactElement {
   const createZone = useDeliveryAction(deliveryApi.createZone);
   const updateZone = useDeliveryAction(deliveryApi.updateZone);
   const deleteZone = useDeliveryAction(deliveryApi.deleteZone);
-  const [isDeleting, setIsDeleting] = useState(false);
-
   const defaults = zone ?? { ...NEW_ZONE, branchId: branches[0]?.id };
   const form = useForm({
     schema: zoneFields,
@@ -62,11 +61,7 @@ export function ZoneForm({ zone, storeZones }: ZoneFormProps): ReactElement {
     ? shapeCorners(zone.polygon)
     : branches.filter(({ id }) => id === branchId).flatMap(getSurroundings);
 
-  async function deleteAndLeave(zoneId: string): Promise<void> {
-    setIsDeleting(true);
-    await deleteZone({ zoneId });
-    go.back();
-  }
+  const [deleteAndLeave, isDeleting] = useDeletion((zoneId: string) => deleteZone({ zoneId }).then(go.back));
 
   return (
     <Screen

@@ -2,11 +2,11 @@ import type { zonePricing } from '@grocer/core/delivery/zone';
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import type { z } from 'zod';
+import { useBranchOptions } from '../../../data/use-branch-options';
 import { FieldRow } from '../../../ui/form/FieldRow';
 import { MoneyField } from '../../../ui/form/NumberField';
 import { SelectField } from '../../../ui/form/SelectField';
 import type { Form } from '../../../ui/form/use-form';
-import { useBranchOptions } from '../use-branch-options';
 
 export function ZonePricingFields<Values extends z.input<typeof zonePricing>>({
   form,

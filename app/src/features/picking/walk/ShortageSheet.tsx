@@ -4,13 +4,12 @@ import { formatQuantity } from '@grocer/core/quantity';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
-import { Chip } from '../../../ui/Chips';
 import { Field } from '../../../ui/form/Field';
 import { FormSheet } from '../../../ui/form/FormSheet';
+import { MultiChipsField } from '../../../ui/form/MultiChipsField';
 import { ToggleField } from '../../../ui/form/ToggleField';
 import { useField } from '../../../ui/form/use-field';
 import { type Form, useForm } from '../../../ui/form/use-form';
-import { Row } from '../../../ui/Stack';
 import { Stepper } from '../../../ui/Stepper';
 import { QuantityField } from '../../catalog/QuantityField';
 import { usePickingAction } from '../queries';
@@ -43,7 +42,16 @@ export function ShortageSheet({ line, onDone, onClose }: LineSheetProps): ReactE
       onClose={onClose}
     >
       <FoundQuantityField form={form} line={line} />
-      {isBundle && <MissingComponentsField form={form} line={line} />}
+      {isBundle && (
+        <MultiChipsField
+          form={form}
+          name="missingProductIds"
+          label="What ran out?"
+          hint="Put the other parts of an incomplete bundle back on the shelf."
+          options={line.components.map(({ productId, name }) => ({ value: productId, label: name }))}
+          large
+        />
+      )}
       <ToggleField
         form={form}
         name="markSoldOut"
@@ -62,38 +70,6 @@ function FoundQuantityField({ form, line: { item } }: ShortageFieldProps): React
   return (
     <Field label={label}>
       <Stepper large label="found" value={Number(value)} max={item.qty - 1} onChange={onChange} />
-    </Field>
-  );
-}
-
-function MissingComponentsField({ form, line }: ShortageFieldProps): ReactElement {
-  const { onChange, error } = useField(form, 'missingProductIds');
-  const missingIds = useWatch({ control: form.control, name: 'missingProductIds' }) ?? [];
-
-  function toggleProduct(productId: string): void {
-    onChange(
-      missingIds.includes(productId)
-        ? missingIds.filter((id) => id !== productId)
-        : [...missingIds, productId],
-    );
-  }
-  return (
-    <Field
-      label="What ran out?"
-      hint="Put the other parts of an incomplete bundle back on the shelf."
-      error={error}
-    >
-      <Row wrap>
-        {line.components.map(({ productId, name }) => (
-          <Chip
-            key={productId}
-            large
-            label={name}
-            selected={missingIds.includes(productId)}
-            onPress={() => toggleProduct(productId)}
-          />
-        ))}
-      </Row>
     </Field>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { type DefaultValues, type FieldValues, useFormState } from 'react-hook-form';
 import type { z } from 'zod';
 import { showDone } from '../../data/toast';
-import { type Form, useForm } from '../../ui/form/use-form';
+import { type Form, useForm } from './use-form';
 
 interface SettingsFormOptions<Values> {
   schema: z.ZodType<Values, Values>;

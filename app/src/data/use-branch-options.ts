@@ -1,5 +1,5 @@
-import { useStore } from '../../data/current-store';
-import type { Option } from '../../ui/Chips';
+import { useStore } from './current-store';
+import type { Option } from '../ui/Chips';
 
 interface BranchOptions {
   branchOptions: Option<string>[];

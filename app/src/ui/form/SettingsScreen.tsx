@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Section } from '../../ui/Card';
-import { LeaveGuard } from '../../ui/form/LeaveGuard';
-import { SubmitButton } from '../../ui/form/SubmitButton';
-import type { Form } from '../../ui/form/use-form';
-import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
-import { useIsTablet } from '../../ui/theme';
-import { size } from '../../ui/tokens';
+import { Section } from '../Card';
+import { LeaveGuard } from './LeaveGuard';
+import { SubmitButton } from './SubmitButton';
+import type { Form } from './use-form';
+import { Screen } from '../Screen';
+import { Row, Stack } from '../Stack';
+import { useIsTablet } from '../theme';
+import { size } from '../tokens';
 
 interface SettingsScreenProps<Values extends FieldValues> {
   title: string;

@@ -1,0 +1,6 @@
+import { ALLERGENS } from '@grocer/core/catalog/allergens';
+
+export const ALLERGEN_OPTIONS = ALLERGENS.map((allergen) => ({
+  value: allergen,
+  label: allergen.charAt(0).toUpperCase() + allergen.slice(1),
+}));
