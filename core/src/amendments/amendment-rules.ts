@@ -3,15 +3,18 @@ import type { Order, OrderItem } from '../orders/order';
 import { isBillFinal } from '../payments/payment-state';
 import { isStaff, type Role } from '../team/roles';
 
-type PickingProgress = Pick<Order, 'status' | 'pickerId'> & { items: Pick<OrderItem, 'pickedQty'>[] };
+type PickingProgress = Pick<Order, 'status' | 'pickerId' | 'bagCount'> & {
+  items: Pick<OrderItem, 'pickedQty'>[];
+};
 
 /**
  * Whether picking is known not to have started. A shop may pack an accepted order without recording any pick,
  * so only its staff can tell for an order in `preparing`.
  */
-export function isAmendable({ status, pickerId, items }: PickingProgress, role: Role): boolean {
+export function isAmendable({ status, pickerId, bagCount, items }: PickingProgress, role: Role): boolean {
   if (status === 'new') return true;
-  const hasPickingStarted = pickerId !== null || items.some((item) => item.pickedQty !== null);
+  const hasPickingStarted =
+    pickerId !== null || bagCount !== null || items.some((item) => item.pickedQty !== null);
   return status === 'preparing' && isStaff(role) && !hasPickingStarted;
 }
 

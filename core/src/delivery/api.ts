@@ -207,6 +207,6 @@ export const deliveryApi = {
     path: '/stores/:storeId/closures/:closureId',
     access: OWNERS,
     input: nothing,
-    output: closure.omit({ orderCount: true }),
+    output: closure.omit({ orderCount: true, orders: true }),
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDate, id, requiredText, timeOfDay } from '../fields';
+import { orderSummary } from '../orders/order';
 
 /** One continuous period in the store's local time. */
 const closurePeriod = z.object({
@@ -26,11 +27,17 @@ export const closureFields = closurePeriod
     error: 'A closure must end after it starts.',
   });
 
+const bookedOrder = orderSummary
+  .pick({ id: true, number: true, slotDate: true, slotStart: true, slotEnd: true })
+  .extend({ contactName: z.string() });
+
 export const closure = closurePeriod.extend({
   id,
   reason: z.string(),
   /** Open orders that are already booked in the period. */
   orderCount: z.int(),
+  /** The earliest 50 of those orders. */
+  orders: z.array(bookedOrder),
 });
 export type Closure = z.output<typeof closure>;
 

@@ -148,12 +148,12 @@ describe('closures', () => {
     expect(await listDates(shop)).toContain(TUESDAY);
   });
 
-  test('a closure counts the open orders already booked in it', async () => {
+  test('a closure lists the open orders already booked in it', async () => {
     const shop = await openShop(site);
-    await placeOrder(shop);
+    const { number } = await placeOrder(shop);
     const { id: orderId } = await placeOrder(shop);
     await shop.staff.call(api.orders.cancel, { orderId, reason: 'Away' });
-    expect(await createClosure(shop)).toMatchObject({ orderCount: 1 });
+    expect(await createClosure(shop)).toMatchObject({ orderCount: 1, orders: [{ number }] });
   });
 
   test.each([

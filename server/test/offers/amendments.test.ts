@@ -82,6 +82,13 @@ describe('a slot change', () => {
     );
   });
 
+  test('is not refused by a quantity limit that was created after the order', async () => {
+    const shop = await openAmendmentShop();
+    const order = await shop.placeOrder([[shop.wine, 3]]);
+    await createRule(shop, [shop.hasWine], { kind: 'limit_quantity', maxQty: 2, scope: 'each' });
+    expect((await shop.moveToLaterDay(order)).slotDate).not.toBe(order.slotDate);
+  });
+
   test("by the customer cannot avoid that day's fee", async () => {
     const shop = await openAmendmentShop();
     await createRule(shop, [shop.isLaterDay], FEE);

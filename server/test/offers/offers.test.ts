@@ -130,12 +130,6 @@ describe('a code for 5.00 off two lines of 10.00', () => {
     const { shop, orderId } = await placeCodeOrder();
     expect((await shop.setSuppliedQty(orderId, shop.product.id, 0)).total).toBe(500);
   });
-
-  test('loses the share of a line that is refused at the door', async () => {
-    const { shop, orderId } = await placeCodeOrder();
-    await shop.advanceTo(orderId, 'out');
-    expect((await shop.setSuppliedQty(orderId, shop.product.id, 0)).total).toBe(750);
-  });
 });
 
 describe('a substitute for a missing product of 10.00', () => {

@@ -178,6 +178,15 @@ describe('packing', () => {
     expect(mail.text).toContain('Ordered 2, only 1 available');
   });
 
+  test('advancing an order with a shortage in one tap mails the customer', async () => {
+    await shop.pick(order, shop.product, 1);
+
+    await shop.advanceTo(order.id, 'ready');
+
+    const subjects = (await listMailTo(shop.customer.email)).map(({ subject }) => subject);
+    expect(subjects).toContain(`Changes to order #${order.number}`);
+  });
+
   test('the packing slip lists shortages and substitutes, with names escaped', async () => {
     await shop.substitute(order, shop.product, await shop.addProduct({ name: '<b>Tea</b>' }));
 

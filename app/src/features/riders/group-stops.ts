@@ -1,5 +1,6 @@
-import { getNextStatus, type Workflow } from '@grocer/core/orders/status';
+import type { Workflow } from '@grocer/core/orders/status';
 import type { Stop } from '@grocer/core/riders/api';
+import { isReadyToDepart } from '@grocer/core/riders/departure';
 
 export interface StopGroups {
   /** Out for delivery. */
@@ -11,7 +12,7 @@ export interface StopGroups {
 
 export function groupStops(stops: Stop[], workflow: Workflow): StopGroups {
   const isCarried = ({ order }: Stop): boolean => order.status === 'out';
-  const isReady = ({ order }: Stop): boolean => getNextStatus(order, workflow) === 'out';
+  const isReady = ({ order }: Stop): boolean => isReadyToDepart(order, workflow);
   return {
     carried: stops.filter(isCarried),
     ready: stops.filter(isReady),

@@ -6,11 +6,12 @@ import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
 import { transact } from '../../db/transact';
+import { checkRestrictions } from '../checkout/check-restrictions';
 import { formatSlot } from '../delivery/format-slot';
 import { moveSlotBooking } from '../delivery/move-slot-booking';
 import { orderAsSeenBy } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
-import { checkAmendmentRules } from './check-amendment-rules';
+import { compareRuleOutcomes } from './compare-rule-outcomes';
 import { lockAmendableOrder } from './lock-amendable-order';
 
 export function changeSlot(
@@ -29,12 +30,13 @@ export function changeSlot(
     }
 
     const amended = { order: { ...order, ...slot }, items };
-    const { minimumAge, addedSurcharges, losesFreeDelivery } = await checkAmendmentRules(
+    const { addedRestrictions, minimumAge, addedSurcharges, losesFreeDelivery } = await compareRuleOutcomes(
       tx,
       ctx.store,
       { order, items },
       amended,
     );
+    checkRestrictions(addedRestrictions, order.paymentMethodId);
     // A move never changes the total. Staff may waive the difference, and a customer may not.
     if ((addedSurcharges.length > 0 || losesFreeDelivery) && !isStaff(ctx.role)) {
       const message = 'That time costs more than the one you booked. Choose another, or ask the shop.';

@@ -10,10 +10,11 @@ import type { MemberContext } from '../../context';
 import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { attachCategories } from '../catalog/attach-categories';
+import { checkRestrictions } from '../checkout/check-restrictions';
 import { checkTotals } from '../checkout/check-totals';
 import { freezeLines, type FrozenLine } from '../checkout/freeze-lines';
 import { loadRunningOffers } from '../offers/load-running-offers';
-import { checkAmendmentRules } from './check-amendment-rules';
+import { compareRuleOutcomes } from './compare-rule-outcomes';
 import { lockAmendableOrder } from './lock-amendable-order';
 
 interface PricedAddition {
@@ -47,7 +48,7 @@ export async function priceAddition(
 
   const frozenLines = await freezeLines(tx, { storeId: order.storeId, branchId: order.branchId }, items);
   const lines = await discountAddedLines(tx, ctx, frozenLines, savedItems);
-  const { minimumAge, addedSurcharges } = await checkAmendmentRules(
+  const { restrictions, minimumAge, addedSurcharges } = await compareRuleOutcomes(
     tx,
     ctx.store,
     { order, items: savedItems },
@@ -56,6 +57,7 @@ export async function priceAddition(
       items: [...savedItems, ...lines],
     },
   );
+  checkRestrictions(restrictions, order.paymentMethodId);
 
   const settings = {
     ...ctx.store.billing,

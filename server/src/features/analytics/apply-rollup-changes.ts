@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { getLocalTime } from '../../calendar';
 import {
   customerRollups,
   firstDeliveries,
@@ -10,7 +11,6 @@ import {
 } from '../../db/tables/analytics';
 import { orderItems, type OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
-import { getLocalTime } from './calendar';
 
 export type RollupChange = Omit<typeof rollupQueue.$inferSelect, 'storeId' | 'id'> &
   Pick<

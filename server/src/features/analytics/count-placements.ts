@@ -2,11 +2,11 @@ import type { BusyHour, Report } from '@grocer/core/analytics/api';
 import { isOpen, ORDER_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
 import { and, between, count, inArray, sql, sum } from 'drizzle-orm';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
+import { getLocalTime, isWithinDates } from '../../calendar';
 import type { Db } from '../../db/connect';
 import { one } from '../../db/rows';
 import { placementRollups } from '../../db/tables/analytics';
 import { orders } from '../../db/tables/orders';
-import { getLocalTime, isWithinDates } from './calendar';
 import { isInBranches, type ReportScope } from './report-scope';
 
 interface PlacementCount extends BusyHour {

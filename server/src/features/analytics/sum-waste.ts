@@ -1,9 +1,9 @@
 import type { PeriodTotals } from '@grocer/core/analytics/api';
 import { and, eq, sql } from 'drizzle-orm';
+import { isWithinDates } from '../../calendar';
 import type { Db } from '../../db/connect';
 import { one } from '../../db/rows';
 import { stockMoves } from '../../db/tables/stock';
-import { isWithinDates } from './calendar';
 import { isInBranches, type ReportScope } from './report-scope';
 
 export async function sumWaste(

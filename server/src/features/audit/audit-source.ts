@@ -2,9 +2,9 @@ import type { AuditCategory, AuditEntry, AuditFilters } from '@grocer/core/audit
 import type { Money } from '@grocer/core/money';
 import { and, eq, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { isWithinDates } from '../../calendar';
 import type { Db } from '../../db/connect';
 import type { StoreRow } from '../../db/tables/stores';
-import { isWithinDates } from '../analytics/calendar';
 
 /** The log is sorted by `at` and then by `key`, both descending. */
 interface SortKey {

@@ -1,19 +1,17 @@
 import type { Percent } from '@grocer/core/billing/settings';
+import type { DateRange } from '@grocer/core/date-range';
 import type { Money } from '@grocer/core/money';
 import { LEDGER_EFFECTS } from '@grocer/core/payments/ledger';
-import { and, desc, eq, isNull, notInArray, type SQL, sql } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, desc, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { isWithinDates, selectLocalDate } from '../../calendar';
 import type { Db } from '../../db/connect';
 import { ledgerEntries } from '../../db/tables/payments';
 import { receipts } from '../../db/tables/receipts';
 import { walletEntries } from '../../db/tables/wallets';
 
-/** `from` and `to` are inclusive dates in `timeZone`. */
-export interface AccountPeriod {
+export interface AccountPeriod extends DateRange {
   storeId: string;
   timeZone: string;
-  from: string;
-  to: string;
 }
 
 /** A row has either `gross`, which is what was billed, or `money`, which is what moved. Both are signed. */
@@ -33,7 +31,7 @@ export async function listReceiptRows(db: Db, period: AccountPeriod): Promise<Ac
   const taxRate = sql`rate."taxRate"`;
   const groups = await db
     .select({
-      date: selectLocalDate(receipts.issuedAt, period),
+      date: selectLocalDate(receipts.issuedAt, period, period.timeZone).as('local_date'),
       method: receipts.paymentLabel,
       kind: receipts.kind,
       taxRate: sql`${taxRate}`.mapWith(Number),
@@ -44,7 +42,9 @@ export async function listReceiptRows(db: Db, period: AccountPeriod): Promise<Ac
     .crossJoin(
       sql`jsonb_to_recordset(${receipts.taxTotals}) as rate ("taxRate" numeric, tax bigint, total bigint)`,
     )
-    .where(and(eq(receipts.storeId, period.storeId), isInPeriod(receipts.issuedAt, period)))
+    .where(
+      and(eq(receipts.storeId, period.storeId), isWithinDates(receipts.issuedAt, period, period.timeZone)),
+    )
     .groupBy(DATE_ALIAS, receipts.paymentLabel, receipts.kind, taxRate)
     .orderBy(desc(receipts.kind), taxRate);
   return groups.map(({ kind, ...row }) =>
@@ -57,7 +57,7 @@ export async function listReceiptRows(db: Db, period: AccountPeriod): Promise<Ac
 export async function listLedgerRows(db: Db, period: AccountPeriod): Promise<AccountRow[]> {
   const groups = await db
     .select({
-      date: selectLocalDate(ledgerEntries.at, period),
+      date: selectLocalDate(ledgerEntries.at, period, period.timeZone).as('local_date'),
       method: ledgerEntries.paymentLabel,
       kind: ledgerEntries.kind,
       amount: sql`sum(${ledgerEntries.amount})`.mapWith(Number),
@@ -66,7 +66,7 @@ export async function listLedgerRows(db: Db, period: AccountPeriod): Promise<Acc
     .where(
       and(
         eq(ledgerEntries.storeId, period.storeId),
-        isInPeriod(ledgerEntries.at, period),
+        isWithinDates(ledgerEntries.at, period, period.timeZone),
         notInArray(ledgerEntries.kind, ['held', 'released']),
       ),
     )
@@ -86,7 +86,7 @@ export async function listWalletRows(db: Db, period: AccountPeriod): Promise<Acc
   const isByCard = sql<boolean>`${walletEntries.createdBy} is null`;
   const groups = await db
     .select({
-      date: selectLocalDate(walletEntries.at, period),
+      date: selectLocalDate(walletEntries.at, period, period.timeZone).as('local_date'),
       kind: walletEntries.kind,
       isByCard,
       amount: sql`sum(${walletEntries.amount})`.mapWith(Number),
@@ -95,7 +95,7 @@ export async function listWalletRows(db: Db, period: AccountPeriod): Promise<Acc
     .where(
       and(
         eq(walletEntries.storeId, period.storeId),
-        isInPeriod(walletEntries.at, period),
+        isWithinDates(walletEntries.at, period, period.timeZone),
         isNull(walletEntries.orderId),
       ),
     )
@@ -108,13 +108,4 @@ export async function listWalletRows(db: Db, period: AccountPeriod): Promise<Acc
     gross: group.amount,
     money: group.amount,
   }));
-}
-
-function selectLocalDate(column: AnyPgColumn, { timeZone }: AccountPeriod): SQL.Aliased<string> {
-  return sql<string>`(${column} at time zone ${timeZone})::date`.as('local_date');
-}
-
-export function isInPeriod(column: AnyPgColumn, { from, to, timeZone }: AccountPeriod): SQL {
-  return sql`${column} >= ${from}::date::timestamp at time zone ${timeZone}
-    and ${column} < (${to}::date + 1)::timestamp at time zone ${timeZone}`;
 }

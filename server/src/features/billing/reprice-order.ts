@@ -1,4 +1,3 @@
-import { toProportionalDiscounts } from '@grocer/core/checkout/discounts';
 import { type PricedOrder, priceOrder } from '@grocer/core/checkout/price-order';
 import { getDeliveryFee } from '@grocer/core/checkout/surcharge';
 import { Refusal } from '@grocer/core/refusal';
@@ -13,13 +12,7 @@ export function priceSuppliedItems(
   items: OrderItemRow[],
 ): PricedOrder<OrderItemRow & { saved: OrderItemRow }> {
   const { surcharges, feeTaxRate, pricesIncludeTax } = order;
-  const lines = items.map((item) => ({
-    ...item,
-    qty: item.suppliedQty,
-    // At the door it is the customer who takes less, so a refused item takes its share of a fixed discount with it.
-    discounts: order.status === 'out' ? toProportionalDiscounts(item) : item.discounts,
-    saved: item,
-  }));
+  const lines = items.map((item) => ({ ...item, qty: item.suppliedQty, saved: item }));
   return priceOrder(
     lines,
     { fee: getDeliveryFee(order), freeAbove: null, surcharges },

@@ -41,7 +41,7 @@ async function transferToWallet(tx: Tx, actor: Actor, order: OrderRow, amount: M
 }
 
 /** The `orders_account` constraint guarantees that a wallet order has a `customerId`. */
-function getWalletKey({ id, storeId, customerId }: OrderRow): { storeId: string; userId: string } {
+export function getWalletKey({ id, storeId, customerId }: OrderRow): { storeId: string; userId: string } {
   if (customerId === null) throw new Error(`Wallet order ${id} has no customerId`);
   return { storeId, userId: customerId };
 }

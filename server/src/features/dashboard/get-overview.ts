@@ -5,6 +5,7 @@ import { isOpen, ORDER_STATUSES, type OrderStatus } from '@grocer/core/orders/st
 import { and, between, count, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
+import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { refusedItems } from '../../db/tables/doorstep';
 import { isUnsettled, orders } from '../../db/tables/orders';
@@ -23,7 +24,7 @@ export async function getOverview(
 ): Promise<Overview> {
   const scope = await getBranchScope(ctx, branchId);
   const now = DateTime.fromJSDate(ctx.clock.now(), { zone: scope.timeZone });
-  const date = now.toFormat('yyyy-MM-dd');
+  const date = getStoreDate(ctx);
 
   function sumByStatus(condition: SQL | undefined): Promise<StatusTotal[]> {
     return ctx.db

@@ -4,25 +4,25 @@ import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt, gte, or } from 'drizzle-orm';
+import { createTimestampFormat, isWithinDates } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { products } from '../../db/tables/catalog';
 import { type OrderItemRow, orderItems, type OrderRow, orders } from '../../db/tables/orders';
-import { isInPeriod } from '../billing/account-rows';
-import { selectLocalTime } from './select-local-time';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
 interface ExportedItem extends OrderItemRow, Pick<OrderRow, 'number' | 'status' | 'fulfilment'> {
-  placedTime: string;
+  createdAt: Date;
   sku: string;
 }
 
 export async function exportOrderItems({ db, store }: MemberContext, range: DateRange): Promise<Download> {
   const { id: storeId, timeZone, currency } = store;
+  const timestampFormat = createTimestampFormat(timeZone);
   return streamCsv<ExportedItem>({
     fileName: `order-items-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Order', ({ number }) => number],
-      ['Placed', ({ placedTime }) => placedTime],
+      ['Placed', ({ createdAt }) => timestampFormat.format(createdAt)],
       ['Status', getStatusLabel],
       ['SKU', ({ sku }) => sku],
       ['Product', ({ name }) => name],
@@ -44,7 +44,7 @@ export async function exportOrderItems({ db, store }: MemberContext, range: Date
           number: orders.number,
           status: orders.status,
           fulfilment: orders.fulfilment,
-          placedTime: selectLocalTime(orders.createdAt, timeZone),
+          createdAt: orders.createdAt,
           sku: products.sku,
         })
         .from(orders)
@@ -53,7 +53,7 @@ export async function exportOrderItems({ db, store }: MemberContext, range: Date
         .where(
           and(
             eq(orders.storeId, storeId),
-            isInPeriod(orders.createdAt, { ...range, storeId, timeZone }),
+            isWithinDates(orders.createdAt, range, timeZone),
             last &&
               and(
                 gte(orders.number, last.number),

@@ -4,26 +4,24 @@ import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
+import { createTimestampFormat, isWithinDates } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import { branches } from '../../db/tables/stores';
-import { isInPeriod } from '../billing/account-rows';
-import { selectLocalTime } from './select-local-time';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
 interface ExportedOrder extends OrderRow {
-  placedTime: string;
-  deliveredTime: string;
   branchName: string;
 }
 
 export async function exportOrders({ db, store }: MemberContext, range: DateRange): Promise<Download> {
   const { id: storeId, timeZone, currency } = store;
+  const timestampFormat = createTimestampFormat(timeZone);
   return streamCsv<ExportedOrder>({
     fileName: `orders-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Order', ({ number }) => number],
-      ['Placed', ({ placedTime }) => placedTime],
+      ['Placed', ({ createdAt }) => timestampFormat.format(createdAt)],
       ['Status', getStatusLabel],
       ['Branch', ({ branchName }) => branchName],
       ['For collection', ({ fulfilment }) => fulfilment === 'collection'],
@@ -35,7 +33,7 @@ export async function exportOrders({ db, store }: MemberContext, range: DateRang
       ['Slot', ({ slotStart, slotEnd }) => `${slotStart}-${slotEnd}`],
       ['Picker', ({ pickerName }) => pickerName],
       ['Rider', ({ riderName }) => riderName],
-      ['Delivered', ({ deliveredTime }) => deliveredTime],
+      ['Delivered', ({ deliveredAt }) => deliveredAt && timestampFormat.format(deliveredAt)],
       ['Subtotal', ({ subtotal }) => moneyFigure(subtotal, currency)],
       ['Fees', ({ fee }) => moneyFigure(fee, currency)],
       ['Tax', ({ tax }) => moneyFigure(tax, currency)],
@@ -53,8 +51,6 @@ export async function exportOrders({ db, store }: MemberContext, range: DateRang
       db
         .select({
           ...getTableColumns(orders),
-          placedTime: selectLocalTime(orders.createdAt, timeZone),
-          deliveredTime: selectLocalTime(orders.deliveredAt, timeZone),
           branchName: branches.name,
         })
         .from(orders)
@@ -62,7 +58,7 @@ export async function exportOrders({ db, store }: MemberContext, range: DateRang
         .where(
           and(
             eq(orders.storeId, storeId),
-            isInPeriod(orders.createdAt, { ...range, storeId, timeZone }),
+            isWithinDates(orders.createdAt, range, timeZone),
             last && gt(orders.number, last.number),
           ),
         )

@@ -3,19 +3,17 @@ import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { MOVE_REASON_LABELS } from '@grocer/core/stock/move-reasons';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { createTimestampFormat, isWithinDates } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { users } from '../../db/tables/auth';
 import { type ProductRow, products } from '../../db/tables/catalog';
 import { orders } from '../../db/tables/orders';
 import { stockMoves } from '../../db/tables/stock';
 import { branches } from '../../db/tables/stores';
-import { isInPeriod } from '../billing/account-rows';
-import { selectLocalTime } from './select-local-time';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
 type ExportedMove = typeof stockMoves.$inferSelect &
   Pick<ProductRow, 'sku' | 'name' | 'unit'> & {
-    localTime: string;
     branchName: string;
     orderNumber: number | null;
     userName: string | null;
@@ -25,10 +23,11 @@ type ExportedMove = typeof stockMoves.$inferSelect &
 export async function exportStockMoves({ db, store }: MemberContext, range: DateRange): Promise<Download> {
   const { id: storeId, timeZone, currency } = store;
   const { branchId, productId, version } = stockMoves;
+  const timestampFormat = createTimestampFormat(timeZone);
   return streamCsv<ExportedMove>({
     fileName: `stock-movements-${range.from}-to-${range.to}.csv`,
     columns: [
-      ['Time', ({ localTime }) => localTime],
+      ['Time', ({ at }) => timestampFormat.format(at)],
       ['Branch', ({ branchName }) => branchName],
       ['SKU', ({ sku }) => sku],
       ['Product', ({ name }) => name],
@@ -45,7 +44,6 @@ export async function exportStockMoves({ db, store }: MemberContext, range: Date
       db
         .select({
           ...getTableColumns(stockMoves),
-          localTime: selectLocalTime(stockMoves.at, timeZone),
           branchName: branches.name,
           sku: products.sku,
           name: products.name,
@@ -61,7 +59,7 @@ export async function exportStockMoves({ db, store }: MemberContext, range: Date
         .where(
           and(
             eq(stockMoves.storeId, storeId),
-            isInPeriod(stockMoves.at, { ...range, storeId, timeZone }),
+            isWithinDates(stockMoves.at, range, timeZone),
             last &&
               sql`(${branchId}, ${productId}, ${version}) > (${last.branchId}, ${last.productId}, ${last.version})`,
           ),

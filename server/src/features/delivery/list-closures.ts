@@ -1,17 +1,17 @@
 import { type Closure, overlapsClosure } from '@grocer/core/delivery/closure';
 import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
-import { type Page, wholeList } from '@grocer/core/page';
-import { and, count, eq, gte, inArray } from 'drizzle-orm';
+import { type Page, PAGE_SIZE, wholeList } from '@grocer/core/page';
+import { and, between, eq, gte, inArray, or } from 'drizzle-orm';
+import { getLocalTime } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { type ClosureRow, closures } from '../../db/tables/delivery';
 import { orders } from '../../db/tables/orders';
 import type { StoreRow } from '../../db/tables/stores';
-import { getLocalDate } from './slot-calendar';
 
 export async function listClosures({ db, store, clock }: MemberContext): Promise<Page<Closure>> {
   const rows = await selectUpcomingClosures(db, store, clock.now());
-  return wholeList(await addOrderCounts(db, store.id, rows));
+  return wholeList(await attachBookedOrders(db, store.id, rows));
 }
 
 /** Closures that end on the store's local date or later. */
@@ -19,27 +19,32 @@ export function selectUpcomingClosures(db: Db, store: StoreRow, now: Date): Prom
   return db
     .select()
     .from(closures)
-    .where(and(eq(closures.storeId, store.id), gte(closures.endDate, getLocalDate(now, store.timeZone))))
+    .where(and(eq(closures.storeId, store.id), gte(closures.endDate, getLocalTime(now, store.timeZone).date)))
     .orderBy(closures.startDate, closures.id);
 }
 
-export async function addOrderCounts(db: Db, storeId: string, rows: ClosureRow[]): Promise<Closure[]> {
-  const bookedRanges = await db
-    .select({
-      branchId: orders.branchId,
-      date: orders.slotDate,
-      start: orders.slotStart,
-      end: orders.slotEnd,
-      orderCount: count(),
-    })
+export async function attachBookedOrders(db: Db, storeId: string, rows: ClosureRow[]): Promise<Closure[]> {
+  if (rows.length === 0) return [];
+  const { id, number, contactName, branchId, slotDate, slotStart, slotEnd } = orders;
+  const openOrders = await db
+    .select({ id, number, contactName, branchId, slotDate, slotStart, slotEnd })
     .from(orders)
-    .where(and(eq(orders.storeId, storeId), inArray(orders.status, ORDER_STATUSES.filter(isOpen))))
-    .groupBy(orders.branchId, orders.slotDate, orders.slotStart, orders.slotEnd);
+    .where(
+      and(
+        eq(orders.storeId, storeId),
+        inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
+        or(...rows.map(({ startDate, endDate }) => between(slotDate, startDate, endDate))),
+      ),
+    )
+    .orderBy(orders.slotStartsAt, number);
 
-  return rows.map((closure) => ({
-    ...closure,
-    orderCount: bookedRanges
-      .filter((range) => overlapsClosure(range, closure))
-      .reduce((total, range) => total + range.orderCount, 0),
-  }));
+  return rows.map((closure) => {
+    const bookedOrders = openOrders.filter((order) =>
+      overlapsClosure(
+        { ...order, date: order.slotDate, start: order.slotStart, end: order.slotEnd },
+        closure,
+      ),
+    );
+    return { ...closure, orderCount: bookedOrders.length, orders: bookedOrders.slice(0, PAGE_SIZE) };
+  });
 }

@@ -3,12 +3,12 @@ import type { Closure, ClosurePeriod } from '@grocer/core/delivery/closure';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, type SQL } from 'drizzle-orm';
+import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { found, one } from '../../db/rows';
 import { type ClosureRow, closures } from '../../db/tables/delivery';
 import { changeDeliverySetup } from './change-delivery-setup';
-import { addOrderCounts, selectUpcomingClosures } from './list-closures';
-import { getLocalDate } from './slot-calendar';
+import { attachBookedOrders, selectUpcomingClosures } from './list-closures';
 
 const MAX_UPCOMING_CLOSURES = 200;
 
@@ -27,7 +27,7 @@ export function createClosure(
       .insert(closures)
       .values({ ...fields, storeId })
       .returning();
-    return one(await addOrderCounts(tx, storeId, rows));
+    return one(await attachBookedOrders(tx, storeId, rows));
   });
 }
 
@@ -39,7 +39,7 @@ export function updateClosure(
   return changeDeliverySetup(ctx, async (tx) => {
     checkEndDate(ctx, fields);
     const rows = await tx.update(closures).set(fields).where(matchClosure(storeId, closureId)).returning();
-    return found(await addOrderCounts(tx, storeId, rows), 'closure');
+    return found(await attachBookedOrders(tx, storeId, rows), 'closure');
   });
 }
 
@@ -56,8 +56,8 @@ function matchClosure(storeId: string, closureId: string): SQL | undefined {
   return and(eq(closures.storeId, storeId), eq(closures.id, closureId));
 }
 
-function checkEndDate({ clock, store }: MemberContext, { endDate }: ClosurePeriod): void {
-  if (endDate < getLocalDate(clock.now(), store.timeZone)) {
+function checkEndDate(ctx: MemberContext, { endDate }: ClosurePeriod): void {
+  if (endDate < getStoreDate(ctx)) {
     throw new Refusal('invalid_input', 'That day has already passed.', 'endDate');
   }
 }

@@ -1,7 +1,9 @@
-import { after, DAY, MINUTE } from '@grocer/core/clock';
+import { after, MINUTE } from '@grocer/core/clock';
+import { addDays, listDates } from '@grocer/core/date-range';
 import { type ClosurePeriod, overlapsClosure } from '@grocer/core/delivery/closure';
 import type { BookingRules } from '@grocer/core/delivery/slot';
 import { DateTime } from 'luxon';
+import { getLocalTime } from '../../calendar';
 import type { SlotRow } from '../../db/tables/delivery';
 
 type StoreCalendar = BookingRules & { timeZone: string };
@@ -20,10 +22,6 @@ interface BookingContext {
   now: Date;
 }
 
-export function getLocalDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
-}
-
 /** 0 is Sunday. */
 export function getWeekday(date: string): number {
   return new Date(date).getUTCDay();
@@ -31,12 +29,8 @@ export function getWeekday(date: string): number {
 
 /** The store's local date and the `bookingDaysAhead` dates after it. */
 export function listBookableDates({ timeZone, bookingDaysAhead }: StoreCalendar, now: Date): string[] {
-  const todayUtc = new Date(getLocalDate(now, timeZone));
-  return Array.from({ length: bookingDaysAhead + 1 }, (_, dayOffset) =>
-    after(todayUtc, dayOffset * DAY)
-      .toISOString()
-      .slice(0, 10),
-  );
+  const today = getLocalTime(now, timeZone).date;
+  return listDates({ from: today, to: addDays(today, bookingDaysAhead) });
 }
 
 /** Undefined if `date` is another weekday, a closure overlaps the slot, or its cut-off has passed. */

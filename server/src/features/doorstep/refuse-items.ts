@@ -1,12 +1,14 @@
+import { toProportionalDiscounts } from '@grocer/core/checkout/discounts';
 import type { doorstepApi } from '@grocer/core/doorstep/api';
 import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
 import { refusedItems } from '../../db/tables/doorstep';
-import { transact } from '../../db/transact';
+import { orderItems, type OrderRow } from '../../db/tables/orders';
+import { transact, type Tx } from '../../db/transact';
 import { listOrderItems } from '../billing/bill-lines';
-import { getItemById, reduceItems } from '../orders/change-items';
+import { getItemById, isItemRow, reduceItems } from '../orders/change-items';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
 import { lockOrderForPayment } from '../payments/lock-order-for-payment';
@@ -22,6 +24,7 @@ export function refuseItems(
     const order = await lockOrderForPayment(tx, ctx, orderId);
     checkAtHandover(ctx, order);
 
+    await spreadFixedDiscount(tx, order);
     const quantities = new Map(lines.map(({ itemId, qty }) => [itemId, qty]));
     const { set } = await reduceItems(tx, ctx, order, { quantities, reason: `Refused (${reason})` });
     const items = await listOrderItems(tx, order);
@@ -39,4 +42,16 @@ export function refuseItems(
     const note = `Refused ${goods}: ${reason}`;
     return presentOrder(tx, ctx, await changeOrder(tx, ctx, order, { kind: 'doorstep', note, set }));
   });
+}
+
+/** It is the customer who takes less, so from now on each item's share of a fixed discount shrinks with the item. */
+async function spreadFixedDiscount(tx: Tx, order: OrderRow): Promise<void> {
+  const items = await listOrderItems(tx, order);
+  if (!items.some(({ discounts }) => discounts.some(({ orderAmount }) => orderAmount))) return;
+  for (const item of items) {
+    await tx
+      .update(orderItems)
+      .set({ discounts: toProportionalDiscounts(item) })
+      .where(isItemRow(item));
+  }
 }

@@ -5,10 +5,10 @@ import { getPeriodStatus } from '@grocer/core/offers/period';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, lte } from 'drizzle-orm';
 import { type RateLimit, refundTry, spendTry } from '../../access/rate-limit';
+import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { type DiscountCodeRow, discountCodes, discountCodeUses } from '../../db/tables/offers';
-import { getStoreDate } from '../stock/get-store-date';
 
 const GUESSES_PER_USER: RateLimit = { name: 'discount-code-user', tries: 10, perMinutes: 15 };
 const GUESSES_PER_CLIENT: RateLimit = { name: 'discount-code-client', tries: 200, perMinutes: 15 };

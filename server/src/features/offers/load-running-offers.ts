@@ -2,10 +2,10 @@ import type { Offer } from '@grocer/core/offers/offer';
 import { indexOffers, type OfferIndex } from '@grocer/core/offers/offer-index';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { offers } from '../../db/tables/offers';
-import { getStoreDate } from '../stock/get-store-date';
 import { isRunning } from './period-filters';
 
 interface RunningOffers {

@@ -3,6 +3,7 @@ import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
 import { getNextStatus, getStatusLabel, type OrderStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
+import { isClaimed } from '@grocer/core/picking/walk';
 import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
@@ -11,6 +12,7 @@ import { transact, type Tx } from '../../db/transact';
 import { settleStatusChange } from '../billing/settle-status-change';
 import { checkHandover } from '../handover/check-handover';
 import { countPinAttempt } from '../handover/delivery-pin';
+import { enqueueShortageMail } from './enqueue-shortage-mail';
 import { lockOrder } from './find-order';
 import { presentOrder } from './present-order';
 import { changeOrder } from './record-change';
@@ -38,6 +40,8 @@ export async function advanceLockedOrder(
   if (isAwaitingCardPayment(order)) {
     throw new Refusal('wrong_state', "This card order hasn't been paid yet, so it can't be accepted.");
   }
+  if (cashCollected) refuseOwnUncountedCash(ctx, order);
+  await enqueueShortageMail(tx, ctx, order);
   const note = status === 'delivered' ? await checkHandover(tx, ctx, order, checks) : '';
   const settled = await settleStatusChange(tx, ctx, order, { status, cashCollected });
   const deliveredAt = status === 'delivered' ? ctx.clock.now() : null;
@@ -53,11 +57,20 @@ function checkStep({ role, userId, store }: MemberContext, order: OrderRow, stat
   if (!isStaff(role) && !isOwnRide) {
     throw new Refusal('forbidden', 'A rider can only take out and deliver their own orders.');
   }
+  if (!isStaff(role) && isClaimed(order))
+    throw new Refusal('wrong_state', `Order #${order.number} is still being picked.`);
   if (status !== getNextStatus(order, store)) {
     const [from, to] = [getStatusLabel(order), getStatusLabel({ ...order, status })];
     throw new Refusal(
       'wrong_state',
       from === to ? `This order is already marked "${to}".` : `An order can't go from "${from}" to "${to}".`,
     );
+  }
+}
+
+/** Only an owner may mark their own order paid, unless the cash goes into the caller's own cash-up. */
+function refuseOwnUncountedCash({ role, userId }: MemberContext, order: OrderRow): void {
+  if (order.customerId === userId && order.riderId !== userId && role !== 'owner') {
+    throw new Refusal('forbidden', 'This is your own order. Ask a colleague to take the cash.');
   }
 }

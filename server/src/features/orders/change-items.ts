@@ -1,5 +1,13 @@
+import { scaleHalfUp } from '@grocer/core/decimal';
+import type { Money } from '@grocer/core/money';
 import { getSuppliedDemand } from '@grocer/core/orders/supply';
-import { addQuantities, formatQuantity, type Quantity, refuseFraction } from '@grocer/core/quantity';
+import {
+  addQuantities,
+  formatQuantity,
+  type Quantity,
+  refuseFraction,
+  toThousandths,
+} from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Actor } from '../../context';
@@ -51,13 +59,20 @@ export async function reduceItems(
       const message = `This order has only ${formatQuantity(item.suppliedQty, item)} of ${item.name}.`;
       throw new Refusal('invalid_input', message, 'qty');
     }
+    const suppliedQty = addQuantities(item.suppliedQty, -qty);
     await tx
       .update(orderItems)
-      .set({ suppliedQty: addQuantities(item.suppliedQty, -qty), reductionReason: reason })
+      .set({ suppliedQty, maxAmount: getReducedMaxAmount(item, suppliedQty), reductionReason: reason })
       .where(isItemRow(item));
     removedItems.push({ ...item, suppliedQty: qty });
   }
   return { set: await settleBill(tx, actor, order, reason), removedStock: getSuppliedDemand(removedItems) };
+}
+
+/** A substitute's cap is the price of what it replaces, so the cap shrinks with its quantity. */
+function getReducedMaxAmount(item: OrderItemRow, reducedQty: Quantity): Money {
+  if (item.substituteForId === null) return item.maxAmount;
+  return scaleHalfUp(item.maxAmount, toThousandths(reducedQty), toThousandths(item.suppliedQty));
 }
 
 /** Moves stock at the order's branch, on behalf of the order. Deltas of 0 are not recorded. */

@@ -1,20 +1,19 @@
 import { getOrderLinkPath } from '@grocer/core/notices/notice';
+import { isOpen } from '@grocer/core/orders/status';
 import { getShortageRows } from '@grocer/core/picking/item-changes';
 import { isDeclinable } from '@grocer/core/picking/substitutes';
 import type { Services } from '../../context';
-import type { OrderItemRow } from '../../db/tables/orders';
+import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import type { MailContent } from '../../mail/mail-content';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { selectOrderRecipient } from '../notices/mail-order-update';
+import { type OrderKey, shortageMailQueue } from '../orders/enqueue-shortage-mail';
 import { listItems } from '../orders/present-order';
 
-type OrderKey = Record<'storeId' | 'orderId', string>;
-
-/** Tells the customer about a packed order's shortages while they can still decline its substitutes. */
 export const mailShortages: Job<OrderKey> = {
-  name: 'mail-shortages',
+  ...shortageMailQueue,
   concurrency: MAIL_CONCURRENCY,
   run: sendShortageMail,
 };
@@ -22,25 +21,30 @@ export const mailShortages: Job<OrderKey> = {
 async function sendShortageMail(services: Services, { storeId, orderId }: OrderKey): Promise<void> {
   const { db, settings } = services;
   const [row] = await selectOrderRecipient(db, { storeId, orderId });
-  if (!row || !isDeclinable(row.order.status)) return;
+  if (!row || !isOpen(row.order.status)) return;
 
   const url = new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href;
-  const content = getMailContent(row.order.number, await listItems(db, storeId, [orderId]), url);
+  const content = getMailContent(row.order, await listItems(db, storeId, [orderId]), url);
   await sendMail.run(services, composeMail(row.email, content, getMailBrand(row.store, settings)));
 }
 
-function getMailContent(orderNumber: number, items: OrderItemRow[], url: string): MailContent {
-  const hasSubstitutes = items.some((item) => item.substituteForId !== null && item.suppliedQty > 0);
-  const text = hasSubstitutes
-    ? 'A substitute costs no more than what it replaces, and you can decline it until your order leaves the shop.'
-    : "You won't pay for what we couldn't supply.";
+function getMailContent(order: OrderRow, items: OrderItemRow[], url: string): MailContent {
   return {
-    subject: `Changes to order #${orderNumber}`,
+    subject: `Changes to order #${order.number}`,
     heading: "Sorry, we didn't have everything",
     blocks: [
       { type: 'table', rows: getShortageRows(items) },
-      { type: 'paragraph', text },
+      { type: 'paragraph', text: describeBilling(order, items) },
       { type: 'button', label: 'Review your order', url },
     ],
   };
+}
+
+function describeBilling({ status }: OrderRow, items: OrderItemRow[]): string {
+  const hasSubstitutes = items.some((item) => item.substituteForId !== null && item.suppliedQty > 0);
+  if (!hasSubstitutes) return "You won't pay for what we couldn't supply.";
+  const remedy = isDeclinable(status)
+    ? 'decline it until your order leaves the shop'
+    : 'refuse it at the door';
+  return `A substitute costs no more than what it replaces, and you can ${remedy}.`;
 }

@@ -10,11 +10,11 @@ import type { OrderItemRow } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
 import { listOrderItems } from '../billing/bill-lines';
 import { advanceLockedOrder } from '../orders/advance-order';
+import { enqueueShortageMail } from '../orders/enqueue-shortage-mail';
 import { lockOrder } from '../orders/find-order';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
 import { refuseOtherPickersOrder } from './claim-orders';
-import { mailShortages } from './mail-shortages';
 
 export function packOrder(
   ctx: MemberContext,
@@ -26,12 +26,8 @@ export function packOrder(
       throw new Refusal('wrong_state', 'Only an accepted order that is still in the shop can be packed.');
     }
     refuseOtherPickersOrder(ctx, order);
-    if (isClaimed(order)) {
-      const items = await listOrderItems(tx, order);
-      refuseUnpickedItems(items);
-      if (items.some((item) => item.isShort))
-        await ctx.jobs.enqueue(tx, mailShortages, { storeId: order.storeId, orderId });
-    }
+    if (isClaimed(order)) refuseUnpickedItems(await listOrderItems(tx, order));
+    await enqueueShortageMail(tx, ctx, order);
 
     const packedOrder = await changeOrder(tx, ctx, order, {
       kind: 'picking',

@@ -2,13 +2,10 @@ import type { Product } from '@grocer/core/catalog/product';
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { pickingApi } from '@grocer/core/picking/api';
-import { eq, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { MemberContext } from '../../context';
-import { products } from '../../db/tables/catalog';
 import { listOrderItems } from '../billing/bill-lines';
-import { filterProducts, STOCK_FILTERS } from '../catalog/filter-products';
-import { selectProducts } from '../catalog/select-products';
+import { filterProducts } from '../catalog/filter-products';
 import { getItemById } from '../orders/change-items';
 import { findOrder } from '../orders/find-order';
 import { findHeadToken } from '../search/document';
@@ -18,7 +15,7 @@ import type { BranchKey } from '../stock/move-stock';
 import { rankSubstitutes, type ReplacedProduct } from './rank-substitutes';
 
 const SUGGESTION_COUNT = 5;
-const CANDIDATES_PER_SOURCE = 50;
+const CANDIDATES_PER_QUERY = 50;
 const MAX_NAME_TOKENS = 6;
 
 export async function suggestSubstitutes(
@@ -36,10 +33,7 @@ export async function suggestSubstitutes(
     containedAllergens: product?.containedAllergens ?? [],
   };
 
-  const candidates = [
-    ...(await findByName(ctx, branch, replaced)),
-    ...(await findInCategory(ctx, branch, replaced)),
-  ];
+  const candidates = await findByName(ctx, branch, replaced);
   const otherProducts = uniqBy(candidates, ({ id }) => id).filter(({ id }) => id !== item.productId);
   return wholeList(rankSubstitutes(replaced, otherProducts).slice(0, SUGGESTION_COUNT));
 }
@@ -55,18 +49,6 @@ async function findByName(
   const productIds = tokenize(name)
     .slice(0, MAX_NAME_TOKENS)
     .map((token) => (token === headToken ? token : `${token} ${headToken}`))
-    .flatMap((query) => index.search(query).slice(0, CANDIDATES_PER_SOURCE));
+    .flatMap((query) => index.search(query).slice(0, CANDIDATES_PER_QUERY));
   return filterProducts(ctx.db, { ...branch, productIds, active: true, stockStatus: 'in' });
-}
-
-async function findInCategory(
-  { db }: MemberContext,
-  branch: BranchKey,
-  { categoryId, price }: ReplacedProduct,
-): Promise<Product[]> {
-  if (categoryId === null) return [];
-  return selectProducts(db, eq(products.categoryId, categoryId), eq(products.active, true), STOCK_FILTERS.in)
-    .orderBy(sql`abs(${products.price} - ${price})`, products.id)
-    .limit(CANDIDATES_PER_SOURCE)
-    .execute({ ...branch });
 }

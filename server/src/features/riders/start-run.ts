@@ -1,11 +1,12 @@
 import type { Input } from '@grocer/core/endpoint';
-import { getNextStatus } from '@grocer/core/orders/status';
 import { notFound, Refusal } from '@grocer/core/refusal';
 import type { Deliveries, ridersApi } from '@grocer/core/riders/api';
+import { isReadyToDepart } from '@grocer/core/riders/departure';
 import type { MemberContext } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import { runs } from '../../db/tables/runs';
 import { transact } from '../../db/transact';
+import { lockForSettlement } from '../billing/lock-for-settlement';
 import { advanceLockedOrder } from '../orders/advance-order';
 import { publishRunChange } from '../runs/publish-run-change';
 import { getDeliveries } from './get-deliveries';
@@ -22,10 +23,11 @@ export async function startRun(
     const assignedOrders = await lockAssignedOrders(tx, ctx);
     const departingOrders = orderIds
       ? selectOrders(assignedOrders, orderIds).filter(({ status }) => status !== 'out')
-      : assignedOrders.filter((order) => getNextStatus(order, ctx.store) === 'out');
+      : assignedOrders.filter((order) => isReadyToDepart(order, ctx.store));
     const runOrders = [...assignedOrders.filter(({ status }) => status === 'out'), ...departingOrders];
     if (runOrders.length === 0) throw new Refusal('wrong_state', 'None of your orders is ready to go yet.');
 
+    await lockForSettlement(tx, ctx.store.id, departingOrders);
     for (const order of departingOrders) await advanceLockedOrder(tx, ctx, order, { status: 'out' });
     await markStopsSeen(
       tx,

@@ -24,6 +24,8 @@ export async function getUnpickedDemand(
         eq(orders.storeId, storeId),
         eq(orders.branchId, branchId),
         inArray(orders.status, ['new', 'preparing']),
+        // Where `ready` is skipped, a packed order is still `preparing`.
+        isNull(orders.bagCount),
         isNull(orderItems.pickedQty),
         or(inArray(orderItems.productId, productIds), sql`${orderItems.components} <> '[]'`),
       ),

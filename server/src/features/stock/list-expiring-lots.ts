@@ -1,3 +1,4 @@
+import { addDays } from '@grocer/core/date-range';
 import type { Input } from '@grocer/core/endpoint';
 import { calendarDate, id } from '@grocer/core/fields';
 import type { Page } from '@grocer/core/page';
@@ -5,12 +6,12 @@ import type { ExpiringLot, stockApi } from '@grocer/core/stock/api';
 import { getExpiryStatus } from '@grocer/core/stock/expiry';
 import { and, eq, gt, lte, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { categories, products, productTypes } from '../../db/tables/catalog';
 import { stockLots } from '../../db/tables/stock';
 import { branchToShow } from '../stores/branches';
-import { getStoreDate } from './get-store-date';
 import { remainingLotQuantity } from './lots';
 
 const sortKey = z.tuple([calendarDate, id]);
@@ -21,6 +22,7 @@ export async function listExpiringLots(
 ): Promise<Page<ExpiringLot>> {
   const storeId = ctx.store.id;
   const branch = await branchToShow(ctx.db, storeId, branchId);
+  const today = getStoreDate(ctx);
   const lastKey = readCursor(cursor, sortKey);
   const rows = await ctx.db
     .select({
@@ -43,7 +45,7 @@ export async function listExpiringLots(
       and(
         eq(stockLots.storeId, storeId),
         eq(stockLots.branchId, branch.id),
-        lte(stockLots.useBy, getStoreDate(ctx, days)),
+        lte(stockLots.useBy, addDays(today, days)),
         gt(remainingLotQuantity, 0),
         not(products.archived),
         lastKey && sql`(${stockLots.useBy}, ${stockLots.id}) > (${lastKey[0]}, ${lastKey[1]})`,
@@ -52,7 +54,6 @@ export async function listExpiringLots(
     .orderBy(stockLots.useBy, stockLots.id)
     .limit(PAGE_LIMIT);
 
-  const today = getStoreDate(ctx);
   const lots = rows.map((row) => ({ ...row, status: getExpiryStatus(row.useBy, today) }));
   return toPage(lots, (lot) => [lot.useBy, lot.id]);
 }

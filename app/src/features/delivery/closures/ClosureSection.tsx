@@ -13,13 +13,16 @@ import { ListRow } from '../../../ui/ListRow';
 import { Loaded } from '../../../ui/Loaded';
 import { Skeleton } from '../../../ui/Skeleton';
 import { useClosures } from '../queries';
+import { BookedOrders } from './BookedOrders';
 import { ClosureSheet } from './ClosureSheet';
 
 export function ClosureSection(): ReactElement {
   const [openSheet, setOpenSheet] = useState<{ closure?: Closure }>();
+  const closures = useClosures();
+  const bookedClosures = closures.data?.items.filter(({ orderCount }) => orderCount > 0) ?? [];
   return (
     <Section title="Closures">
-      <Loaded query={useClosures()} skeleton={<Skeleton rows={1} />}>
+      <Loaded query={closures} skeleton={<Skeleton rows={1} />}>
         {({ items }) => (
           <RowGroup>
             {items.map((closure) => (
@@ -36,6 +39,9 @@ export function ClosureSection(): ReactElement {
         )}
       </Loaded>
       <Button label="Add a closure" icon={Plus} writes onPress={() => setOpenSheet({})} />
+      {bookedClosures.map((closure) => (
+        <BookedOrders key={closure.id} closure={closure} />
+      ))}
       {openSheet && <ClosureSheet closure={openSheet.closure} onClose={() => setOpenSheet(undefined)} />}
     </Section>
   );

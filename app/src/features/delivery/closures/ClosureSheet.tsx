@@ -1,11 +1,9 @@
 import { deliveryApi } from '@grocer/core/delivery/api';
 import { type Closure, closureFields } from '@grocer/core/delivery/closure';
-import { plural } from '@grocer/core/words';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBranchOptions } from '../../../data/use-branch-options';
 import { useFormat } from '../../../data/use-format';
-import { Banner } from '../../../ui/Banner';
 import { ConfirmButton } from '../../../ui/Confirm';
 import { DateField, TimeField } from '../../../ui/form/DateTimeField';
 import { FieldRow } from '../../../ui/form/FieldRow';
@@ -63,12 +61,6 @@ export function ClosureSheet({ closure, onClose }: ClosureSheetProps): ReactElem
       submit={{ label: 'Save closure' }}
       onClose={onClose}
     >
-      {closure?.orderCount ? (
-        <Banner
-          title={`${plural(closure.orderCount, 'order is', 'orders are')} already booked in this time`}
-          detail="Closing cancels nothing. Deliver as promised, or cancel under Orders."
-        />
-      ) : null}
       <TextField form={form} name="reason" label="Reason" placeholder="Bank holiday" />
       {hasSeveralBranches && (
         <SelectField

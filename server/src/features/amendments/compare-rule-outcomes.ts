@@ -1,8 +1,9 @@
 import type { UntaxedSurcharge } from '@grocer/core/checkout/surcharge';
+import type { RuleRestrictions } from '@grocer/core/rules/evaluate-rules';
+import { difference } from 'es-toolkit';
 import type { OrderRow } from '../../db/tables/orders';
 import type { StoreRow } from '../../db/tables/stores';
 import type { Tx } from '../../db/transact';
-import { checkRestrictions } from '../checkout/check-restrictions';
 import { evaluateOrderRules, type RuleItem } from '../rules/evaluate-order-rules';
 
 interface OrderState {
@@ -11,16 +12,16 @@ interface OrderState {
 }
 
 interface RuleChanges {
+  restrictions: RuleRestrictions;
+  /** Those of `restrictions` that do not apply to the order before the amendment. */
+  addedRestrictions: RuleRestrictions;
   minimumAge: number | null;
   addedSurcharges: UntaxedSurcharge[];
   losesFreeDelivery: boolean;
 }
 
-/**
- * Refuses an amendment that checkout would have refused. Fees are compared between the two states under
- * today's rules, so that a rule created after the order does not by itself add a fee.
- */
-export async function checkAmendmentRules(
+/** Evaluates today's rules on both states, so that a rule created after the order is not blamed on the amendment. */
+export async function compareRuleOutcomes(
   tx: Tx,
   store: StoreRow,
   current: OrderState,
@@ -28,10 +29,15 @@ export async function checkAmendmentRules(
 ): Promise<RuleChanges> {
   const before = await evaluateOrderRules(tx, store, current.order, current.items);
   const after = await evaluateOrderRules(tx, store, amended.order, amended.items);
-  checkRestrictions(after, amended.order.paymentMethodId);
 
   const existingIds = [...before.surcharges, ...current.order.surcharges].map(({ id }) => id);
   return {
+    restrictions: after,
+    addedRestrictions: {
+      ...after,
+      refusalMessages: difference(after.refusalMessages, before.refusalMessages),
+      hiddenPaymentMethodIds: difference(after.hiddenPaymentMethodIds, before.hiddenPaymentMethodIds),
+    },
     minimumAge: after.minimumAge,
     addedSurcharges: after.surcharges.filter(({ id }) => !existingIds.includes(id)),
     losesFreeDelivery:

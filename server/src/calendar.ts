@@ -1,0 +1,44 @@
+import { addDays, type DateRange, listDates } from '@grocer/core/date-range';
+import { and, gte, lt, type SQL, sql } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { DateTime } from 'luxon';
+import type { MemberContext } from './context';
+
+// Time zones are applied here and never in SQL, because PostgreSQL lacks or misreads some names that `Intl` accepts.
+
+export function getLocalTime(instant: Date, timeZone: string): { date: string; hour: number } {
+  const localTime = DateTime.fromJSDate(instant, { zone: timeZone });
+  return { date: localTime.toFormat('yyyy-MM-dd'), hour: localTime.hour };
+}
+
+/** Returns today's date in the store's time zone, as YYYY-MM-DD. */
+export function getStoreDate({ clock, store }: Pick<MemberContext, 'clock' | 'store'>): string {
+  return getLocalTime(clock.now(), store.timeZone).date;
+}
+
+/** Formats instants as `2027-01-31 14:05:09`, which spreadsheets read as a time. */
+export function createTimestampFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+}
+
+/** Matches rows whose `instantColumn` falls on a date of `range` in `timeZone`. */
+export function isWithinDates(
+  instantColumn: AnyPgColumn,
+  range: DateRange,
+  timeZone: string,
+): SQL | undefined {
+  return and(
+    gte(instantColumn, getDayStart(range.from, timeZone)),
+    lt(instantColumn, getDayStart(addDays(range.to, 1), timeZone)),
+  );
+}
+
+/** Selects the date of `instantColumn` in `timeZone`, for rows that match `isWithinDates`. */
+export function selectLocalDate(instantColumn: AnyPgColumn, range: DateRange, timeZone: string): SQL<string> {
+  const dayStarts = listDates(range).map((date) => getDayStart(date, timeZone));
+  return sql`${range.from}::date + width_bucket(${instantColumn}, ${sql.param(dayStarts)}::timestamptz[]) - 1`;
+}
+
+function getDayStart(date: string, timeZone: string): Date {
+  return DateTime.fromISO(date, { zone: timeZone }).toJSDate();
+}
