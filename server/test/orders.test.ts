@@ -90,7 +90,9 @@ test('a line keeps its name and price when the product changes', async () => {
 test.each(['new', undefined])('orders come fifty to a page, each once (status %s)', async (status) => {
   const shop = await openShop(site);
   const milk = await shop.addProduct();
-  await Promise.all(Array.from({ length: 53 }, () => shop.placeOrder([[milk, 1]])));
+  await Promise.all(
+    Array.from({ length: 53 }, () => shop.staff.call(api.checkout.placeOrder, shop.orderArgs([[milk, 1]]))),
+  );
 
   const first = await shop.staff.call(api.orders.list, { status });
   const second = await shop.staff.call(api.orders.list, { status, cursor: first.nextCursor });

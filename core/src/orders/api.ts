@@ -5,6 +5,7 @@ import { money } from '../money';
 import { pageOf, pageQuery } from '../page';
 import { MEMBERS, RIDERS, STAFF } from '../team/roles';
 import { handoverChecks } from './handover';
+import { listedOrder } from './listed-order';
 import { order, orderStatus, timelineEntry } from './order';
 
 const orderFilters = z.object({
@@ -32,7 +33,7 @@ export const ordersApi = {
       /** Only the orders that the caller placed, or is to deliver. */
       mine: z.enum(['placed', 'assigned']).optional(),
     }),
-    output: pageOf(order),
+    output: pageOf(listedOrder),
   }),
   count: endpoint({
     summary: 'Count orders by status',

@@ -6,9 +6,16 @@ export interface RowVersion {
   version: string | number | null;
 }
 
-export interface RowCache<Row> {
-  /** Maps each id in `versions` to its row. `loadRows` is called with the ids that are absent or outdated. */
-  getRows: (versions: RowVersion[], loadRows: (ids: string[]) => Promise<Row[]>) => Promise<Map<string, Row>>;
+interface RowSource<Row> {
+  /** Called with the ids that are absent from the cache or outdated. */
+  loadRows: (ids: string[]) => Promise<Row[]>;
+  /** Separates the entries of sources that load different rows for one id. */
+  keyPrefix?: string;
+}
+
+interface RowCache<Row> {
+  /** Maps each id in `versions` to its row. */
+  getRows: (versions: RowVersion[], source: RowSource<Row>) => Promise<Map<string, Row>>;
 }
 
 /**
@@ -22,11 +29,11 @@ export function createRowCache<Row extends RowVersion>(limit: {
   const cache = new LRUCache<string, Row>({ maxSize: limit.maxBytes, sizeCalculation: limit.estimateBytes });
 
   return {
-    async getRows(versions, loadRows) {
+    async getRows(versions, { loadRows, keyPrefix = '' }) {
       const rowsById = new Map<string, Row>();
       const missingIds: string[] = [];
       for (const { id, version } of versions) {
-        const row = cache.get(id);
+        const row = cache.get(keyPrefix + id);
         if (row?.version === version) rowsById.set(id, row);
         else missingIds.push(id);
       }
@@ -34,7 +41,7 @@ export function createRowCache<Row extends RowVersion>(limit: {
 
       for (const row of await loadRows(missingIds)) {
         rowsById.set(row.id, row);
-        if (row.version !== null) cache.set(row.id, row);
+        if (row.version !== null) cache.set(keyPrefix + row.id, row);
       }
       return rowsById;
     },

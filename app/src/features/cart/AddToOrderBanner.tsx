@@ -6,15 +6,16 @@ import { useGo } from '../../navigation/use-go';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { useOrders } from '../orders/queries';
+import { useOrder, useOrders } from '../orders/queries';
 
-/** Offers to add the cart to the signed-in customer's latest order that still takes items. */
+/** Offers to add the cart to the signed-in customer's latest new order, if it still takes items. */
 export function AddToOrderBanner(): ReactElement | null {
   const go = useGo();
   const format = useFormat();
-  const order = useOrders({ mine: 'placed' }).data?.find((purchase) => canAddItems(purchase, 'customer'));
+  const latestNewOrder = useOrders({ mine: 'placed' }).data?.find(({ status }) => status === 'new');
+  const order = useOrder(latestNewOrder?.id).data;
 
-  if (!order) return null;
+  if (!order || !canAddItems(order, 'customer')) return null;
   return (
     <Card pad="none">
       <ListRow

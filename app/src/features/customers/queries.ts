@@ -1,6 +1,6 @@
 import { type Customer, type CustomerFilters, customersApi } from '@grocer/core/customers/api';
 import { ordersApi } from '@grocer/core/orders/api';
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import { type Action, useAction } from '../../data/use-action';
 import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
@@ -15,7 +15,7 @@ export function useCustomer(userId: string): Query<Customer> {
   return useQuery(customersApi.get, { userId }, LIVE);
 }
 
-export function useCustomerOrders(customerId: string): PagedQuery<Order> {
+export function useCustomerOrders(customerId: string): PagedQuery<ListedOrder> {
   return usePagedQuery(ordersApi.list, { customerId }, { refetchOn: ['orders'] });
 }
 

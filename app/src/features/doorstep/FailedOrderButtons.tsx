@@ -1,5 +1,7 @@
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { Order } from '@grocer/core/orders/order';
 import { type ReactElement, useState } from 'react';
+import { useFullOrder } from '../../data/use-full-order';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Row, Stack } from '../../ui/Stack';
 import { RebookSheet } from './RebookSheet';
@@ -8,8 +10,9 @@ import { ReturnSheet } from './ReturnSheet';
 export function FailedOrderButtons({
   order,
   kind,
-}: { order: Order } & Pick<ButtonProps, 'kind'>): ReactElement {
+}: { order: Order | ListedOrder } & Pick<ButtonProps, 'kind'>): ReactElement {
   const [openSheet, setOpenSheet] = useState<'return' | 'rebook'>();
+  const fullOrder = useFullOrder(order, true);
   const closeSheet = (): void => setOpenSheet(undefined);
   return (
     <>
@@ -19,8 +22,8 @@ export function FailedOrderButtons({
           <Button label="Rebook" kind={kind} writes onPress={() => setOpenSheet('rebook')} />
         </Stack>
       </Row>
-      {openSheet === 'return' && <ReturnSheet order={order} onClose={closeSheet} />}
-      {openSheet === 'rebook' && <RebookSheet order={order} onClose={closeSheet} />}
+      {openSheet === 'return' && fullOrder && <ReturnSheet order={fullOrder} onClose={closeSheet} />}
+      {openSheet === 'rebook' && fullOrder && <RebookSheet order={fullOrder} onClose={closeSheet} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Order } from '@grocer/core/orders/order';
+import type { OrderSummary } from '@grocer/core/orders/order';
 import Bike from 'lucide-react-native/icons/bike';
 import { type ReactElement, useState } from 'react';
 import { Button, type ButtonProps } from '../../ui/Button';
@@ -7,7 +7,7 @@ import { RiderSheet } from './RiderSheet';
 export function AssignRiderButton({
   order,
   kind,
-}: { order: Order } & Pick<ButtonProps, 'kind'>): ReactElement {
+}: { order: OrderSummary } & Pick<ButtonProps, 'kind'>): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

@@ -1,3 +1,4 @@
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { Order } from '@grocer/core/orders/order';
 import { type ForwardStatus, getNextStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
@@ -15,7 +16,7 @@ const STEP_LABELS: Record<Exclude<ForwardStatus, 'delivered'>, string> = {
   out: 'Send out',
 };
 
-type NextStepButtonProps = { order: Order } & Pick<ButtonProps, 'kind'>;
+type NextStepButtonProps = { order: Order | ListedOrder } & Pick<ButtonProps, 'kind'>;
 
 /** The action that advances `order` to its next status. */
 export function NextStepButton({ order, kind }: NextStepButtonProps): ReactElement | null {

@@ -1,6 +1,5 @@
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import { getStatusLabel, isOpen } from '@grocer/core/orders/status';
-import { getOrderedItems } from '@grocer/core/orders/supply';
 import { plural } from '@grocer/core/words';
 import Bike from 'lucide-react-native/icons/bike';
 import Phone from 'lucide-react-native/icons/phone';
@@ -23,7 +22,7 @@ import { ArrivalBadge } from '../tracking/ArrivalBadge';
 import { NextStepButton } from './NextStepButton';
 
 interface OrderCardProps {
-  order: Order;
+  order: ListedOrder;
   selected: boolean;
   onOpen: () => void;
 }
@@ -51,7 +50,7 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
           </Text>
         </Row>
         <Text size="small" muted>
-          {format.slot(order)} · {plural(getOrderedItems(order.items).length, 'item')}
+          {format.slot(order)} · {plural(order.items.length, 'item')}
         </Text>
         <Text size="small" muted numberOfLines={1}>
           {order.cancelReason ?? order.address ?? branch?.name}
@@ -76,7 +75,7 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
 }
 
 /** The board's tabs are named for deliveries, so the badge names a status whose label differs. */
-function CollectionBadge({ order }: { order: Order }): ReactElement {
+function CollectionBadge({ order }: { order: ListedOrder }): ReactElement {
   const hasOwnLabel = order.status === 'ready' || order.status === 'delivered';
   return <Badge label={hasOwnLabel ? getStatusLabel(order) : 'Collection'} icon={Store} />;
 }

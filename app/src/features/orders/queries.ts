@@ -1,5 +1,6 @@
 import type { Args, Output } from '@grocer/core/endpoint';
 import { type OrderFilters, ordersApi } from '@grocer/core/orders/api';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { Order, TimelineEntry } from '@grocer/core/orders/order';
 import type { Page } from '@grocer/core/page';
 import { type Action, useAction } from '../../data/use-action';
@@ -8,7 +9,7 @@ import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 
 const LIVE: QueryOptions = { refetchOn: ['orders', 'assignments'] };
 
-export function useOrders(args: Args<typeof ordersApi.list>): PagedQuery<Order> {
+export function useOrders(args: Args<typeof ordersApi.list>): PagedQuery<ListedOrder> {
   return usePagedQuery(ordersApi.list, args, LIVE);
 }
 
@@ -20,8 +21,8 @@ export function useNewOrderCount(): number | undefined {
   return useOrderCounts({}).data?.new;
 }
 
-export function useOrder(orderId: string): Query<Order> {
-  return useQuery(ordersApi.get, { orderId }, LIVE);
+export function useOrder(orderId: string | undefined): Query<Order> {
+  return useQuery(ordersApi.get, orderId ? { orderId } : null, LIVE);
 }
 
 export function useTimeline(orderId: string): Query<Page<TimelineEntry>> {

@@ -1,4 +1,4 @@
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
@@ -32,7 +32,7 @@ export function UnsettledOrdersScreen(): ReactElement {
   );
 }
 
-function UnsettledOrderCard({ order }: { order: Order }): ReactElement {
+function UnsettledOrderCard({ order }: { order: ListedOrder }): ReactElement {
   const go = useGo();
   const format = useFormat();
   return (

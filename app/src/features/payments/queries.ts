@@ -1,6 +1,6 @@
 import type { BillLine } from '@grocer/core/billing/bill-line';
 import { ordersApi } from '@grocer/core/orders/api';
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { Page } from '@grocer/core/page';
 import { type LedgerEntry, paymentsApi } from '@grocer/core/payments/api';
 import type { RefundLimit } from '@grocer/core/payments/refund-limit';
@@ -18,7 +18,7 @@ export function useRefundableLines(orderId: string): Query<Page<BillLine>> {
   return useQuery(paymentsApi.listRefundableLines, { orderId }, REFETCH_ON_ORDERS);
 }
 
-export function useUnsettledOrders(): PagedQuery<Order> {
+export function useUnsettledOrders(): PagedQuery<ListedOrder> {
   return usePagedQuery(ordersApi.list, { payment: 'unsettled' }, REFETCH_ON_ORDERS);
 }
 

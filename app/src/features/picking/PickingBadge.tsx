@@ -1,7 +1,7 @@
+import { isListedOrder, type ListedOrder, toListedOrder } from '@grocer/core/orders/listed-order';
 import type { Order } from '@grocer/core/orders/order';
 import { isOpen } from '@grocer/core/orders/status';
-import { listItemsToUnpack } from '@grocer/core/picking/substitutes';
-import { countPickedItems, isClaimed } from '@grocer/core/picking/walk';
+import { isClaimed } from '@grocer/core/picking/walk';
 import { plural } from '@grocer/core/words';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -10,11 +10,11 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../ui/Badge';
 import { describeProgress } from './describe-progress';
 
-export function PickingBadge({ order }: { order: Order }): ReactElement | null {
-  if (listItemsToUnpack(order).length > 0)
-    return <Badge label="Substitute declined" tone="red" icon={PackageMinus} />;
+export function PickingBadge({ order }: { order: Order | ListedOrder }): ReactElement | null {
+  const { items, pickedCount, hasItemsToUnpack } = isListedOrder(order) ? order : toListedOrder(order);
+  if (hasItemsToUnpack) return <Badge label="Substitute declined" tone="red" icon={PackageMinus} />;
   if (isClaimed(order))
-    return <Badge label={describeProgress(countPickedItems(order.items))} icon={ShoppingBasket} />;
+    return <Badge label={describeProgress({ itemCount: items.length, pickedCount })} icon={ShoppingBasket} />;
   if (order.bagCount === null || !isOpen(order.status)) return null;
   return <Badge label={plural(order.bagCount, 'bag')} icon={ShoppingBag} />;
 }

@@ -1,8 +1,10 @@
-import type { Order } from '@grocer/core/orders/order';
+import { ordersApi } from '@grocer/core/orders/api';
+import type { OrderSummary } from '@grocer/core/orders/order';
 import { getOrderedItems } from '@grocer/core/orders/supply';
 import { sumByProduct } from '@grocer/core/stock/demand';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
+import { useApi } from '../../data/use-api';
 import { useGo } from '../../navigation/use-go';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { getCartQuantity, useCartStore } from '../cart/cart-store';
@@ -11,13 +13,15 @@ import { getCartQuantity, useCartStore } from '../cart/cart-store';
 export function OrderAgainButton({
   order,
   kind,
-}: { order: Order } & Pick<ButtonProps, 'kind'>): ReactElement {
+}: { order: OrderSummary } & Pick<ButtonProps, 'kind'>): ReactElement {
+  const call = useApi();
   const go = useGo();
   const cartStore = useCartStore();
 
-  function addItemsToCart(): void {
+  async function addItemsToCart(): Promise<void> {
+    const { items } = await call(ordersApi.get, { orderId: order.id });
     const cart = cartStore.getState();
-    const orderedItems = getOrderedItems(order.items);
+    const orderedItems = getOrderedItems(items);
     // A product that was added to the order later can have several lines.
     const orderedQuantities = sumByProduct(orderedItems);
     // The larger quantity wins instead of the sum, so that a second tap changes nothing.

@@ -1,6 +1,5 @@
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import { isOpen } from '@grocer/core/orders/status';
-import { getOrderedItems } from '@grocer/core/orders/supply';
 import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
@@ -17,11 +16,10 @@ import { getHeadline } from './headline';
 import { OrderAgainButton } from './OrderAgainButton';
 import { StepBar } from './StepBar';
 
-const MAX_THUMBNAILS = 8;
 const THUMBNAIL_WIDTH = 36;
 
 interface PurchaseCardProps {
-  order: Order;
+  order: ListedOrder;
   isSelected?: boolean;
   onOpen: () => void;
 }
@@ -52,7 +50,7 @@ export function PurchaseCard({ order, isSelected, onOpen }: PurchaseCardProps): 
               {format.money(order.total)}
             </Text>
             <Text size="small" muted>
-              {plural(getOrderedItems(order.items).length, 'item')}
+              {plural(order.items.length, 'item')}
             </Text>
           </Stack>
         </Row>
@@ -61,7 +59,7 @@ export function PurchaseCard({ order, isSelected, onOpen }: PurchaseCardProps): 
       {!isOpen(order.status) && (
         <Row style={styles.footer}>
           <Row fill wrap gap="xs" style={styles.thumbnails}>
-            {order.items.slice(0, MAX_THUMBNAILS).map(({ id, image, categoryIcon }) => (
+            {order.thumbnails.map(({ id, image, categoryIcon }) => (
               <ProductPicture key={id} image={image} categoryIcon={categoryIcon} width={THUMBNAIL_WIDTH} />
             ))}
           </Row>

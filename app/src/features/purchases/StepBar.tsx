@@ -1,5 +1,5 @@
 import type { Fulfilment } from '@grocer/core/orders/fulfilment';
-import type { Order } from '@grocer/core/orders/order';
+import type { Order, OrderSummary } from '@grocer/core/orders/order';
 import { getNextStatus, type OrderStatus } from '@grocer/core/orders/status';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +35,7 @@ const STEPS: Record<Fulfilment, Step[]> = {
 };
 
 interface StepBarProps {
-  order: Order;
+  order: OrderSummary & Pick<Order, 'failedAttemptReason'>;
   showLabels?: boolean;
 }
 

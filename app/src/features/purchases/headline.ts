@@ -1,4 +1,4 @@
-import type { Order } from '@grocer/core/orders/order';
+import type { Order, OrderSummary } from '@grocer/core/orders/order';
 import { getStatusLabel, isAwaitingCollection, type OrderStatus } from '@grocer/core/orders/status';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 
@@ -10,7 +10,7 @@ const CUSTOMER_HEADLINES: Partial<Record<OrderStatus, string>> = {
   returned: 'Returned to the shop',
 };
 
-export function getHeadline(order: Order): string {
+export function getHeadline(order: OrderSummary & Pick<Order, 'failedAttemptReason'>): string {
   if (isAwaitingCardPayment(order)) return 'Payment needed';
   if (order.failedAttemptReason !== null) return "We couldn't deliver";
   if (isAwaitingCollection(order)) return getStatusLabel(order);

@@ -1,8 +1,8 @@
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { PagedQuery } from '../../data/use-paged-query';
 import { useOrders } from '../orders/queries';
 
 /** The orders that the signed-in user placed, newest first. */
-export function usePurchases(): PagedQuery<Order> {
+export function usePurchases(): PagedQuery<ListedOrder> {
   return useOrders({ mine: 'placed' });
 }

@@ -23,9 +23,9 @@ export async function loadProducts(
   { storeId, branchId }: { storeId: string; branchId: string },
   versions: ProductVersion[],
 ): Promise<Product[]> {
-  const rowsById = await productCache.getRows(versions, (productIds) =>
-    selectProductsById(db, { storeId, branchId, productIds }),
-  );
+  const rowsById = await productCache.getRows(versions, {
+    loadRows: (productIds) => selectProductsById(db, { storeId, branchId, productIds }),
+  });
   return versions
     .map(({ id, stock, stockVersion }) => {
       const row = rowsById.get(id);

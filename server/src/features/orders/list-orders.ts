@@ -2,23 +2,23 @@ import type { Input } from '@grocer/core/endpoint';
 import { instant } from '@grocer/core/fields';
 import type { ordersApi } from '@grocer/core/orders/api';
 import { getListedStatuses } from '@grocer/core/orders/board';
-import type { Order } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import { isOpen } from '@grocer/core/orders/status';
 import type { Page } from '@grocer/core/page';
 import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
-import { type OrderItemRow, orders } from '../../db/tables/orders';
+import { orders } from '../../db/tables/orders';
 import { filterOrders } from './filter-orders';
-import { listItems, orderAsSeenBy } from './present-order';
+import { loadListedOrders, orderRowVersion } from './load-listed-orders';
 
 const sortKey = z.object({ slotStartsAt: instant, number: z.int32() });
 
 export async function listOrders(
   ctx: MemberContext,
   { status, customerId, mine, cursor, ...filters }: Input<typeof ordersApi.list>,
-): Promise<Page<Order>> {
+): Promise<Page<ListedOrder>> {
   const last = readCursor(cursor, sortKey);
   const sort =
     status && isOpen(status)
@@ -30,7 +30,12 @@ export async function listOrders(
       : { by: [desc(orders.number)], rest: last && lt(orders.number, last.number) };
 
   const rows = await ctx.db
-    .select()
+    .select({
+      id: orders.id,
+      version: orderRowVersion,
+      slotStartsAt: orders.slotStartsAt,
+      number: orders.number,
+    })
     .from(orders)
     .where(
       and(
@@ -44,9 +49,5 @@ export async function listOrders(
     .orderBy(...sort.by)
     .limit(PAGE_LIMIT);
   const page = toPage(rows, ({ slotStartsAt, number }) => ({ slotStartsAt, number }));
-
-  const lines = new Map(page.items.map((row): [string, OrderItemRow[]] => [row.id, []]));
-  for (const item of await listItems(ctx.db, ctx.store.id, [...lines.keys()]))
-    lines.get(item.orderId)?.push(item);
-  return { ...page, items: page.items.map((row) => orderAsSeenBy(ctx, row, lines.get(row.id) ?? [])) };
+  return { ...page, items: await loadListedOrders(ctx, page.items) };
 }
