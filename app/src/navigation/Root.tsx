@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { useSession } from '../data/session';
-import { SignInScreen } from '../features/auth/SignInScreen';
+import { createLazyComponent } from '../ui/lazy-component';
 import { GuestShop } from './GuestShop';
 import { LinkedStore } from './LinkedStore';
 import { useShopVisit } from './shop-visit';
 import { SignedIn } from './SignedIn';
+
+const SignInScreen = createLazyComponent(
+  'SignInScreen',
+  async () => (await import('../features/auth/SignInScreen')).SignInScreen,
+);
 
 /** Sign-in leaves the URL unchanged, so a deep link opens its screen afterwards. */
 export function Root(): ReactElement {

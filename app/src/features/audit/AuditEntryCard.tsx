@@ -5,12 +5,12 @@ import { type Go, useGo } from '../../navigation/use-go';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { CATEGORY_LOOKS } from './category-looks';
+import { CATEGORY_STYLES } from './category-styles';
 
 export function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const go = useGo();
   const format = useFormat();
-  const { icon, tone } = CATEGORY_LOOKS[entry.category];
+  const { icon, tone } = CATEGORY_STYLES[entry.category];
   return (
     <Card pad="none">
       <ListRow

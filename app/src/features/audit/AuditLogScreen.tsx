@@ -7,12 +7,12 @@ import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
 import { useTeam } from '../team/queries';
 import { AuditList } from './AuditList';
-import { CATEGORY_LOOKS } from './category-looks';
+import { CATEGORY_STYLES } from './category-styles';
 import { DateFilter, ProductFilter } from './SheetFilters';
 
 const CATEGORY_OPTIONS = [
   { value: undefined, label: 'All changes' },
-  ...AUDIT_CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label })),
+  ...AUDIT_CATEGORIES.map((value) => ({ value, label: CATEGORY_STYLES[value].label })),
 ];
 
 export function AuditLogScreen(): ReactElement {

@@ -5,14 +5,14 @@ import { type Action, useAction } from '../../data/use-action';
 import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 
-const FOLLOW_CASH: QueryOptions = { refetchOn: ['orders', 'runs', 'team'] };
+const CASH_QUERY_OPTIONS: QueryOptions = { refetchOn: ['orders', 'runs', 'team'] };
 
 export function useRiderCashList(): Query<Page<RiderCash>> {
-  return useQuery(cashUpApi.listRiderCash, {}, FOLLOW_CASH);
+  return useQuery(cashUpApi.listRiderCash, {}, CASH_QUERY_OPTIONS);
 }
 
 export function useRiderCash(riderId: string | null): Query<Output<typeof cashUpApi.getRiderCash>> {
-  return useQuery(cashUpApi.getRiderCash, riderId ? { riderId } : null, FOLLOW_CASH);
+  return useQuery(cashUpApi.getRiderCash, riderId ? { riderId } : null, CASH_QUERY_OPTIONS);
 }
 
 export function useCashUps(): PagedQuery<CashUp> {

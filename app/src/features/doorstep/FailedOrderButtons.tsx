@@ -3,9 +3,17 @@ import type { Order } from '@grocer/core/orders/order';
 import { type ReactElement, useState } from 'react';
 import { useFullOrder } from '../../data/use-full-order';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { Row, Stack } from '../../ui/Stack';
-import { RebookSheet } from './RebookSheet';
-import { ReturnSheet } from './ReturnSheet';
+
+const RebookSheet = createLazyComponent(
+  'RebookSheet',
+  async () => (await import('./RebookSheet')).RebookSheet,
+);
+const ReturnSheet = createLazyComponent(
+  'ReturnSheet',
+  async () => (await import('./ReturnSheet')).ReturnSheet,
+);
 
 export function FailedOrderButtons({
   order,

@@ -4,9 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMemberStore } from '../../data/current-store';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { Row, Stack } from '../../ui/Stack';
-import { FailAttemptSheet } from './FailAttemptSheet';
-import { RefuseItemsSheet } from './RefuseItemsSheet';
+
+const FailAttemptSheet = createLazyComponent(
+  'FailAttemptSheet',
+  async () => (await import('./FailAttemptSheet')).FailAttemptSheet,
+);
+const RefuseItemsSheet = createLazyComponent(
+  'RefuseItemsSheet',
+  async () => (await import('./RefuseItemsSheet')).RefuseItemsSheet,
+);
 
 /** Records a refused item or a failed attempt. Renders nothing unless the order's next step is its handover. */
 export function ProblemButtons({

@@ -1,17 +1,18 @@
 import type { Money } from '@grocer/core/money';
-import { offersApi } from '@grocer/core/offers/api';
 import type { CodeTerms } from '@grocer/core/offers/discount-code';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { useApi } from '../../data/use-api';
 import { useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { FormSheet } from '../../ui/form/FormSheet';
-import { TextField } from '../../ui/form/TextField';
-import { useForm } from '../../ui/form/use-form';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { useRunningOffers } from './RunningOffersProvider';
+
+const EnterCodeSheet = createLazyComponent(
+  'EnterCodeSheet',
+  async () => (await import('./EnterCodeSheet')).EnterCodeSheet,
+);
 
 interface DiscountCodeFieldProps {
   code: string | undefined;
@@ -68,38 +69,5 @@ export function DiscountCodeField({
         />
       )}
     </>
-  );
-}
-
-function EnterCodeSheet({
-  isPhoneOrder,
-  onApply,
-  onClose,
-}: {
-  isPhoneOrder: boolean | undefined;
-  onApply: (terms: CodeTerms) => void;
-  onClose: () => void;
-}): ReactElement {
-  const call = useApi();
-  const form = useForm({
-    schema: offersApi.checkCode.input,
-    defaults: { discountCode: '' },
-    async onSubmit(values) {
-      const terms = await call(offersApi.checkCode, { ...values, isPhoneOrder });
-      onClose();
-      onApply(terms);
-    },
-  });
-  return (
-    <FormSheet title="Add a discount code" form={form} submit={{ label: 'Apply code' }} onClose={onClose}>
-      <TextField
-        form={form}
-        name="discountCode"
-        label="Discount code"
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-    </FormSheet>
   );
 }

@@ -2,7 +2,9 @@ import type { OrderSummary } from '@grocer/core/orders/order';
 import Bike from 'lucide-react-native/icons/bike';
 import { type ReactElement, useState } from 'react';
 import { Button, type ButtonProps } from '../../ui/Button';
-import { RiderSheet } from './RiderSheet';
+import { createLazyComponent } from '../../ui/lazy-component';
+
+const RiderSheet = createLazyComponent('RiderSheet', async () => (await import('./RiderSheet')).RiderSheet);
 
 export function AssignRiderButton({
   order,

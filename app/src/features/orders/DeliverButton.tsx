@@ -3,8 +3,13 @@ import type { Order } from '@grocer/core/orders/order';
 import { type ReactElement, useState } from 'react';
 import { useFullOrder } from '../../data/use-full-order';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { HANDOVER_LABELS } from './handover-labels';
-import { HandoverSheet } from './handover/HandoverSheet';
+
+const HandoverSheet = createLazyComponent(
+  'HandoverSheet',
+  async () => (await import('./handover/HandoverSheet')).HandoverSheet,
+);
 
 type DeliverButtonProps = { order: Order | ListedOrder } & Pick<ButtonProps, 'kind' | 'large'>;
 

@@ -8,13 +8,18 @@ import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { Screen } from '../../ui/Screen';
 import { SplitView } from '../../ui/SplitView';
 import { useIsTablet } from '../../ui/theme';
 import { BoardFilters } from './BoardFilters';
 import { OrderList } from './OrderList';
-import { OrderScreen } from './OrderScreen';
 import { StatusTabs } from './StatusTabs';
+
+const OrderScreen = createLazyComponent(
+  'OrderScreen',
+  async () => (await import('./OrderScreen')).OrderScreen,
+);
 
 export interface BoardParams extends OrderFilters {
   /** The status tab to open. */

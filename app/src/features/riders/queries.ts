@@ -4,10 +4,10 @@ import { trackingApi } from '@grocer/core/tracking/api';
 import { useStore } from '../../data/current-store';
 import { type Action, useAction } from '../../data/use-action';
 import { type Query, useQuery } from '../../data/use-query';
-import { FOLLOW_RUNS } from '../tracking/follow-runs';
+import { RUN_QUERY_OPTIONS } from '../tracking/run-query-options';
 
 export function useDeliveries(): Query<Deliveries> {
-  return useQuery(ridersApi.getDeliveries, {}, FOLLOW_RUNS);
+  return useQuery(ridersApi.getDeliveries, {}, RUN_QUERY_OPTIONS);
 }
 
 /** Shares the cache entry of `useDeliveries`, but does not refetch on every order event. */

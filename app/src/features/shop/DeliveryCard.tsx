@@ -10,15 +10,23 @@ import { type Format, useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { CurrentAddressSheet } from '../address-book/CurrentAddressSheet';
-import { GuestAddressSheet } from '../address-book/GuestAddressSheet';
 import { type Destination, useCollectionBranches, useDestination } from '../address-book/use-destination';
 import { type DeliveryArea, useCurrentDeliveryArea } from '../cart/use-delivery-area';
+
+const CurrentAddressSheet = createLazyComponent(
+  'CurrentAddressSheet',
+  async () => (await import('../address-book/CurrentAddressSheet')).CurrentAddressSheet,
+);
+const GuestAddressSheet = createLazyComponent(
+  'GuestAddressSheet',
+  async () => (await import('../address-book/GuestAddressSheet')).GuestAddressSheet,
+);
 
 export function DeliveryCard(): ReactElement {
   const styles = useStyles();

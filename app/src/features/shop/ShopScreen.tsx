@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
+import { createLazyComponent } from '../../ui/lazy-component';
 import { Screen, SurroundingsContext } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { themedStyles, useIsTablet } from '../../ui/theme';
 import { useCart } from '../cart/cart-store';
 import { CartBar } from '../cart/CartBar';
-import { CartScreen } from '../cart/CartScreen';
 import { CART_PANEL_WIDTH, useHasCartPanel } from './use-shop-layout';
+
+const CartScreen = createLazyComponent(
+  'CartScreen',
+  async () => (await import('../cart/CartScreen')).CartScreen,
+);
 
 const SECOND_PANE = { secondPane: true };
 

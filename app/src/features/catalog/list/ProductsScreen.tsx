@@ -1,18 +1,26 @@
 import { type ReactElement, useState } from 'react';
 import { useGo } from '../../../navigation/use-go';
 import { Button } from '../../../ui/Button';
+import { createLazyComponent } from '../../../ui/lazy-component';
 import { PagedList } from '../../../ui/PagedList';
 import { Screen } from '../../../ui/Screen';
 import { SplitView } from '../../../ui/SplitView';
 import { useIsTablet } from '../../../ui/theme';
 import { type ProductFilters, useProducts } from '../queries';
 import { useStockBranch } from '../StockBranch';
-import { BulkActions } from './BulkActions';
 import { NoProducts } from './NoProducts';
 import { ProductFilterBar } from './ProductFilterBar';
 import { ProductListActions } from './ProductListActions';
-import { ProductPane } from './ProductPane';
 import { ProductRow } from './ProductRow';
+
+const BulkActions = createLazyComponent(
+  'BulkActions',
+  async () => (await import('./BulkActions')).BulkActions,
+);
+const ProductPane = createLazyComponent(
+  'ProductPane',
+  async () => (await import('./ProductPane')).ProductPane,
+);
 
 export interface ProductsParams extends ProductFilters {
   /** The id of the product beside the list, on a tablet. */

@@ -8,7 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { Tone } from '../../ui/tokens';
 
-export const CATEGORY_LOOKS: Record<AuditCategory, { label: string; icon: LucideIcon; tone: Tone }> = {
+export const CATEGORY_STYLES: Record<AuditCategory, { label: string; icon: LucideIcon; tone: Tone }> = {
   prices: { label: 'Prices and offers', icon: Tag, tone: 'blue' },
   stock: { label: 'Stock', icon: Boxes, tone: 'amber' },
   refunds: { label: 'Refunds', icon: Undo, tone: 'red' },
