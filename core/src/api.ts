@@ -32,6 +32,7 @@ import { searchApi } from './search/api';
 import { shopApi } from './shop/api';
 import { shoppingListApi } from './shopping-list/api';
 import { stockApi } from './stock/api';
+import { storeClosureApi } from './store-closure/api';
 import { storesApi } from './stores/api';
 import { teamApi } from './team/api';
 import { tillsApi } from './tills/api';
@@ -74,6 +75,7 @@ export const api = {
   shop: shopApi,
   shoppingList: shoppingListApi,
   stock: stockApi,
+  storeClosure: storeClosureApi,
   stores: storesApi,
   team: teamApi,
   tills: tillsApi,

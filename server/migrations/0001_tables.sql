@@ -792,6 +792,7 @@ CREATE TABLE "stores" (
 	"stop_minutes" integer DEFAULT 4 NOT NULL,
 	"contact_phone" text DEFAULT '' NOT NULL,
 	"contact_email" text DEFAULT '' NOT NULL,
+	"closed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "stores_code_unique" UNIQUE("code")
 );
@@ -824,6 +825,7 @@ CREATE TABLE "invitations" (
 	"id" uuid NOT NULL,
 	"email" text NOT NULL,
 	"role" text NOT NULL,
+	"invited_by" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invitations_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "invitations_storeId_email_unique" UNIQUE("store_id","email")
@@ -945,6 +947,7 @@ ALTER TABLE "stock_lots" ADD CONSTRAINT "stock_lots_level" FOREIGN KEY ("store_i
 ALTER TABLE "branches" ADD CONSTRAINT "branches_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_policies" ADD CONSTRAINT "store_policies_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "till_keys" ADD CONSTRAINT "till_keys_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1012,6 +1015,7 @@ CREATE INDEX "stock_moves_manual" ON "stock_moves" USING btree ("store_id","at")
 CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_store_id_role_index" ON "memberships" USING btree ("store_id","role");--> statement-breakpoint
 CREATE INDEX "wallet_entries_by_time" ON "wallet_entries" USING btree ("store_id","at");--> statement-breakpoint

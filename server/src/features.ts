@@ -33,6 +33,7 @@ import { search } from './features/search/feature';
 import { shop } from './features/shop/feature';
 import { shoppingList } from './features/shopping-list/feature';
 import { stock } from './features/stock/feature';
+import { storeClosure } from './features/store-closure/feature';
 import { stores } from './features/stores/feature';
 import { team } from './features/team/feature';
 import { tills } from './features/tills/feature';
@@ -74,6 +75,7 @@ export const features: Feature[] = [
   shop,
   shoppingList,
   stock,
+  storeClosure,
   stores,
   team,
   tills,

@@ -42,6 +42,19 @@ test('five wrong guesses use a code up', async () => {
   await expect(call(api.auth.signInWithCode, proof)).rejects.toThrow('no longer works');
 });
 
+test('twenty wrong guesses across several codes block further guesses for that address', async () => {
+  const email = newEmail();
+  for (let codeCount = 0; codeCount < 4; codeCount++) {
+    const { challengeId, code } = await mailedCode(email);
+    const wrongGuess = { challengeId, code: code === '000000' ? '111111' : '000000' };
+    await Promise.allSettled(Array.from({ length: 5 }, () => call(api.auth.signInWithCode, wrongGuess)));
+  }
+
+  await expect(call(api.auth.signInWithCode, await mailedCode(email))).rejects.toMatchObject({
+    code: 'rate_limited',
+  });
+});
+
 test('neither a code nor a password is stored as typed', async () => {
   const email = newEmail();
   const proof = await mailedCode(email);

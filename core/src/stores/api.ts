@@ -30,6 +30,7 @@ export const store = z.object({
   deliveryProof: z.enum(DELIVERY_PROOFS),
   contactPhone: z.string(),
   contactEmail: z.string(),
+  closed: z.boolean(),
   branches: z.array(branch),
 });
 export type Store = z.output<typeof store>;

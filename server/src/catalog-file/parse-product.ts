@@ -100,12 +100,6 @@ function cleanCells(cells: FieldCells): FieldCells {
 }
 
 function checkName(name: string): void {
-  if (name.includes('\uFFFD')) {
-    throw new RowError(
-      'Garbled name',
-      `${quoteCell(name)} lost a letter before it was saved. Type the name again.`,
-    );
-  }
   if (/[\p{Sc}/]/u.test(name) && splitPrice(name.replaceAll(/[()]/g, ''))) {
     throw new RowError(
       'Cells in the wrong columns',

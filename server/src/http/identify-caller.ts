@@ -1,7 +1,9 @@
 import type { Access } from '@grocer/core/endpoint';
+import { Refusal } from '@grocer/core/refusal';
 import { getConnInfo } from '@hono/node-server/conninfo';
 import type { Context } from 'hono';
 import { checkMembership, checkSession, readToken } from '../access/check-access';
+import { normalizeClientAddress } from '../access/client-address';
 import { limitPublicRequests } from '../access/public-rate-limit';
 import { authenticateTill } from '../access/till-keys';
 import type { MemberContext, PublicContext, Services, TillContext, UserContext } from '../context';
@@ -12,7 +14,7 @@ export async function identifyCaller(
   access: Access,
   services: Services,
 ): Promise<PublicContext | TillContext | UserContext | MemberContext> {
-  const clientAddress = readClientAddress(c, services.settings.proxyHops);
+  const clientAddress = normalizeClientAddress(readClientAddress(c, services.settings.proxyHops));
   if (access === 'public') {
     await limitPublicRequests(clientAddress);
     return { ...services, clientAddress };
@@ -30,6 +32,9 @@ export async function identifyCaller(
     return { ...services, ...claims, clientAddress };
   }
   const { role, store, branches } = await checkMembership(services, claims, readPathId(c, 'storeId'), access);
+  if (store.closed && c.req.method !== 'GET') {
+    throw new Refusal('wrong_state', "This store has closed for good, so it can't be changed.");
+  }
   return { ...services, ...claims, clientAddress, role, store, branches };
 }
 

@@ -3,7 +3,7 @@ import { type Endpoint, hasBody } from '@grocer/core/endpoint';
 import { ROLES } from '@grocer/core/team/roles';
 import { caller, signIn } from '@grocer/dev/fixtures/person';
 import { openShop } from '@grocer/dev/fixtures/shop';
-import { memoize, once } from 'es-toolkit';
+import { memoize, once, sortBy } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { getMaxBodyBytes } from '../../src/http/read-body';
 import { site } from '../support/site';
@@ -112,7 +112,9 @@ describe.for(endpoints.filter(({ sample }) => sample))('$name', ({ feature, endp
 
   test('authorizes only the callers in its sample', async () => {
     const { shop, callers, validArgs } = await getFixture();
-    for (const [callerName, person] of Object.entries(callers)) {
+    // Refused callers go first, because an accepted request can end their memberships.
+    const sortedCallers = sortBy(Object.entries(callers), [([name]) => -getExpectedStatus(sample, name)]);
+    for (const [callerName, person] of sortedCallers) {
       const expectedStatus = getExpectedStatus(sample, callerName);
       const args =
         expectedStatus === 200 ? await createArgs(shop, 'id' in person ? person : shop.owner) : validArgs;

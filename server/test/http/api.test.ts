@@ -1,6 +1,7 @@
 import { api } from '@grocer/core/api';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { describe, expect, test } from 'vitest';
+import { normalizeClientAddress } from '../../src/access/client-address';
 import { limitPublicRequests, PUBLIC_REQUESTS_PER_MINUTE } from '../../src/access/public-rate-limit';
 import { site } from '../support/site';
 
@@ -86,4 +87,14 @@ test('public requests are limited for each client address', async () => {
   for (let count = 0; count < PUBLIC_REQUESTS_PER_MINUTE; count++) await limitPublicRequests('192.0.2.1');
   await expect(limitPublicRequests('192.0.2.1')).rejects.toMatchObject({ code: 'rate_limited' });
   await expect(limitPublicRequests('192.0.2.2')).resolves.toBeUndefined();
+});
+
+test.each([
+  ['192.0.2.1', '192.0.2.1'],
+  ['::ffff:192.0.2.1', '192.0.2.1'],
+  ['2001:db8:1:2:a:b:c:d', '2001:db8:1:2::'],
+  ['2001:DB8:1:2::9', '2001:db8:1:2::'],
+  ['::1', '::1'],
+])('the client address %s is rate-limited as %s', (address, expectedAddress) => {
+  expect(normalizeClientAddress(address)).toBe(expectedAddress);
 });

@@ -216,3 +216,23 @@ describe('batches', () => {
     expect(await applyImport(shop, result)).toEqual(result);
   });
 });
+
+describe('a name with a lost letter', () => {
+  const lines = ['sku,name,price', 'A,Cr\uFFFDme,2.00'];
+
+  test('creates a hidden product', async () => {
+    await importCsv(shop, ...lines);
+    expect(await findProduct(shop, 'A')).toMatchObject({ price: 200, active: false });
+  });
+
+  test('updates everything but the name of an existing product', async () => {
+    await shop.addProduct({ sku: 'A', name: 'Crème' });
+    await importCsv(shop, ...lines);
+    expect(await findProduct(shop, 'A')).toMatchObject({ name: 'Crème', price: 200, active: true });
+  });
+});
+
+test('only the files of the ten latest imports are stored', async () => {
+  for (let uploadCount = 0; uploadCount < 11; uploadCount++) await uploadCsv(shop, 'name,price', 'Milk,1');
+  expect(await listRows('import_files')).toHaveLength(10);
+});

@@ -1,5 +1,6 @@
 import { api } from '@grocer/core/api';
 import { CLOSE_ACCESS_ENDED } from '@grocer/core/live/messages';
+import { signIn } from '@grocer/dev/fixtures/person';
 import { openShop, type Shop } from '@grocer/dev/fixtures/shop';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { listen } from '../support/listen';
@@ -189,5 +190,20 @@ describe('removal', () => {
     ]);
 
     expect(await shop.staff.call(api.orders.get, { orderId })).toMatchObject({ riderId: null });
+  });
+});
+
+test.each([
+  { change: 'removed', endpoint: api.team.removeMember, args: {} },
+  { change: 'demoted', endpoint: api.team.changeRole, args: { role: 'staff' } },
+])('an invitation cannot be accepted once the owner who sent it is $change', async ({ endpoint, args }) => {
+  const [{ owner, staff: sender }, invitee] = await Promise.all([openShop(site), signIn(site)]);
+  await owner.call(api.team.changeRole, { userId: sender.id, role: 'owner' });
+  const { id: invitationId } = await sender.call(api.team.invite, { email: invitee.email, role: 'owner' });
+
+  await owner.call(endpoint, { userId: sender.id, ...args });
+
+  await expect(invitee.call(api.team.acceptInvitation, { invitationId })).rejects.toMatchObject({
+    code: 'not_found',
   });
 });

@@ -1,7 +1,7 @@
 import type { Overview } from '@grocer/core/dashboard/api';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useStore } from '../../data/current-store';
+import { useMemberStore } from '../../data/current-store';
 import { useGo } from '../../navigation/use-go';
 import { Section } from '../../ui/Card';
 import { Grid } from '../../ui/Grid';
@@ -9,6 +9,7 @@ import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { useIsTablet } from '../../ui/theme';
+import { ClosedStoreNotice } from '../store-closure/ClosedStoreNotice';
 import { BranchFilter } from '../stores/BranchFilter';
 import { RidersMap } from '../tracking/RidersMap';
 import { AttentionList } from './AttentionList';
@@ -24,7 +25,7 @@ export interface OverviewProps {
 
 export function DashboardScreen({ branchId }: { branchId?: string }): ReactElement {
   const go = useGo();
-  const { store } = useStore();
+  const store = useMemberStore();
   const isTablet = useIsTablet();
   const query = useOverview(branchId);
 
@@ -45,7 +46,7 @@ export function DashboardScreen({ branchId }: { branchId?: string }): ReactEleme
         {(overview) => (
           <Grid columnCount={isTablet ? 2 : 1} gap="xl">
             <Stack gap="xl">
-              <SetupChecklist />
+              {store.closed ? <ClosedStoreNotice /> : <SetupChecklist />}
               <AttentionList overview={overview} branchId={branchId} />
               <StatusTiles overview={overview} branchId={branchId} />
             </Stack>

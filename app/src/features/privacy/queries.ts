@@ -11,7 +11,7 @@ export function useDeletionBlockers(): Query<Page<DeletionBlocker>> {
   return useQuery(
     privacyApi.listDeletionBlockers,
     {},
-    { refetchOn: ['wallet', 'orders', 'charges', 'team', 'runs'] },
+    { refetchOn: ['wallet', 'orders', 'charges', 'team', 'runs', 'store'] },
   );
 }
 

@@ -37,6 +37,7 @@ export type AuditEvent =
   | { type: 'member_removed'; memberId: string }
   | { type: 'customer_blocked' | 'customer_unblocked'; memberId: string }
   | { type: 'refund_limit_changed'; limit: Money | null }
+  | { type: 'store_closed' }
   | { type: 'card_account'; action: 'connected' | 'disconnected' };
 
 /** Changes that no stock, ledger, wallet or price row records. */

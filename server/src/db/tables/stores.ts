@@ -39,6 +39,8 @@ export const stores = pgTable('stores', {
   stopMinutes: integer().notNull().default(4),
   contactPhone: text().notNull().default(''),
   contactEmail: text().notNull().default(''),
+  /** Permanent. A closed store is read-only, and visible only to its owners. */
+  closed: boolean().notNull().default(false),
   createdAt: instantColumn().notNull(),
 });
 export type StoreRow = typeof stores.$inferSelect;

@@ -37,7 +37,15 @@ export const invitations = pgTable(
     id: idColumn(),
     email: text().notNull(),
     role: text({ enum: ROLES }).notNull(),
+    invitedBy: uuid()
+      .notNull()
+      .references(() => users.id),
     expiresAt: instantColumn().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.storeId, t.id] }), unique().on(t.storeId, t.email), index().on(t.email)],
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.id] }),
+    unique().on(t.storeId, t.email),
+    index().on(t.email),
+    index().on(t.invitedBy),
+  ],
 );

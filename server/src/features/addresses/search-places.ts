@@ -1,10 +1,10 @@
 import type { addressesApi, PlaceMatches } from '@grocer/core/addresses/api';
 import type { Place } from '@grocer/core/addresses/point';
 import type { Input } from '@grocer/core/endpoint';
-import { notFound } from '@grocer/core/refusal';
+import { uniqBy } from 'es-toolkit';
 import { type RateLimit, spendTry } from '../../access/rate-limit';
 import type { PublicContext, UserContext } from '../../context';
-import { listBranches } from '../stores/branches';
+import { loadStoreBranches } from '../stores/load-store';
 
 type PlaceQuery = Input<typeof addressesApi.search>;
 
@@ -20,8 +20,7 @@ export async function searchPlacesNearStore(
   ctx: PublicContext,
   { storeId, q }: Input<typeof addressesApi.searchNearStore>,
 ): Promise<PlaceMatches> {
-  const branches = await listBranches(ctx.db, storeId);
-  if (branches.length === 0) throw notFound('store');
+  const branches = await loadStoreBranches(ctx.db, storeId);
   return queryGeocoder(ctx, `${storeId} ${ctx.clientAddress}`, q, branches);
 }
 
@@ -35,13 +34,9 @@ async function queryGeocoder(
   await spendTry(ctx, SEARCHES_PER_CALLER, callerKey);
   try {
     const places = await ctx.geocoder.search(text, branches);
-    return { items: removeDuplicateAddresses(places).slice(0, MAX_RESULTS), searchAvailable: true };
+    return { items: uniqBy(places, ({ address }) => address).slice(0, MAX_RESULTS), searchAvailable: true };
   } catch (error) {
     ctx.log.warn({ err: error }, 'Geocoder request failed');
     return UNAVAILABLE;
   }
-}
-
-function removeDuplicateAddresses(places: Place[]): Place[] {
-  return places.filter((place) => place === places.find(({ address }) => address === place.address));
 }

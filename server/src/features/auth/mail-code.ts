@@ -8,6 +8,7 @@ import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import type { MailContent } from '../../mail/mail-content';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
+import { findStoreByCode } from '../stores/load-store';
 import { hashCode, newCode } from './codes';
 
 /** Generates the code when it is sent, so that the queue never holds it unhashed. */
@@ -37,7 +38,7 @@ async function findBrandingStore(
   email: string,
   storeCode: string | undefined,
 ): Promise<StoreRow | undefined> {
-  if (storeCode) return (await db.select().from(stores).where(eq(stores.code, storeCode)))[0];
+  if (storeCode) return findStoreByCode(db, storeCode);
   const rows = await db
     .select({ store: stores })
     .from(users)

@@ -2,12 +2,13 @@ import type { authApi, Session } from '@grocer/core/auth/api';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { refundTry, spendTry } from '../../access/rate-limit';
 import type { PublicContext } from '../../context';
 import { sessions, signInChallenges, users } from '../../db/tables/auth';
 import { transact, type Tx } from '../../db/transact';
 import { disconnect } from '../../live/publish';
 import { hashCode } from './codes';
-import { GUESSES_PER_CODE } from './limits';
+import { GUESSES_PER_CODE, WRONG_CODES_PER_EMAIL } from './limits';
 import { hashPassword, refuseCommonPassword } from './passwords';
 import { startSession, userWithEmail } from './start-session';
 
@@ -16,7 +17,7 @@ export async function signInWithCode(
   { challengeId, code, newPassword }: Input<typeof authApi.signInWithCode>,
 ): Promise<Session> {
   if (newPassword) refuseCommonPassword(newPassword);
-  await spendGuess(ctx, challengeId, code);
+  await verifyCode(ctx, challengeId, code);
   const passwordHash = newPassword && (await hashPassword(newPassword));
 
   return transact(ctx, async (tx) => {
@@ -31,12 +32,9 @@ export async function signInWithCode(
   });
 }
 
-/** Outside the transaction, so that a wrong guess still counts. */
-async function spendGuess(
-  { db, clock, settings }: PublicContext,
-  challengeId: string,
-  code: string,
-): Promise<void> {
+/** Runs outside the transaction, so that a failed attempt is still counted. */
+async function verifyCode(ctx: PublicContext, challengeId: string, code: string): Promise<void> {
+  const { db, clock, settings } = ctx;
   const [challenge] = await db
     .update(signInChallenges)
     .set({ attempts: sql`${signInChallenges.attempts} + 1` })
@@ -49,9 +47,12 @@ async function spendGuess(
     )
     .returning();
   if (!challenge) throw codeSpent();
+
+  await spendTry(ctx, WRONG_CODES_PER_EMAIL, challenge.email);
   if (challenge.codeHash !== hashCode(settings.secret, challengeId, code)) {
     throw new Refusal('wrong_credentials', "That code isn't right. Check the email and try again.", 'code');
   }
+  await refundTry(ctx, WRONG_CODES_PER_EMAIL, challenge.email);
 }
 
 /** Whoever knew the old password is signed out. */

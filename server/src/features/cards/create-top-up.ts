@@ -30,11 +30,13 @@ export async function createTopUp(
   return presentCharge(await createPaymentPage(ctx, charge));
 }
 
+/** Share-locks the methods, so that the store cannot close before the charge commits. */
 async function checkTopUpMethods(tx: Tx, ctx: MemberContext): Promise<void> {
   const enabledMethods = await tx
     .select()
     .from(paymentMethods)
-    .where(and(eq(paymentMethods.storeId, ctx.store.id), paymentMethods.enabled));
+    .where(and(eq(paymentMethods.storeId, ctx.store.id), paymentMethods.enabled))
+    .for('share');
   if (!enabledMethods.some((method) => method.kind === 'wallet')) {
     throw new Refusal('payment_unavailable', "This shop isn't taking wallet payments right now.");
   }

@@ -5,7 +5,8 @@ import { isStaff, type Role } from '@grocer/core/team/roles';
 import type { BranchState, MemberContext, Services } from '../../context';
 import { loadSearchIndex } from '../search/load-index';
 import { recordSearchMiss } from '../search/search-misses';
-import { chooseBranch, listBranches } from '../stores/branches';
+import { chooseBranch } from '../stores/branches';
+import { loadStoreBranches } from '../stores/load-store';
 import type { ProductFilters } from './filter-products';
 import { pageByRelevance } from './page-by-relevance';
 import { pageBySort } from './page-by-sort';
@@ -22,7 +23,7 @@ export async function listPublicProducts(
   storeId: string,
   query: Query,
 ): Promise<Page<Product>> {
-  const branches = await listBranches(services.db, storeId);
+  const branches = await loadStoreBranches(services.db, storeId);
   return findProducts(services, { storeId, role: 'customer', branches }, query);
 }
 

@@ -9,6 +9,7 @@ import type { MemberContext } from '../../context';
 import { catalogImports, importFiles } from '../../db/tables/imports';
 import { transact } from '../../db/transact';
 import { branchToChange } from '../stores/branches';
+import { deleteUnlistedImports } from './delete-old-imports';
 import { parseUpload, stageImport } from './stage-import';
 
 export async function createImport(
@@ -37,6 +38,7 @@ export async function createImport(
       startedAt: createdAt,
     });
     await tx.insert(importFiles).values({ ...key, gzippedBytes });
+    await deleteUnlistedImports(tx, key.storeId);
     return stageImport(tx, key, settings, parsedFile);
   });
 }

@@ -5,7 +5,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { catalogImports } from '../../db/tables/imports';
 
-const MAX_LISTED_IMPORTS = 10;
+export const MAX_LISTED_IMPORTS = 10;
 
 export async function listImports({ db, store }: MemberContext): Promise<Output<typeof importsApi.list>> {
   const { id, fileName, state, createdAt } = catalogImports;

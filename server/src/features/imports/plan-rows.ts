@@ -15,6 +15,7 @@ import {
   resolveBarcodes,
   resolveBundleItems,
   resolveCategoryId,
+  resolveName,
   resolveStock,
   resolveType,
   type RowContext,
@@ -98,7 +99,7 @@ export function isProductPlan(plan: RowPlan): plan is ProductPlan {
 
 function planProduct({ row, cells, values }: ParsedProduct, context: RowContext): ProductPlan {
   const { existing, pending, warnings } = context;
-  const name = values.name ?? existing?.name;
+  const { name, active } = resolveName(context);
   const price = values.price ?? existing?.price;
   if (name === undefined)
     throw new RowError('No such product', 'No product has this SKU or barcode. To add one, give it a name.');
@@ -114,6 +115,7 @@ function planProduct({ row, cells, values }: ParsedProduct, context: RowContext)
     id: existing?.id ?? createId(),
     sku: existing?.sku ?? values.sku,
     name,
+    active,
     price,
     typeId: type.id,
     unit: values.unit ?? getDefaultUnit(context, type),

@@ -32,6 +32,27 @@ export function createPendingCatalog(): PendingCatalog {
   return { categories: new Map(), products: new Map() };
 }
 
+/**
+ * U+FFFD marks a letter that was lost before the file was saved. Shoppers never see such a name:
+ * an existing product keeps its own, and a new one is created inactive.
+ */
+export function resolveName({
+  values: { name, active },
+  existing,
+  warnings,
+}: RowContext): Pick<ProductValues, 'name' | 'active'> {
+  if (!name?.includes('\uFFFD')) return { name: name ?? existing?.name, active };
+
+  const outcome = existing
+    ? 'The product keeps its current name.'
+    : 'The product is hidden. Correct its name, then show it in the shop.';
+  warnings.push({
+    reason: 'Garbled name',
+    message: `${quoteCell(name)} lost a letter before it was saved. ${outcome}`,
+  });
+  return existing ? { name: existing.name, active } : { name, active: false };
+}
+
 /** Of the types that fit the row, prefers the one that it names, then the current one, then groceries. */
 export function resolveType({ values, existing, catalog, warnings }: RowContext): ProductType {
   const currentType = catalog.types.find(({ id }) => id === existing?.typeId);

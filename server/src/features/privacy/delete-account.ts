@@ -13,7 +13,6 @@ import { disconnect, publish } from '../../live/publish';
 import { sendMail } from '../../mail/send-mail';
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { closeShift } from '../runs/close-shift';
-import { listBranches } from '../stores/branches';
 import { lockStore } from '../stores/lock-store';
 import { DELETED_NAME } from './erase-store-data';
 import { listDeletionBlockers } from './list-deletion-blockers';
@@ -41,9 +40,10 @@ export function deleteAccount(
     for (const { store, role, active } of members) {
       publish(tx, { storeId: store.id, roles: STAFF }, { type: 'changed', topic: 'team' });
       if (role === 'customer' || !active) continue;
-      await closeShift(tx, { ...ctx, store, role, branches: await listBranches(tx, store.id) }, userId);
+      await closeShift(tx, { ...ctx, store }, userId);
       await recordAuditEvent(tx, { ...ctx, store }, { type: 'member_left', role });
     }
+    await tx.delete(invitations).where(eq(invitations.invitedBy, userId));
     await tx.delete(sessions).where(eq(sessions.userId, userId));
     disconnect(tx, { userId });
 

@@ -85,8 +85,9 @@ async function runTeamChecks(db: Db, member: Membership): Promise<Check[]> {
   return [
     {
       kind: 'last_owner',
-      isBlocking: role === 'owner' && active && (await countOwners(db, store.id)) === 1,
-      message: 'You are the only owner. Make someone else an owner first, under Team.',
+      isBlocking: role === 'owner' && active && !store.closed && (await countOwners(db, store.id)) === 1,
+      message:
+        'You are the only owner. Under More, make someone else an owner in Team, or choose Close for good.',
     },
     {
       kind: 'assigned_orders',

@@ -6,7 +6,11 @@ import type { Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
 
 /** Does nothing if the rider has no open shift. */
-export async function closeShift(tx: Tx, { store, clock }: MemberContext, riderId: string): Promise<void> {
+export async function closeShift(
+  tx: Tx,
+  { store, clock }: Pick<MemberContext, 'store' | 'clock'>,
+  riderId: string,
+): Promise<void> {
   await tx
     .update(shifts)
     .set({ endedAt: clock.now() })

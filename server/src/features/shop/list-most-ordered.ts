@@ -4,6 +4,7 @@ import { and, count, desc, eq, gt, max, ne } from 'drizzle-orm';
 import type { MemberContext, PublicContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { orderItems, orders } from '../../db/tables/orders';
+import { loadStore } from '../stores/load-store';
 
 interface RankingOptions {
   storeId: string;
@@ -13,11 +14,12 @@ interface RankingOptions {
   productLimit: number;
 }
 
-export function listBestSellers(
+export async function listBestSellers(
   { db }: PublicContext,
   { storeId }: Input<typeof shopApi.listBestSellers>,
 ): Promise<ProductIdList> {
-  return listMostOrdered(db, { storeId, orderLimit: 200, productLimit: 48 });
+  const store = await loadStore(db, storeId);
+  return listMostOrdered(db, { storeId: store.id, orderLimit: 200, productLimit: 48 });
 }
 
 export function listPurchased({ db, store, userId }: MemberContext): Promise<ProductIdList> {

@@ -4,6 +4,7 @@ import type { shopApi, ShopCategory } from '@grocer/core/shop/api';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { PublicContext } from '../../context';
 import { categories, products } from '../../db/tables/catalog';
+import { loadStore } from '../stores/load-store';
 
 /** Bounds the search for a picture, so that a large catalog without pictures is not scanned in full. */
 const PRODUCT_SAMPLE_SIZE = 20;
@@ -12,6 +13,7 @@ export async function listShopCategories(
   { db }: PublicContext,
   { storeId }: Input<typeof shopApi.listCategories>,
 ): Promise<Page<ShopCategory>> {
+  const store = await loadStore(db, storeId);
   const sample = db
     .select({ id: products.id, image: sql<string | null>`${products.images}[1]`.as('image') })
     .from(products)
@@ -36,7 +38,7 @@ export async function listShopCategories(
       })
       .from(categories)
       .crossJoinLateral(sample)
-      .where(eq(categories.storeId, storeId))
+      .where(eq(categories.storeId, store.id))
       .orderBy(categories.sort, categories.id, sql`${sample.image} is null`, sample.id),
   );
 }

@@ -7,7 +7,8 @@ import { prepared } from '../../db/prepared';
 import { found } from '../../db/rows';
 import { products } from '../../db/tables/catalog';
 import { selectProducts } from '../catalog/select-products';
-import { branchToShow } from '../stores/branches';
+import { chooseBranch } from '../stores/branches';
+import { loadStoreBranches } from '../stores/load-store';
 
 const selectActiveProducts = prepared((db) =>
   selectProducts(db, eq(products.active, true), sql`${products.id} = any(${sql.placeholder('productIds')})`),
@@ -17,7 +18,7 @@ export async function lookUpProducts(
   { db }: PublicContext,
   { storeId, branchId, productIds }: Input<typeof shopApi.lookUpProducts>,
 ): Promise<Output<typeof shopApi.lookUpProducts>> {
-  const branch = await branchToShow(db, storeId, branchId);
+  const branch = chooseBranch(await loadStoreBranches(db, storeId), branchId);
   const rows = await selectActiveProducts(db, { storeId, branchId: branch.id, productIds });
   const productsById = new Map(rows.map((product) => [product.id, product]));
   return {

@@ -9,7 +9,8 @@ import type { PublicContext } from '../../context';
 import { filterProducts } from '../catalog/filter-products';
 import { loadSearchIndex } from '../search/load-index';
 import type { SearchIndex } from '../search/search-index';
-import { branchToShow } from '../stores/branches';
+import { chooseBranch } from '../stores/branches';
+import { loadStoreBranches } from '../stores/load-store';
 import { rankOptions } from './rank-options';
 
 interface SearchResult {
@@ -34,7 +35,7 @@ export async function matchList(
 ): Promise<Output<typeof shoppingListApi.match>> {
   const entries = parseList(text);
   await checkListSize(ctx, entries.flatMap(splitConjunction).length);
-  const branch = await branchToShow(ctx.db, storeId, branchId);
+  const branch = chooseBranch(await loadStoreBranches(ctx.db, storeId), branchId);
   const results = await searchEntries(
     await loadSearchIndex(ctx, storeId),
     entries,

@@ -35,6 +35,6 @@ export function chooseBranch<Branch extends BranchState>(candidates: Branch[], b
   const branch = branchId
     ? candidates.find(({ id }) => id === branchId)
     : (candidates.find(({ open }) => open) ?? candidates[0]);
-  if (!branch) throw notFound(branchId ? 'branch' : 'store');
+  if (!branch) throw notFound('branch');
   return branch;
 }

@@ -1,21 +1,21 @@
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import type { Store, storesApi } from '@grocer/core/stores/api';
-import { and, eq, not } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
 import { type RateLimit, spendTry } from '../../access/rate-limit';
 import type { UserContext } from '../../context';
 import { isOwnedBy } from '../../db/ownership';
 import { one } from '../../db/rows';
-import { stores } from '../../db/tables/stores';
 import { memberships } from '../../db/tables/team';
 import { getStore } from './get-store';
+import { findStoreByCode } from './load-store';
 
 const JOINS_PER_USER: RateLimit = { name: 'joins', tries: 60, perMinutes: 15 };
 
 export async function joinStore(ctx: UserContext, { code }: Input<typeof storesApi.join>): Promise<Store> {
   const { db, userId } = ctx;
   await spendTry(ctx, JOINS_PER_USER, userId);
-  const [store] = await db.select().from(stores).where(eq(stores.code, code));
+  const store = await findStoreByCode(db, code);
   if (!store) throw new Refusal('not_found', 'No store has that code. Check it and try again.', 'code');
 
   // An active membership keeps its role. A removed team member's is reactivated as a customer.

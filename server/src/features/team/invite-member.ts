@@ -26,7 +26,7 @@ export async function inviteMember(
   await spendTry(ctx, INVITATIONS_PER_OWNER, ctx.userId);
   return transact(ctx, async (tx) => {
     await checkCanInvite(tx, ctx, email);
-    const values = { role, expiresAt: getExpiry(ctx) };
+    const values = { role, invitedBy: ctx.userId, expiresAt: getExpiry(ctx) };
     const rows = await tx
       .insert(invitations)
       .values({ storeId: ctx.store.id, email, ...values })
@@ -46,7 +46,7 @@ export async function resendInvitation(
   return transact(ctx, async (tx) => {
     const rows = await tx
       .update(invitations)
-      .set({ expiresAt: getExpiry(ctx) })
+      .set({ invitedBy: ctx.userId, expiresAt: getExpiry(ctx) })
       .where(and(eq(invitations.storeId, ctx.store.id), eq(invitations.id, invitationId)))
       .returning();
     return sendInvitation(tx, ctx, presentInvitation(found(rows, 'invitation')));

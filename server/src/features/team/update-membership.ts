@@ -3,7 +3,7 @@ import type { TeamMember } from '@grocer/core/team/api';
 import type { Role } from '@grocer/core/team/roles';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { memberships } from '../../db/tables/team';
+import { invitations, memberships } from '../../db/tables/team';
 import type { Tx } from '../../db/transact';
 import { announceChange, disconnect } from '../../live/publish';
 import { lockStore } from '../stores/lock-store';
@@ -27,6 +27,14 @@ export async function updateMembership(
 
   if ((await countOwners(tx, storeId)) === 0)
     throw new Refusal('last_owner', 'A store needs an owner. Make someone else an owner first.');
+
+  // A former owner could otherwise regain the role through an invitation sent to a second address.
+  const isOwner = 'role' in changes && changes.role === 'owner';
+  if (!isOwner) {
+    await tx
+      .delete(invitations)
+      .where(and(eq(invitations.storeId, storeId), eq(invitations.invitedBy, userId)));
+  }
 
   disconnect(tx, { userId, storeId });
   announceChange(tx, storeId, 'team');

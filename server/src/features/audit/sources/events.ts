@@ -18,6 +18,7 @@ const CATEGORIES_BY_TYPE: Record<AuditEvent['type'], AuditCategory> = {
   customer_unblocked: 'people',
   refund_limit_changed: 'settings',
   card_account: 'settings',
+  store_closed: 'settings',
 };
 
 const members = alias(users, 'members');
@@ -78,6 +79,8 @@ function describeEvent(event: AuditEvent, memberName: string | null, { formatMon
       return event.limit === null
         ? 'removed the refund limit for staff.'
         : `limited refunds by staff to ${formatMoney(event.limit)} an order.`;
+    case 'store_closed':
+      return 'closed the store for good.';
     case 'card_account':
       return `${event.action} the account that takes card payments.`;
   }
