@@ -41,7 +41,7 @@ test("a new store's checklist follows its set-up and opens the next step", async
 
   await expect(text(page, '3 of 6 done')).toBeVisible();
   await button(page, /^Draw a delivery zone/).click();
-  await expect(page.getByRole('heading', { name: 'Delivery zones' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'New zone' })).toBeVisible();
 });
 
 test('analytics shows a delivered order only in a range that contains it', async ({ shop, open }) => {

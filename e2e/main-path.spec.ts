@@ -24,7 +24,6 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
 
   await test.step('the owner draws a zone', async () => {
     await button(owner, /^Draw a delivery zone/).click();
-    await button(owner, /^(Draw|Add) a zone/).click();
     const canvas = owner.getByRole('group', { name: 'Zone map' }).locator('canvas');
     const { width, height } = await canvas.boundingBox();
     for (const [x, y] of [
@@ -42,7 +41,7 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
 
   await test.step('the owner adds slots', async () => {
     await owner.goto('/delivery/slots');
-    await button(owner, 'Add a slot').click();
+    await button(owner, 'Set my own times').click();
     await button(owner, 'Save slot').click();
     await button(owner, 'Copy to other days').click();
     await owner.getByRole('checkbox', { name: 'Every day' }).click();

@@ -13,11 +13,11 @@ export type Workspace = 'manage' | 'ride' | 'shop';
 
 export const MENU_SECTIONS = [
   'Daily work',
-  'Catalog and stock',
-  'Offers and rules',
+  'Catalog',
   'Delivery',
   'Money',
   'Store',
+  'Advanced',
   'You',
 ] as const;
 

@@ -10,6 +10,7 @@ interface Question {
 }
 
 interface ConfirmSheetProps extends Question, Pick<ButtonProps, 'label' | 'onPress' | 'writes'> {
+  closeLabel?: string;
   onClose: () => void;
 }
 
@@ -17,6 +18,7 @@ export function ConfirmSheet({
   question,
   consequence,
   onPress,
+  closeLabel = 'Go back',
   onClose,
   ...button
 }: ConfirmSheetProps): ReactElement {
@@ -31,7 +33,7 @@ export function ConfirmSheet({
       footer={
         <>
           <Button {...button} kind="danger" onPress={confirm} />
-          <Button label="Go back" kind="secondary" onPress={onClose} />
+          <Button label={closeLabel} kind="secondary" onPress={onClose} />
         </>
       }
     >

@@ -14,6 +14,8 @@ interface ListRowProps {
   /** A chevron, unless given, when the row can be pressed. */
   trailing?: ReactNode;
   selected?: boolean;
+  /** For a row that shows and hides other rows. */
+  expanded?: boolean;
   onPress?: (() => void) | undefined;
 }
 
@@ -23,6 +25,7 @@ export function ListRow({
   leading,
   trailing,
   selected,
+  expanded,
   onPress,
 }: ListRowProps): ReactElement {
   const theme = useTheme();
@@ -42,7 +45,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable style={style} onPress={() => onPress()}>
+    <Touchable aria-expanded={expanded} style={style} onPress={() => onPress()}>
       {content}
     </Touchable>
   ) : (

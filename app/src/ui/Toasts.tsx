@@ -12,7 +12,7 @@ import { IconTile } from './IconTile';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius, size, space } from './tokens';
 
 const LOOKS = {
   success: { icon: CircleCheck, tone: 'green' },
@@ -53,6 +53,8 @@ const config: ToastConfig = {
   info: (toast) => <ToastCard {...toast} look="info" />,
 };
 
+/** Keeps a toast below the header, so that Back can be pressed straight after a save. */
+const HEADER_CLEARANCE = size.target + space.xl;
 const VISIBILITY_MS = { success: 2500, info: 6000, error: 8000 };
 
 /** The mounted `Toasts` elements, oldest first. */
@@ -94,7 +96,7 @@ function ActiveToast(): ReactElement {
       if (toast.type === 'error') dismissToast(toast);
     };
   }, [toast]);
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.sm} />;
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }
 
 const useStyles = themedStyles((theme) => ({

@@ -42,11 +42,16 @@ const stockAlert = z.object({
 });
 export type StockAlert = z.output<typeof stockAlert>;
 
+/** `hasProduct`, `hasPaymentMethod` and `hasOrder` describe the store, and the other fields one branch. */
 const setupProgress = z.object({
+  branchId: id,
+  branchName: z.string(),
+  offersCollection: z.boolean(),
   hasProductInStock: z.boolean(),
   hasZone: z.boolean(),
   hasSlot: z.boolean(),
   isOpen: z.boolean(),
+  hasProduct: z.boolean(),
   hasPaymentMethod: z.boolean(),
   hasOrder: z.boolean(),
 });
@@ -70,11 +75,11 @@ export const dashboardApi = {
     output: pageOf(stockAlert),
   }),
   getSetupProgress: endpoint({
-    summary: 'Get which requirements for taking an order are met, at the branch that meets the most',
+    summary: 'Get which requirements for taking an order each branch meets, the most complete branch first',
     method: 'GET',
     path: '/stores/:storeId/dashboard/setup',
     access: STAFF,
     input: nothing,
-    output: setupProgress,
+    output: pageOf(setupProgress),
   }),
 };

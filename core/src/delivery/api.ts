@@ -106,6 +106,15 @@ export const deliveryApi = {
     input: slotSettings.safeExtend({ weekday, branchId: id.optional() }),
     output: slot,
   }),
+  createStandardSlots: endpoint({
+    summary: 'Give a branch with no slots two-hour slots from 10:00 to 18:00, Monday to Saturday',
+    method: 'POST',
+    path: '/stores/:storeId/slots/standard',
+    access: OWNERS,
+    idempotent: true,
+    input: z.object({ branchId: id.optional() }),
+    output: pageOf(slot),
+  }),
   updateSlot: endpoint({
     summary: "Set a weekly slot's times and capacity",
     method: 'PUT',

@@ -1,8 +1,11 @@
+import { circle } from '@turf/circle';
 import { kinks } from '@turf/kinks';
 import type { Point } from '../addresses/point';
-import { shapeCorners, type ZoneShape } from './zone-shape';
+import { shapeCorners, type ZoneShape, zoneShape } from './zone-shape';
 
 export const MAX_EDITABLE_VERTICES = 100;
+/** Few enough that each vertex can be dragged on a phone. */
+const CIRCLE_VERTEX_COUNT = 10;
 
 /** Six decimal places are about 10 cm. */
 export function roundDegrees(degrees: number): number {
@@ -16,6 +19,12 @@ export function toPolygon(vertices: readonly Point[]): ZoneShape {
     type: 'Polygon',
     coordinates: [ring.map(({ lat, lng }) => [roundDegrees(lng), roundDegrees(lat)])],
   };
+}
+
+/** A regular polygon whose vertices are `radiusKm` from the centre. */
+export function createCircle({ lat, lng }: Point, radiusKm: number): ZoneShape {
+  const { geometry } = circle([lng, lat], radiusKm, { steps: CIRCLE_VERTEX_COUNT });
+  return zoneShape.parse(geometry);
 }
 
 /** The distinct vertices in order, or undefined if `shape` has holes, several parts or too many vertices. */

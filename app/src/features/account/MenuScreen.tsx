@@ -16,7 +16,7 @@ import { OtherWorkspaces } from './OtherWorkspaces';
 import { ProfileRow } from './ProfileRow';
 import { SignOutButton } from './SignOutButton';
 
-const MIN_ENTRIES_FOR_SEARCH = 12;
+const LONG_MENU_ENTRY_COUNT = 12;
 
 /** The last tab of each workspace: the screens that have no tab, and the user's account. */
 export function MenuScreen(): ReactElement {
@@ -27,13 +27,13 @@ export function MenuScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const { title = '', workspace } = tabs.find((tab) => tab.name === route.name) ?? {};
   const menuScreens = screens.filter(({ menu }) => menu && menu.workspace === workspace);
+  const isLongMenu = menuScreens.length >= LONG_MENU_ENTRY_COUNT;
   const isTwoColumn = isTablet && menuScreens.length > 0;
   const membership = `${ROLE_LABELS[role]} at ${store.name}`;
 
-  const menuSections = <MenuSections screens={menuScreens} searchText={searchText} />;
+  const menuSections = <MenuSections screens={menuScreens} searchText={searchText} isCompact={isLongMenu} />;
   const profileSections = (
     <>
-      <Invitations />
       <ProfileRow />
       <OtherWorkspaces current={workspace} />
     </>
@@ -53,9 +53,7 @@ export function MenuScreen(): ReactElement {
       actions={<StoreLogo store={store} />}
       width={isTwoColumn ? 'page' : 'form'}
       toolbar={
-        menuScreens.length >= MIN_ENTRIES_FOR_SEARCH && (
-          <SearchBox label="Find a setting or task" onSearch={setSearchText} delayMs={0} />
-        )
+        isLongMenu && <SearchBox label="Find a setting or task" onSearch={setSearchText} delayMs={0} />
       }
     >
       {isTwoColumn ? (
@@ -64,14 +62,17 @@ export function MenuScreen(): ReactElement {
             {menuSections}
           </Stack>
           <Stack fill gap="xl">
+            <Invitations />
             {profileSections}
             {sessionSections}
           </Stack>
         </Row>
       ) : (
         <>
+          {!searchText && <Invitations />}
+          {workspace === 'manage' && menuSections}
           {!searchText && profileSections}
-          {menuSections}
+          {workspace !== 'manage' && menuSections}
           {!searchText && sessionSections}
         </>
       )}

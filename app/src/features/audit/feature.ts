@@ -18,7 +18,7 @@ export const audit: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Store',
+        section: 'Advanced',
         icon: FileClock,
         hint: 'Who changed prices, stock, money and roles',
       },

@@ -15,6 +15,7 @@ interface ProductPickerSheetProps {
   title?: string;
   /** Bundles have no stock of their own, so they are left out by default. */
   includesBundles?: boolean;
+  initialSearchText?: string;
   onPick: (product: Product) => void;
   onClose: () => void;
 }
@@ -22,16 +23,22 @@ interface ProductPickerSheetProps {
 export function ProductPickerSheet({
   title = 'Choose a product',
   includesBundles,
+  initialSearchText = '',
   onPick,
   onClose,
 }: ProductPickerSheetProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(initialSearchText);
   const query = useProducts({ q: searchText || undefined });
   const selectableProducts = query.data?.filter((product) => includesBundles || !isBundle(product));
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <SearchBox label="Search by name or SKU" onSearch={setSearchText} autoFocus />
+      <SearchBox
+        label="Search by name or SKU"
+        initialText={initialSearchText}
+        onSearch={setSearchText}
+        autoFocus
+      />
       <Loaded query={{ ...query, data: selectableProducts }}>
         {(products) => (
           <RowGroup>

@@ -53,7 +53,7 @@ export const catalog: Feature = {
       roles: STAFF,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Catalog',
         icon: Tags,
         hint: 'The aisles of your shop',
       },
@@ -66,7 +66,7 @@ export const catalog: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Advanced',
         icon: Shapes,
         hint: 'Sold by the item, by weight or as a bundle',
       },

@@ -1,113 +1,78 @@
-import type { SetupProgress } from '@grocer/core/dashboard/api';
-import type { LucideIcon } from 'lucide-react-native';
-import Apple from 'lucide-react-native/icons/apple';
 import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
 import FileUp from 'lucide-react-native/icons/file-up';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
-import Share2 from 'lucide-react-native/icons/share-2';
-import Store from 'lucide-react-native/icons/store';
-import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from '../../data/current-store';
-import { type Go, useGo } from '../../navigation/use-go';
+import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { useSetupProgress } from './queries';
+import { listBranchSteps, listStoreSteps, type SetupStep } from './setup-steps';
 
-interface SetupStep {
-  key: keyof SetupProgress;
-  title: string;
-  hint: string;
-  icon: LucideIcon;
-  onPress: () => void;
-}
-
-/** Shown to owners until the first order, and again whenever no branch is able to take one. */
+/** Shows owners what the store needs for its first order, and then what any other open branch still lacks. */
 export function SetupChecklist(): ReactElement | null {
   const go = useGo();
-  const { store, role } = useStore();
-  const progress = useSetupProgress().data;
-  if (!progress || role !== 'owner') return null;
+  const { role } = useStore();
+  const [leadingBranch, ...otherBranches] = useSetupProgress().data?.items ?? [];
+  if (!leadingBranch || role !== 'owner') return null;
 
-  const steps = listSteps(go, store.code);
-  const doneCount = steps.filter(({ key }) => progress[key]).length;
-  if (doneCount === steps.length) return null;
+  const storeSteps = listStoreSteps(go, leadingBranch);
+  const unfinishedBranch = otherBranches.find(
+    (branch) => branch.isOpen && hasPendingStep(listBranchSteps(go, branch)),
+  );
 
   return (
-    <Section
-      title="Get ready to take orders"
-      action={<Text size="small" muted>{`${doneCount} of ${steps.length} done`}</Text>}
-    >
+    <>
+      {hasPendingStep(storeSteps) && (
+        <StepList title="Get ready to take orders" steps={storeSteps}>
+          {!leadingBranch.hasProduct && (
+            <Button
+              label="Import your products"
+              kind="secondary"
+              icon={FileUp}
+              onPress={() => go.to('Imports')}
+            />
+          )}
+        </StepList>
+      )}
+      {unfinishedBranch && (
+        <StepList
+          title={`Set up ${unfinishedBranch.branchName}`}
+          steps={listBranchSteps(go, unfinishedBranch)}
+        />
+      )}
+    </>
+  );
+}
+
+interface StepListProps {
+  title: string;
+  steps: SetupStep[];
+  children?: ReactNode;
+}
+
+function StepList({ title, steps, children }: StepListProps): ReactElement {
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  return (
+    <Section title={title} action={<Text size="small" muted>{`${doneCount} of ${steps.length} done`}</Text>}>
       <RowGroup>
-        {steps.map(({ key, title, hint, icon, onPress }) => (
+        {steps.map((step) => (
           <ListRow
-            key={key}
-            title={title}
-            subtitle={progress[key] ? 'Done' : hint}
-            leading={progress[key] ? <IconTile icon={Check} tone="green" /> : <IconTile icon={icon} />}
-            onPress={onPress}
+            key={step.title}
+            title={step.title}
+            subtitle={step.isDone ? 'Done' : step.hint}
+            leading={step.isDone ? <IconTile icon={Check} tone="green" /> : <IconTile icon={step.icon} />}
+            onPress={step.onPress}
           />
         ))}
       </RowGroup>
-      {!progress.hasProductInStock && (
-        <Button
-          label="Import your products"
-          kind="secondary"
-          icon={FileUp}
-          onPress={() => go.to('Imports')}
-        />
-      )}
+      {children}
     </Section>
   );
 }
 
-function listSteps(go: Go, storeCode: string): SetupStep[] {
-  return [
-    {
-      key: 'isOpen',
-      title: 'Open your branch',
-      hint: 'A closed branch takes no orders.',
-      icon: Store,
-      onPress: () => go.to('Branches'),
-    },
-    {
-      key: 'hasPaymentMethod',
-      title: 'Choose how customers pay',
-      hint: 'Switch on at least one way to pay.',
-      icon: Wallet,
-      onPress: () => go.to('PaymentMethods'),
-    },
-    {
-      key: 'hasProductInStock',
-      title: 'Stock your shelves',
-      hint: 'Add a product and its stock.',
-      icon: Apple,
-      onPress: () => go.toTab('Products'),
-    },
-    {
-      key: 'hasZone',
-      title: 'Draw a delivery zone',
-      hint: 'Where you deliver, and for what fee.',
-      icon: MapPinned,
-      onPress: () => go.to('DeliveryZones'),
-    },
-    {
-      key: 'hasSlot',
-      title: 'Add delivery slots',
-      hint: 'The times when you deliver.',
-      icon: Clock,
-      onPress: () => go.to('DeliverySlots'),
-    },
-    {
-      key: 'hasOrder',
-      title: 'Take your first order',
-      hint: `Give customers the code ${storeCode}.`,
-      icon: Share2,
-      onPress: () => go.to('StoreSettings'),
-    },
-  ];
+function hasPendingStep(steps: SetupStep[]): boolean {
+  return steps.some(({ isDone }) => !isDone);
 }

@@ -22,7 +22,7 @@ export function useStockAlerts(branchId: string | undefined): Query<Page<StockAl
   );
 }
 
-export function useSetupProgress(): Query<SetupProgress> {
+export function useSetupProgress(): Query<Page<SetupProgress>> {
   return useQuery(
     dashboardApi.getSetupProgress,
     {},

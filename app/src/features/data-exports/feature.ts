@@ -17,7 +17,7 @@ export const dataExports: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Catalog',
         icon: FileDown,
         hint: 'Products, orders and stock movements, as spreadsheets',
       },

@@ -7,10 +7,10 @@ import type { Feature } from '../../navigation/routes';
 declare module '../../navigation/routes' {
   interface ScreenParams {
     DeliveryZones: undefined;
-    NewZone: undefined;
+    NewZone: { branchId?: string } | undefined;
     ImportZones: undefined;
     EditZone: { zoneId: string };
-    DeliverySlots: undefined;
+    DeliverySlots: { branchId?: string } | undefined;
     Closures: undefined;
   }
 }

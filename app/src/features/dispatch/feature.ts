@@ -33,7 +33,7 @@ export const dispatch: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Delivery',
+        section: 'Advanced',
         icon: Gauge,
         hint: 'Riding speed and time at each door',
       },

@@ -28,7 +28,7 @@ const SOURCES = [
   {
     icon: FileSpreadsheet,
     title: 'Your own spreadsheet',
-    subtitle: 'A name and a price for each product is enough.',
+    subtitle: 'Three columns are enough: Name, Price and Stock.',
   },
   {
     icon: Store,

@@ -3,6 +3,7 @@ import { ROW_OUTCOMES } from '@grocer/core/imports/catalog-import';
 import { plural } from '@grocer/core/words';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImageDown from 'lucide-react-native/icons/image-down';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Banner } from '../../ui/Banner';
@@ -74,6 +75,9 @@ export function ProgressStep({ catalogImport, actions }: ImportStepProps): React
         />
       )}
       <OutcomeCounts counts={counts} />
+      {state === 'done' && counts.createdWithoutStock > 0 && (
+        <Button label="Add their stock" kind="soft" icon={PackagePlus} onPress={() => go.to('GoodsIn')} />
+      )}
       <ProblemList catalogImport={catalogImport} />
     </Screen>
   );

@@ -18,7 +18,7 @@ export const imports: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Catalog',
         icon: FileUp,
         hint: 'From a spreadsheet, another shop system or a till',
       },

@@ -19,7 +19,7 @@ export const offers: Feature = {
       roles: STAFF,
       menu: {
         workspace: 'manage',
-        section: 'Offers and rules',
+        section: 'Daily work',
         icon: BadgePercent,
         hint: 'Sale prices and multibuys',
       },
@@ -32,7 +32,7 @@ export const offers: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Offers and rules',
+        section: 'Money',
         icon: TicketPercent,
         hint: 'Money off a whole order',
       },

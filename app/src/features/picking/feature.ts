@@ -40,7 +40,7 @@ export const picking: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Advanced',
         icon: Scale,
         hint: 'Scan weights instead of typing them',
       },

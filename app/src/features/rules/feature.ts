@@ -19,7 +19,7 @@ export const rules: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Offers and rules',
+        section: 'Advanced',
         icon: Workflow,
         hint: 'Fees, limits and age checks',
       },

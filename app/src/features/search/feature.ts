@@ -17,7 +17,7 @@ export const search: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Catalog',
         icon: SearchCheck,
         hint: "Synonyms, and what shoppers couldn't find",
       },

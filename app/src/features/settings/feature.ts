@@ -59,7 +59,7 @@ export const settings: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Money',
+        section: 'Advanced',
         icon: ShieldCheck,
         hint: 'How much staff can refund without you',
       },

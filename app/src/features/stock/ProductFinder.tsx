@@ -10,6 +10,8 @@ import { ProductPickerSheet } from '../catalog/ProductPickerSheet';
 import { useProductLookup } from '../catalog/queries';
 import { UnknownBarcode } from './UnknownBarcode';
 
+const DIGIT = /\d/;
+
 interface ProductFinderProps {
   onFind: (product: Product) => void;
   /** Keeps the camera open between scans. */
@@ -20,7 +22,7 @@ interface ProductFinderProps {
 /** Finds a product that has its own stock, by scan or by search. */
 export function ProductFinder({ onFind, continuous, scanFieldRef }: ProductFinderProps): ReactElement {
   const lookUpProduct = useProductLookup();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [picker, setPicker] = useState<{ searchText: string }>();
   // A list, so that a user who keeps scanning does not miss an item that was not recognised.
   const [unknownBarcodes, setUnknownBarcodes] = useState<string[]>([]);
   const dismissBarcode = (barcode: string): void =>
@@ -29,7 +31,9 @@ export function ProductFinder({ onFind, continuous, scanFieldRef }: ProductFinde
   async function handleScan(barcode: string): Promise<void> {
     const product = await lookUpProduct(barcode);
     dismissBarcode(barcode);
-    if (!product) setUnknownBarcodes((barcodes) => [barcode, ...barcodes]);
+    // Text with no digit is a typed name, not a barcode.
+    if (!product && !DIGIT.test(barcode)) setPicker({ searchText: barcode });
+    else if (!product) setUnknownBarcodes((barcodes) => [barcode, ...barcodes]);
     else if (isBundle(product)) showNotice(`${product.name} is a bundle. Scan the products in it.`);
     else onFind(product);
   }
@@ -45,7 +49,7 @@ export function ProductFinder({ onFind, continuous, scanFieldRef }: ProductFinde
           kind="secondary"
           icon={Search}
           iconOnly
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => setPicker({ searchText: '' })}
         />
       </Row>
       {unknownBarcodes.map((barcode) => (
@@ -56,7 +60,13 @@ export function ProductFinder({ onFind, continuous, scanFieldRef }: ProductFinde
           onDismiss={() => dismissBarcode(barcode)}
         />
       ))}
-      {isPickerOpen && <ProductPickerSheet onPick={onFind} onClose={() => setIsPickerOpen(false)} />}
+      {picker && (
+        <ProductPickerSheet
+          initialSearchText={picker.searchText}
+          onPick={onFind}
+          onClose={() => setPicker(undefined)}
+        />
+      )}
     </Stack>
   );
 }

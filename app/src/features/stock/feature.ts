@@ -23,7 +23,7 @@ export const stock: Feature = {
       roles: STAFF,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Daily work',
         icon: Boxes,
         hint: 'Goods in, counts, waste and use-by dates',
       },

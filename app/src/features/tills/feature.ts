@@ -17,7 +17,7 @@ export const tills: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Catalog and stock',
+        section: 'Advanced',
         icon: KeyRound,
         hint: 'Keep stock in step with counter sales',
       },

@@ -39,6 +39,7 @@ export function DiscardSheet({
       question="Discard your changes?"
       consequence="What you entered here hasn't been saved."
       label="Discard"
+      closeLabel="Keep editing"
       onPress={onDiscard}
       onClose={onClose}
     />

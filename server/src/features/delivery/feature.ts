@@ -2,6 +2,7 @@ import { deliveryApi } from '@grocer/core/delivery/api';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
 import { copySlots } from './copy-slots';
+import { createStandardSlots } from './create-standard-slots';
 import { findZone } from './find-zone';
 import { importZones } from './import-zones';
 import { listAvailableSlots } from './list-available-slots';
@@ -26,6 +27,7 @@ export const delivery: Feature = {
     route(deliveryApi.importZones, importZones),
     route(deliveryApi.listSlots, listSlots),
     route(deliveryApi.createSlot, createSlot),
+    route(deliveryApi.createStandardSlots, createStandardSlots),
     route(deliveryApi.updateSlot, updateSlot),
     route(deliveryApi.deleteSlot, deleteSlot),
     route(deliveryApi.copySlots, copySlots),

@@ -13,6 +13,11 @@ async function createClosure(shop) {
   return { closureId: closure.id };
 }
 
+async function createEmptyBranch({ owner }) {
+  const branch = await owner.call(api.stores.createBranch, { name: crypto.randomUUID(), ...HOME });
+  return { branchId: branch.id };
+}
+
 export const samples: Samples = {
   listZones: { who: members },
   findZone: { who: 'public', args: () => HOME },
@@ -37,6 +42,7 @@ export const samples: Samples = {
   },
   listSlots: { who: staff, args: ({ branchId }) => ({ branchId }) },
   createSlot: { who: owners, args: ({ branchId }) => ({ ...SLOT_SETTINGS, branchId, weekday: 1 }) },
+  createStandardSlots: { who: owners, args: createEmptyBranch },
   updateSlot: { who: owners, args: ({ slot }) => ({ ...SLOT_SETTINGS, slotId: slot.slotId }) },
   deleteSlot: { who: owners, args: ({ slot }) => ({ slotId: slot.slotId }) },
   copySlots: { who: owners, args: ({ branchId }) => ({ branchId, fromWeekday: 1, toWeekdays: [2] }) },

@@ -1,11 +1,9 @@
 import type { Slot } from '@grocer/core/delivery/slot';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useBranchOptions } from '../../../data/use-branch-options';
 import { Button } from '../../../ui/Button';
 import { Chips } from '../../../ui/Chips';
-import { EmptyState } from '../../../ui/EmptyState';
 import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import { Row, Stack } from '../../../ui/Stack';
@@ -13,15 +11,16 @@ import { useIsTablet } from '../../../ui/theme';
 import { useWeeklySlots } from '../queries';
 import { BookingRulesSection } from './BookingRulesSection';
 import { DaySlots } from './DaySlots';
+import { NoSlots } from './NoSlots';
 import { SlotSheet } from './SlotSheet';
 import { suggestNextSlot } from './suggest-next-slot';
 import { MONDAY } from './weekdays';
 import { WeekdayList, WeekdayStrip } from './WeekdaySelectors';
 
-export function SlotsScreen(): ReactElement {
+export function SlotsScreen(params: { branchId?: string }): ReactElement {
   const isTablet = useIsTablet();
   const { branchOptions, defaultBranchId, hasSeveralBranches } = useBranchOptions();
-  const [branchId, setBranchId] = useState(defaultBranchId);
+  const [branchId, setBranchId] = useState(params.branchId ?? defaultBranchId);
   const [weekday, setWeekday] = useState(MONDAY);
   const [isAdding, setIsAdding] = useState(false);
   const query = useWeeklySlots(branchId);
@@ -65,16 +64,7 @@ export function SlotsScreen(): ReactElement {
     >
       <Loaded query={query}>
         {({ items }) =>
-          hasSlots ? (
-            renderWeek(items)
-          ) : (
-            <EmptyState
-              icon={CalendarClock}
-              title="When do you deliver?"
-              detail="Add Monday's times, then copy them to the other days. Customers choose one at checkout."
-              action={addButton}
-            />
-          )
+          hasSlots ? renderWeek(items) : <NoSlots branchId={branchId} onAddSlot={() => setIsAdding(true)} />
         }
       </Loaded>
       {isAdding && (

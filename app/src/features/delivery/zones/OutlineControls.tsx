@@ -14,6 +14,7 @@ interface OutlineControlsProps {
 
 export function OutlineControls({ editor, error }: OutlineControlsProps): ReactElement {
   const { vertices, undoChange, removeSelectedVertex, clearOutline } = editor;
+  const isBlank = vertices?.length === 0 && !undoChange;
 
   return (
     <Stack gap="sm">
@@ -21,25 +22,27 @@ export function OutlineControls({ editor, error }: OutlineControlsProps): ReactE
       <Text size="small" muted>
         {getInstruction(vertices?.length)}
       </Text>
-      <Row wrap>
-        <Button
-          label="Undo"
-          kind="secondary"
-          icon={Undo2}
-          disabled={!undoChange}
-          onPress={() => undoChange?.()}
-        />
-        {removeSelectedVertex ? (
-          <Button label="Remove corner" kind="danger" onPress={removeSelectedVertex} />
-        ) : (
+      {!isBlank && (
+        <Row wrap>
           <Button
-            label="Start again"
+            label="Undo"
             kind="secondary"
-            disabled={vertices?.length === 0}
-            onPress={clearOutline}
+            icon={Undo2}
+            disabled={!undoChange}
+            onPress={() => undoChange?.()}
           />
-        )}
-      </Row>
+          {removeSelectedVertex ? (
+            <Button label="Remove corner" kind="danger" onPress={removeSelectedVertex} />
+          ) : (
+            <Button
+              label="Start again"
+              kind="secondary"
+              disabled={vertices?.length === 0}
+              onPress={clearOutline}
+            />
+          )}
+        </Row>
+      )}
     </Stack>
   );
 }
@@ -47,6 +50,7 @@ export function OutlineControls({ editor, error }: OutlineControlsProps): ReactE
 function getInstruction(vertexCount: number | undefined): string {
   if (vertexCount === undefined)
     return 'This outline is too detailed to reshape by hand. Import it again, or start again to draw a new one.';
+  if (vertexCount === 0) return 'Or draw your own area: tap the map at each of its corners.';
   if (vertexCount < 3) return 'Tap the map at each corner of the area, going round its edge in order.';
   if (vertexCount >= MAX_EDITABLE_VERTICES)
     return `A drawn zone can have up to ${MAX_EDITABLE_VERTICES} corners. Remove one to add another.`;

@@ -1,9 +1,10 @@
 import type { Point } from '@grocer/core/addresses/point';
 import { deliveryApi } from '@grocer/core/delivery/api';
-import { isSelfIntersecting, toPolygon } from '@grocer/core/delivery/outline';
+import { createCircle, isSelfIntersecting, toPolygon } from '@grocer/core/delivery/outline';
 import { type Zone, zoneFields } from '@grocer/core/delivery/zone';
 import { shapeCorners, type ZoneShape } from '@grocer/core/delivery/zone-shape';
-import { type ReactElement, useMemo } from 'react';
+import type { Branch } from '@grocer/core/stores/api';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from '../../../data/current-store';
 import { showDone } from '../../../data/toast';
@@ -20,6 +21,7 @@ import type { MapZone } from '../../../ui/map/MapView';
 import { Screen } from '../../../ui/Screen';
 import { useDeliveryAction } from '../queries';
 import { OutlineControls } from './OutlineControls';
+import { RadiusButtons } from './RadiusButtons';
 import { useOutlineEditor } from './use-outline-editor';
 import { PanelFooter, ZoneMapLayout } from './ZoneMapLayout';
 import { ZonePricingFields } from './ZonePricingFields';
@@ -30,16 +32,17 @@ const NEW_ZONE_VIEW_DEGREES = 0.02;
 
 interface ZoneFormProps {
   zone: Zone | undefined;
+  defaultBranchId: string | undefined;
   storeZones: Zone[];
 }
 
-export function ZoneForm({ zone, storeZones }: ZoneFormProps): ReactElement {
+export function ZoneForm({ zone, defaultBranchId, storeZones }: ZoneFormProps): ReactElement {
   const go = useGo();
   const { branches } = useStore().store;
   const createZone = useDeliveryAction(deliveryApi.createZone);
   const updateZone = useDeliveryAction(deliveryApi.updateZone);
   const deleteZone = useDeliveryAction(deliveryApi.deleteZone);
-  const defaults = zone ?? { ...NEW_ZONE, branchId: branches[0]?.id };
+  const defaults = zone ?? { ...NEW_ZONE, branchId: defaultBranchId ?? branches[0]?.id };
   const form = useForm({
     schema: zoneFields,
     defaults,
@@ -57,9 +60,16 @@ export function ZoneForm({ zone, storeZones }: ZoneFormProps): ReactElement {
     [storeZones, zone?.id, polygon],
   );
   const branchId = useWatch({ control: form.control, name: 'branchId' });
-  const fit = zone
-    ? shapeCorners(zone.polygon)
-    : branches.filter(({ id }) => id === branchId).flatMap(getSurroundings);
+  const branch = branches.find(({ id }) => id === branchId);
+  const [fittedShape, setFittedShape] = useState(zone?.polygon);
+  const fit = fittedShape ? shapeCorners(fittedShape) : branch && getSurroundings(branch);
+
+  function drawCircle(centre: Branch, radiusKm: number): void {
+    const circle = createCircle(centre, radiusKm);
+    editor.replaceOutline(circle);
+    setFittedShape(circle);
+    if (!form.getValues('name')) form.setValue('name', `Around ${centre.name}`, { shouldValidate: true });
+  }
 
   const [deleteAndLeave, isDeleting] = useDeletion((zoneId: string) => deleteZone({ zoneId }).then(go.back));
 
@@ -77,6 +87,9 @@ export function ZoneForm({ zone, storeZones }: ZoneFormProps): ReactElement {
       <ZoneMapLayout
         map={{ label: 'Zone map', zones, handles: editor.handles, fit, onPress: editor.addVertex }}
       >
+        {branch && editor.vertices?.length === 0 && (
+          <RadiusButtons branchName={branch.name} onSelect={(radiusKm) => drawCircle(branch, radiusKm)} />
+        )}
         <OutlineControls editor={editor} error={polygonError} />
         <TextField form={form} name="name" label="Name" placeholder="Town centre" />
         <ZonePricingFields form={form} />

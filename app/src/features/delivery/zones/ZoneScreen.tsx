@@ -8,13 +8,14 @@ import { Screen } from '../../../ui/Screen';
 import { useZones } from '../queries';
 import { ZoneForm } from './ZoneForm';
 
-/** Edits the zone `zoneId`, or creates one without it. */
-export function ZoneScreen({ zoneId }: { zoneId?: string }): ReactElement {
+/** Edits the zone `zoneId`, or without it creates one for `branchId`. */
+export function ZoneScreen({ zoneId, branchId }: { zoneId?: string; branchId?: string }): ReactElement {
   const go = useGo();
   const query = useZones();
   const zone = query.data?.items.find(({ id }) => id === zoneId);
 
-  if (query.data && (zone || !zoneId)) return <ZoneForm zone={zone} storeZones={query.data.items} />;
+  if (query.data && (zone || !zoneId))
+    return <ZoneForm zone={zone} defaultBranchId={branchId} storeZones={query.data.items} />;
   return (
     <Screen title="Zone">
       <Loaded query={query}>

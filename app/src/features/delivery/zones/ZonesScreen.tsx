@@ -89,7 +89,11 @@ function ZoneOverview({ zones }: { zones: Zone[] }): ReactElement {
                 <ZoneRow key={zone.id} zone={zone} tone={zone.tone} />
               ))}
               {branchZones.length === 0 && (
-                <ListRow title="No zones" subtitle="This branch doesn't deliver yet." />
+                <ListRow
+                  title="No zones"
+                  subtitle="This branch doesn't deliver yet."
+                  onPress={() => go.to('NewZone', { branchId: branch.id })}
+                />
               )}
             </RowGroup>
           </Section>

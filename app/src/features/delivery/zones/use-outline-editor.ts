@@ -31,6 +31,7 @@ export interface OutlineEditor extends Outline {
   /** Undefined while there is nothing to undo. */
   undoChange: (() => void) | undefined;
   clearOutline: () => void;
+  replaceOutline: (shape: ZoneShape) => void;
 }
 
 export function useOutlineEditor(
@@ -106,6 +107,7 @@ export function useOutlineEditor(
     removeSelectedVertex: hasSelection ? () => commitOutline({ vertices: unselectedVertices }) : undefined,
     undoChange: undoStack.length > 0 ? undoChange : undefined,
     clearOutline: () => commitOutline({ vertices: [], isDrawing: true }),
+    replaceOutline: (shape) => commitOutline(toOutline(shape)),
   };
 }
 
