@@ -7,13 +7,19 @@ import { sessions } from '../db/tables/auth';
 import { branches, stores } from '../db/tables/stores';
 import { memberships } from '../db/tables/team';
 import type { SessionClaims } from './session-tokens';
+import { loadStoreAtVersion, storeRowVersion } from './store-cache';
 
 const branchStates = sql<BranchState[]>`(
   select json_agg(branch order by id) from (select id, open from ${branches} where store_id = ${stores.id}) branch)`;
 
 const selectSession = prepared((db) =>
   db
-    .select({ expiresAt: sessions.expiresAt, role: memberships.role, store: stores, branches: branchStates })
+    .select({
+      expiresAt: sessions.expiresAt,
+      role: memberships.role,
+      storeVersion: storeRowVersion,
+      branches: branchStates,
+    })
     .from(sessions)
     .leftJoin(
       memberships,
@@ -53,8 +59,8 @@ export async function checkMembership(
 ): Promise<Pick<MemberContext, 'role' | 'store' | 'branches'> & { expiresAt: Date }> {
   const [session] = await selectSession(db, { sessionId, storeId, now: clock.now() });
   if (!session) throw notSignedIn();
-  const { role, store } = session;
-  if (!role || !store) throw notFound('store');
+  const { role, storeVersion } = session;
+  if (!role) throw notFound('store');
   if (!allowed.includes(role)) throw new Refusal('forbidden', "Your role doesn't allow this.");
-  return { ...session, role, store };
+  return { ...session, role, store: await loadStoreAtVersion(db, { id: storeId, version: storeVersion }) };
 }

@@ -13,7 +13,7 @@ export interface SessionTokens {
 
 export function createSessionTokens(secret: string): SessionTokens {
   const sign = createSigner({ key: secret, algorithm: 'HS256' });
-  const verify = createVerifier({ key: secret, algorithms: ['HS256'] });
+  const verify = createVerifier({ key: secret, algorithms: ['HS256'], cache: 10_000 });
   return {
     sign: ({ userId, sessionId }) => sign({ sub: userId, jti: sessionId }),
     verify(token) {

@@ -12,11 +12,11 @@ export function createErrorResponse(c: Context, thrown: unknown, log: Logger): R
     : thrown;
   if (error instanceof Refusal) {
     const { code, message, field } = error;
-    return createJsonResponse(c, { error: { code, message, field } }, REFUSAL_STATUS[code]);
+    return createJsonResponse(c, JSON.stringify({ error: { code, message, field } }), REFUSAL_STATUS[code]);
   }
 
   const requestId = randomUUID();
   log.error({ err: error, requestId, route: `${c.req.method} ${routePath(c)}` }, 'A request failed');
   const body = { error: { code: 'internal', message: 'Something went wrong on our side.', requestId } };
-  return createJsonResponse(c, body, 500);
+  return createJsonResponse(c, JSON.stringify(body), 500);
 }

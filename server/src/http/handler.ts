@@ -1,6 +1,5 @@
 import { API_BASE, type Download, download } from '@grocer/core/endpoint';
 import type { Context, Handler } from 'hono';
-import { z } from 'zod';
 import type { Services } from '../context';
 import type { RequestObservation } from '../ports';
 import { createErrorResponse } from './error-response';
@@ -9,6 +8,7 @@ import { readIdempotency } from './read-idempotency';
 import { createInputReader } from './read-input';
 import { createFileResponse, createJsonResponse } from './responses';
 import type { Route } from './route';
+import { createSerializer } from './serialize-output';
 
 const SLOW_REQUEST_MS = 1000;
 
@@ -16,7 +16,7 @@ const SLOW_REQUEST_MS = 1000;
 export function createHandler({ endpoint, action }: Route, services: Services): Handler {
   const route = `${endpoint.method} ${API_BASE}${endpoint.path}`;
   const readInput = createInputReader(endpoint);
-  const output = z.compile(endpoint.output);
+  const serializeOutput = createSerializer(endpoint.output);
 
   async function handleRequest(c: Context): Promise<Response> {
     const context = await identifyCaller(c, endpoint.access, services);
@@ -28,7 +28,7 @@ export function createHandler({ endpoint, action }: Route, services: Services): 
     }
     const result = await action(context, input);
     if (endpoint.output === download) return createFileResponse(result as Download);
-    return createJsonResponse(c, output.parse(result));
+    return createJsonResponse(c, serializeOutput(result));
   }
 
   return async (c) => {

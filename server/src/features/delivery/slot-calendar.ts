@@ -2,6 +2,7 @@ import { after, MINUTE } from '@grocer/core/clock';
 import { addDays, listDates } from '@grocer/core/date-range';
 import { type ClosurePeriod, overlapsClosure } from '@grocer/core/delivery/closure';
 import type { BookingRules } from '@grocer/core/delivery/slot';
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import { getLocalTime } from '../../calendar';
 import type { SlotRow } from '../../db/tables/delivery';
@@ -20,6 +21,16 @@ interface BookingContext {
   store: StoreCalendar;
   closures: ClosurePeriod[];
   now: Date;
+}
+
+/** Resolving a time zone offset is slow, and every checkout and slot list resolves the same few times. */
+const instantCache = new LRUCache<string, Date, { localTime: string; zone: string }>({
+  max: 10_000,
+  memoMethod: (_key, _stale, { context }) => DateTime.fromISO(context.localTime, context).toJSDate(),
+});
+
+function resolveLocalTime(localTime: string, zone: string): Date {
+  return instantCache.memo(`${localTime} ${zone}`, { context: { localTime, zone } });
 }
 
 /** 0 is Sunday. */
@@ -42,8 +53,7 @@ export function findOpenWindow(
   if (getWeekday(date) !== slot.weekday) return undefined;
   if (closures.some((closure) => overlapsClosure({ ...slot, date }, closure))) return undefined;
 
-  const toInstant = (time: string): Date =>
-    DateTime.fromISO(`${date}T${time}`, { zone: store.timeZone }).toJSDate();
+  const toInstant = (time: string): Date => resolveLocalTime(`${date}T${time}`, store.timeZone);
   const startsAt = toInstant(slot.start);
   if (startsAt <= after(now, store.cutOffMinutes * MINUTE)) return undefined;
   return { slot, date, startsAt, endsAt: toInstant(slot.end) };

@@ -9,7 +9,7 @@ import { visibleOrders } from './visibility';
 
 const orderCache = createRowCache<RowVersion & { order: ListedOrder }>({
   maxBytes: 20e6,
-  estimateBytes: ({ order }) => 1000 + 200 * order.items.length,
+  estimateBytes: ({ order }) => 2000 + 300 * order.items.length,
 });
 
 /** Unlike `orders.version`, this also changes when an account's personal data is erased. */
@@ -37,5 +37,6 @@ export async function loadListedOrders(ctx: MemberContext, versions: RowVersion[
 
 function presentListedOrder(ctx: MemberContext, row: OrderRow, items: OrderItemRow[]): ListedOrder {
   const order = toListedOrder(orderAsSeenBy(ctx, row, items));
-  return row.customerId === ctx.userId ? order : { ...order, thumbnails: [] };
+  // Freezing lets the HTTP layer reuse the order's JSON.
+  return Object.freeze(row.customerId === ctx.userId ? order : { ...order, thumbnails: [] });
 }

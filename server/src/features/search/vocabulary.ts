@@ -14,6 +14,8 @@ const COMPLETION_PENALTY = 25;
 const CORRECTION_PENALTY = 29;
 /** A known token is corrected only to a term this many times more frequent: catalogs have typos too. */
 const CORRECTION_FREQUENCY_RATIO = 8;
+/** A token in this many documents is not a typo. */
+const TRUSTED_DOCUMENT_COUNT = 25;
 
 /** Every token in a catalog, searchable by singular form, prefix and edit distance. */
 export class Vocabulary {
@@ -75,6 +77,7 @@ export class Vocabulary {
   }
 
   #findCorrections(token: string, exactCount: number): Correction[] {
+    if (exactCount >= TRUSTED_DOCUMENT_COUNT) return [];
     return this.#spellChecker
       .findCorrections(token, exactCount > 0 ? 1 : 2)
       .filter(({ term }) => term.documents.length > exactCount * CORRECTION_FREQUENCY_RATIO);
