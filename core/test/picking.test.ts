@@ -70,32 +70,35 @@ describe('scans', () => {
       ...item,
     },
   });
-  const scan = (lines, barcode, scansByItem = {}) => matchScan(lines, scansByItem, { barcode, layout });
+  const scanBarcode = (lines, barcode, scansByItem = {}) =>
+    matchScan(lines, scansByItem, { barcode, layout });
   const bundleLine = createLine('box', { id: 'box', sku: 'BOX', barcodes: [] }, {}, [
     { productId: 'milk', name: 'milk', qty: 2, product: milk },
     { productId: 'bananas', name: 'bananas', qty: 0.5, sellByWeight: true, product: bananas },
   ]);
 
   test('a barcode matches at any length', () => {
-    expect(scan([createLine('a', milk)], '036000291452').scans).toEqual(['milk']);
+    expect(scanBarcode([createLine('a', milk)], '036000291452').scans).toEqual(['milk']);
   });
 
   test('a product that is not in the walk is refused', () => {
-    expect(() => scan([createLine('a', milk)], WEIGHT_LABEL)).toThrow('Wrong item');
+    expect(() => scanBarcode([createLine('a', milk)], WEIGHT_LABEL)).toThrow('Wrong item');
   });
 
   test('a product that is already picked is refused', () => {
-    expect(() => scan([createLine('a', milk, { pickedQty: 1 })], 'milk')).toThrow('No more milk is needed.');
-  });
-
-  test('a scan goes to the next crate once the first has enough', () => {
-    expect(scan([createLine('a', milk), createLine('b', milk)], 'MILK', { a: ['milk'] }).line.item.id).toBe(
-      'b',
+    expect(() => scanBarcode([createLine('a', milk, { pickedQty: 1 })], 'milk')).toThrow(
+      'No more milk is needed.',
     );
   });
 
+  test('a scan goes to the next crate once the first has enough', () => {
+    expect(
+      scanBarcode([createLine('a', milk), createLine('b', milk)], 'MILK', { a: ['milk'] }).line.item.id,
+    ).toBe('b');
+  });
+
   test('a scale label matches by SKU and gives the weight', () => {
-    expect(scan([createLine('a', bananas, { sellByWeight: true })], WEIGHT_LABEL).weight).toBe(1.08);
+    expect(scanBarcode([createLine('a', bananas, { sellByWeight: true })], WEIGHT_LABEL).weight).toBe(1.08);
   });
 
   test('a bundle needs a scan for each counted component, and one for a weighed component', () => {
@@ -103,7 +106,7 @@ describe('scans', () => {
   });
 
   test('one component of a bundle cannot be scanned in place of another', () => {
-    expect(() => scan([bundleLine], 'MILK', { box: ['milk', 'milk'] })).toThrow('No more milk');
+    expect(() => scanBarcode([bundleLine], 'MILK', { box: ['milk', 'milk'] })).toThrow('No more milk');
   });
 });
 

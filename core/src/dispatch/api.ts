@@ -11,7 +11,7 @@ export const MAX_PLANNED_ORDERS = 300;
 export const DEFAULT_LOAD_LIMIT = 6;
 export const MAX_LOAD_LIMIT = 50;
 
-function wholeNumberBetween(min: number, max: number): z.ZodInt {
+function createIntegerSchema(min: number, max: number): z.ZodInt {
   const message = `Enter a whole number from ${min} to ${max}.`;
   return z.int(message).min(min, message).max(max, message);
 }
@@ -40,8 +40,8 @@ const dispatchRider = z.object({
 export type DispatchRider = z.output<typeof dispatchRider>;
 
 const ridingTimes = z.object({
-  ridingSpeedKmh: wholeNumberBetween(3, 90),
-  stopMinutes: wholeNumberBetween(0, 60),
+  ridingSpeedKmh: createIntegerSchema(3, 90),
+  stopMinutes: createIntegerSchema(0, 60),
 });
 export type RidingTimes = z.output<typeof ridingTimes>;
 
@@ -78,7 +78,10 @@ export const dispatchApi = {
     path: '/stores/:storeId/riders/:riderId/shift',
     access: STAFF,
     /** `loadLimit` defaults to that of the rider's latest shift. */
-    input: z.object({ branchId: id.optional(), loadLimit: wholeNumberBetween(1, MAX_LOAD_LIMIT).optional() }),
+    input: z.object({
+      branchId: id.optional(),
+      loadLimit: createIntegerSchema(1, MAX_LOAD_LIMIT).optional(),
+    }),
     output: shift,
   }),
   endShift: endpoint({

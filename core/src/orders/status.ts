@@ -75,6 +75,8 @@ export function isOpen(status: OrderStatus): boolean {
   return STEPS[status].next !== null;
 }
 
+export const OPEN_STATUSES = ORDER_STATUSES.filter(isOpen);
+
 /** Whether the order is past the statuses in which its quantities are still being picked. */
 export function isPicked(status: OrderStatus): boolean {
   return status !== 'new' && status !== 'preparing';

@@ -43,7 +43,7 @@ test.each(['cod', 'wallet', 'card'])(
   'refusing one of two dearer substitutes halves their cost on a %s order',
   async (kind) => {
     const substitute = await shop.addProduct({ name: 'Premium coffee', price: 2000 });
-    const { id: orderId } = await shop.substitute(
+    const { id: orderId } = await shop.substituteProduct(
       await shop.createOrder([[shop.product, 2]], kind),
       shop.product,
       substitute,

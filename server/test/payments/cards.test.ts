@@ -24,6 +24,14 @@ describe('payment', () => {
     await expect(advanceTo(orderId, 'preparing')).rejects.toThrow("hasn't been paid");
   });
 
+  test('an order whose hold was released at the gateway cannot be accepted', async () => {
+    const shop = await openPaymentShop();
+    const orderId = await shop.placePaidOrder('card');
+    await gateway.expireHold(await shop.getChargeId(orderId));
+    await site.server.catchUp();
+    await expect(shop.advanceTo(orderId, 'preparing')).rejects.toThrow("hasn't been paid");
+  });
+
   test('unpaid card orders count against a slot', async () => {
     const { placeOrder } = await openPaymentShop({ slotCapacity: 2 });
     await Promise.all([placeOrder('card'), placeOrder('card')]);

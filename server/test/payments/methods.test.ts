@@ -46,10 +46,10 @@ describe('wallet', () => {
   test('a withdrawal cannot exceed the balance', async () => {
     const { owner, customer } = await openPaymentShop();
     await creditWallet(owner, customer, 500);
-    const withdraw = (amount) =>
+    const withdrawAmount = (amount) =>
       owner.call(api.wallet.withdraw, { userId: customer.id, amount, note: 'Paid out' });
-    await expect(withdraw(501)).rejects.toMatchObject({ code: 'insufficient_balance' });
-    expect(await withdraw(500)).toEqual({ balance: 0 });
+    await expect(withdrawAmount(501)).rejects.toMatchObject({ code: 'insufficient_balance' });
+    expect(await withdrawAmount(500)).toEqual({ balance: 0 });
   });
 
   test("the owner's search finds only this store's members", async () => {

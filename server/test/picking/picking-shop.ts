@@ -14,10 +14,10 @@ export async function openPickingShop() {
         await (kind === 'cod' ? shop.placeOrder(kind, basket) : shop.placePaidOrder(kind, basket)),
       );
     },
-    pick: (order, product, qty, options?) => pickProduct(shop.staff, order, [product, qty], options),
-    substitute: (order, product, substitute, options?) =>
+    pickProduct: (order, product, qty, options?) => pickProduct(shop.staff, order, [product, qty], options),
+    substituteProduct: (order, product, substitute, options?) =>
       substituteProduct(shop.staff, order, [product, substitute], options),
-    decline: (order, substitute, person = shop.customer) =>
+    declineSubstitute: (order, substitute, person = shop.customer) =>
       person.call(api.picking.declineSubstitute, {
         orderId: order.id,
         substituteId: getItem(order, substitute).id,

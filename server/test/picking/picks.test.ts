@@ -18,7 +18,7 @@ describe('weighing', () => {
   test('the last 0.300 kg at 6.00/kg weighs 0.270: billed 1.62, with 0.030 to sell', async () => {
     const cheese = await shop.addWeighedProduct({ stock: 0.3 });
 
-    const order = await shop.pick(await shop.createOrder([[cheese, 0.3]]), cheese, 0.27);
+    const order = await shop.pickProduct(await shop.createOrder([[cheese, 0.3]]), cheese, 0.27);
 
     expect(order.total).toBe(162);
     expect(await shop.stockOf(cheese)).toBe(0.03);
@@ -27,7 +27,7 @@ describe('weighing', () => {
   test('weight above the margin leaves stock but is not billed', async () => {
     const cheese = await shop.addWeighedProduct({ stock: 1 });
 
-    const order = await shop.pick(await shop.createOrder([[cheese, 1]]), cheese, 1.3);
+    const order = await shop.pickProduct(await shop.createOrder([[cheese, 1]]), cheese, 1.3);
 
     expect(order.total).toBe(690);
     expect(await shop.stockOf(cheese)).toBe(-0.3);
@@ -36,7 +36,9 @@ describe('weighing', () => {
   test('a weight that is short is not restocked', async () => {
     const cheese = await shop.addWeighedProduct({ stock: 1 });
 
-    await shop.pick(await shop.createOrder([[cheese, 1]]), cheese, 0.4, { missingProductIds: [cheese.id] });
+    await shop.pickProduct(await shop.createOrder([[cheese, 1]]), cheese, 0.4, {
+      missingProductIds: [cheese.id],
+    });
 
     expect(await shop.stockOf(cheese)).toBe(0);
   });
@@ -44,7 +46,7 @@ describe('weighing', () => {
   test('a weight of 0 is missing', async () => {
     const cheese = await shop.addWeighedProduct({ stock: 1 });
 
-    await shop.pick(await shop.createOrder([[cheese, 1]]), cheese, 0);
+    await shop.pickProduct(await shop.createOrder([[cheese, 1]]), cheese, 0);
 
     expect(await shop.stockOf(cheese)).toBe(0);
   });
@@ -54,7 +56,7 @@ describe('shortages', () => {
   test('3 at 1.20 with two found: billed 2.40, and the missing one is not restocked', async () => {
     const { milk, order } = await orderMilk();
 
-    expect(await shop.pick(order, milk, 2)).toMatchObject({ total: 240, due: 240 });
+    expect(await shop.pickProduct(order, milk, 2)).toMatchObject({ total: 240, due: 240 });
 
     expect(await shop.stockOf(milk)).toBe(7);
   });
@@ -62,7 +64,7 @@ describe('shortages', () => {
   test('the missing quantity is a correction in the stock history', async () => {
     const { milk, order } = await orderMilk();
 
-    await shop.pick(order, milk, 2);
+    await shop.pickProduct(order, milk, 2);
 
     expect(await listMoves(shop as any, milk)).toContainEqual(
       expect.objectContaining({ reason: 'correction', delta: -1 }),
@@ -72,7 +74,7 @@ describe('shortages', () => {
   test('markSoldOut takes the remaining stock off sale', async () => {
     const { milk, order } = await orderMilk();
 
-    await shop.pick(order, milk, 2, { markSoldOut: true });
+    await shop.pickProduct(order, milk, 2, { markSoldOut: true });
 
     expect(await shop.stockOf(milk)).toBe(0);
   });
@@ -85,7 +87,9 @@ describe('shortages', () => {
     ];
     const bundle = await shop.addProduct({ typeId: shop.types.bundle, bundleItems });
 
-    await shop.pick(await shop.createOrder([[bundle, 2]]), bundle, 1, { missingProductIds: [eggs.id] });
+    await shop.pickProduct(await shop.createOrder([[bundle, 2]]), bundle, 1, {
+      missingProductIds: [eggs.id],
+    });
 
     expect([await shop.stockOf(bread), await shop.stockOf(eggs)]).toEqual([9, 6]);
   });
@@ -96,7 +100,7 @@ describe('shortages', () => {
       [milk, 3],
       [bread, 2],
     ]);
-    await shop.pick(order, milk, 2);
+    await shop.pickProduct(order, milk, 2);
 
     await shop.cancelOrder(order.id);
 
@@ -105,7 +109,7 @@ describe('shortages', () => {
 
   test('a shelf count does not expect picked items on the shelf', async () => {
     const { milk, order } = await orderMilk();
-    await shop.pick(order, milk, 3);
+    await shop.pickProduct(order, milk, 3);
 
     await countShelf(milk, 7);
 
@@ -116,19 +120,19 @@ describe('shortages', () => {
 describe('corrections', () => {
   test('picking again replaces a shortage and its write-off', async () => {
     const { milk, order } = await orderMilk();
-    await shop.pick(order, milk, 0, { markSoldOut: true });
+    await shop.pickProduct(order, milk, 0, { markSoldOut: true });
 
-    expect(await shop.pick(order, milk, 3)).toMatchObject({ total: 360, items: [{ isShort: false }] });
+    expect(await shop.pickProduct(order, milk, 3)).toMatchObject({ total: 360, items: [{ isShort: false }] });
 
     expect(await shop.stockOf(milk)).toBe(7);
   });
 
   test('a sold-out write-off is not reversed once the shelf has been counted', async () => {
     const { milk, order } = await orderMilk();
-    await shop.pick(order, milk, 0, { markSoldOut: true });
+    await shop.pickProduct(order, milk, 0, { markSoldOut: true });
     await countShelf(milk, 20);
 
-    await shop.pick(order, milk, 3);
+    await shop.pickProduct(order, milk, 3);
 
     expect(await shop.stockOf(milk)).toBe(17);
   });
@@ -136,7 +140,7 @@ describe('corrections', () => {
   test('undoing a pick restores the item, the bill and the stock', async () => {
     const cheese = await shop.addWeighedProduct({ stock: 5 });
     const order = await shop.createOrder([[cheese, 1]]);
-    await shop.pick(order, cheese, 1.1);
+    await shop.pickProduct(order, cheese, 1.1);
 
     const response = await shop.staff.call(api.picking.undoPick, {
       orderId: order.id,
@@ -150,7 +154,7 @@ describe('corrections', () => {
   test('repeating a pick changes nothing', async () => {
     const { milk, order } = await orderMilk();
 
-    await Promise.all([shop.pick(order, milk, 2), shop.pick(order, milk, 2)]);
+    await Promise.all([shop.pickProduct(order, milk, 2), shop.pickProduct(order, milk, 2)]);
 
     expect(await listMoves(shop as any, milk)).toHaveLength(4);
   });
@@ -163,7 +167,7 @@ describe('refusals', () => {
   ])('a count of %s is refused, and claims nothing', async (qty, message) => {
     const { milk, order } = await orderMilk();
 
-    await expect(shop.pick(order, milk, qty)).rejects.toThrow(message);
+    await expect(shop.pickProduct(order, milk, qty)).rejects.toThrow(message);
 
     expect(await shop.getOrder(order.id)).toEqual(order);
   });
@@ -171,7 +175,7 @@ describe('refusals', () => {
   test('a product that is not part of the item cannot be marked missing', async () => {
     const { milk, order } = await orderMilk();
 
-    await expect(shop.pick(order, milk, 1, { missingProductIds: [shop.product.id] })).rejects.toThrow(
+    await expect(shop.pickProduct(order, milk, 1, { missingProductIds: [shop.product.id] })).rejects.toThrow(
       "isn't part of Milk",
     );
   });
@@ -180,13 +184,13 @@ describe('refusals', () => {
     const { milk, order } = await orderMilk();
     await shop.advanceTo(order.id, 'ready');
 
-    await expect(shop.pick(order, milk, 2)).rejects.toMatchObject({ code: 'wrong_state' });
+    await expect(shop.pickProduct(order, milk, 2)).rejects.toMatchObject({ code: 'wrong_state' });
   });
 
   test('an unpaid card order cannot be picked', async () => {
     const order = await shop.getOrder(await shop.placeOrder('card'));
 
-    await expect(shop.pick(order, shop.product, 2)).rejects.toThrow("hasn't been paid");
+    await expect(shop.pickProduct(order, shop.product, 2)).rejects.toThrow("hasn't been paid");
   });
 });
 
@@ -196,7 +200,7 @@ test('advancing a half-picked order supplies the rest as ordered', async () => {
     [milk, 3],
     [shop.product, 1],
   ]);
-  await shop.pick(order, milk, 2);
+  await shop.pickProduct(order, milk, 2);
 
   expect(await shop.advanceTo(order.id, 'ready')).toMatchObject({
     total: 1240,

@@ -41,7 +41,7 @@ describe('an order that is packed without recording picks', () => {
 
 describe('an order that is being picked, with a shortage', () => {
   beforeEach(async () => {
-    await shop.pick(order, shop.product, 2);
+    await shop.pickProduct(order, shop.product, 2);
   });
 
   test("stays in the shop when its rider's run starts", async () => {

@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 const orderMilk = (kind?) => shop.createOrder([[milk, 2]], kind);
-const createSubstitutedOrder = async (kind?) => shop.substitute(await orderMilk(kind), milk, oatMilk);
+const createSubstitutedOrder = async (kind?) => shop.substituteProduct(await orderMilk(kind), milk, oatMilk);
 
 describe('pricing', () => {
   test('a dearer substitute costs the same as what it replaces', async () => {
@@ -23,18 +23,18 @@ describe('pricing', () => {
   });
 
   test('a cheaper substitute costs its own price', async () => {
-    expect((await shop.substitute(await orderMilk(), milk, await shop.addProduct({ price: 90 }))).total).toBe(
-      180,
-    );
+    expect(
+      (await shop.substituteProduct(await orderMilk(), milk, await shop.addProduct({ price: 90 }))).total,
+    ).toBe(180);
   });
 
   test.each([
     [false, 120],
     [true, 200],
   ])('one substitute for two items, with replacesAll %s, costs %i', async (replacesAll, expectedTotal) => {
-    expect((await shop.substitute(await orderMilk(), milk, oatMilk, { qty: 1, replacesAll })).total).toBe(
-      expectedTotal,
-    );
+    expect(
+      (await shop.substituteProduct(await orderMilk(), milk, oatMilk, { qty: 1, replacesAll })).total,
+    ).toBe(expectedTotal);
   });
 
   test('a higher tax rate on top of the price does not raise the bill', async () => {
@@ -63,13 +63,13 @@ describe('adding', () => {
     const items = [{ productId: milk.id, qty: 1, allowSubstitute: false }];
     const order = await shop.customer.call(api.checkout.placeOrder, shop.orderArgs([], { items }));
 
-    await expect(shop.substitute(order, milk, oatMilk)).rejects.toThrow("doesn't want a substitute");
+    await expect(shop.substituteProduct(order, milk, oatMilk)).rejects.toThrow("doesn't want a substitute");
   });
 
   test('a new allergen must be accepted', async () => {
     const almondMilk = await shop.addProduct({ allergens: ['nuts'] });
 
-    await expect(shop.substitute(await orderMilk(), milk, almondMilk)).rejects.toThrow(
+    await expect(shop.substituteProduct(await orderMilk(), milk, almondMilk)).rejects.toThrow(
       'Contains nuts, unlike Whole milk.',
     );
   });
@@ -77,7 +77,9 @@ describe('adding', () => {
   test('an accepted allergen is recorded for the customer', async () => {
     const almondMilk = await shop.addProduct({ allergens: ['nuts'] });
 
-    const order = await shop.substitute(await orderMilk(), milk, almondMilk, { acceptNewAllergens: true });
+    const order = await shop.substituteProduct(await orderMilk(), milk, almondMilk, {
+      acceptNewAllergens: true,
+    });
 
     expect(getItem(order, almondMilk).newAllergens).toEqual(['nuts']);
   });
@@ -86,11 +88,13 @@ describe('adding', () => {
     const order = await orderMilk('wallet');
     await shop.refundAmount(order.id, 10);
 
-    await expect(shop.substitute(order, milk, oatMilk)).rejects.toThrow('already has its receipt');
+    await expect(shop.substituteProduct(order, milk, oatMilk)).rejects.toThrow('already has its receipt');
   });
 
   test('a substituted item cannot be picked again', async () => {
-    await expect(shop.pick(await createSubstitutedOrder(), milk, 2)).rejects.toThrow('Remove the substitute');
+    await expect(shop.pickProduct(await createSubstitutedOrder(), milk, 2)).rejects.toThrow(
+      'Remove the substitute',
+    );
   });
 
   test('removing a substitute deletes its line and restocks it', async () => {
@@ -111,7 +115,7 @@ describe('declining', () => {
     const order = await createSubstitutedOrder('wallet');
     await shop.advanceTo(order.id, 'ready');
 
-    await shop.decline(order, oatMilk);
+    await shop.declineSubstitute(order, oatMilk);
 
     expect(await shop.getBalance()).toBe(5000);
   });
@@ -119,7 +123,10 @@ describe('declining', () => {
   test('declining twice at once restocks once', async () => {
     const order = await createSubstitutedOrder();
 
-    await Promise.allSettled([shop.decline(order, oatMilk), shop.decline(order, oatMilk, shop.staff)]);
+    await Promise.allSettled([
+      shop.declineSubstitute(order, oatMilk),
+      shop.declineSubstitute(order, oatMilk, shop.staff),
+    ]);
 
     expect(await shop.stockOf(oatMilk)).toBe(10);
   });
@@ -128,20 +135,22 @@ describe('declining', () => {
     const order = await createSubstitutedOrder();
     await shop.advanceTo(order.id, 'out');
 
-    await expect(shop.decline(order, oatMilk)).rejects.toMatchObject({ code: 'wrong_state' });
+    await expect(shop.declineSubstitute(order, oatMilk)).rejects.toMatchObject({ code: 'wrong_state' });
   });
 
   test('an ordered item cannot be declined', async () => {
-    const order = await shop.pick(await orderMilk(), milk, 2);
+    const order = await shop.pickProduct(await orderMilk(), milk, 2);
 
-    await expect(shop.decline(order, milk)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(shop.declineSubstitute(order, milk)).rejects.toMatchObject({ code: 'not_found' });
   });
 
   test("the order's rider cannot decline", async () => {
     const order = await createSubstitutedOrder();
     await shop.staff.call(api.orders.assignRider, { orderId: order.id, riderId: shop.rider.id });
 
-    await expect(shop.decline(order, oatMilk, shop.rider)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(shop.declineSubstitute(order, oatMilk, shop.rider)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 });
 

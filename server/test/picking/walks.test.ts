@@ -14,13 +14,13 @@ beforeEach(async () => {
   order = await shop.createOrder([[shop.product, 2]]);
 });
 
-const claim = (person, orderIds, takeOver?) => person.call(api.picking.claim, { orderIds, takeOver });
+const claimOrders = (person, orderIds, takeOver?) => person.call(api.picking.claim, { orderIds, takeOver });
 const getWalk = (person) => person.call(api.picking.getWalk, {});
-const pack = (bagCount) => shop.staff.call(api.picking.pack, { orderId: order.id, bagCount });
+const packOrder = (bagCount) => shop.staff.call(api.picking.pack, { orderId: order.id, bagCount });
 
 describe('claims', () => {
   test('the first pick accepts and claims the order', async () => {
-    expect(await shop.pick(order, shop.product, 2)).toMatchObject({
+    expect(await shop.pickProduct(order, shop.product, 2)).toMatchObject({
       status: 'preparing',
       pickerId: shop.staff.id,
       crateNumber: 1,
@@ -40,49 +40,49 @@ describe('claims', () => {
   test("one picker's simultaneous claims get different crates", async () => {
     const orderIds = [order.id, await shop.placeOrder('cod'), await shop.placeOrder('cod')];
 
-    await Promise.all(orderIds.map((orderId) => claim(shop.staff, [orderId])));
+    await Promise.all(orderIds.map((orderId) => claimOrders(shop.staff, [orderId])));
 
     expect((await getWalk(shop.staff)).orders.map(({ crateNumber }) => crateNumber)).toEqual([1, 2, 3]);
   });
 
   test('no order is claimed if one of them is taken', async () => {
     const takenOrderId = await shop.placeOrder('cod');
-    await claim(shop.owner, [takenOrderId]);
+    await claimOrders(shop.owner, [takenOrderId]);
 
-    await expect(claim(shop.staff, [order.id, takenOrderId])).rejects.toThrow('is already picking');
+    await expect(claimOrders(shop.staff, [order.id, takenOrderId])).rejects.toThrow('is already picking');
 
     expect((await getWalk(shop.staff)).orders).toEqual([]);
   });
 
   test('a walk has a limited number of orders', async () => {
-    await claim(
+    await claimOrders(
       shop.staff,
       await Promise.all(Array.from({ length: MAX_WALK_ORDERS }, () => shop.placeOrder('cod'))),
     );
 
-    await expect(claim(shop.staff, [order.id])).rejects.toMatchObject({ code: 'limit_reached' });
+    await expect(claimOrders(shop.staff, [order.id])).rejects.toMatchObject({ code: 'limit_reached' });
   });
 
   test('a released order keeps its picks for the next picker', async () => {
-    await shop.pick(order, shop.product, 1);
+    await shop.pickProduct(order, shop.product, 1);
 
     await shop.staff.call(api.picking.release, { orderId: order.id });
 
-    expect((await claim(shop.owner, [order.id])).items).toMatchObject([
+    expect((await claimOrders(shop.owner, [order.id])).items).toMatchObject([
       { pickerId: shop.owner.id, items: [{ pickedQty: 1 }] },
     ]);
   });
 
   test('taking over an order locks out its previous picker', async () => {
-    await claim(shop.staff, [order.id]);
+    await claimOrders(shop.staff, [order.id]);
 
-    await claim(shop.owner, [order.id], true);
+    await claimOrders(shop.owner, [order.id], true);
 
-    await expect(shop.pick(order, shop.product, 2)).rejects.toMatchObject({ code: 'in_use' });
+    await expect(shop.pickProduct(order, shop.product, 2)).rejects.toMatchObject({ code: 'in_use' });
   });
 
   test('the customer is not told who the picker is', async () => {
-    await claim(shop.staff, [order.id]);
+    await claimOrders(shop.staff, [order.id]);
 
     expect(await shop.customer.call(api.orders.get, { orderId: order.id })).toMatchObject({
       pickerId: null,
@@ -112,7 +112,7 @@ describe('the queue and the walk', () => {
       [a2, 1],
     ]);
 
-    await claim(shop.staff, [order.id, secondId, thirdId]);
+    await claimOrders(shop.staff, [order.id, secondId, thirdId]);
 
     const lines = listWalkLines(await getWalk(shop.staff));
     expect(lines.map((line) => `${line.product.shelf}/${line.order.crateNumber}`)).toEqual([
@@ -125,7 +125,7 @@ describe('the queue and the walk', () => {
   });
 
   test('a deleted product stays in the walk', async () => {
-    await claim(shop.staff, [order.id]);
+    await claimOrders(shop.staff, [order.id]);
 
     await shop.owner.call(api.catalog.deleteProduct, { productId: shop.product.id });
 
@@ -143,43 +143,43 @@ describe('the queue and the walk', () => {
 
 describe('packing', () => {
   test('packing records the bags and makes the order ready', async () => {
-    await shop.pick(order, shop.product, 2);
+    await shop.pickProduct(order, shop.product, 2);
 
-    expect(await pack(3)).toMatchObject({ status: 'ready', bagCount: 3 });
+    expect(await packOrder(3)).toMatchObject({ status: 'ready', bagCount: 3 });
   });
 
   test('an order with items to pick cannot be packed', async () => {
-    await claim(shop.staff, [order.id]);
+    await claimOrders(shop.staff, [order.id]);
 
-    await expect(pack(1)).rejects.toThrow('This order still has 1 item to pick.');
+    await expect(packOrder(1)).rejects.toThrow('This order still has 1 item to pick.');
   });
 
   test('bags can be counted after a one-tap advance', async () => {
     await shop.advanceTo(order.id, 'ready');
 
-    expect(await pack(2)).toMatchObject({ status: 'ready', bagCount: 2 });
+    expect(await packOrder(2)).toMatchObject({ status: 'ready', bagCount: 2 });
   });
 
   test('where Ready is skipped, a packed order leaves the walk without being sent out', async () => {
     await shop.owner.call(api.stores.update, { workflowSkipReady: true });
-    await shop.pick(order, shop.product, 2);
+    await shop.pickProduct(order, shop.product, 2);
 
-    expect(await pack(1)).toMatchObject({ status: 'preparing' });
+    expect(await packOrder(1)).toMatchObject({ status: 'preparing' });
 
     expect((await getWalk(shop.staff)).orders).toEqual([]);
   });
 
   test('packing an order with a shortage mails the customer', async () => {
-    await shop.pick(order, shop.product, 1);
+    await shop.pickProduct(order, shop.product, 1);
 
-    await pack(1);
+    await packOrder(1);
 
     const mail = (await listMailTo(shop.customer.email)).find(({ subject }) => subject.startsWith('Changes'));
     expect(mail.text).toContain('Ordered 2, only 1 available');
   });
 
   test('advancing an order with a shortage in one tap mails the customer', async () => {
-    await shop.pick(order, shop.product, 1);
+    await shop.pickProduct(order, shop.product, 1);
 
     await shop.advanceTo(order.id, 'ready');
 
@@ -188,7 +188,7 @@ describe('packing', () => {
   });
 
   test('the packing slip lists shortages and substitutes, with names escaped', async () => {
-    await shop.substitute(order, shop.product, await shop.addProduct({ name: '<b>Tea</b>' }));
+    await shop.substituteProduct(order, shop.product, await shop.addProduct({ name: '<b>Tea</b>' }));
 
     const response = await shop.staff.send(api.picking.printPackingSlip, { orderId: order.id });
 

@@ -191,3 +191,11 @@ describe('an assignment', () => {
     });
   });
 });
+
+test("a rider's search does not reveal the name on a closed order", async () => {
+  const shop = await openShop(site);
+  const { id: orderId } = await createReadyOrder(shop, { contactName: 'Ada Lovelace' });
+  await shop.staff.call(api.orders.cancel, { orderId, reason: 'Changed plans' });
+
+  expect((await shop.rider.call(api.orders.list, { q: 'Ada' })).items).toEqual([]);
+});

@@ -9,15 +9,15 @@ import { site } from '../support/site';
 async function inviteRider() {
   const [{ owner, store }, invitee] = await Promise.all([openShop(site), signIn(site)]);
   const { id: invitationId } = await owner.call(api.team.invite, { email: invitee.email, role: 'rider' });
-  const accept = (person = invitee) => person.call(api.team.acceptInvitation, { invitationId });
-  return { owner, store, invitee, invitationId, accept };
+  const acceptInvitation = (person = invitee) => person.call(api.team.acceptInvitation, { invitationId });
+  return { owner, store, invitee, invitationId, acceptInvitation };
 }
 
 test('accepting moves a person from the invitations to the team', async () => {
-  const { owner, invitee, accept } = await inviteRider();
+  const { owner, invitee, acceptInvitation } = await inviteRider();
   expect((await owner.call(api.team.listInvitations, {})).items).toMatchObject([{ email: invitee.email }]);
 
-  await accept();
+  await acceptInvitation();
 
   expect((await owner.call(api.team.listInvitations, {})).items).toEqual([]);
   expect((await owner.call(api.team.list, {})).items).toContainEqual(
@@ -26,34 +26,34 @@ test('accepting moves a person from the invitations to the team', async () => {
 });
 
 test('only the invited address can accept', async () => {
-  const { accept } = await inviteRider();
+  const { acceptInvitation } = await inviteRider();
 
-  await expect(accept(await signIn(site))).rejects.toMatchObject({ code: 'not_found' });
+  await expect(acceptInvitation(await signIn(site))).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a revoked invitation cannot be accepted', async () => {
-  const { owner, invitationId, accept } = await inviteRider();
+  const { owner, invitationId, acceptInvitation } = await inviteRider();
 
   await owner.call(api.team.revokeInvitation, { invitationId });
 
-  await expect(accept()).rejects.toMatchObject({ code: 'not_found' });
+  await expect(acceptInvitation()).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('an invitation expires after 14 days', async () => {
-  const { accept } = await inviteRider();
+  const { acceptInvitation } = await inviteRider();
 
   site.clock.advance(14 * DAY);
 
-  await expect(accept()).rejects.toMatchObject({ code: 'not_found' });
+  await expect(acceptInvitation()).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('resending renews an expired invitation', async () => {
-  const { owner, store, invitationId, accept } = await inviteRider();
+  const { owner, store, invitationId, acceptInvitation } = await inviteRider();
   site.clock.advance(15 * DAY);
 
   await owner.call(api.team.resendInvitation, { invitationId });
 
-  expect(await accept()).toMatchObject({ id: store.id });
+  expect(await acceptInvitation()).toMatchObject({ id: store.id });
 });
 
 test('resending mails the invitation again', async () => {

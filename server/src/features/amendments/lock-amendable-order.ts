@@ -1,12 +1,12 @@
 import { isAmendable } from '@grocer/core/amendments/amendment-rules';
 import { isOpen } from '@grocer/core/orders/status';
 import { Refusal } from '@grocer/core/refusal';
-import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
+import { listOrderItems } from '../../db/order-items';
 import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
 import { lockOrder } from '../orders/find-order';
+import { isStaffOrCustomer } from '../orders/visibility';
 
 export interface AmendableOrder {
   order: OrderRow;
@@ -19,8 +19,7 @@ export async function lockAmendableOrder(
   orderId: string,
 ): Promise<AmendableOrder> {
   const order = await lockOrder(tx, ctx, orderId);
-  if (!isStaff(ctx.role) && order.customerId !== ctx.userId)
-    throw new Refusal('forbidden', 'Ask the shop to change this order.');
+  if (!isStaffOrCustomer(ctx, order)) throw new Refusal('forbidden', 'Ask the shop to change this order.');
   if (!isOpen(order.status))
     throw new Refusal('wrong_state', "This order is finished, so it can't be changed.");
 

@@ -1,4 +1,4 @@
-import { isOpen, ORDER_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
+import { OPEN_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
 import { inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { placementRollups, rollupQueue } from '../../db/tables/analytics';
@@ -17,7 +17,7 @@ export async function countAllOrders(db: Db, storeId: string, branchId?: string)
       select branch_id, status, order_count from ${placementRollups} where store_id = ${storeId}
       union all
       select branch_id, status, 1 from ${orders}
-      where store_id = ${storeId} and ${inArray(orders.status, ORDER_STATUSES.filter(isOpen))}
+      where store_id = ${storeId} and ${inArray(orders.status, OPEN_STATUSES)}
       union all
       select branch_id, status, 1 from ${orders}
       where store_id = ${storeId}

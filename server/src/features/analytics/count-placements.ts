@@ -1,5 +1,5 @@
 import type { BusyHour, Report } from '@grocer/core/analytics/api';
-import { isOpen, ORDER_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
+import { OPEN_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
 import { and, between, count, inArray, sql, sum } from 'drizzle-orm';
 import { groupBy, mapValues, sumBy } from 'es-toolkit';
 import { getLocalTime, isWithinDates } from '../../calendar';
@@ -55,7 +55,7 @@ async function countOpenOrders(db: Db, scope: ReportScope): Promise<PlacementCou
     .where(
       and(
         isInBranches(orders, scope),
-        inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
+        inArray(orders.status, OPEN_STATUSES),
         isWithinDates(orders.createdAt, scope, scope.timeZone),
       ),
     )

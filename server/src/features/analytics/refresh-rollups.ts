@@ -1,4 +1,4 @@
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { and, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Database } from '../../db/connect';
@@ -74,7 +74,7 @@ async function resetRollups(tx: Tx, storeId: string): Promise<void> {
     insert into ${rollupQueue} (store_id, order_id, is_closing, revenue_delta, refunded_delta)
     select store_id, id, true, total - refunded, refunded
     from ${orders}
-    where store_id = ${storeId} and ${notInArray(orders.status, ORDER_STATUSES.filter(isOpen))}
+    where store_id = ${storeId} and ${notInArray(orders.status, OPEN_STATUSES)}
     order by number`);
 }
 

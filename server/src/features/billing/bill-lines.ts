@@ -3,18 +3,11 @@ import { getRefundableLines } from '@grocer/core/billing/credit-lines';
 import { sum } from '@grocer/core/decimal';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
+import { listOrderItems } from '../../db/order-items';
+import { type OrderRow } from '../../db/tables/orders';
 import { type ReceiptRow, receipts } from '../../db/tables/receipts';
 
 const FEE_LINE_FIELDS = { isFee: true, qty: 1, unit: 'each', sellByWeight: false };
-
-export function listOrderItems(db: Db, order: OrderRow): Promise<OrderItemRow[]> {
-  return db
-    .select()
-    .from(orderItems)
-    .where(and(eq(orderItems.storeId, order.storeId), eq(orderItems.orderId, order.id)))
-    .orderBy(orderItems.id);
-}
 
 /** Returns the order's receipt, if it has one, followed by its credit notes. */
 export function listOrderReceipts(db: Db, order: OrderRow): Promise<ReceiptRow[]> {

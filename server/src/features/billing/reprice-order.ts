@@ -1,7 +1,7 @@
 import { type PricedOrder, priceOrder } from '@grocer/core/checkout/price-order';
 import { getDeliveryFee } from '@grocer/core/checkout/surcharge';
 import { Refusal } from '@grocer/core/refusal';
-import { and, eq } from 'drizzle-orm';
+import { matchOrderItem } from '../../db/order-items';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { updatePaymentSummary } from './ledger';
@@ -31,12 +31,12 @@ export async function repriceOrder(tx: Tx, order: OrderRow, items: OrderItemRow[
     );
   }
 
-  for (const { storeId, orderId, id, qty, amount, savings, tax, total, saved } of priced.lines) {
+  for (const { qty, amount, savings, tax, total, saved } of priced.lines) {
     if (qty === saved.billedQty && amount === saved.amount && total === saved.total) continue;
     await tx
       .update(orderItems)
       .set({ billedQty: qty, amount, savings, tax, total })
-      .where(and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, orderId), eq(orderItems.id, id)));
+      .where(matchOrderItem(saved));
   }
   return updatePaymentSummary({
     ...order,

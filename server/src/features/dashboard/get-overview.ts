@@ -1,7 +1,7 @@
 import type { dashboardApi, Overview } from '@grocer/core/dashboard/api';
 import type { Input } from '@grocer/core/endpoint';
 import type { Money } from '@grocer/core/money';
-import { isOpen, ORDER_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
+import { isOpen, OPEN_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
 import { and, between, count, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
@@ -58,7 +58,7 @@ function isLateAt(now: DateTime): SQL | undefined {
   const isAwaitingCollection = and(eq(orders.fulfilment, 'collection'), eq(orders.status, 'ready'));
   const deadline = sql`case when ${orders.status} = 'out' or ${isAwaitingCollection}
     then ${orders.slotEndsAt} else ${orders.slotStartsAt} end`;
-  return and(inArray(orders.status, ORDER_STATUSES.filter(isOpen)), lt(deadline, now.toJSDate()));
+  return and(inArray(orders.status, OPEN_STATUSES), lt(deadline, now.toJSDate()));
 }
 
 function isDeliveredSinceMidnight(end: DateTime): SQL {

@@ -1,5 +1,5 @@
 import { type Closure, overlapsClosure } from '@grocer/core/delivery/closure';
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { type Page, PAGE_SIZE, wholeList } from '@grocer/core/page';
 import { and, between, eq, gte, inArray, or } from 'drizzle-orm';
 import { getLocalTime } from '../../calendar';
@@ -32,7 +32,7 @@ export async function attachBookedOrders(db: Db, storeId: string, rows: ClosureR
     .where(
       and(
         eq(orders.storeId, storeId),
-        inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
+        inArray(orders.status, OPEN_STATUSES),
         or(...rows.map(({ startDate, endDate }) => between(slotDate, startDate, endDate))),
       ),
     )

@@ -1,14 +1,11 @@
 import type { DispatchSlot } from '@grocer/core/dispatch/api';
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { type Page, PAGE_SIZE, wholeList } from '@grocer/core/page';
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { orders } from '../../db/tables/orders';
 
-export const isOpenDelivery = and(
-  eq(orders.fulfilment, 'delivery'),
-  inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
-);
+export const isOpenDelivery = and(eq(orders.fulfilment, 'delivery'), inArray(orders.status, OPEN_STATUSES));
 
 export async function listSlots({ db, store }: MemberContext): Promise<Page<DispatchSlot>> {
   const { branchId, slotId, slotDate, slotStart, slotStartsAt } = orders;

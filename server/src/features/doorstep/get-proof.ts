@@ -3,14 +3,13 @@ import type { Download, Input } from '@grocer/core/endpoint';
 import { getRequiredProof } from '@grocer/core/orders/handover';
 import { isOpen } from '@grocer/core/orders/status';
 import { notFound } from '@grocer/core/refusal';
-import { isStaff } from '@grocer/core/team/roles';
-import type { Member, MemberContext } from '../../context';
+import type { MemberContext } from '../../context';
 import { found } from '../../db/rows';
 import { proofPhotos } from '../../db/tables/doorstep';
-import type { OrderRow } from '../../db/tables/orders';
 import { getDeliveryPin } from '../handover/delivery-pin';
 import { findPhotoTime, matchProofPhoto } from '../handover/proof-photos';
 import { findOrder } from '../orders/find-order';
+import { isStaffOrCustomer } from '../orders/visibility';
 
 export async function getProof(
   ctx: MemberContext,
@@ -20,7 +19,7 @@ export async function getProof(
   const isDeliveryDue = isOpen(order.status) && order.failedAttemptReason === null;
   const isPinVisible =
     order.customerId === ctx.userId && isDeliveryDue && getRequiredProof(order, ctx.store) === 'pin';
-  const photoTime = isPhotoVisible(ctx, order) ? await findPhotoTime(ctx.db, order) : undefined;
+  const photoTime = isStaffOrCustomer(ctx, order) ? await findPhotoTime(ctx.db, order) : undefined;
   return {
     pin: isPinVisible ? getDeliveryPin(ctx.settings.secret, order.id) : null,
     photoTakenAt: photoTime?.toISOString() ?? null,
@@ -32,11 +31,7 @@ export async function getProofPhoto(
   { orderId }: Input<typeof doorstepApi.getPhoto>,
 ): Promise<Download> {
   const order = await findOrder(ctx, orderId);
-  if (!isPhotoVisible(ctx, order)) throw notFound('photo');
+  if (!isStaffOrCustomer(ctx, order)) throw notFound('photo');
   const photo = found(await ctx.db.select().from(proofPhotos).where(matchProofPhoto(order)), 'photo');
   return { contentType: photo.contentType, body: new Uint8Array(photo.bytes) };
-}
-
-function isPhotoVisible({ role, userId }: Member, order: OrderRow): boolean {
-  return isStaff(role) || order.customerId === userId;
 }

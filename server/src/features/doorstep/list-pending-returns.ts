@@ -8,7 +8,7 @@ import type { Db } from '../../db/connect';
 import { refusedItems } from '../../db/tables/doorstep';
 import { orderItems, orders } from '../../db/tables/orders';
 import { type BranchScope, getBranchScope, isInBranches } from '../analytics/report-scope';
-import { listItems, orderAsSeenBy } from '../orders/present-order';
+import { presentOrders } from '../orders/present-order';
 
 /** The condition on `status` is implied by the other, and lets a query use `orders_by_status`. */
 export const hasFailedAttempt = and(eq(orders.status, 'out'), isNotNull(orders.failedAttemptReason));
@@ -35,12 +35,7 @@ async function listFailedOrders(ctx: MemberContext, scope: BranchScope): Promise
     .where(and(isInBranches(orders, scope), hasFailedAttempt))
     .orderBy(orders.slotStartsAt, orders.number)
     .limit(PAGE_SIZE);
-  const orderIds = rows.map(({ id }) => id);
-  const items = await listItems(ctx.db, scope.storeId, orderIds);
-  return rows.map((row) => {
-    const rowItems = items.filter(({ orderId }) => orderId === row.id);
-    return orderAsSeenBy(ctx, row, rowItems);
-  });
+  return presentOrders(ctx, rows);
 }
 
 async function listRefusedItems(db: Db, scope: BranchScope): Promise<RefusedItem[]> {

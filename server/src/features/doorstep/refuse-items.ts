@@ -2,18 +2,18 @@ import { toProportionalDiscounts } from '@grocer/core/checkout/discounts';
 import type { doorstepApi } from '@grocer/core/doorstep/api';
 import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
+import { formatItem } from '@grocer/core/picking/item-changes';
 import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
+import { getItemById, listOrderItems, matchOrderItem } from '../../db/order-items';
 import { refusedItems } from '../../db/tables/doorstep';
 import { orderItems, type OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
-import { getItemById, isItemRow, reduceItems } from '../orders/change-items';
+import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
-import { lockOrderForPayment } from '../payments/lock-order-for-payment';
+import { reduceItems } from '../orders/reduce-items';
 import { checkAtHandover } from './check-state';
-import { formatGoods } from './return-goods';
 
 /** Moves no stock, because the goods are still with the rider. `resolveRefusedItem` does that. */
 export function refuseItems(
@@ -38,7 +38,7 @@ export function refuseItems(
     await tx
       .insert(refusedItems)
       .values(lines.map((line) => ({ ...line, storeId, branchId, orderId, reason, refusedAt })));
-    const goods = lines.map(({ itemId, qty }) => formatGoods(getItemById(items, itemId), qty)).join(', ');
+    const goods = lines.map(({ itemId, qty }) => formatItem(qty, getItemById(items, itemId))).join(', ');
     const note = `Refused ${goods}: ${reason}`;
     return presentOrder(tx, ctx, await changeOrder(tx, ctx, order, { kind: 'doorstep', note, set }));
   });
@@ -52,6 +52,6 @@ async function spreadFixedDiscount(tx: Tx, order: OrderRow): Promise<void> {
     await tx
       .update(orderItems)
       .set({ discounts: toProportionalDiscounts(item) })
-      .where(isItemRow(item));
+      .where(matchOrderItem(item));
   }
 }

@@ -1,16 +1,16 @@
 import type { doorstepApi } from '@grocer/core/doorstep/api';
 import type { Input } from '@grocer/core/endpoint';
+import { formatItem } from '@grocer/core/picking/item-changes';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
+import { getItemById, listOrderItems } from '../../db/order-items';
 import { found } from '../../db/rows';
 import { refusedItems } from '../../db/tables/doorstep';
 import { transact } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
-import { getItemById } from '../orders/change-items';
 import { lockOrder } from '../orders/find-order';
 import { changeOrder } from '../orders/record-change';
-import { formatGoods, returnGoods } from './return-goods';
+import { returnGoods } from './return-goods';
 
 export function resolveRefusedItem(
   ctx: MemberContext,
@@ -33,7 +33,7 @@ export function resolveRefusedItem(
     await returnGoods(tx, ctx, order, { lines: [{ ...item, qty, outcome }], note: `Refused: ${reason}` });
     await changeOrder(tx, ctx, order, {
       kind: 'doorstep',
-      note: `${formatGoods(item, qty)} ${outcome}`,
+      note: `${formatItem(qty, item)} ${outcome}`,
       set: {},
     });
     return {};

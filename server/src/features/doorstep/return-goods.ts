@@ -1,10 +1,9 @@
 import type { GoodsOutcome } from '@grocer/core/doorstep/api';
-import { formatQuantity, type Quantity } from '@grocer/core/quantity';
 import { type DemandLine, negateQuantities, stockDemand } from '@grocer/core/stock/demand';
 import type { Actor } from '../../context';
-import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
+import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
-import { moveOrderStock } from '../orders/change-items';
+import { moveOrderStock } from '../orders/move-order-stock';
 
 export interface ReturnedLine extends DemandLine {
   outcome: GoodsOutcome;
@@ -20,8 +19,4 @@ export async function returnGoods(
   const wastedStock = stockDemand(lines.filter(({ outcome }) => outcome === 'wasted'));
   await moveOrderStock(tx, actor, order, { deltas: stockDemand(lines), reason: 'cancel', note });
   await moveOrderStock(tx, actor, order, { deltas: negateQuantities(wastedStock), reason: 'waste', note });
-}
-
-export function formatGoods(item: OrderItemRow, qty: Quantity): string {
-  return `${formatQuantity(qty, item)} × ${item.name}`;
 }

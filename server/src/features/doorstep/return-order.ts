@@ -3,14 +3,13 @@ import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
+import { getItemById, listOrderItems } from '../../db/order-items';
 import type { OrderItemRow } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
 import { returnPayment } from '../billing/refund-lines';
-import { getItemById } from '../orders/change-items';
+import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
-import { lockOrderForPayment } from '../payments/lock-order-for-payment';
 import { checkAttemptFailed } from './check-state';
 import { type ReturnedLine, returnGoods } from './return-goods';
 

@@ -2,6 +2,7 @@ import { getOrderLinkPath } from '@grocer/core/notices/notice';
 import { getRequiredProof } from '@grocer/core/orders/handover';
 import { isAwaitingCollection, isOpen } from '@grocer/core/orders/status';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { listOrderItems } from '../../db/order-items';
 import { prepared } from '../../db/prepared';
 import { users } from '../../db/tables/auth';
 import { type OrderRow, orders } from '../../db/tables/orders';
@@ -10,7 +11,6 @@ import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { getDeliveryPin } from '../handover/delivery-pin';
-import { listItems } from '../orders/present-order';
 import { branchToShow } from '../stores/branches';
 import { type MailTopic, ORDER_MAILS } from './order-mails';
 
@@ -49,7 +49,7 @@ export const mailOrderUpdate: Job<{ storeId: string; orderId: string; topic: Mai
     const content = getContent({
       ...row,
       branch: await branchToShow(db, storeId, row.order.branchId),
-      items: await listItems(db, storeId, [orderId]),
+      items: await listOrderItems(db, row.order),
       pin: getRequiredProof(row.order, row.store) === 'pin' ? getDeliveryPin(settings.secret, orderId) : null,
       url: new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href,
     });

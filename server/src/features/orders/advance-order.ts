@@ -2,7 +2,6 @@ import type { Input } from '@grocer/core/endpoint';
 import type { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
 import { getNextStatus, getStatusLabel, type OrderStatus } from '@grocer/core/orders/status';
-import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import { isClaimed } from '@grocer/core/picking/walk';
 import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
@@ -14,6 +13,7 @@ import { checkHandover } from '../handover/check-handover';
 import { countPinAttempt } from '../handover/delivery-pin';
 import { enqueueShortageMail } from './enqueue-shortage-mail';
 import { lockOrder } from './find-order';
+import { isOwnOrderRestricted } from './lock-order-for-payment';
 import { presentOrder } from './present-order';
 import { changeOrder } from './record-change';
 
@@ -37,7 +37,7 @@ export async function advanceLockedOrder(
   { status, cashCollected, ...checks }: Step,
 ): Promise<OrderRow> {
   checkStep(ctx, order, status);
-  if (isAwaitingCardPayment(order)) {
+  if (order.status === 'new' && order.paymentKind === 'card' && order.due > 0) {
     throw new Refusal('wrong_state', "This card order hasn't been paid yet, so it can't be accepted.");
   }
   if (cashCollected) refuseOwnUncountedCash(ctx, order);
@@ -68,9 +68,9 @@ function checkStep({ role, userId, store }: MemberContext, order: OrderRow, stat
   }
 }
 
-/** Only an owner may mark their own order paid, unless the cash goes into the caller's own cash-up. */
-function refuseOwnUncountedCash({ role, userId }: MemberContext, order: OrderRow): void {
-  if (order.customerId === userId && order.riderId !== userId && role !== 'owner') {
+/** The order's rider is exempt, because the cash goes into their own cash-up. */
+function refuseOwnUncountedCash(ctx: MemberContext, order: OrderRow): void {
+  if (isOwnOrderRestricted(ctx, order) && order.riderId !== ctx.userId) {
     throw new Refusal('forbidden', 'This is your own order. Ask a colleague to take the cash.');
   }
 }

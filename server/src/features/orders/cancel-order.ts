@@ -6,15 +6,17 @@ import { getSuppliedDemand } from '@grocer/core/orders/supply';
 import { Refusal } from '@grocer/core/refusal';
 import { isStaff } from '@grocer/core/team/roles';
 import type { Actor, Member, MemberContext } from '../../context';
+import { listOrderItems } from '../../db/order-items';
 import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { returnPayment } from '../billing/refund-lines';
 import { releaseSlot } from '../delivery/book-slot';
 import { releaseCode } from '../offers/code-uses';
-import { moveOrderStock } from './change-items';
 import { lockOrder } from './find-order';
-import { listItems, presentOrder } from './present-order';
+import { moveOrderStock } from './move-order-stock';
+import { presentOrder } from './present-order';
 import { changeOrder } from './record-change';
+import { isStaffOrCustomer } from './visibility';
 
 export function cancelOrder(
   ctx: MemberContext,
@@ -34,7 +36,7 @@ export async function cancelLockedOrder(
   reason: string,
 ): Promise<OrderRow> {
   const cancelled = await returnPayment(tx, actor, { ...order, status: 'cancelled' }, reason);
-  const deltas = getSuppliedDemand(await listItems(tx, order.storeId, [order.id]));
+  const deltas = getSuppliedDemand(await listOrderItems(tx, order));
   await moveOrderStock(tx, actor, order, { deltas, reason: 'cancel' });
   await releaseSlot(tx, order);
   await releaseCode(tx, order);
@@ -45,14 +47,14 @@ export async function cancelLockedOrder(
   });
 }
 
-function checkMayCancel({ role, userId }: Member, order: OrderRow): void {
-  if (!isStaff(role) && order.customerId !== userId) {
+function checkMayCancel(member: Member, order: OrderRow): void {
+  if (!isStaffOrCustomer(member, order)) {
     throw new Refusal('forbidden', 'Ask the shop to cancel this order.');
   }
   if (!isCancellable(order.status)) {
     throw new Refusal('wrong_state', `This order is already ${getStatusLabel(order).toLowerCase()}.`);
   }
-  if (!isStaff(role) && order.status !== 'new') {
+  if (!isStaff(member.role) && order.status !== 'new') {
     throw new Refusal('wrong_state', 'The shop has started on this order. Ask them to cancel it.');
   }
 }

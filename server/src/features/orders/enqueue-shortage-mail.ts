@@ -1,8 +1,8 @@
 import type { Actor } from '../../context';
+import { listOrderItems } from '../../db/order-items';
 import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import type { Queue } from '../../jobs/job';
-import { listOrderItems } from '../billing/bill-lines';
 
 export type OrderKey = Record<'storeId' | 'orderId', string>;
 

@@ -1,4 +1,5 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
+import { isStaff } from '@grocer/core/team/roles';
 import { and, eq, ilike, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { isUnsettled, orders } from '../../db/tables/orders';
@@ -13,12 +14,17 @@ export function filterOrders(
     visibleOrders(ctx),
     branchId ? eq(orders.branchId, branchId) : undefined,
     date ? eq(orders.slotDate, date) : undefined,
-    q ? byNumberOrName(q) : undefined,
+    q ? matchNumberOrName(ctx, q) : undefined,
     payment && isUnsettled(orders),
   );
 }
 
-function byNumberOrName(q: string): SQL {
+function matchNumberOrName({ role, userId }: MemberContext, q: string): SQL | undefined {
   const digits = /^#?(\d{1,9})$/.exec(q)?.[1];
-  return digits ? eq(orders.number, Number(digits)) : ilike(orders.contactName, containing(q));
+  if (digits) return eq(orders.number, Number(digits));
+  // A match would tell a rider the name on a closed order, which they may no longer see.
+  return and(
+    ilike(orders.contactName, containing(q)),
+    isStaff(role) ? undefined : eq(orders.customerId, userId),
+  );
 }

@@ -1,10 +1,10 @@
 import { type ListedOrder, toListedOrder } from '@grocer/core/orders/listed-order';
-import { and, inArray, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { and, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
+import { attachItems } from '../../db/order-items';
 import { createRowCache, type RowVersion } from '../../db/row-cache';
 import { type OrderItemRow, type OrderRow, orders } from '../../db/tables/orders';
-import { listItems, orderAsSeenBy } from './present-order';
+import { orderAsSeenBy } from './present-order';
 import { visibleOrders } from './visibility';
 
 const orderCache = createRowCache<RowVersion & { order: ListedOrder }>({
@@ -21,14 +21,13 @@ export async function loadListedOrders(ctx: MemberContext, versions: RowVersion[
     keyPrefix: `${ctx.role}:${ctx.userId}:`,
     async loadRows(orderIds) {
       const rows = await ctx.db
-        .select({ row: orders, version: orderRowVersion })
+        .select({ ...getTableColumns(orders), rowVersion: orderRowVersion })
         .from(orders)
         .where(and(visibleOrders(ctx), inArray(orders.id, orderIds)));
-      const itemsByOrderId = groupBy(await listItems(ctx.db, ctx.store.id, orderIds), (item) => item.orderId);
-      return rows.map(({ row, version }) => ({
+      return (await attachItems(ctx.db, ctx.store.id, rows)).map((row) => ({
         id: row.id,
-        version,
-        order: presentListedOrder(ctx, row, itemsByOrderId[row.id] ?? []),
+        version: row.rowVersion,
+        order: presentListedOrder(ctx, row, row.items),
       }));
     },
   });

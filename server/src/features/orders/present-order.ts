@@ -1,10 +1,9 @@
 import { type Order, type OrderItem, type OrderSummary, orderSummary } from '@grocer/core/orders/order';
 import { isStaff } from '@grocer/core/team/roles';
-import { and, eq, sql } from 'drizzle-orm';
-import type { Member } from '../../context';
+import type { Member, MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
-import { prepared } from '../../db/prepared';
-import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
+import { attachItems, listOrderItems } from '../../db/order-items';
+import type { OrderRow } from '../../db/tables/orders';
 import { seesContactDetails } from './visibility';
 
 const NO_CONTACT_DETAILS = {
@@ -17,23 +16,6 @@ const NO_CONTACT_DETAILS = {
 };
 
 const NO_PICKER_DETAILS = { pickerId: null, pickerName: null };
-
-const selectItems = prepared((db) =>
-  db
-    .select()
-    .from(orderItems)
-    .where(
-      and(
-        eq(orderItems.storeId, sql.placeholder('storeId')),
-        sql`${orderItems.orderId} = any(${sql.placeholder('orderIds')})`,
-      ),
-    )
-    .orderBy(orderItems.orderId, orderItems.id),
-);
-
-export function listItems(db: Db, storeId: string, orderIds: string[]): Promise<OrderItemRow[]> {
-  return selectItems(db, { storeId, orderIds });
-}
 
 export function summarise(row: OrderRow): OrderSummary {
   return orderSummary.parse({ ...row, ...instantsOf(row) });
@@ -50,7 +32,12 @@ export function orderAsSeenBy(member: Member, row: OrderRow, items: OrderItem[])
 }
 
 export async function presentOrder(db: Db, member: Member, row: OrderRow): Promise<Order> {
-  return orderAsSeenBy(member, row, await listItems(db, row.storeId, [row.id]));
+  return orderAsSeenBy(member, row, await listOrderItems(db, row));
+}
+
+export async function presentOrders(ctx: MemberContext, rows: OrderRow[]): Promise<Order[]> {
+  const orders = await attachItems(ctx.db, ctx.store.id, rows);
+  return orders.map((order) => orderAsSeenBy(ctx, order, order.items));
 }
 
 function instantsOf(row: OrderRow): Pick<Order, 'slotStartsAt' | 'slotEndsAt' | 'createdAt'> {

@@ -16,6 +16,10 @@ export function visibleOrders({ store, role, userId }: MemberContext): SQL | und
   return and(eq(orders.storeId, store.id), isStaff(role) ? undefined : own);
 }
 
-export function seesContactDetails({ role, userId }: Member, order: OrderRow): boolean {
-  return isStaff(role) || order.customerId === userId || isOpen(order.status);
+export function isStaffOrCustomer({ role, userId }: Member, order: OrderRow): boolean {
+  return isStaff(role) || order.customerId === userId;
+}
+
+export function seesContactDetails(member: Member, order: OrderRow): boolean {
+  return isStaffOrCustomer(member, order) || isOpen(order.status);
 }

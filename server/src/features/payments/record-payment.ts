@@ -7,9 +7,9 @@ import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
 import { transact } from '../../db/transact';
 import { type EntryMethod, recordEntry } from '../billing/ledger';
+import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
-import { lockOrderForPayment } from './lock-order-for-payment';
 
 type ManualEntry = Input<typeof paymentsApi.recordPayment>;
 

@@ -13,9 +13,9 @@ import { transact } from '../../db/transact';
 import { listUncreditedLines } from '../billing/bill-lines';
 import { refundLines } from '../billing/refund-lines';
 import { findOrder } from '../orders/find-order';
+import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
-import { lockOrderForPayment } from './lock-order-for-payment';
 import { checkRefundLimit } from './refund-limit';
 
 export function refundOrder(ctx: MemberContext, input: Input<typeof paymentsApi.refund>): Promise<Order> {

@@ -8,19 +8,19 @@ import { describeNewAllergens, getNewAllergens, isDeclined } from '@grocer/core/
 import { notFound, Refusal } from '@grocer/core/refusal';
 import { negateQuantities } from '@grocer/core/stock/demand';
 import type { MemberContext } from '../../context';
+import { getItemById, listOrderItems } from '../../db/order-items';
 import { one } from '../../db/rows';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
 import { settleBill } from '../billing/settle-bill';
 import { filterProducts } from '../catalog/filter-products';
 import { freezeLines } from '../checkout/freeze-lines';
-import { getItemById, moveOrderStock } from '../orders/change-items';
+import { moveOrderStock } from '../orders/move-order-stock';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
-import { evaluateOrderRules } from '../rules/evaluate-order-rules';
 import { lockStockLevels } from '../stock/lock-stock-levels';
 import { lockOrderForPicking } from './claim-orders';
+import { getMinimumAge } from './get-minimum-age';
 import { priceSubstitute } from './price-substitute';
 import { describeShortage, findShortages } from '@grocer/core/stock/shortages';
 
@@ -40,7 +40,7 @@ export function addSubstitute(ctx: MemberContext, input: SubstituteInput): Promi
     checkSubstitutable(order, item, findSubstitute(items, item.id));
 
     const substitute = await insertSubstitute(tx, ctx, { ...input, order, item });
-    const { minimumAge } = await evaluateOrderRules(tx, ctx.store, order, [...items, substitute]);
+    const minimumAge = await getMinimumAge(tx, ctx, order, items);
     const set = await settleBill(tx, ctx, { ...order, minimumAge }, 'Not supplied');
     await takeSubstituteStock(tx, ctx, order, substitute);
     const note = `${substitute.name} instead of ${item.name}`;

@@ -7,16 +7,13 @@ import { isClaimed, MAX_WALK_ORDERS } from '@grocer/core/picking/walk';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { isOwnedBy } from '../../db/ownership';
-import { one } from '../../db/rows';
-import { users } from '../../db/tables/auth';
 import { type OrderRow, orders } from '../../db/tables/orders';
-import { memberships } from '../../db/tables/team';
 import { transact, type Tx } from '../../db/transact';
 import { advanceLockedOrder } from '../orders/advance-order';
 import { lockOrder } from '../orders/find-order';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
+import { lockMembership } from '../stores/lock-membership';
 
 interface Claim {
   pickerName: string;
@@ -66,13 +63,7 @@ export function isInWalk({ store, userId }: MemberContext): SQL | undefined {
 
 /** Serializes one picker's claims, so that no two get the same crate number. Returns the picker's name. */
 async function lockPicker(tx: Tx, ctx: MemberContext): Promise<string> {
-  const rows = await tx
-    .select({ name: users.name })
-    .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .where(isOwnedBy(memberships, ctx))
-    .for('no key update', { of: memberships });
-  return one(rows).name;
+  return (await lockMembership(tx, ctx.store.id, ctx.userId)).name;
 }
 
 async function claimLockedOrder(

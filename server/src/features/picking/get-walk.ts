@@ -1,11 +1,10 @@
 import { MAX_WALK_ORDERS, type Walk, type WalkProduct } from '@grocer/core/picking/walk';
 import { and, eq, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
 import type { MemberContext } from '../../context';
 import { categories, products, productTypes } from '../../db/tables/catalog';
 import { orders } from '../../db/tables/orders';
 import { containedAllergens } from '../catalog/select-products';
-import { listItems, orderAsSeenBy } from '../orders/present-order';
+import { presentOrders } from '../orders/present-order';
 import { isInWalk } from './claim-orders';
 import { getScaleLabelLayout } from './scale-label-layout';
 
@@ -19,15 +18,11 @@ export async function getWalk(ctx: MemberContext): Promise<Walk> {
     .where(isInWalk(ctx))
     .orderBy(orders.crateNumber)
     .limit(MAX_WALK_ORDERS);
-  const items = await listItems(
-    ctx.db,
-    ctx.store.id,
-    rows.map((row) => row.id),
-  );
-  const itemsByOrder = groupBy(items, (item) => item.orderId);
+  const walkOrders = await presentOrders(ctx, rows);
+  const items = walkOrders.flatMap((order) => order.items);
   const productIds = items.flatMap((item) => [item, ...item.components]).map(({ productId }) => productId);
   return {
-    orders: rows.map((row) => orderAsSeenBy(ctx, row, itemsByOrder[row.id] ?? [])),
+    orders: walkOrders,
     products: await listInShelfOrder(ctx, productIds),
     scaleLabelLayout: await getScaleLabelLayout(ctx),
   };

@@ -3,12 +3,11 @@ import { type Page, wholeList } from '@grocer/core/page';
 import { MAX_QUEUE_ORDERS, type pickingApi, type QueuedOrder } from '@grocer/core/picking/api';
 import { countPickedItems } from '@grocer/core/picking/walk';
 import { and, inArray, isNull, not } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
 import type { MemberContext } from '../../context';
+import { attachItems } from '../../db/order-items';
 import { orders } from '../../db/tables/orders';
 import { isAwaitingCard } from '../notices/awaiting-card';
 import { filterOrders } from '../orders/filter-orders';
-import { listItems } from '../orders/present-order';
 
 export async function listQueue(
   ctx: MemberContext,
@@ -27,12 +26,6 @@ export async function listQueue(
     )
     .orderBy(orders.slotStartsAt, orders.slotId, orders.number)
     .limit(MAX_QUEUE_ORDERS);
-  const items = await listItems(
-    ctx.db,
-    ctx.store.id,
-    rows.map((row) => row.id),
-  );
-  const itemsByOrder = groupBy(items, (item) => item.orderId);
-
-  return wholeList(rows.map((row) => ({ ...row, ...countPickedItems(itemsByOrder[row.id] ?? []) })));
+  const queuedOrders = await attachItems(ctx.db, ctx.store.id, rows);
+  return wholeList(queuedOrders.map((order) => ({ ...order, ...countPickedItems(order.items) })));
 }

@@ -3,6 +3,7 @@ import { isOpen } from '@grocer/core/orders/status';
 import { getShortageRows } from '@grocer/core/picking/item-changes';
 import { isDeclinable } from '@grocer/core/picking/substitutes';
 import type { Services } from '../../context';
+import { listOrderItems } from '../../db/order-items';
 import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import type { Job } from '../../jobs/job';
 import { composeMail, getMailBrand } from '../../mail/compose-mail';
@@ -10,7 +11,6 @@ import type { MailContent } from '../../mail/mail-content';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { selectOrderRecipient } from '../notices/mail-order-update';
 import { type OrderKey, shortageMailQueue } from '../orders/enqueue-shortage-mail';
-import { listItems } from '../orders/present-order';
 
 export const mailShortages: Job<OrderKey> = {
   ...shortageMailQueue,
@@ -24,7 +24,7 @@ async function sendShortageMail(services: Services, { storeId, orderId }: OrderK
   if (!row || !isOpen(row.order.status)) return;
 
   const url = new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href;
-  const content = getMailContent(row.order, await listItems(db, storeId, [orderId]), url);
+  const content = getMailContent(row.order, await listOrderItems(db, row.order), url);
   await sendMail.run(services, composeMail(row.email, content, getMailBrand(row.store, settings)));
 }
 

@@ -7,15 +7,16 @@ import { formatQuantity, refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import { partsOf } from '@grocer/core/stock/demand';
 import type { MemberContext } from '../../context';
+import { getItemById, listOrderItems, matchOrderItem } from '../../db/order-items';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
 import { settleBill } from '../billing/settle-bill';
-import { getItemById, isItemRow, moveOrderStock } from '../orders/change-items';
+import { moveOrderStock } from '../orders/move-order-stock';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
 import { lockStockLevels } from '../stock/lock-stock-levels';
 import { lockOrderForPicking } from './claim-orders';
+import { getMinimumAge } from './get-minimum-age';
 
 type ItemKey = Input<typeof pickingApi.undoPick>;
 type PickInput = Input<typeof pickingApi.pick>;
@@ -45,8 +46,12 @@ function savePick(
     const pick = getPick(item);
     const suppliedQty = pick.qty ?? item.qty;
     const isShort = pick.missingProductIds.length > 0;
-    await tx.update(orderItems).set({ pickedQty: pick.qty, suppliedQty, isShort }).where(isItemRow(item));
-    const set = await settleBill(tx, ctx, order, 'Not supplied');
+    await tx
+      .update(orderItems)
+      .set({ pickedQty: pick.qty, suppliedQty, isShort })
+      .where(matchOrderItem(item));
+    const minimumAge = await getMinimumAge(tx, ctx, order, items);
+    const set = await settleBill(tx, ctx, { ...order, minimumAge }, 'Not supplied');
     await movePickedStock(tx, ctx, order, { item, pick });
 
     // Only shortages and their corrections are in the timeline, which would otherwise list every item.
@@ -88,7 +93,7 @@ async function movePickedStock(
   );
   const { saleDeltas, correctionDeltas, writeOffs } = getPickStockChanges(item, pick, stock);
   if (writeOffs.length > 0 || item.writeOffs.length > 0) {
-    await tx.update(orderItems).set({ writeOffs }).where(isItemRow(item));
+    await tx.update(orderItems).set({ writeOffs }).where(matchOrderItem(item));
     const note = item.isShort ? 'Pick corrected' : 'Not found when picking';
     await moveOrderStock(tx, ctx, order, { deltas: correctionDeltas, reason: 'correction', note });
   }

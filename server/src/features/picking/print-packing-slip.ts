@@ -3,8 +3,8 @@ import type { Order } from '@grocer/core/orders/order';
 import type { pickingApi } from '@grocer/core/picking/api';
 import { getShortageRows } from '@grocer/core/picking/item-changes';
 import { formatQuantity } from '@grocer/core/quantity';
-import { DateTime } from 'luxon';
 import type { MemberContext } from '../../context';
+import { formatSlot } from '../delivery/format-slot';
 import { getOrder } from '../orders/get-order';
 import { type DocumentSection, printDocument } from '../receipts/print-document';
 
@@ -32,12 +32,11 @@ export async function printPackingSlip(
 }
 
 function getDetailRows(order: Order): Rows {
-  const day = DateTime.fromISO(order.slotDate, { locale: 'en' }).toFormat('ccc d LLL');
   return [
     { label: 'Customer', value: order.contactName ?? '' },
     { label: 'Address', value: order.address ?? '' },
     { label: 'Door note', value: order.doorNote ?? '' },
-    { label: 'Slot', value: `${day}, ${order.slotStart}–${order.slotEnd}` },
+    { label: 'Slot', value: formatSlot(order) },
     { label: 'Bags', value: String(order.bagCount ?? ''), bold: true },
   ].filter(({ value }) => value !== '');
 }

@@ -4,16 +4,18 @@ import { isBillFinal } from '@grocer/core/payments/payment-state';
 import type { pickingApi } from '@grocer/core/picking/api';
 import { DECLINED_REASON, isDeclinable } from '@grocer/core/picking/substitutes';
 import { Refusal } from '@grocer/core/refusal';
-import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
+import { getItemById, listOrderItems, matchOrderItem } from '../../db/order-items';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
-import { listOrderItems } from '../billing/bill-lines';
-import { getItemById, isItemRow, moveOrderStock, reduceItems } from '../orders/change-items';
 import { lockOrder } from '../orders/find-order';
+import { moveOrderStock } from '../orders/move-order-stock';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
+import { reduceItems } from '../orders/reduce-items';
+import { isStaffOrCustomer } from '../orders/visibility';
 import { lockOrderForPicking } from './claim-orders';
+import { getMinimumAge } from './get-minimum-age';
 
 export function declineSubstitute(
   ctx: MemberContext,
@@ -21,7 +23,7 @@ export function declineSubstitute(
 ): Promise<Order> {
   return transact(ctx, async (tx) => {
     const order = await lockOrder(tx, ctx, orderId);
-    if (!isStaff(ctx.role) && order.customerId !== ctx.userId) {
+    if (!isStaffOrCustomer(ctx, order)) {
       throw new Refusal('forbidden', 'Only the customer or the shop can decline a substitute.');
     }
     if (!isDeclinable(order.status)) {
@@ -48,7 +50,7 @@ export function removeSubstitute(
       reason: 'Substitute removed',
     });
     // A final bill keeps its lines, and a credit note refunds this one when picking ends.
-    if (!isBillFinal(order)) await tx.delete(orderItems).where(isItemRow(substitute));
+    if (!isBillFinal(order)) await tx.delete(orderItems).where(matchOrderItem(substitute));
     return presentOrder(tx, ctx, changedOrder);
   });
 }
@@ -67,8 +69,14 @@ async function restockSubstitute(
   order: OrderRow,
   { substitute, reason }: { substitute: OrderItemRow; reason: string },
 ): Promise<OrderRow> {
+  const previousItems = await listOrderItems(tx, order);
   const quantities = new Map([[substitute.id, substitute.suppliedQty]]);
   const { set, removedStock } = await reduceItems(tx, ctx, order, { quantities, reason });
+  const minimumAge = await getMinimumAge(tx, ctx, order, previousItems);
   await moveOrderStock(tx, ctx, order, { deltas: removedStock, reason: 'cancel', note: reason });
-  return changeOrder(tx, ctx, order, { kind: 'picking', note: `${reason}: ${substitute.name}`, set });
+  return changeOrder(tx, ctx, order, {
+    kind: 'picking',
+    note: `${reason}: ${substitute.name}`,
+    set: { ...set, minimumAge },
+  });
 }

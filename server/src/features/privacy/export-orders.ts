@@ -1,17 +1,17 @@
 import { order as orderSchema } from '@grocer/core/orders/order';
 import type { Db } from '../../db/connect';
+import { attachItems } from '../../db/order-items';
 import { orderEvents } from '../../db/tables/order-events';
 import { orders } from '../../db/tables/orders';
 import { ledgerEntries } from '../../db/tables/payments';
 import { receipts } from '../../db/tables/receipts';
-import { listItems, orderAsSeenBy } from '../orders/present-order';
+import { orderAsSeenBy } from '../orders/present-order';
 import { isOnOrderOf, isPlacedBy, type Membership } from './memberships';
 
 /** Returns the orders that `member` placed, with the fields that a customer may see. */
 export async function exportOrders(db: Db, member: Membership): Promise<object[]> {
   const orderRows = await db.select().from(orders).where(isPlacedBy(member)).orderBy(orders.number);
-  const orderIds = orderRows.map(({ id }) => id);
-  const getItems = indexByOrder(await listItems(db, member.store.id, orderIds));
+  const placedOrders = await attachItems(db, member.store.id, orderRows);
   const getTimeline = indexByOrder(
     await db
       .select()
@@ -34,8 +34,8 @@ export async function exportOrders(db: Db, member: Membership): Promise<object[]
       .orderBy(receipts.id),
   );
 
-  return orderRows.map((row) => ({
-    ...orderSchema.parse(orderAsSeenBy({ ...member, role: 'customer' }, row, getItems(row.id))),
+  return placedOrders.map((row) => ({
+    ...orderSchema.parse(orderAsSeenBy({ ...member, role: 'customer' }, row, row.items)),
     timeline: getTimeline(row.id).map(({ kind, status, note, at }) => ({ kind, status, note, at })),
     payments: getLedger(row.id).map(({ kind, amount, paymentLabel, at }) => ({
       kind,

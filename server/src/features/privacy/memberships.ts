@@ -1,4 +1,4 @@
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Member } from '../../context';
@@ -13,7 +13,7 @@ export interface Membership extends Member {
   blocked: boolean;
 }
 
-export const isOpenOrder = inArray(orders.status, ORDER_STATUSES.filter(isOpen));
+export const isOpenOrder = inArray(orders.status, OPEN_STATUSES);
 
 /** Includes inactive memberships, because those stores still hold the user's data. */
 export function listMemberships(db: Db, userId: string): Promise<Membership[]> {

@@ -3,10 +3,10 @@ import { type Page, wholeList } from '@grocer/core/page';
 import type { receiptsApi } from '@grocer/core/receipts/api';
 import type { Receipt } from '@grocer/core/receipts/receipt';
 import { Refusal } from '@grocer/core/refusal';
-import { isStaff } from '@grocer/core/team/roles';
 import type { MemberContext } from '../../context';
 import { listOrderReceipts } from '../billing/bill-lines';
 import { findOrder } from '../orders/find-order';
+import { isStaffOrCustomer } from '../orders/visibility';
 import { presentReceipt } from './present-receipt';
 
 export async function listReceipts(
@@ -14,7 +14,7 @@ export async function listReceipts(
   { orderId }: Input<typeof receiptsApi.list>,
 ): Promise<Page<Receipt>> {
   const order = await findOrder(ctx, orderId);
-  if (!isStaff(ctx.role) && order.customerId !== ctx.userId) {
+  if (!isStaffOrCustomer(ctx, order)) {
     throw new Refusal('forbidden', 'Only the shop and the customer can see a receipt.');
   }
   const receipts = await listOrderReceipts(ctx.db, order);

@@ -5,8 +5,8 @@ import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { prepared } from '../../db/prepared';
 import { type OrderRow, orders } from '../../db/tables/orders';
-import { memberships } from '../../db/tables/team';
 import type { Tx } from '../../db/transact';
+import { lockMembership } from '../stores/lock-membership';
 
 const selectFirstOrder = prepared((db) =>
   db
@@ -37,11 +37,7 @@ export async function getCustomerFacts({
  */
 export async function claimFirstOrder(tx: Tx, storeId: string, customerId: string): Promise<boolean> {
   if (await hasEarlierOrder(tx, storeId, customerId)) return false;
-  await tx
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(and(eq(memberships.storeId, storeId), eq(memberships.userId, customerId)))
-    .for('no key update');
+  await lockMembership(tx, storeId, customerId);
   return !(await hasEarlierOrder(tx, storeId, customerId));
 }
 

@@ -1,5 +1,5 @@
 import type { Input, Output } from '@grocer/core/endpoint';
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import type { teamApi } from '@grocer/core/team/api';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
@@ -42,11 +42,7 @@ function lockOpenOrders(tx: Tx, storeId: string, riderId: string): Promise<Order
     .select()
     .from(orders)
     .where(
-      and(
-        eq(orders.storeId, storeId),
-        eq(orders.riderId, riderId),
-        inArray(orders.status, ORDER_STATUSES.filter(isOpen)),
-      ),
+      and(eq(orders.storeId, storeId), eq(orders.riderId, riderId), inArray(orders.status, OPEN_STATUSES)),
     )
     .orderBy(orders.id)
     .for('no key update');
