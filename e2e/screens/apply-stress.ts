@@ -1,6 +1,7 @@
 import type { Site } from '@grocer/dev/server/start-site';
 import type { Page } from '@playwright/test';
 
+const FONT_SCALE = 2;
 const PALE_COLOR = '#fff3b0';
 const MONEY_FACTOR = 1000;
 const PERSON_SUFFIX = ' Featherstonehaugh-Cholmondeley';
@@ -39,18 +40,30 @@ export async function applyStressData(site: Site): Promise<void> {
   for (const { statement } of rows) await pool.query(statement);
 }
 
+/** Makes the app lay out for large text. Call it before `page` navigates. */
+export async function simulateFontScale(page: Page): Promise<void> {
+  await page.addInitScript(`window.simulatedFontScale = ${FONT_SCALE}`);
+}
+
 /**
- * Scales text and not layout, as a phone's text size setting does. Tab labels stop at their
- * `maxFontSizeMultiplier`, which react-native-web ignores.
+ * Scales text and not layout, as a phone's text size setting does. react-native-web ignores
+ * `maxFontSizeMultiplier`, so the limits of tab labels, map labels and `maxFontScales` are repeated here.
  */
 export async function doubleTextSize(page: Page): Promise<void> {
-  await page.addStyleTag({ content: ':root { --text-scale: 2 } nav { --text-scale: 1.3 }' });
+  await page.addStyleTag({
+    content: `:root { --text-scale: ${FONT_SCALE} } nav { --text-scale: 1.15 } .maplibregl-map { --text-scale: 1.25 }`,
+  });
   await page.evaluate(() => {
+    const limitedScales: Record<string, Record<string, number>> = {
+      'font-size': { '28px': 1.3, '20px': 1.6 },
+      'line-height': { '34px': 1.3, '26px': 1.6 },
+    };
     const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
     for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
-      for (const property of ['font-size', 'line-height']) {
+      for (const [property, scalesByValue] of Object.entries(limitedScales)) {
         const value = style.getPropertyValue(property);
-        if (value.endsWith('px')) style.setProperty(property, `calc(${value} * var(--text-scale))`);
+        const scale = scalesByValue[value] ?? 'var(--text-scale)';
+        if (value.endsWith('px')) style.setProperty(property, `calc(${value} * ${scale})`);
       }
     }
   });

@@ -12,16 +12,20 @@ import { buildWeb, builtWeb } from '@grocer/dev/server/web';
 import { chromium, type Page } from '@playwright/test';
 import { launchOptions } from '../support/chromium';
 import { getSessionOptions } from '../support/session';
-import { applyStressData, doubleTextSize } from './apply-stress';
+import { applyStressData, doubleTextSize, simulateFontScale } from './apply-stress';
 import { getEntryPoint, listVisits, type ScreenVisit, VIEWERS } from './list-visits';
+import { prepareDemo } from './prepare-demo';
 import type { SampleShop } from './sample-params';
 import { createScreenDriver } from './screen-driver';
-import { parseScreenshotOptions, type Size, VIEWPORTS } from './screenshot-options';
+import { parseScreenshotOptions, VIEWPORTS } from './screenshot-options';
 
 /** MapLibre draws on a canvas, so the page gives no signal that it has finished. */
 const MAP_RENDER_MS = 700;
 
 const options = parseScreenshotOptions();
+const variants = options.sizes.flatMap((size) =>
+  options.schemes.map((colorScheme) => ({ size, colorScheme })),
+);
 const database = await createScratchDatabase();
 try {
   await Promise.all([buildWeb(), loadDemo(database.url)]);
@@ -38,9 +42,7 @@ process.exit();
 async function captureDemo(site: Site): Promise<number> {
   if (options.isStress) await applyStressData(site);
   const shop = await signInToDemo(site);
-  // Otherwise the new-order alert would be in every picture of a staff screen.
-  const [latestOrder] = (await shop.owner.call(api.orders.list, {})).items;
-  await shop.owner.call(api.notices.markOrdersSeen, { latestNumber: latestOrder.number });
+  const queryStrings = await prepareDemo(shop);
   simulateRider(site).catch(console.error);
   const browser = await chromium.launch(launchOptions);
   let fileCount = 0;
@@ -48,18 +50,23 @@ async function captureDemo(site: Site): Promise<number> {
     for (const viewer of VIEWERS) {
       const { person, path } = await getEntryPoint(site, shop, viewer);
       let visits: ScreenVisit[] | undefined;
-      for (const size of options.sizes) {
+      for (const { size, colorScheme } of variants) {
         const page = await browser.newPage({
           ...getSessionOptions(site, person),
           viewport: { width: VIEWPORTS[size].width, height: options.height ?? VIEWPORTS[size].height },
+          colorScheme,
           locale: 'en-GB',
           serviceWorkers: 'block',
         });
+        if (options.isStress) await simulateFontScale(page);
         await page.goto(path);
-        visits ??= await listVisits(page, shop, viewer, options.namePattern);
-        await captureScreens(page, visits, size);
+        visits ??= (await listVisits(page, shop, viewer, options.namePattern)).map((visit) => ({
+          name: visit.name,
+          path: visit.path + (queryStrings[visit.name] ?? ''),
+        }));
+        await captureScreens(page, visits, `${size}-${colorScheme}${options.isStress ? '-stress' : ''}`);
         await page.close();
-        fileCount += visits.length * options.schemes.length;
+        fileCount += visits.length;
         if (visits.length === 0) break;
       }
     }
@@ -69,19 +76,17 @@ async function captureDemo(site: Site): Promise<number> {
   return fileCount;
 }
 
-async function captureScreens(page: Page, visits: ScreenVisit[], size: Size): Promise<void> {
+async function captureScreens(page: Page, visits: ScreenVisit[], fileSuffix: string): Promise<void> {
   const driver = createScreenDriver(page);
   await driver.waitUntilLoaded();
   for (const visit of visits) {
     await driver.openScreen(visit);
-    if (options.isStress) await doubleTextSize(page);
-    for (const colorScheme of options.schemes) {
-      await page.emulateMedia({ colorScheme });
+    if (options.isStress) {
+      await doubleTextSize(page);
       await driver.waitUntilLoaded();
-      if (await page.locator('canvas:visible').count()) await page.waitForTimeout(MAP_RENDER_MS);
-      const fileName = `${visit.name}-${size}-${colorScheme}${options.isStress ? '-stress' : ''}.png`;
-      await page.screenshot({ path: join(options.outputDirectory, fileName) });
     }
+    if (await page.locator('canvas:visible').count()) await page.waitForTimeout(MAP_RENDER_MS);
+    await page.screenshot({ path: join(options.outputDirectory, `${visit.name}-${fileSuffix}.png`) });
   }
 }
 

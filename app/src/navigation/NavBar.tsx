@@ -43,7 +43,7 @@ export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElemen
                 <View style={[styles.pill, tab === active && styles.activePill]}>
                   <tab.icon size={22} color={color} />
                 </View>
-                <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
                   {tab.title}
                 </Text>
               </Touchable>

@@ -1,7 +1,7 @@
 import type { Money } from '@grocer/core/money';
 import type { ReactElement } from 'react';
 import { useFormat } from '../data/use-format';
-import { Row } from './Stack';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -20,13 +20,19 @@ export function AmountRow({ label, amount, ifZero, total, isSaving }: AmountRowP
   const color = isSaving ? green.ink : undefined;
   const amountText = amount === 0 && ifZero ? ifZero : format.money(amount);
   return (
-    <Row justify="space-between" accessible role="group" aria-label={`${label}: ${amountText}`}>
+    <SplitRow
+      accessible
+      role="group"
+      aria-label={`${label}: ${amountText}`}
+      trailing={
+        <Text bold={total} figures color={color}>
+          {amountText}
+        </Text>
+      }
+    >
       <Text bold={total} muted={!total} color={color}>
         {label}
       </Text>
-      <Text bold={total} figures color={color}>
-        {amountText}
-      </Text>
-    </Row>
+    </SplitRow>
   );
 }

@@ -28,5 +28,10 @@ export function Badge({ label, tone = 'neutral', icon: Icon, solid }: BadgeProps
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.card },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
 });

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
-import { Row, Stack } from './Stack';
+import { SplitRow } from './SplitRow';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, type Tone } from './tokens';
@@ -25,7 +26,7 @@ export function Banner({
   return (
     <Row role="status" pad="md" gap="md" style={{ backgroundColor: tint, borderRadius: radius.control }}>
       <Icon size={20} color={ink} />
-      <Stack fill gap="none">
+      <SplitRow fill trailing={action}>
         <Text size="small" bold color={ink}>
           {title}
         </Text>
@@ -34,8 +35,7 @@ export function Banner({
             {detail}
           </Text>
         ) : null}
-      </Stack>
-      {action}
+      </SplitRow>
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row, Stack, type StackProps } from './Stack';
+import { SplitRow } from './SplitRow';
+import { Stack, type StackProps } from './Stack';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius } from './tokens';
@@ -38,12 +39,11 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Stack gap="sm" role="region" aria-label={title}>
-      <Row justify="space-between">
+      <SplitRow trailing={action}>
         <Text bold role="heading" aria-level={2}>
           {title}
         </Text>
-        {action}
-      </Row>
+      </SplitRow>
       {children}
     </Stack>
   );

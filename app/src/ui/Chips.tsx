@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ChipScroller } from './ChipScroller';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -70,16 +71,7 @@ export function Chips<Value>({
     </Row>
   );
   if (!scroll) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={chipStyles.line}
-    >
-      {chips}
-    </ScrollView>
-  );
+  return <ChipScroller>{chips}</ChipScroller>;
 }
 
 interface MultiChipsProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {
@@ -129,5 +121,4 @@ export const chipStyles = StyleSheet.create({
     borderWidth: 1,
   },
   large: { minHeight: size.largeTarget, paddingHorizontal: space.md },
-  line: { flexGrow: 0, flexShrink: 0 },
 });

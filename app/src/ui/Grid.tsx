@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Row } from './Stack';
 import { type Space, space } from './tokens';
 
@@ -7,6 +7,11 @@ interface GridProps {
   columnCount: number;
   gap?: Space;
   children: ReactNode;
+}
+
+/** Reduces `columnCount` for large text, so that each tile still fits its content. */
+export function useTileColumnCount(columnCount: number): number {
+  return Math.max(1, Math.round(columnCount / Math.max(1, useWindowDimensions().fontScale)));
 }
 
 /** Lays out `children` in columns of equal width, row by row. */

@@ -1,7 +1,8 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
-import { Row, Stack } from './Stack';
+import { SplitRow } from './SplitRow';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { size, space } from './tokens';
 
@@ -15,10 +16,10 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, leading, actions, onBack }: HeaderProps): ReactElement {
   return (
-    <Row gap="md" style={{ minHeight: size.largeTarget }}>
+    <Row gap="md" style={{ minHeight: size.largeTarget, paddingVertical: space.xs }}>
       {onBack && <Button label="Back" kind="secondary" icon={ArrowLeft} iconOnly onPress={onBack} />}
       {leading}
-      <Stack fill gap="none" style={{ paddingTop: subtitle ? space.sm : space.none }}>
+      <SplitRow fill trailing={actions ? <Row>{actions}</Row> : null}>
         <Text role="heading" size={onBack || leading ? 'title' : 'display'} numberOfLines={2}>
           {title}
         </Text>
@@ -27,8 +28,7 @@ export function Header({ title, subtitle, leading, actions, onBack }: HeaderProp
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
-      {actions ? <Row>{actions}</Row> : null}
+      </SplitRow>
     </Row>
   );
 }

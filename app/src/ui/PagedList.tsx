@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View, type ViewProps } from 'react-native';
 import type { PagedQuery } from '../data/use-paged-query';
 import { Loaded } from './Loaded';
-import { space } from './tokens';
+import { themedStyles } from './theme';
+import { radius, space } from './tokens';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -11,6 +12,8 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   header?: ReactElement;
   columns?: number;
+  /** Joins the items into one card with hairlines between them, as `RowGroup` does. */
+  grouped?: boolean;
 }
 
 /** Cards in a list or a grid that loads as it scrolls. It goes in a `Screen` with `scroll={false}`. */
@@ -20,7 +23,9 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   columns = 1,
+  grouped,
 }: PagedListProps<Item>): ReactElement {
+  const styles = useStyles();
   const top = header && <View style={styles.cell}>{header}</View>;
   if (!query.data?.length) {
     return (
@@ -32,12 +37,17 @@ export function PagedList<Item extends { id: string }>({
       </ScrollView>
     );
   }
+  const lastIndex = query.data.length - 1;
+  const getItemStyle = (index: number): ViewProps['style'] =>
+    grouped
+      ? [styles.row, index === 0 && styles.firstRow, index === lastIndex && styles.lastRow]
+      : [styles.cell, styles.grow];
   return (
     <FlashList
       data={query.data}
       numColumns={columns}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={[styles.cell, styles.grow]}>{renderItem(item)}</View>}
+      renderItem={({ item, index }) => <View style={getItemStyle(index)}>{renderItem(item)}</View>}
       ListHeaderComponent={top}
       ListFooterComponent={
         query.hasMore && !query.error ? (
@@ -54,9 +64,24 @@ export function PagedList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((theme) => ({
   content: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.xl },
   cell: { padding: space.xs },
   grow: { flexGrow: 1 },
   more: { padding: space.lg },
-});
+  row: {
+    marginHorizontal: space.xs,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: theme.border,
+    backgroundColor: theme.surface,
+    overflow: 'hidden',
+  },
+  firstRow: {
+    marginTop: space.xs,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));

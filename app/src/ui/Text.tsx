@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from './theme';
-import { fontFamily, textSizes } from './tokens';
+import { fontFamily, textSizes, maxFontScales } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   size?: keyof typeof textSizes;
@@ -26,6 +26,7 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[size]}
       {...props}
       style={[
         styles.base,
@@ -41,7 +42,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...textSizes,
-  base: { fontFamily, flexShrink: 1 },
+  base: { fontFamily, flexShrink: 1, maxWidth: '100%' },
   bold: { fontWeight: '600' },
   figures: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });

@@ -25,6 +25,9 @@ export const textSizes = {
   caption: { fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** Large text grows less than body text, as in the platforms' own type scales. 0 means no limit. */
+export const maxFontScales = { display: 1.3, title: 1.6, body: 0, small: 0, caption: 0 } as const;
+
 export const lightPalette = {
   background: '#f7f5f1',
   surface: '#ffffff',

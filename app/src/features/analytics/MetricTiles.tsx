@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { Card } from '../../ui/Card';
+import { Figure } from '../../ui/Figure';
 import { formatRange } from '../../ui/form/DateRangePicker';
-import { Grid } from '../../ui/Grid';
+import { Grid, useTileColumnCount } from '../../ui/Grid';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsTablet } from '../../ui/theme';
@@ -21,7 +22,7 @@ interface MetricTileProps extends ChangeBadgeProps {
 
 export function MetricTiles({ report: { current, previous } }: { report: Report }): ReactElement {
   const format = useFormat();
-  const isTablet = useIsTablet();
+  const columnCount = useTileColumnCount(useIsTablet() ? 4 : 2);
 
   function getMoneyProps(
     key: 'revenue' | 'averageBasket' | 'refunded' | 'wasteCost',
@@ -43,7 +44,7 @@ export function MetricTiles({ report: { current, previous } }: { report: Report 
   return (
     <Stack gap="sm">
       <Text size="small" muted>{`Compared with ${formatRange(previous)}`}</Text>
-      <Grid columnCount={isTablet ? 4 : 2} gap="sm">
+      <Grid columnCount={columnCount} gap="sm">
         <MetricTile label="Revenue" {...getMoneyProps('revenue')} />
         <MetricTile
           label="Orders delivered"
@@ -72,9 +73,7 @@ function MetricTile({ label, value, note, ...changeProps }: MetricTileProps): Re
       <Text size="small" muted>
         {label}
       </Text>
-      <Text size="title" figures>
-        {value}
-      </Text>
+      <Figure size="title" value={value} />
       <ChangeBadge {...changeProps} />
       {note && (
         <Text size="caption" muted>

@@ -3,15 +3,16 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { PagedList } from '../../ui/PagedList';
-import { AuditEntryCard } from './AuditEntryCard';
+import { AuditEntryRow } from './AuditEntryRow';
 import { useAuditLog } from './queries';
 
 export function AuditList({ filters }: { filters: AuditFilters }): ReactElement {
   const isFiltered = Object.values(filters).some(Boolean);
   return (
     <PagedList
+      grouped
       query={useAuditLog(filters)}
-      renderItem={(entry) => <AuditEntryCard entry={entry} />}
+      renderItem={(entry) => <AuditEntryRow entry={entry} />}
       empty={
         <EmptyState
           icon={FileClock}

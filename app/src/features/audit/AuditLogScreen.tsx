@@ -2,9 +2,9 @@ import { AUDIT_CATEGORIES, type AuditCategory } from '@grocer/core/audit/api';
 import type { Product } from '@grocer/core/catalog/product';
 import type { DateRange } from '@grocer/core/date-range';
 import { type ReactElement, useState } from 'react';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { FilterChip } from '../../ui/FilterChip';
 import { Screen } from '../../ui/Screen';
-import { Row } from '../../ui/Stack';
 import { useTeam } from '../team/queries';
 import { AuditList } from './AuditList';
 import { CATEGORY_STYLES } from './category-styles';
@@ -31,7 +31,7 @@ export function AuditLogScreen(): ReactElement {
       title="Activity log"
       scroll={false}
       toolbar={
-        <Row wrap>
+        <ChipScroller>
           <FilterChip
             label="Kind of change"
             options={CATEGORY_OPTIONS}
@@ -41,7 +41,7 @@ export function AuditLogScreen(): ReactElement {
           <FilterChip label="Changed by" options={memberOptions} value={userId} onChange={setUserId} />
           <DateFilter value={range} onChange={setRange} />
           <ProductFilter value={product} onChange={setProduct} />
-        </Row>
+        </ChipScroller>
       }
     >
       <AuditList filters={{ ...range, category, userId, productId: product?.id }} />

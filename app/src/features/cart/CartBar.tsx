@@ -3,6 +3,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
+import { SplitRow } from '../../ui/SplitRow';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
@@ -27,12 +28,18 @@ export function CartBar(): ReactElement {
       style={styles.bar}
     >
       <ShoppingCart size={20} color={onPrimary} />
-      <Text bold color={onPrimary} numberOfLines={1} style={styles.label}>
-        View cart · {itemsLabel}
-      </Text>
-      <Text bold figures color={onPrimary}>
-        {subtotal}
-      </Text>
+      <SplitRow
+        fill
+        trailing={
+          <Text bold figures color={onPrimary}>
+            {subtotal}
+          </Text>
+        }
+      >
+        <Text bold color={onPrimary} numberOfLines={1}>
+          View cart · {itemsLabel}
+        </Text>
+      </SplitRow>
     </Touchable>
   );
 }
@@ -47,5 +54,4 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: radius.control,
     backgroundColor: theme.primary,
   },
-  label: { flexGrow: 1 },
 }));

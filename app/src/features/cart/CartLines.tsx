@@ -1,7 +1,7 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
 import { getNetAmount } from '@grocer/core/checkout/discounts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { RowGroup } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Stack';
@@ -13,6 +13,9 @@ import { OfferPrice } from '../offers/OfferPrice';
 import { CartStepper } from './CartStepper';
 import { ItemPreferencesButton } from './ItemPreferencesButton';
 import { MultibuyProgress } from './MultibuyProgress';
+
+/** With less room than this, at a font scale of 1, the stepper wraps below the product. */
+const MIN_PRODUCT_WIDTH = 150;
 
 interface CartLinesProps {
   cart: PricedCart;
@@ -40,6 +43,7 @@ function CartLineRow({
   onOpenProduct,
 }: CartLinesProps & { line: PricedCart['lines'][number] }): ReactElement {
   const format = useFormat();
+  const productStyle = [styles.product, { flexBasis: MIN_PRODUCT_WIDTH * useWindowDimensions().fontScale }];
   const offerDiscounts = line.discounts.filter((discount) => !discount.isCode);
   const unitPrice = `${format.money(line.currentPrice)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
 
@@ -62,13 +66,13 @@ function CartLineRow({
   );
 
   return (
-    <Row pad="md">
+    <Row pad="md" wrap justify="flex-end">
       {onOpenProduct ? (
-        <Touchable role="link" onPress={() => onOpenProduct(line.id)} style={styles.product}>
+        <Touchable role="link" onPress={() => onOpenProduct(line.id)} style={productStyle}>
           {summary}
         </Touchable>
       ) : (
-        <View style={styles.product}>{summary}</View>
+        <View style={productStyle}>{summary}</View>
       )}
       <CartStepper product={line} variant="line" />
     </Row>
@@ -76,5 +80,5 @@ function CartLineRow({
 }
 
 const styles = StyleSheet.create({
-  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  product: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -4,7 +4,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
-import { Card, RowGroup, Section } from '../../ui/Card';
+import { RowGroup, Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -40,6 +40,7 @@ export function CashUpsScreen(selection: CashUpSelection): ReactElement {
       list={
         <Screen title="Cash-up" scroll={false}>
           <PagedList
+            grouped
             query={useCashUps()}
             header={
               <Stack gap="xl">
@@ -50,7 +51,7 @@ export function CashUpsScreen(selection: CashUpSelection): ReactElement {
               </Stack>
             }
             renderItem={(cashUp) => (
-              <CashUpCard cashUp={cashUp} selectedId={selection.cashUpId} onOpen={openCashUp} />
+              <CashUpRow cashUp={cashUp} selectedId={selection.cashUpId} onOpen={openCashUp} />
             )}
             empty={
               <RowGroup>
@@ -114,24 +115,22 @@ function RiderList({ selectedId, onOpen }: SelectableProps): ReactElement {
   );
 }
 
-function CashUpCard({ cashUp, selectedId, onOpen }: SelectableProps & { cashUp: CashUp }): ReactElement {
+function CashUpRow({ cashUp, selectedId, onOpen }: SelectableProps & { cashUp: CashUp }): ReactElement {
   const format = useFormat();
   return (
-    <Card pad="none">
-      <ListRow
-        title={cashUp.riderName}
-        subtitle={format.moment(cashUp.countedAt)}
-        trailing={
-          <Stack gap="xs" align="flex-end">
-            <Text bold figures>
-              {format.money(cashUp.counted)}
-            </Text>
-            <DifferenceBadge difference={cashUp.difference} />
-          </Stack>
-        }
-        selected={cashUp.id === selectedId}
-        onPress={() => onOpen(cashUp.id)}
-      />
-    </Card>
+    <ListRow
+      title={cashUp.riderName}
+      subtitle={format.moment(cashUp.countedAt)}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <Text bold figures>
+            {format.money(cashUp.counted)}
+          </Text>
+          <DifferenceBadge difference={cashUp.difference} />
+        </Stack>
+      }
+      selected={cashUp.id === selectedId}
+      onPress={() => onOpen(cashUp.id)}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
 import { CashTotalRows } from './CashTotalRows';
 import { CollectionList } from './CollectionList';
 import { CountCashSheet } from './CountCashSheet';
@@ -24,17 +24,15 @@ export function RiderCashScreen({ riderId }: { riderId: string }): ReactElement 
       subtitle="Cash since the last count"
       footer={
         cash && (
-          <Row>
+          <ButtonRow>
             <Button
               label={cash.float > 0 ? 'Change float' : 'Give a float'}
               kind="secondary"
               writes
               onPress={() => setOpenSheet('float')}
             />
-            <Stack fill>
-              <Button label="Count cash" writes onPress={() => setOpenSheet('count')} />
-            </Stack>
-          </Row>
+            <Button label="Count cash" writes onPress={() => setOpenSheet('count')} />
+          </ButtonRow>
         )
       }
     >

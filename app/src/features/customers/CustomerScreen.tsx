@@ -2,7 +2,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -29,20 +28,19 @@ export function CustomerScreen({ userId }: { userId: string }): ReactElement {
   return (
     <Screen title={customer.name} subtitle={customer.email} scroll={false}>
       <PagedList
+        grouped
         query={ordersQuery}
         header={<CustomerSummary customer={customer} />}
         empty={
           <EmptyState icon={ReceiptText} title="No orders yet" detail="Their orders will be listed here." />
         }
         renderItem={(order) => (
-          <Card pad="none">
-            <ListRow
-              title={`#${order.number} · ${format.money(order.total)}`}
-              subtitle={format.moment(order.createdAt)}
-              trailing={<StatusBadge status={order.status} fulfilment={order.fulfilment} />}
-              onPress={() => go.to('Order', { orderId: order.id })}
-            />
-          </Card>
+          <ListRow
+            title={`#${order.number} · ${format.money(order.total)}`}
+            subtitle={format.moment(order.createdAt)}
+            trailing={<StatusBadge status={order.status} fulfilment={order.fulfilment} />}
+            onPress={() => go.to('Order', { orderId: order.id })}
+          />
         )}
       />
     </Screen>

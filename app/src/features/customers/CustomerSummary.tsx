@@ -10,6 +10,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ConfirmButton } from '../../ui/Confirm';
+import { Figure } from '../../ui/Figure';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Stack } from '../../ui/Stack';
@@ -46,9 +47,7 @@ export function CustomerSummary({ customer }: { customer: Customer }): ReactElem
           <Text size="small" muted>
             Spent with you
           </Text>
-          <Text size="display" figures>
-            {format.money(totalSpent)}
-          </Text>
+          <Figure value={format.money(totalSpent)} />
           {deliveredOrderCount > 0 && (
             <Text size="small" muted>
               {plural(deliveredOrderCount, 'completed order')} ·{' '}

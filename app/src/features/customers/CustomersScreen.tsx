@@ -8,7 +8,6 @@ import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
@@ -51,18 +50,17 @@ export function CustomersScreen({ selected }: { selected?: string }): ReactEleme
           }
         >
           <PagedList
+            grouped
             query={query}
             empty={<NoCustomers {...filters} />}
             renderItem={(customer) => (
-              <Card pad="none">
-                <ListRow
-                  title={customer.name}
-                  subtitle={customer.email}
-                  selected={customer.id === selected}
-                  trailing={<CustomerStatus customer={customer} />}
-                  onPress={() => openCustomer(customer.id)}
-                />
-              </Card>
+              <ListRow
+                title={customer.name}
+                subtitle={customer.email}
+                selected={customer.id === selected}
+                trailing={<CustomerStatus customer={customer} />}
+                onPress={() => openCustomer(customer.id)}
+              />
             )}
           />
         </Screen>

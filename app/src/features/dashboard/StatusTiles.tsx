@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/use-go';
 import { Card, Section } from '../../ui/Card';
-import { Grid } from '../../ui/Grid';
+import { Grid, useTileColumnCount } from '../../ui/Grid';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -16,6 +16,7 @@ import type { OverviewProps } from './DashboardScreen';
 
 export function StatusTiles({ overview: { todayByStatus, date }, branchId }: OverviewProps): ReactElement {
   const go = useGo();
+  const columnCount = useTileColumnCount(3);
   const totalCount = sum(Object.values(todayByStatus));
   return (
     <Section
@@ -26,7 +27,7 @@ export function StatusTiles({ overview: { todayByStatus, date }, branchId }: Ove
         </Text>
       }
     >
-      <Grid columnCount={3} gap="sm">
+      <Grid columnCount={columnCount} gap="sm">
         {BOARD_STATUSES.map((status) => {
           const orderCount = getListedCount(todayByStatus, status);
           return (

@@ -6,8 +6,8 @@ import Route from 'lucide-react-native/icons/route';
 import { type ReactElement, useState } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Loaded } from '../../ui/Loaded';
-import { Row, Stack } from '../../ui/Stack';
 import { RiderSheet } from '../orders/RiderSheet';
 import { useRiders } from '../tracking/queries';
 import { DispatchLayout } from './DispatchLayout';
@@ -90,7 +90,7 @@ function PlanButtons({
 }: Omit<SlotBoardProps, 'slots'> & { disabled: boolean }): ReactElement {
   const draftRuns = useDraftRuns();
   return (
-    <Row>
+    <ButtonRow>
       <Button
         label="Arrange by hand"
         kind="secondary"
@@ -98,15 +98,13 @@ function PlanButtons({
         disabled={disabled}
         onPress={() => draftRuns({ slotId, slotStartsAt, arrangement: 'current' }).then(onDraft)}
       />
-      <Stack fill>
-        <Button
-          label="Plan runs"
-          icon={Route}
-          writes
-          disabled={disabled}
-          onPress={() => draftRuns({ slotId, slotStartsAt }).then(onDraft)}
-        />
-      </Stack>
-    </Row>
+      <Button
+        label="Plan runs"
+        icon={Route}
+        writes
+        disabled={disabled}
+        onPress={() => draftRuns({ slotId, slotStartsAt }).then(onDraft)}
+      />
+    </ButtonRow>
   );
 }

@@ -3,8 +3,8 @@ import type { Order } from '@grocer/core/orders/order';
 import { type ReactElement, useState } from 'react';
 import { useFullOrder } from '../../data/use-full-order';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { createLazyComponent } from '../../ui/lazy-component';
-import { Row, Stack } from '../../ui/Stack';
 
 const RebookSheet = createLazyComponent(
   'RebookSheet',
@@ -24,12 +24,10 @@ export function FailedOrderButtons({
   const closeSheet = (): void => setOpenSheet(undefined);
   return (
     <>
-      <Row>
+      <ButtonRow>
         <Button label="Mark returned" kind="secondary" writes onPress={() => setOpenSheet('return')} />
-        <Stack fill>
-          <Button label="Rebook" kind={kind} writes onPress={() => setOpenSheet('rebook')} />
-        </Stack>
-      </Row>
+        <Button label="Rebook" kind={kind} writes onPress={() => setOpenSheet('rebook')} />
+      </ButtonRow>
       {openSheet === 'return' && fullOrder && <ReturnSheet order={fullOrder} onClose={closeSheet} />}
       {openSheet === 'rebook' && fullOrder && <RebookSheet order={fullOrder} onClose={closeSheet} />}
     </>

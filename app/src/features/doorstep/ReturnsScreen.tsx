@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { ConfirmButton } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
@@ -94,7 +95,7 @@ function RefusedItemCard({ item }: { item: RefusedItem }): ReactElement {
   return (
     <Card role="article" aria-label={item.name}>
       <GoodsRow goods={item} qty={item.qty} detail={detail} />
-      <Grid columnCount={2} gap="sm">
+      <ButtonRow>
         <ConfirmButton
           label="Waste"
           kind="secondary"
@@ -108,7 +109,7 @@ function RefusedItemCard({ item }: { item: RefusedItem }): ReactElement {
           writes
           onPress={() => resolveItem({ refusedItemId: item.id, outcome: 'restocked' })}
         />
-      </Grid>
+      </ButtonRow>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ImportCounts } from '@grocer/core/imports/catalog-import';
 import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/Card';
-import { Grid } from '../../ui/Grid';
+import { Grid, useTileColumnCount } from '../../ui/Grid';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsTablet, useTheme } from '../../ui/theme';
@@ -16,9 +16,10 @@ const TILES = [
 
 export function OutcomeCounts({ counts }: { counts: ImportCounts }): ReactElement {
   const theme = useTheme();
+  const columnCount = useTileColumnCount(useIsTablet() ? 4 : 2);
   return (
     <Stack>
-      <Grid columnCount={useIsTablet() ? 4 : 2}>
+      <Grid columnCount={columnCount}>
         {TILES.map(({ outcome, label, tone }) => (
           <Card
             key={outcome}

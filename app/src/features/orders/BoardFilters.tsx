@@ -1,11 +1,10 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { useFormat } from '../../data/use-format';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { FilterChip } from '../../ui/FilterChip';
 import { SearchBox } from '../../ui/SearchBox';
-import { Row } from '../../ui/Stack';
 import { BranchFilter } from '../stores/BranchFilter';
 
 const DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6, 7, -1, -2, -3, -4, -5, -6];
@@ -34,23 +33,16 @@ export function BoardFilters({ filters, onChange }: BoardFiltersProps): ReactEle
         initialText={filters.q}
         onSearch={(q) => onChange({ q: q || undefined })}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Row>
-          <FilterChip
-            label="Day"
-            options={days}
-            value={filters.date}
-            onChange={(date) => onChange({ date })}
-          />
-          <BranchFilter value={filters.branchId} onChange={(branchId) => onChange({ branchId })} />
-          <FilterChip
-            label="Payment"
-            options={PAYMENT_OPTIONS}
-            value={filters.payment}
-            onChange={(payment) => onChange({ payment })}
-          />
-        </Row>
-      </ScrollView>
+      <ChipScroller>
+        <FilterChip label="Day" options={days} value={filters.date} onChange={(date) => onChange({ date })} />
+        <BranchFilter value={filters.branchId} onChange={(branchId) => onChange({ branchId })} />
+        <FilterChip
+          label="Payment"
+          options={PAYMENT_OPTIONS}
+          value={filters.payment}
+          onChange={(payment) => onChange({ payment })}
+        />
+      </ChipScroller>
     </>
   );
 }

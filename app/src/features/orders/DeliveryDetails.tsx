@@ -11,8 +11,8 @@ import { useMemberStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { RowGroup, Section } from '../../ui/Card';
-import { Grid } from '../../ui/Grid';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { ProblemButtons } from '../doorstep/ProblemButtons';
@@ -79,10 +79,10 @@ function SecondaryAction({ order }: { order: Order }): ReactElement | null {
   if (!isOpen(order.status) || (!order.riderId && status === 'out')) return null;
   if (order.failedAttemptReason !== null) {
     return (
-      <Grid columnCount={2} gap="sm">
+      <ButtonRow>
         <AssignRiderButton order={order} kind="secondary" />
         <DeliverButton order={order} kind="secondary" />
-      </Grid>
+      </ButtonRow>
     );
   }
   if (!order.riderId && status === 'delivered') return <DeliverButton order={order} kind="secondary" />;

@@ -10,6 +10,7 @@ import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
+import { SplitRow } from '../../ui/SplitRow';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -41,14 +42,17 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
       style={selected && styles.selected}
     >
       <Touchable onPress={onOpen} style={styles.summary}>
-        <Row justify="space-between">
+        <SplitRow
+          trailing={
+            <Text bold figures>
+              {format.money(order.total)}
+            </Text>
+          }
+        >
           <Text bold numberOfLines={1}>
             #{order.number} · {order.contactName}
           </Text>
-          <Text bold figures>
-            {format.money(order.total)}
-          </Text>
-        </Row>
+        </SplitRow>
         <Text size="small" muted>
           {format.slot(order)} · {plural(order.items.length, 'item')}
         </Text>

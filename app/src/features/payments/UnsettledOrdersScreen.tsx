@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -18,8 +17,9 @@ export function UnsettledOrdersScreen(): ReactElement {
   return (
     <Screen title="Money to settle" scroll={false}>
       <PagedList
+        grouped
         query={useUnsettledOrders()}
-        renderItem={(order) => <UnsettledOrderCard order={order} />}
+        renderItem={(order) => <UnsettledOrderRow order={order} />}
         empty={
           <EmptyState
             icon={CircleCheck}
@@ -32,27 +32,25 @@ export function UnsettledOrdersScreen(): ReactElement {
   );
 }
 
-function UnsettledOrderCard({ order }: { order: ListedOrder }): ReactElement {
+function UnsettledOrderRow({ order }: { order: ListedOrder }): ReactElement {
   const go = useGo();
   const format = useFormat();
   return (
-    <Card pad="none">
-      <ListRow
-        title={`#${order.number} · ${order.contactName}`}
-        subtitle={`${format.day(order.slotDate)} · ${order.paymentLabel}`}
-        leading={<IconTile icon={METHOD_ICONS[order.paymentKind]} />}
-        trailing={
-          <Stack gap="none" align="flex-end">
-            <Text bold figures>
-              {format.money(order.due + order.toRepay)}
-            </Text>
-            <Text size="small" muted>
-              {order.due > 0 ? 'owed to you' : 'to repay'}
-            </Text>
-          </Stack>
-        }
-        onPress={() => go.to('Order', { orderId: order.id })}
-      />
-    </Card>
+    <ListRow
+      title={`#${order.number} · ${order.contactName}`}
+      subtitle={`${format.day(order.slotDate)} · ${order.paymentLabel}`}
+      leading={<IconTile icon={METHOD_ICONS[order.paymentKind]} />}
+      trailing={
+        <Stack gap="none" align="flex-end">
+          <Text bold figures>
+            {format.money(order.due + order.toRepay)}
+          </Text>
+          <Text size="small" muted>
+            {order.due > 0 ? 'owed to you' : 'to repay'}
+          </Text>
+        </Stack>
+      }
+      onPress={() => go.to('Order', { orderId: order.id })}
+    />
   );
 }

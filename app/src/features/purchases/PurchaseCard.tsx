@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
+import { SplitRow } from '../../ui/SplitRow';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -39,20 +40,24 @@ export function PurchaseCard({ order, isSelected, onOpen }: PurchaseCardProps): 
       <Touchable onPress={onOpen} style={styles.summary}>
         <Row gap="md">
           <IconTile {...STATUS_LOOKS[order.status]} />
-          <Stack fill gap="none">
+          <SplitRow
+            fill
+            trailing={
+              <Stack gap="none" align="flex-end">
+                <Text bold figures>
+                  {format.money(order.total)}
+                </Text>
+                <Text size="small" muted>
+                  {plural(order.items.length, 'item')}
+                </Text>
+              </Stack>
+            }
+          >
             <Text bold>{getHeadline(order)}</Text>
             <Text size="small" muted>
               {format.slot(order)}
             </Text>
-          </Stack>
-          <Stack gap="none" align="flex-end">
-            <Text bold figures>
-              {format.money(order.total)}
-            </Text>
-            <Text size="small" muted>
-              {plural(order.items.length, 'item')}
-            </Text>
-          </Stack>
+          </SplitRow>
         </Row>
         {isOpen(order.status) && <StepBar order={order} />}
       </Touchable>

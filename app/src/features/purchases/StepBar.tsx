@@ -2,7 +2,7 @@ import type { Fulfilment } from '@grocer/core/orders/fulfilment';
 import type { Order, OrderSummary } from '@grocer/core/orders/order';
 import { getNextStatus, type OrderStatus } from '@grocer/core/orders/status';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useMemberStore } from '../../data/current-store';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -34,6 +34,9 @@ const STEPS: Record<Fulfilment, Step[]> = {
   ],
 };
 
+/** Above this font scale, five labels do not fit across a phone. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
 interface StepBarProps {
   order: OrderSummary & Pick<Order, 'failedAttemptReason'>;
   showLabels?: boolean;
@@ -44,6 +47,7 @@ export function StepBar({
   showLabels,
 }: StepBarProps): ReactElement | null {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const statusAfterPreparing = getNextStatus({ status: 'preparing', fulfilment }, useMemberStore());
   const hasReadyStep = statusAfterPreparing === 'ready' || status === 'ready';
   const steps = STEPS[fulfilment].filter((step) => hasReadyStep || step.status !== 'ready');
@@ -66,7 +70,7 @@ export function StepBar({
       {steps.map((step, index) => (
         <Stack key={step.status} gap="sm" style={styles.step}>
           <View style={[styles.segment, { backgroundColor: index <= currentIndex ? ink : theme.sunken }]} />
-          {showLabels && (
+          {showLabels && fontScale <= MAX_LABEL_FONT_SCALE && (
             <Text size="caption" align="center" bold={index === currentIndex} muted={index !== currentIndex}>
               {step.label}
             </Text>

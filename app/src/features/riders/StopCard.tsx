@@ -3,6 +3,7 @@ import { plural } from '@grocer/core/words';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card, Divider } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -57,18 +58,10 @@ export function StopCard({
           </Text>
         </Row>
       ) : null}
-      <Row wrap>
-        {lat !== null && lng !== null && (
-          <Stack style={styles.action}>
-            <NavigateButton destination={{ lat, lng }} />
-          </Stack>
-        )}
-        {phone !== null && (
-          <Stack style={styles.action}>
-            <CallButton phone={phone} large />
-          </Stack>
-        )}
-      </Row>
+      <ButtonRow>
+        {lat !== null && lng !== null && <NavigateButton destination={{ lat, lng }} />}
+        {phone !== null && <CallButton phone={phone} large />}
+      </ButtonRow>
       <Divider />
       <PaymentDue order={order} />
       <ProblemButtons key={order.id} order={order} large />
@@ -78,5 +71,4 @@ export function StopCard({
 
 const useStyles = themedStyles((theme) => ({
   doorNote: { borderRadius: radius.control, backgroundColor: theme.tones.blue.tint },
-  action: { flexGrow: 1 },
 }));

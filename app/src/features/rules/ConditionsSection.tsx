@@ -38,7 +38,7 @@ export function ConditionsSection({
       {conditions.map(({ id, kind }, index) => (
         <Card key={id}>
           <Row justify="space-between">
-            <Text size="title">{`${index === 0 ? '' : 'and '}${CONDITION_OPTIONS[kind].opening}`}</Text>
+            <Text bold>{`${index === 0 ? '' : 'and '}${CONDITION_OPTIONS[kind].opening}`}</Text>
             <Button
               label={`Remove condition: ${CONDITION_OPTIONS[kind].label}`}
               kind="plain"

@@ -1,9 +1,9 @@
 import type { ShopCategory } from '@grocer/core/shop/api';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { useGo } from '../../navigation/use-go';
 import { Chip } from '../../ui/Chips';
-import { useIsTablet } from '../../ui/theme';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { space } from '../../ui/tokens';
 
 interface CategoryChipsProps {
@@ -14,7 +14,6 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ categories, selectedId }: CategoryChipsProps): ReactElement {
   const go = useGo();
-  const isTablet = useIsTablet();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
 
   function scrollIntoView({ nativeEvent }: LayoutChangeEvent): void {
@@ -22,16 +21,7 @@ export function CategoryChips({ categories, selectedId }: CategoryChipsProps): R
   }
 
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      role="radiogroup"
-      aria-label="Category"
-      // A mouse cannot swipe, so wide screens keep the scroll bar.
-      showsHorizontalScrollIndicator={isTablet}
-      style={styles.fullBleed}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller ref={scrollView} role="radiogroup" aria-label="Category">
       {[{ id: undefined, name: 'All' }, ...categories].map(({ id, name }) => (
         <View key={id ?? name} onLayout={id === selectedId ? scrollIntoView : undefined}>
           <Chip
@@ -42,11 +32,6 @@ export function CategoryChips({ categories, selectedId }: CategoryChipsProps): R
           />
         </View>
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  fullBleed: { flexGrow: 0, marginHorizontal: -space.lg },
-  content: { gap: space.sm, paddingHorizontal: space.lg },
-});

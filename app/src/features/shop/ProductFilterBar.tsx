@@ -2,8 +2,8 @@ import type { ProductSort } from '@grocer/core/catalog/product-query';
 import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Chip, type Option } from '../../ui/Chips';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { FilterChip } from '../../ui/FilterChip';
-import { Row } from '../../ui/Stack';
 import { useRunningOffers } from '../offers/RunningOffersProvider';
 import { AllergenFilter } from './AllergenFilter';
 
@@ -32,7 +32,7 @@ export function ProductFilterBar({ sort, defaultSort, isOffersOnly }: ProductFil
     ...SORT_OPTIONS.filter(({ value }) => value !== defaultSort),
   ];
   return (
-    <Row>
+    <ChipScroller>
       <FilterChip
         label="Sort by"
         options={options}
@@ -47,6 +47,6 @@ export function ProductFilterBar({ sort, defaultSort, isOffersOnly }: ProductFil
         />
       )}
       <AllergenFilter />
-    </Row>
+    </ChipScroller>
   );
 }

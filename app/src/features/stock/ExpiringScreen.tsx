@@ -4,7 +4,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactElement, useState } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { FilterChip } from '../../ui/FilterChip';
 import { ListRow } from '../../ui/ListRow';
@@ -40,17 +39,16 @@ export function ExpiringScreen(params: { branchId?: string }): ReactElement {
       }
     >
       <PagedList
+        grouped
         query={useExpiringLots({ branchId, days })}
         renderItem={(lot) => (
-          <Card pad="none">
-            <ListRow
-              title={lot.name}
-              subtitle={`About ${formatQuantity(lot.qty, lot)} left${lot.shelf && ` · ${lot.shelf}`}`}
-              leading={<ProductPicture image={lot.image} categoryIcon={lot.categoryIcon} />}
-              trailing={<ExpiryBadge useBy={lot.useBy} />}
-              onPress={() => setOpenLot(lot)}
-            />
-          </Card>
+          <ListRow
+            title={lot.name}
+            subtitle={`About ${formatQuantity(lot.qty, lot)} left${lot.shelf && ` · ${lot.shelf}`}`}
+            leading={<ProductPicture image={lot.image} categoryIcon={lot.categoryIcon} />}
+            trailing={<ExpiryBadge useBy={lot.useBy} />}
+            onPress={() => setOpenLot(lot)}
+          />
         )}
         empty={
           <EmptyState

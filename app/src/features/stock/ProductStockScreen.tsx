@@ -4,14 +4,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ScreenParams } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useProduct } from '../catalog/queries';
 import { StockBranchChip, useStockBranch } from '../catalog/StockBranch';
@@ -37,6 +37,7 @@ export function ProductStockScreen({ productId, ...params }: ScreenParams['Produ
       <Loaded query={productQuery}>
         {(product) => (
           <PagedList
+            grouped
             query={movesQuery}
             header={
               <Stack gap="xl">
@@ -65,8 +66,8 @@ function StockActions(props: { product: Product; branchId: string }): ReactEleme
   const [openSheet, setOpenSheet] = useState<'add' | 'remove' | 'count'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   return (
-    <Row wrap>
-      <Stack style={styles.action}>
+    <>
+      <ButtonRow>
         <Button
           label="Count"
           kind="secondary"
@@ -74,19 +75,13 @@ function StockActions(props: { product: Product; branchId: string }): ReactEleme
           writes
           onPress={() => setOpenSheet('count')}
         />
-      </Stack>
-      <Stack style={styles.action}>
         <Button label="Remove" kind="secondary" icon={Minus} writes onPress={() => setOpenSheet('remove')} />
-      </Stack>
-      <Stack style={styles.action}>
         <Button label="Add" icon={Plus} writes onPress={() => setOpenSheet('add')} />
-      </Stack>
+      </ButtonRow>
       {openSheet === 'count' && <CountSheet {...props} onClose={closeSheet} />}
       {(openSheet === 'add' || openSheet === 'remove') && (
         <AdjustStockSheet {...props} direction={openSheet} onClose={closeSheet} />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -5,7 +5,6 @@ import { MOVE_REASON_LABELS } from '@grocer/core/stock/move-reasons';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
-import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Stack } from '../../ui/Stack';
@@ -21,23 +20,21 @@ export function StockMoveRow({ move, product }: { move: StockMove; product: Prod
   const details = [format.moment(move.at), move.userName, move.note];
 
   return (
-    <Card pad="none">
-      <ListRow
-        title={title.filter(Boolean).join(' · ')}
-        subtitle={details.filter(Boolean).join(' · ')}
-        leading={<IconTile {...MOVE_REASON_ICONS[reason]} />}
-        trailing={
-          <Stack gap="none" align="flex-end">
-            <Text bold figures>
-              {formatDelta(move.delta, product)}
-            </Text>
-            <Text size="small" muted figures>
-              {formatQuantity(move.stockAfter, product)} left
-            </Text>
-          </Stack>
-        }
-        onPress={orderId === null ? undefined : () => go.to('Order', { orderId })}
-      />
-    </Card>
+    <ListRow
+      title={title.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<IconTile {...MOVE_REASON_ICONS[reason]} />}
+      trailing={
+        <Stack gap="none" align="flex-end">
+          <Text bold figures>
+            {formatDelta(move.delta, product)}
+          </Text>
+          <Text size="small" muted figures>
+            {formatQuantity(move.stockAfter, product)} left
+          </Text>
+        </Stack>
+      }
+      onPress={orderId === null ? undefined : () => go.to('Order', { orderId })}
+    />
   );
 }

@@ -3,7 +3,6 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
@@ -44,22 +43,21 @@ export function MemberWalletsScreen({ selected }: { selected?: string }): ReactE
           toolbar={<SearchBox label="Search by name or email" onSearch={setSearchText} />}
         >
           <PagedList
+            grouped
             query={query}
             empty={<EmptyState {...(searchText ? NO_MATCH : NO_BALANCES)} />}
             renderItem={({ id, name, email, balance }) => (
-              <Card pad="none">
-                <ListRow
-                  title={name}
-                  subtitle={email}
-                  selected={id === selected}
-                  trailing={
-                    <Text bold figures>
-                      {format.money(balance)}
-                    </Text>
-                  }
-                  onPress={() => openWallet(id)}
-                />
-              </Card>
+              <ListRow
+                title={name}
+                subtitle={email}
+                selected={id === selected}
+                trailing={
+                  <Text bold figures>
+                    {format.money(balance)}
+                  </Text>
+                }
+                onPress={() => openWallet(id)}
+              />
             )}
           />
         </Screen>

@@ -11,6 +11,7 @@ import type { PagedQuery } from '../../data/use-paged-query';
 import type { Query } from '../../data/use-query';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { Figure } from '../../ui/Figure';
 import type { HeaderProps } from '../../ui/Header';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -51,9 +52,7 @@ export function WalletStatement({
             <Text size="small" muted>
               Balance
             </Text>
-            <Text size="display" figures>
-              {format.money(balance)}
-            </Text>
+            <Figure value={format.money(balance)} />
           </Stack>
           {children}
         </Card>
@@ -63,8 +62,9 @@ export function WalletStatement({
   return (
     <Screen {...header} scroll={false} toolbar={balanceCard}>
       <PagedList
+        grouped
         query={entries}
-        renderItem={(entry) => <EntryCard entry={entry} />}
+        renderItem={(entry) => <EntryRow entry={entry} />}
         empty={
           <EmptyState
             icon={WalletIcon}
@@ -77,28 +77,26 @@ export function WalletStatement({
   );
 }
 
-function EntryCard({ entry }: { entry: WalletEntry }): ReactElement {
+function EntryRow({ entry }: { entry: WalletEntry }): ReactElement {
   const format = useFormat();
   const { title, icon } = ENTRY_KINDS[entry.kind];
   const isCredit = entry.amount > 0;
   return (
-    <Card pad="none">
-      <ListRow
-        title={title}
-        subtitle={`${entry.note}\n${format.moment(entry.at)}`}
-        leading={<IconTile icon={icon} tone={isCredit ? 'green' : 'neutral'} />}
-        trailing={
-          <Stack gap="none" align="flex-end">
-            <Text bold figures>
-              {isCredit ? '+' : '−'}
-              {format.money(Math.abs(entry.amount))}
-            </Text>
-            <Text size="small" muted figures>
-              {format.money(entry.balanceAfter)} left
-            </Text>
-          </Stack>
-        }
-      />
-    </Card>
+    <ListRow
+      title={title}
+      subtitle={`${entry.note}\n${format.moment(entry.at)}`}
+      leading={<IconTile icon={icon} tone={isCredit ? 'green' : 'neutral'} />}
+      trailing={
+        <Stack gap="none" align="flex-end">
+          <Text bold figures>
+            {isCredit ? '+' : '−'}
+            {format.money(Math.abs(entry.amount))}
+          </Text>
+          <Text size="small" muted figures>
+            {format.money(entry.balanceAfter)} left
+          </Text>
+        </Stack>
+      }
+    />
   );
 }

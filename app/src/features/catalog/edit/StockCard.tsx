@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useGo } from '../../../navigation/use-go';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { Row, Stack } from '../../../ui/Stack';
+import { SplitRow } from '../../../ui/SplitRow';
+import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { StockBadge } from '../StockBadge';
 import { useStockBranch } from '../StockBranch';
@@ -14,22 +15,25 @@ export function StockCard({ product }: { product: Product }): ReactElement {
   const branch = useStockBranch(product.branchId);
   return (
     <Card>
-      <Row>
-        <Stack fill gap="xs" align="flex-start">
+      <SplitRow
+        trailing={
+          !isBundle(product) && (
+            <Button
+              label="Adjust stock"
+              kind="soft"
+              onPress={() => go.to('ProductStock', { productId: product.id, branchId: branch.id })}
+            />
+          )
+        }
+      >
+        <Stack gap="xs" align="flex-start">
           <Text size="small" muted>
             At {branch.name}
             {isBundle(product) && ', from the products in it'}
           </Text>
           <StockBadge product={product} />
         </Stack>
-        {!isBundle(product) && (
-          <Button
-            label="Adjust stock"
-            kind="soft"
-            onPress={() => go.to('ProductStock', { productId: product.id, branchId: branch.id })}
-          />
-        )}
-      </Row>
+      </SplitRow>
     </Card>
   );
 }

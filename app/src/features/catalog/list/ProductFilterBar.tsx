@@ -1,11 +1,9 @@
 import { BASE_KIND_LABELS, BASE_KINDS } from '@grocer/core/catalog/kinds';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import type { Option } from '../../../ui/Chips';
+import { ChipScroller } from '../../../ui/ChipScroller';
 import { FilterChip } from '../../../ui/FilterChip';
 import { SearchBox } from '../../../ui/SearchBox';
-import { useIsTablet } from '../../../ui/theme';
-import { space } from '../../../ui/tokens';
 import type { ProductFilters } from '../queries';
 import { StockBranchChip } from '../StockBranch';
 import { useCategoryOptions } from '../use-category-options';
@@ -33,7 +31,6 @@ interface ProductFilterBarProps {
 }
 
 export function ProductFilterBar({ filters, branchId, onChange }: ProductFilterBarProps): ReactElement {
-  const isTablet = useIsTablet();
   const categoryOptions = useCategoryOptions({ value: undefined, label: 'All categories' });
   const filterDefinitions = [
     { name: 'stockStatus', label: 'Stock', options: STOCK_OPTIONS },
@@ -54,15 +51,9 @@ export function ProductFilterBar({ filters, branchId, onChange }: ProductFilterB
         initialText={filters.q}
         onSearch={(q) => onChange({ q: q || undefined })}
       />
-      <ScrollView
+      <ChipScroller
         // A new key scrolls back to the start when the order changes.
         key={sortedDefinitions.map(({ name }) => name).join()}
-        horizontal
-        // A mouse needs the scroll bar.
-        showsHorizontalScrollIndicator={isTablet}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
       >
         <StockBranchChip branchId={branchId} />
         {sortedDefinitions.map(({ name, ...chip }) => (
@@ -73,12 +64,7 @@ export function ProductFilterBar({ filters, branchId, onChange }: ProductFilterB
             onChange={(value) => onChange({ [name]: value })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -space.lg },
-  chips: { gap: space.sm, paddingHorizontal: space.lg },
-});

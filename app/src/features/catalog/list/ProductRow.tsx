@@ -5,7 +5,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../../data/use-format';
 import { Badge } from '../../../ui/Badge';
-import { Card } from '../../../ui/Card';
+import { SplitRow } from '../../../ui/SplitRow';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
@@ -32,36 +32,38 @@ export function ProductRow({ product, isOpen, isChecked, onPress }: ProductRowPr
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
       onPress={onPress}
+      style={(isChecked ?? isOpen) && { backgroundColor: theme.accentTint }}
     >
-      <Card pad="md" style={(isChecked ?? isOpen) && { borderColor: theme.accent }}>
-        <Row gap="md">
-          {isChecked !== undefined && (
-            <CheckboxIcon size={24} color={isChecked ? theme.accent : theme.outline} />
-          )}
-          <ProductPicture image={product.images[0]} categoryIcon={product.categoryIcon} />
-          <Stack fill gap="xs">
-            <Row justify="space-between" align="flex-start">
-              <Text bold numberOfLines={2}>
-                {product.name}
-              </Text>
+      <Row pad="md" gap="md">
+        {isChecked !== undefined && (
+          <CheckboxIcon size={24} color={isChecked ? theme.accent : theme.outline} />
+        )}
+        <ProductPicture image={product.images[0]} categoryIcon={product.categoryIcon} />
+        <Stack fill gap="xs">
+          <SplitRow
+            trailing={
               <Text figures>
                 {format.money(product.price)}
                 {product.sellByWeight && `/${product.unit}`}
               </Text>
-            </Row>
-            <Row gap="xs">
-              <Stack fill>
-                <Text size="small" muted numberOfLines={1}>
-                  {isBundle(product) && 'Bundle · '}
-                  {describeProduct(product)}
-                </Text>
-              </Stack>
-              {!product.active && <Badge tone="violet" label="Hidden" />}
-              <StockBadge product={product} />
-            </Row>
-          </Stack>
-        </Row>
-      </Card>
+            }
+          >
+            <Text bold numberOfLines={2}>
+              {product.name}
+            </Text>
+          </SplitRow>
+          <Row gap="xs">
+            <Stack fill>
+              <Text size="small" muted numberOfLines={1}>
+                {isBundle(product) && 'Bundle · '}
+                {describeProduct(product)}
+              </Text>
+            </Stack>
+            {!product.active && <Badge tone="violet" label="Hidden" />}
+            <StockBadge product={product} />
+          </Row>
+        </Stack>
+      </Row>
     </Touchable>
   );
 }

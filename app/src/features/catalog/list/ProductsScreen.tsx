@@ -86,6 +86,7 @@ export function ProductsScreen({
           <PagedList
             // A new key resets the scroll position.
             key={JSON.stringify(filters)}
+            grouped
             query={query}
             renderItem={(product) => (
               <ProductRow

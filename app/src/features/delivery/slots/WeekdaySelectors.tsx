@@ -21,7 +21,7 @@ export function WeekdayStrip({ slots, value, onChange }: WeekdaySelectorProps): 
   const theme = useTheme();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label="Day" gap="xs">
+    <Row role="radiogroup" aria-label="Day" gap="xs" wrap>
       {WEEKDAYS.map((weekday) => {
         const slotCount = slots.filter((slot) => slot.weekday === weekday).length;
         const isSelected = weekday === value;
@@ -31,11 +31,10 @@ export function WeekdayStrip({ slots, value, onChange }: WeekdaySelectorProps): 
             key={weekday}
             role="radio"
             aria-checked={isSelected}
-
             onPress={() => onChange(weekday)}
             style={[styles.day, isSelected && styles.selectedDay]}
           >
-            <Text size="small" bold color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text size="small" bold color={color}>
               {formatWeekday(weekday, 'ddd')}
             </Text>
             <Text size="caption" muted align="center" color={color}>
@@ -75,7 +74,7 @@ function summarizeSlots(daySlots: Slot[]): string {
 
 const useStyles = themedStyles((theme) => ({
   day: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: size.largeTarget,

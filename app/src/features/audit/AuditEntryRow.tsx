@@ -2,24 +2,21 @@ import type { AuditEntry } from '@grocer/core/audit/api';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { type Go, useGo } from '../../navigation/use-go';
-import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { CATEGORY_STYLES } from './category-styles';
 
-export function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
+export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const go = useGo();
   const format = useFormat();
   const { icon, tone } = CATEGORY_STYLES[entry.category];
   return (
-    <Card pad="none">
-      <ListRow
-        title={`${entry.userName} ${entry.action}`}
-        subtitle={[format.moment(entry.at), entry.note].filter(Boolean).join(' · ')}
-        leading={<IconTile icon={icon} tone={tone} />}
-        onPress={getPressHandler(entry, go)}
-      />
-    </Card>
+    <ListRow
+      title={`${entry.userName} ${entry.action}`}
+      subtitle={[format.moment(entry.at), entry.note].filter(Boolean).join(' · ')}
+      leading={<IconTile icon={icon} tone={tone} />}
+      onPress={getPressHandler(entry, go)}
+    />
   );
 }
 
