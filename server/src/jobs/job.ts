@@ -6,6 +6,8 @@ export interface Job<Payload extends object> {
   name: string;
   /** How many of these jobs one server runs in parallel. Defaults to 1. */
   concurrency?: number;
+  /** Limits a server to two batches a second, so that a backlog does not take CPU time from requests. */
+  isThrottled?: boolean;
   run: (services: Services, payload: Payload) => Promise<void>;
 }
 

@@ -30,7 +30,7 @@ export async function openJobQueue(connectionString: string, log: Logger): Promi
       job.name,
       {
         pollingIntervalSeconds: 0.5,
-        burstWhenBatchFull: true,
+        burstWhenBatchFull: !job.isThrottled,
         batchSize: job.concurrency ?? 1,
         perJobResults: true,
       },

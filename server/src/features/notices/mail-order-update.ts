@@ -39,6 +39,7 @@ export function isMailDue(
 export const mailOrderUpdate: Job<{ storeId: string; orderId: string; topic: MailTopic }> = {
   name: 'mail-order-update',
   concurrency: MAIL_CONCURRENCY,
+  isThrottled: true,
   async run(services, { storeId, orderId, topic }) {
     const { db, settings } = services;
     const getContent = ORDER_MAILS[topic];

@@ -15,6 +15,7 @@ import { type OrderKey, shortageMailQueue } from '../orders/enqueue-shortage-mai
 export const mailShortages: Job<OrderKey> = {
   ...shortageMailQueue,
   concurrency: MAIL_CONCURRENCY,
+  isThrottled: true,
   run: sendShortageMail,
 };
 

@@ -19,6 +19,7 @@ type ReceiptKey = Record<'storeId' | 'orderId' | 'receiptId', string>;
 export const mailReceipt: Job<ReceiptKey> = {
   name: 'mail-receipt',
   concurrency: MAIL_CONCURRENCY,
+  isThrottled: true,
   run: sendReceiptMail,
 };
 
