@@ -16,7 +16,7 @@ export function createWorkerCatalogParser(workerUrl: URL, execArgv: string[] = [
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 10_000,
-    resourceLimits: { maxOldGenerationSizeMb: 1536 },
+    resourceLimits: { maxOldGenerationSizeMb: 1536, maxYoungGenerationSizeMb: 24 },
   });
   return {
     async parse(request) {

@@ -381,7 +381,7 @@ CREATE TABLE "import_batches" (
 	"store_id" uuid NOT NULL,
 	"import_id" uuid NOT NULL,
 	"batch_index" integer NOT NULL,
-	"rows_json" text NOT NULL,
+	"gzipped_rows" "bytea" NOT NULL,
 	CONSTRAINT "import_batches_store_id_import_id_batch_index_pk" PRIMARY KEY("store_id","import_id","batch_index")
 );
 --> statement-breakpoint
@@ -973,6 +973,7 @@ CREATE INDEX "categories_by_writer" ON "categories" USING btree ("store_id","wri
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("store_id",lower("sku")) WHERE not "products"."archived";--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_category" ON "products" USING btree ("store_id","category_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "products_by_type" ON "products" USING btree ("store_id","type_id");--> statement-breakpoint
 CREATE INDEX "products_by_price" ON "products" USING btree ("store_id","price","id");--> statement-breakpoint
 CREATE INDEX "products_by_writer" ON "products" USING btree ("store_id","writer");--> statement-breakpoint
 CREATE INDEX "closures_by_end_date" ON "closures" USING btree ("store_id","end_date");--> statement-breakpoint
@@ -993,6 +994,7 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","nu
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_crate" ON "orders" USING btree ("store_id","picker_id","crate_number") WHERE "orders"."status" = 'preparing' and "orders"."crate_number" is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_contact_name" ON "orders" USING gin ("contact_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--> statement-breakpoint
 CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unsettled" ON "orders" USING btree ("store_id","number") WHERE ("orders"."to_repay" > 0 and "orders"."payment_kind" <> 'wallet' or "orders"."due" > 0 and "orders"."status" = 'delivered');--> statement-breakpoint

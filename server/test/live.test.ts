@@ -10,6 +10,8 @@ import { writeOutbox } from '../src/live/outbox';
 import { connect, listen } from './support/listen';
 import { site } from './support/site';
 
+const CLOSE_ABNORMAL = 1006;
+
 test('everyone sees the stock fall, but only staff and its customer see the order', async () => {
   const shop = await openShop(site);
   const milk = await shop.addProduct({ stock: 5 });
@@ -84,6 +86,25 @@ test('a slow transaction neither holds up later events nor loses its own', async
 
   await slow.query('commit');
   await expect.poll(() => staff.messages).toContainEqual(message);
+});
+
+test('a socket that stops reading is dropped, while the others receive every message', async () => {
+  const shop = await openShop(site);
+  const stalled = await listen(site, shop.store.id, shop.staff);
+  const reading = await listen(site, shop.store.id, shop.staff);
+  // In total, more than the server's limit plus the kernel's socket buffers.
+  const messageCount = 12;
+  const message = { type: 'changed', topic: 'store', padding: 'x'.repeat(2_000_000) } as const;
+  const event = { audience: { storeId: shop.store.id, roles: ['staff'] }, message } as const;
+
+  stalled.socket.pause();
+  for (let sentCount = 1; sentCount <= messageCount; sentCount++) {
+    await writeOutbox(site.server.services.db, [event]);
+    await expect.poll(() => reading.messages.filter(({ padding }) => padding).length).toBe(sentCount);
+  }
+
+  stalled.socket.resume();
+  expect(await stalled.closeCode).toBe(CLOSE_ABNORMAL);
 });
 
 test('the socket is closed to a bad token and a stranger, and at sign-out', async () => {

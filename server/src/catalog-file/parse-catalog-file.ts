@@ -3,18 +3,15 @@ import type { ColumnMapping, ImportField } from '@grocer/core/imports/fields';
 import { type Cell, type DecimalMark, detectDecimalMark } from '@grocer/core/imports/numbers';
 import { minorDigits } from '@grocer/core/money';
 import { Refusal } from '@grocer/core/refusal';
-import { chunk, partition } from 'es-toolkit';
 import { createColumnReader, type FieldCells, type SourceRecord } from './formats/format';
 import { countKnownHeaders, matchColumns } from './match-columns';
 import { parseRecords } from './parse-records';
-import type { ParsedFile, ParsedRow, ParseRequest, SheetRow } from './parsed-file';
+import type { ParsedFile, ParseRequest, SheetRow } from './parsed-file';
 import { truncateText } from './problem';
 import { checkRowCount, readSheets, type Sheet } from './read-sheets';
+import { encodeBatches } from './row-batches';
 import { splitHeader, type Table } from './split-header';
 
-const BATCH_SIZE = 500;
-/** Smaller, because each bundle is written with statements of its own. */
-const BUNDLE_BATCH_SIZE = 50;
 const SAMPLE_COUNT = 3;
 const MONEY_FIELDS: ImportField[] = ['price', 'pricePerKg', 'cost'];
 const QUANTITY_FIELDS: ImportField[] = ['stock', 'lowStock', 'step'];
@@ -70,7 +67,7 @@ export async function parseCatalogFile(request: ParseRequest): Promise<ParsedFil
     minorDigits: minorDigits(request.currency),
     isVerbatim: format?.isVerbatim ?? false,
   });
-  return { layout: { ...layout, ambiguousNumber }, batches: serializeBatches(rows) };
+  return { layout: { ...layout, ambiguousNumber }, batches: encodeBatches(rows) };
 }
 
 function selectSheet(sheets: Sheet[], sheetName: string | undefined): { sheet: Sheet; isCertain: boolean } {
@@ -120,15 +117,4 @@ function detectNumberFormat(records: SourceRecord[]): {
     decimalMark: overall.decimalMark,
     ambiguousNumber: money.ambiguousNumber ?? overall.ambiguousNumber ?? null,
   };
-}
-
-/** Bundles come last, in batches of their own, so that their items exist when they are applied. */
-function serializeBatches(rows: ParsedRow[]): string[] {
-  const [bundles, otherRows] = partition(
-    rows,
-    (row) => row.kind === 'product' && row.values.bundleItems !== undefined,
-  );
-  return [...chunk(otherRows, BATCH_SIZE), ...chunk(bundles, BUNDLE_BATCH_SIZE)].map((batch) =>
-    JSON.stringify(batch),
-  );
 }

@@ -10,29 +10,29 @@ import { quoteCell, RowError } from './problem';
 const TOTALS_LABEL = /^(?:(?:sub|grand)[ -]?)?(?:totals?|sum|summe|gesamt|totale|totaal|ukupno):?$/i;
 const GENERATED_SKU_LENGTH = 10;
 
-/** Returns one row for each record, in file order. Of rows that share a SKU or barcode, the first keeps it. */
-export function parseRecords(records: SourceRecord[], format: CellFormat): ParsedRow[] {
+/** Yields one row for each record, in file order. Of rows that share a SKU or barcode, the first keeps it. */
+export function* parseRecords(records: SourceRecord[], format: CellFormat): Generator<ParsedRow> {
   const nameCounts = new Map<string, number>();
   for (const name of records.map(getNameKey)) nameCounts.set(name, (nameCounts.get(name) ?? 0) + 1);
   const rowsBySku = new Map<string, number>();
   const rowsByBarcode = new Map<string, number>();
 
-  return records
-    .toSorted((a, b) => a.row - b.row)
-    .map((record): ParsedRow => {
-      const { row, cells } = record;
-      if (record.error) return { kind: 'skipped', row, cells, problem: record.error };
-      if (record.isMerged) return { kind: 'merged', row, cells };
-      try {
-        const product = parseRecord(record, format, nameCounts.get(getNameKey(record)) === 1);
-        reserveSku(product, rowsBySku);
-        reserveBarcodes(product, rowsByBarcode);
-        return product;
-      } catch (error) {
-        if (!(error instanceof RowError)) throw error;
-        return { kind: 'skipped', row, cells, problem: error.problem };
-      }
-    });
+  function parseRow(record: SourceRecord): ParsedRow {
+    const { row, cells } = record;
+    if (record.error) return { kind: 'skipped', row, cells, problem: record.error };
+    if (record.isMerged) return { kind: 'merged', row, cells };
+    try {
+      const product = parseRecord(record, format, nameCounts.get(getNameKey(record)) === 1);
+      reserveSku(product, rowsBySku);
+      reserveBarcodes(product, rowsByBarcode);
+      return product;
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      return { kind: 'skipped', row, cells, problem: error.problem };
+    }
+  }
+
+  for (const record of records.toSorted((a, b) => a.row - b.row)) yield parseRow(record);
 }
 
 function getNameKey({ fields }: SourceRecord): string {

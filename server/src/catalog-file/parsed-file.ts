@@ -11,8 +11,8 @@ export interface ParseRequest extends Pick<ImportSettings, 'sheetName' | 'mappin
 
 export interface ParsedFile {
   layout: FileLayout;
-  /** Each batch is the JSON of a `ParsedRow[]`, so that the request thread deserializes one at a time. */
-  batches: string[];
+  /** Each batch is the gzipped JSON of a `ParsedRow[]`, so that the request thread decodes one at a time. */
+  batches: Uint8Array[];
 }
 
 export interface SheetRow {

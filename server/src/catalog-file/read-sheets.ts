@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@grocer/core/imports/catalog-import';
 import { unescapeFormula } from '@grocer/core/imports/formula-escape';
 import type { Cell } from '@grocer/core/imports/numbers';
@@ -23,6 +24,7 @@ const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 const DELIMITERS = ['\t', ';', '|', ','];
 const DELIMITER_SAMPLE_LENGTH = 50_000;
 const CSV_OPTIONS = {
+  bom: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
@@ -36,7 +38,7 @@ export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   if (signature === COMPOUND_FILE_SIGNATURE) {
     refuseFile('This is an old Excel file (.xls), or it has a password. Save it as .xlsx with no password.');
   }
-  const sheets = signature === ZIP_SIGNATURE ? await readWorkbook(bytes) : [readCsv(decodeText(bytes))];
+  const sheets = signature === ZIP_SIGNATURE ? await readWorkbook(bytes) : [readCsv(bytes)];
   return sheets.filter(({ rows }) => rows.length > 0);
 }
 
@@ -80,20 +82,14 @@ function repackWithinLimit(bytes: Uint8Array): Buffer {
   return Buffer.from(zipSync(entries, { level: 0 }));
 }
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return refuseEncoding();
-  }
-}
-
-function readCsv(text: string): Sheet {
+function readCsv(bytes: Uint8Array): Sheet {
+  if (!isUtf8(bytes)) refuseEncoding();
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const rows: SheetRow[] = [];
   try {
-    parse(text, {
+    parse(buffer, {
       ...CSV_OPTIONS,
-      delimiter: detectDelimiter(text),
+      delimiter: detectDelimiter(buffer),
       on_record(values, { records, empty_lines }) {
         const row = toSheetRow(records + empty_lines, values);
         if (row) rows.push(row);
@@ -110,8 +106,8 @@ function readCsv(text: string): Sheet {
 }
 
 /** Prefers the delimiter that yields the most known headers, and then the one that splits the most rows. */
-function detectDelimiter(text: string): string | undefined {
-  const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
+function detectDelimiter(buffer: Buffer): string | undefined {
+  const sample = buffer.subarray(0, DELIMITER_SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => {
     const options = { ...CSV_OPTIONS, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
     const splitRows = parse(sample, options).filter((cells) => cells.length > 1);

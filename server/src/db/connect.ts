@@ -7,7 +7,13 @@ export type Db = NodePgDatabase;
 export type Database = Db & { $client: Pool };
 
 export function connect(databaseUrl: string, log: Logger): Database {
-  const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // Subqueries that seldom run inflate cost estimates, and JIT compilation then takes longer than the query.
+    // oxlint-disable-next-line typescript/no-misused-promises -- The pool awaits `onConnect`, although its type is void.
+    onConnect: (client) => client.query('set jit = off'),
+  });
   // The pool replaces a dropped connection by itself, but an error that nobody hears ends the process.
   const report = (err: Error): void => log.warn({ err }, 'Lost a database connection');
   pool.on('error', report).on('connect', (client) => client.on('error', report));

@@ -2,7 +2,7 @@ import { CLOSE_ACCESS_ENDED } from '@grocer/core/live/messages';
 import type { Role } from '@grocer/core/team/roles';
 import type { WebSocket } from 'ws';
 import type { SessionClaims } from '../access/session-tokens';
-import { isInAudience } from './audience';
+import { createFrameEncoder } from './frames';
 import type { Disconnection, LiveEvent } from './outbox';
 
 export interface Listener extends SessionClaims {
@@ -14,25 +14,21 @@ export interface Listener extends SessionClaims {
 
 const MAX_UNSENT_BYTES = 4_000_000;
 
-/** Sends each listener their share of the events, as one array. */
-export function deliver(listeners: Iterable<Listener>, events: LiveEvent[]): void {
+/** Sends each listener one frame with the messages it may see. It never waits for a socket to drain. */
+export function deliverEvents(listeners: Iterable<Listener>, events: LiveEvent[]): void {
   const disconnections = events.flatMap((event) => ('disconnect' in event ? [event.disconnect] : []));
-  const messages = events.flatMap((event) =>
-    'message' in event ? [{ audience: event.audience, json: JSON.stringify(event.message) }] : [],
-  );
+  const encodeFrame = createFrameEncoder(events);
 
   for (const listener of listeners) {
     const { socket, storeId, userId, role } = listener;
-    if (disconnections.some((whose) => covers(whose, listener))) {
+    if (disconnections.some((disconnection) => covers(disconnection, listener))) {
       socket.close(CLOSE_ACCESS_ENDED);
     } else if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
-      // It fetches everything afresh when it reconnects.
+      // The client refetches its queries when it reconnects.
       socket.terminate();
     } else if (role) {
-      const share = messages.filter(
-        ({ audience }) => audience.storeId === storeId && isInAudience(audience, { userId, role }),
-      );
-      if (share.length > 0) socket.send(`[${share.map(({ json }) => json).join()}]`);
+      const frame = encodeFrame({ storeId, userId, role });
+      if (frame) socket.send(frame, { binary: false });
     }
   }
 }

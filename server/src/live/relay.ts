@@ -1,6 +1,6 @@
 import type { Services } from '../context';
 import { repeat } from '../jobs/repeat';
-import { deliver, type Listener } from './listeners';
+import { deliverEvents, type Listener } from './listeners';
 import { readOutbox } from './outbox';
 
 export interface Relay {
@@ -24,7 +24,7 @@ export function startRelay({ db, log }: Services): Relay {
     }
     const { snapshot, events } = await readOutbox(db, since);
     since = snapshot;
-    if (events.length > 0) deliver(listeners, events);
+    if (events.length > 0) deliverEvents(listeners, events);
   }
 
   const polling = repeat(relay, POLL_MS, (err) => {

@@ -3,6 +3,7 @@ import type { Shop } from '@grocer/dev/fixtures/shop';
 import { parse } from 'csv-parse/sync';
 import { strToU8, zipSync } from 'fflate';
 import { parseCatalogFile } from '../../src/catalog-file/parse-catalog-file';
+import { decodeBatch } from '../../src/catalog-file/row-batches';
 
 export function uploadCsv(shop: Shop, ...lines: string[]) {
   const file = new File([lines.join('\n')], 'products.csv');
@@ -25,7 +26,7 @@ export async function parseFile(content: string | Uint8Array, settings = {}) {
     currency: 'GBP',
     ...settings,
   });
-  const rows = batches.flatMap((batch) => JSON.parse(batch));
+  const rows: Record<string, any>[] = batches.flatMap(decodeBatch);
   return { layout, rows, products: rows.flatMap((row) => row.values ?? []) };
 }
 

@@ -12,6 +12,7 @@ export async function connect({ url }: { url: string }, storeId: string, token: 
   await once(socket, 'open');
   socket.send(JSON.stringify({ token }));
   return {
+    socket,
     messages,
     closeCode,
     from: (table: string) => messages.filter((message) => message.table === table),

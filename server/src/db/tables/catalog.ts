@@ -113,6 +113,7 @@ export const products = pgTable(
       .where(sql`not ${t.archived}`),
     index('products_by_name').on(t.storeId, t.sortName, t.id),
     index('products_by_category').on(t.storeId, t.categoryId, t.sortName, t.id),
+    index('products_by_type').on(t.storeId, t.typeId),
     index('products_by_price').on(t.storeId, t.price, t.id),
     index('products_by_writer').on(t.storeId, t.writer),
     check('products_price', sql`${t.price} > 0`),

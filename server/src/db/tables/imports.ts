@@ -69,8 +69,8 @@ export const importBatches = pgTable(
     storeId: uuid().notNull(),
     importId: uuid().notNull(),
     batchIndex: integer().notNull(),
-    /** `ParsedRow[]`. It is text because PostgreSQL has no need to parse it. */
-    rowsJson: text().notNull(),
+    /** Read with `decodeBatch`. */
+    gzippedRows: bytea().notNull(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.importId, t.batchIndex] }),

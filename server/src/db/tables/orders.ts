@@ -146,6 +146,7 @@ export const orders = pgTable(
     uniqueIndex('orders_crate')
       .on(t.storeId, t.pickerId, t.crateNumber)
       .where(sql`${t.status} = 'preparing' and ${t.crateNumber} is not null`),
+    index('orders_by_contact_name').using('gin', t.contactName.op('gin_trgm_ops')),
     index('orders_by_day').on(t.storeId, t.slotDate),
     index('orders_by_delivery')
       .on(t.storeId, t.deliveredAt)

@@ -2,7 +2,7 @@ import type { Product } from '@grocer/core/catalog/product';
 import type { ProductQuery, ProductSort } from '@grocer/core/catalog/product-query';
 import type { ProductSelection } from '@grocer/core/catalog/product-selection';
 import type { StockStatus } from '@grocer/core/stock/stock-status';
-import { asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import type { Db } from '../../db/connect';
@@ -46,7 +46,7 @@ const { placeholder } = sql;
 const FILTERS = {
   active: eq(products.active, placeholder('active')),
   categoryId: eq(products.categoryId, placeholder('categoryId')),
-  kind: eq(productTypes.baseKind, placeholder('kind')),
+  kind: sql`${products.typeId} = any(${placeholder('typeIds')})`,
   excludeAllergens: sql`not ${containedAllergens} && ${placeholder('excludeAllergens')}`,
   productIds: sql`${products.id} = any(${placeholder('productIds')})`,
   selection: sql`(${products.id} = any(${placeholder('selectedProductIds')})
@@ -67,50 +67,63 @@ const SORTS: Record<ProductSort, { column: AnyPgColumn; isDescending: boolean }>
   newest: { column: products.id, isDescending: true },
 };
 
-const getStatement = memoize(
-  ({ filterNames, stockStatus, sort, hasCursor }: QueryShape) =>
-    prepared((db) => {
-      const { column, isDescending } = SORTS[sort ?? 'newest'];
-      const sortColumns = [column, products.id];
-      const comparison = isDescending ? sql`<` : sql`>`;
-      const fields = {
-        ...PRODUCT_VERSION_FIELDS,
-        sortValue: sql`${column}`.mapWith(column) as SQL<SortKey[0]>,
-      };
-      const query = joinProductTables(db.select(fields).from(products).$dynamic(), [
-        ...filterNames.map((name) => FILTERS[name]),
-        stockStatus && STOCK_FILTERS[stockStatus],
-        hasCursor
-          ? sql`${sortColumns} ${comparison} (${placeholder('lastValue')}, ${placeholder('lastId')})`
-          : undefined,
-      ]);
-      return sort
-        ? query.orderBy(...sortColumns.map(isDescending ? desc : asc)).limit(INLINE_PAGE_LIMIT)
-        : query;
-    }),
-  { getCacheKey: (shape) => JSON.stringify(shape) },
-);
+// oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
+function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: QueryShape) {
+  const { column, isDescending } = SORTS[sort ?? 'newest'];
+  const sortColumns = [column, products.id];
+  const comparison = isDescending ? sql`<` : sql`>`;
+  const fields = {
+    ...PRODUCT_VERSION_FIELDS,
+    sortValue: sql`${column}`.mapWith(column) as SQL<SortKey[0]>,
+  };
+  const query = joinProductTables(db.select(fields).from(products).$dynamic(), [
+    ...filterNames.map((name) => FILTERS[name]),
+    stockStatus && STOCK_FILTERS[stockStatus],
+    hasCursor
+      ? sql`${sortColumns} ${comparison} (${placeholder('lastValue')}, ${placeholder('lastId')})`
+      : undefined,
+  ]);
+  return sort ? query.orderBy(...sortColumns.map(isDescending ? desc : asc)).limit(INLINE_PAGE_LIMIT) : query;
+}
+
+const getStatement = memoize((shape: QueryShape) => prepared((db) => buildQuery(db, shape)), {
+  getCacheKey: (shape) => JSON.stringify(shape),
+});
 
 /** With `paging`, at most `PAGE_LIMIT` sorted rows after `lastKey`. Without it, every match, unsorted. */
-export function findProductVersions(
+export async function findProductVersions(
   db: Db,
   filters: ProductFilters,
   paging?: { sort: ProductSort; lastKey: SortKey | undefined },
 ): Promise<(ProductVersion & { sortValue: SortKey[0] })[]> {
-  const executeStatement = getStatement({
+  const { storeId, kind, selection, stockStatus } = filters;
+  const shape: QueryShape = {
     filterNames: FILTER_NAMES.filter((name) => filters[name] !== undefined),
-    stockStatus: filters.stockStatus,
+    stockStatus,
     sort: paging?.sort,
     hasCursor: paging?.lastKey !== undefined,
-  });
+  };
   const [lastValue, lastId] = paging?.lastKey ?? [];
-  return executeStatement(db, {
+  const values = {
     ...filters,
     lastValue,
     lastId,
-    selectedProductIds: filters.selection?.productIds,
-    selectedCategoryIds: filters.selection?.categoryIds,
-  });
+    typeIds: kind && (await listTypeIds(db, storeId, kind)),
+    selectedProductIds: selection?.productIds,
+    selectedCategoryIds: selection?.categoryIds,
+  };
+  // These can match a few products or most of them, so no one cached plan suits all their values.
+  if (kind || selection) return buildQuery(db, shape).execute(values);
+  return getStatement(shape)(db, values);
+}
+
+/** The planner can estimate how many products have given type ids, but not how many join to a kind. */
+async function listTypeIds(db: Db, storeId: string, kind: Product['baseKind']): Promise<string[]> {
+  const types = await db
+    .select({ id: productTypes.id })
+    .from(productTypes)
+    .where(and(eq(productTypes.storeId, storeId), eq(productTypes.baseKind, kind)));
+  return types.map(({ id }) => id);
 }
 
 /** Every match, unsorted. */

@@ -3,12 +3,14 @@ import { sum } from '@grocer/core/decimal';
 import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
-import { and, eq, getTableColumns, gt, gte, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { createTimestampFormat, isWithinDates } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { products } from '../../db/tables/catalog';
 import { type OrderItemRow, orderItems, type OrderRow, orders } from '../../db/tables/orders';
-import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
+import { streamCsv } from './stream-csv';
+
+const ORDERS_PER_PAGE = 100;
 
 interface ExportedItem extends OrderItemRow, Pick<OrderRow, 'number' | 'status' | 'fulfilment'> {
   createdAt: Date;
@@ -37,31 +39,35 @@ export async function exportOrderItems({ db, store }: MemberContext, range: Date
       ['Total', ({ total }) => moneyFigure(total, currency)],
       ['Currency', () => currency],
     ],
-    readPage: (last) =>
-      db
-        .select({
-          ...getTableColumns(orderItems),
-          number: orders.number,
-          status: orders.status,
-          fulfilment: orders.fulfilment,
-          createdAt: orders.createdAt,
-          sku: products.sku,
-        })
+    readPage(last) {
+      // With a limit on the items instead, PostgreSQL sorts all the remaining items for every page.
+      const { id, number, status, fulfilment, createdAt } = orders;
+      const page = db
+        .select({ id, number, status, fulfilment, createdAt })
         .from(orders)
-        .innerJoin(orderItems, and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, orders.id)))
-        .innerJoin(products, and(eq(products.storeId, storeId), eq(products.id, orderItems.productId)))
         .where(
           and(
             eq(orders.storeId, storeId),
-            isWithinDates(orders.createdAt, range, timeZone),
-            last &&
-              and(
-                gte(orders.number, last.number),
-                or(gt(orders.number, last.number), gt(orderItems.id, last.id)),
-              ),
+            isWithinDates(createdAt, range, timeZone),
+            last && gt(number, last.number),
           ),
         )
-        .orderBy(orders.number, orderItems.id)
-        .limit(EXPORT_PAGE_SIZE),
+        .orderBy(number)
+        .limit(ORDERS_PER_PAGE)
+        .as('page');
+      return db
+        .select({
+          ...getTableColumns(orderItems),
+          number: page.number,
+          status: page.status,
+          fulfilment: page.fulfilment,
+          createdAt: page.createdAt,
+          sku: products.sku,
+        })
+        .from(page)
+        .innerJoin(orderItems, and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, page.id)))
+        .innerJoin(products, and(eq(products.storeId, storeId), eq(products.id, orderItems.productId)))
+        .orderBy(page.number, orderItems.id);
+    },
   });
 }

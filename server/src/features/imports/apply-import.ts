@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ParsedRow } from '../../catalog-file/parsed-file';
+import { decodeBatch } from '../../catalog-file/row-batches';
 import type { Services } from '../../context';
 import {
   type CatalogImportRow,
@@ -23,6 +24,7 @@ import { insertCategories, writeProducts } from './write-products';
 /** After this many batches the job enqueues its successor, so that other stores' imports get a turn. */
 const BATCHES_PER_JOB = 40;
 const BATCHES_BEFORE_ANALYZE = 2;
+const MIN_ROWS_FOR_FINAL_ANALYZE = 1000;
 const MAX_FAILURE_COUNT = 5;
 
 export const applyImport: Job<ImportKey> = {
@@ -57,13 +59,14 @@ async function applyNextBatch(tx: Tx, services: Services, key: ImportKey): Promi
     .limit(1);
 
   if (batch) {
-    await applyRows(tx, services, catalogImport, JSON.parse(batch.rowsJson));
+    await applyRows(tx, services, catalogImport, decodeBatch(batch.gzippedRows));
     await tx
       .delete(importBatches)
       .where(and(isBatchOfImport, eq(importBatches.batchIndex, batch.batchIndex)));
     if ((batch.batchIndex + 1) % BATCHES_PER_JOB !== 0) return true;
     await services.jobs.enqueue(tx, applyImport, key);
   } else {
+    if (catalogImport.layout.rowCount >= MIN_ROWS_FOR_FINAL_ANALYZE) await analyzeCatalogTables(tx);
     await tx.update(catalogImports).set({ state: 'done' }).where(isImport(key));
   }
   // Once per job, because every open app refetches its products.
@@ -131,6 +134,13 @@ async function applyRows(
 async function analyzeStoreColumns({ db }: Services): Promise<void> {
   await db.execute(
     sql`analyze (skip_locked) products (store_id), product_barcodes (store_id), stock_levels (store_id, branch_id)`,
+  );
+}
+
+/** Gives the first queries after a large import current statistics, without waiting for autovacuum. */
+async function analyzeCatalogTables(tx: Tx): Promise<void> {
+  await tx.execute(
+    sql`analyze (skip_locked) products, product_types, categories, product_barcodes, stock_levels, stock_moves`,
   );
 }
 

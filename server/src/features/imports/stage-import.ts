@@ -5,7 +5,8 @@ import {
   ZERO_COUNTS,
 } from '@grocer/core/imports/catalog-import';
 import { type RateLimit, spendTry } from '../../access/rate-limit';
-import type { ParsedFile, ParsedRow } from '../../catalog-file/parsed-file';
+import type { ParsedFile } from '../../catalog-file/parsed-file';
+import { decodeBatch } from '../../catalog-file/row-batches';
 import type { MemberContext } from '../../context';
 import { catalogImports, importBatches, importProblems } from '../../db/tables/imports';
 import type { Tx } from '../../db/transact';
@@ -41,11 +42,11 @@ export async function stageImport(
   const pending = createPendingCatalog();
   const samples: Record<'created' | 'updated', SampleChange[]> = { created: [], updated: [] };
   let counts = ZERO_COUNTS;
-  for (const [batchIndex, rowsJson] of batches.entries()) {
-    const rows: ParsedRow[] = JSON.parse(rowsJson);
+  for (const [batchIndex, batch] of batches.entries()) {
+    const rows = decodeBatch(batch);
     const catalog = await loadCatalogSlice(tx, rows, { storeId: key.storeId, settings, shouldLock: false });
     const plans = planRows(rows, catalog, pending);
-    await tx.insert(importBatches).values({ ...key, batchIndex, rowsJson });
+    await tx.insert(importBatches).values({ ...key, batchIndex, gzippedRows: Buffer.from(batch) });
     await saveProblems(tx, key, plans);
     counts = addToCounts(counts, plans);
     for (const plan of plans.filter(isProductPlan)) {
