@@ -18,7 +18,16 @@ const PICKED_LINE_COUNT = 3;
 /** Puts the demo in the middle of a working day, and returns the query string of each screen that needs one. */
 export async function prepareDemo(shop: SampleShop): Promise<Record<string, string>> {
   await Promise.all([dismissOrderAlert(shop), fillCart(shop), startWalk(shop)]);
-  return { ShopSearch: '?q=milk', Dispatch: await getBusiestSlotQuery(shop) };
+  const [product] = (await shop.owner.call(api.catalog.listProducts, { q: 'croissants' })).items;
+  const [order] = (await shop.owner.call(api.orders.list, { status: 'new' })).items;
+  return {
+    ShopSearch: '?q=milk',
+    Dispatch: await getBusiestSlotQuery(shop),
+    Products: `?selected=${product.id}`,
+    Orders: `?selected=${order.id}`,
+    Customers: `?selected=${shop.customer.id}`,
+    MemberWallets: `?selected=${shop.customer.id}`,
+  };
 }
 
 /** Otherwise the new-order alert would be in every picture of a staff screen. */

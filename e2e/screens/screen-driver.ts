@@ -47,7 +47,8 @@ export function createScreenDriver(page: Page): ScreenDriver {
       dispatchEvent(new PopStateEvent('popstate'));
     }, path);
     await waitUntilLoaded();
-    if (!REDIRECTING_SCREENS.includes(name)) expect(page.url(), `The URL of ${name}`).toContain(path);
+    if (!REDIRECTING_SCREENS.includes(name))
+      expect(page.url(), `The URL of ${name}`).toContain(path.split('?')[0]);
     expect(await text(page, "This didn't load").count(), `The error states on ${name}`).toBe(0);
   }
 

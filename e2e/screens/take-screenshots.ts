@@ -20,7 +20,7 @@ import { createScreenDriver } from './screen-driver';
 import { parseScreenshotOptions, VIEWPORTS } from './screenshot-options';
 
 /** MapLibre draws on a canvas, so the page gives no signal that it has finished. */
-const MAP_RENDER_MS = 700;
+const MAP_RENDER_MS = 2000;
 
 const options = parseScreenshotOptions();
 const variants = options.sizes.flatMap((size) =>

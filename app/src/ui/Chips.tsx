@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 import { ChipScroller } from './ChipScroller';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -56,22 +56,69 @@ export function Chips<Value>({
   scroll,
   large,
 }: ChoiceProps<Value> & { scroll?: boolean; large?: boolean }): ReactElement {
-  const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={!scroll}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          large={large}
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Row>
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      role="radio"
+      large={large}
+      label={option.label}
+      selected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+  if (!scroll)
+    return (
+      <Row role="radiogroup" aria-label={label} wrap>
+        {chips}
+      </Row>
+    );
+  // The key remounts the scroller when `options` arrive after the first render.
+  return (
+    <RadioScroller
+      key={options.length}
+      label={label}
+      chips={chips}
+      selectedIndex={options.findIndex((option) => option.value === value)}
+    />
   );
-  if (!scroll) return chips;
-  return <ChipScroller>{chips}</ChipScroller>;
+}
+
+interface RadioScrollerProps {
+  label: string;
+  chips: ReactElement[];
+  selectedIndex: number;
+}
+
+/** Scrolls just far enough to show the chip that is selected at mount. */
+function RadioScroller({ label, chips, selectedIndex }: RadioScrollerProps): ReactElement {
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [initialIndex] = useState(selectedIndex);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipEnd, setChipEnd] = useState(0);
+
+  useEffect(() => {
+    if (viewportWidth === 0 || chipEnd <= viewportWidth) return;
+    scrollView.current?.scrollTo({ x: chipEnd + space.xxl - viewportWidth, animated: false });
+  }, [chipEnd, viewportWidth]);
+
+  function measureChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setChipEnd(layout.x + layout.width);
+  }
+
+  return (
+    <ChipScroller
+      ref={scrollView}
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+    >
+      {chips.map((chip, index) => (
+        <View key={chip.key} onLayout={index === initialIndex ? measureChip : undefined}>
+          {chip}
+        </View>
+      ))}
+    </ChipScroller>
+  );
 }
 
 interface MultiChipsProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'options'> {

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Stack } from './Stack';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
@@ -33,15 +33,15 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <Stack fill gap="none">
+      <SplitRow fill trailing={trailing}>
         <Text>{title}</Text>
         {subtitle ? (
           <Text size="small" muted>
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
-      {trailing ?? (onPress && <ChevronRight size={20} color={theme.muted} />)}
+      </SplitRow>
+      {trailing === undefined && onPress && <ChevronRight size={20} color={theme.muted} />}
     </>
   );
   return onPress ? (

@@ -6,7 +6,7 @@ import { useConnection } from '../data/connection';
 import { Banner } from './Banner';
 import { Header, type HeaderProps } from './Header';
 import { Stack } from './Stack';
-import { themedStyles } from './theme';
+import { themedStyles, useIsTablet } from './theme';
 import { size, space } from './tokens';
 
 /** What surrounds a screen, which decides what the screen must draw for itself. */
@@ -26,6 +26,8 @@ interface ScreenProps extends HeaderProps {
   toolbar?: ReactNode;
   /** Stays at the bottom, within a thumb's reach: the main action. */
   footer?: ReactNode;
+  /** Creates an item of the screen's list: in the footer on a phone, and beside the title on a tablet. */
+  addButton?: ReactNode;
   width?: keyof typeof WIDTHS;
   /** False when the content scrolls by itself, as a list does, or fills the screen, as a map does. */
   scroll?: boolean;
@@ -35,7 +37,9 @@ interface ScreenProps extends HeaderProps {
 /** Owns the safe area, the keyboard, scrolling and the offline banner, so that no screen has to. */
 export function Screen({
   toolbar,
-  footer,
+  addButton,
+  actions,
+  footer: ownFooter,
   width = 'form',
   scroll = true,
   children,
@@ -45,13 +49,24 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { online } = useConnection();
   const { goBack, aboveTabBar, secondPane } = use(SurroundingsContext);
+  const isTablet = useIsTablet();
+  const footer = (!isTablet && addButton) || ownFooter;
+  const headerActions =
+    isTablet && addButton ? (
+      <>
+        {actions}
+        {addButton}
+      </>
+    ) : (
+      actions
+    );
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   const paddingBottom = aboveTabBar ? 0 : insets.bottom;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <Stack gap="sm" style={[column, styles.top]}>
-        <Header onBack={goBack} {...header} />
+        <Header onBack={goBack} actions={headerActions} {...header} />
         {!online && !secondPane && (
           <Banner
             icon={WifiOff}

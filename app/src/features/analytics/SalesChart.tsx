@@ -11,6 +11,8 @@ import { fontFamily, textSizes } from '../../ui/tokens';
 
 const CHART_HEIGHT = 260;
 const MAX_DAYS_WITH_DOTS = 14;
+/** The ".00" of "£500.00", but not the ",000" of "¥5,000". */
+const ZERO_CENTS_PATTERN = /[.,]00(?!\d)/;
 
 export function SalesChart({ report: { salesByDay, previousSalesByDay } }: { report: Report }): ReactElement {
   const theme = useTheme();
@@ -62,7 +64,7 @@ export function SalesChart({ report: { salesByDay, previousSalesByDay } }: { rep
               labelStrategy="skip"
               labelMinGap={24}
               formatXLabel={(date) => dayjs(date).format('D MMM')}
-              formatYLabel={format.money}
+              formatYLabel={(amount) => format.money(amount).replace(ZERO_CENTS_PATTERN, '')}
               interaction="tap"
               tooltip
               crosshair

@@ -3,7 +3,6 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
-import { SplitRow } from '../../ui/SplitRow';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
@@ -28,18 +27,12 @@ export function CartBar(): ReactElement {
       style={styles.bar}
     >
       <ShoppingCart size={20} color={onPrimary} />
-      <SplitRow
-        fill
-        trailing={
-          <Text bold figures color={onPrimary}>
-            {subtotal}
-          </Text>
-        }
-      >
-        <Text bold color={onPrimary} numberOfLines={1}>
-          View cart · {itemsLabel}
-        </Text>
-      </SplitRow>
+      <Text bold color={onPrimary} style={styles.label}>
+        View cart · {itemsLabel}
+      </Text>
+      <Text bold figures color={onPrimary}>
+        {subtotal}
+      </Text>
     </Touchable>
   );
 }
@@ -48,10 +41,14 @@ const useStyles = themedStyles((theme) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    alignContent: 'center',
     minHeight: size.target,
     paddingHorizontal: space.lg,
     borderRadius: radius.control,
     backgroundColor: theme.primary,
   },
+  label: { flexGrow: 1 },
 }));

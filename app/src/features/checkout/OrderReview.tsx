@@ -5,7 +5,8 @@ import { type ReactElement, useState } from 'react';
 import { useFormat } from '../../data/use-format';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
-import { Row, Stack } from '../../ui/Stack';
+import { SplitRow } from '../../ui/SplitRow';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { CartTotals } from '../cart/CartTotals';
 import type { DeliveryArea } from '../cart/use-delivery-area';
@@ -24,14 +25,18 @@ export function OrderReview({ cart, area }: { cart: PricedCart; area: DeliveryAr
         {visibleLines.map((line) => (
           <Row key={line.id} gap="md">
             <ProductPicture image={line.images[0]} categoryIcon={line.categoryIcon} width={36} />
-            <Stack fill>
+            <SplitRow
+              fill
+              trailing={
+                <Text size="small" figures>
+                  {format.money(line.amount)}
+                </Text>
+              }
+            >
               <Text size="small" numberOfLines={2}>
                 {formatQuantity(line.qty, line)} × {line.name}
               </Text>
-            </Stack>
-            <Text size="small" figures>
-              {format.money(line.amount)}
-            </Text>
+            </SplitRow>
           </Row>
         ))}
         {visibleLines.length < cart.lines.length && (

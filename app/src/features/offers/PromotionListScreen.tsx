@@ -30,16 +30,9 @@ export function PromotionListScreen<Item extends { id: string }>({
   const isTablet = useIsTablet();
   const [sheet, setSheet] = useState<{ item?: Item }>();
   const addButton = <Button label={addLabel} icon={Plus} writes onPress={() => setSheet({})} />;
-  const mainAction = Boolean(query.data?.length) && addButton;
 
   return (
-    <Screen
-      title={title}
-      width="page"
-      scroll={false}
-      actions={isTablet && mainAction}
-      footer={!isTablet && mainAction}
-    >
+    <Screen title={title} width="page" scroll={false} addButton={Boolean(query.data?.length) && addButton}>
       <PagedList
         query={query}
         columns={isTablet ? 2 : 1}

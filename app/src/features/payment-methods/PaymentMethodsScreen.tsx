@@ -21,7 +21,7 @@ export function PaymentMethodsScreen(): ReactElement {
   return (
     <Screen
       title="Payment methods"
-      footer={<Button label="Add a method" icon={Plus} writes onPress={() => setSheet({})} />}
+      addButton={<Button label="Add a method" icon={Plus} writes onPress={() => setSheet({})} />}
     >
       <Loaded query={query}>
         {({ items }) => <MethodSections methods={items} onEdit={(method) => setSheet({ method })} />}

@@ -4,6 +4,7 @@ import { TextField } from '../../ui/form/TextField';
 import { type Form, useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { AddressField } from '../addresses/AddressField';
 import { CartLines } from '../cart/CartLines';
 import { CartTotals } from '../cart/CartTotals';
@@ -53,7 +54,15 @@ function PhoneOrderForm(): ReactElement {
     <SummaryScreen
       title="Phone order"
       actions={<EmptyCartButton />}
-      summary={cart.lines.length > 0 && <CartTotals cart={cart} area={area} />}
+      summary={
+        cart.lines.length > 0 ? (
+          <CartTotals cart={cart} area={area} />
+        ) : (
+          <Card>
+            <Text muted>The total appears once you add an item.</Text>
+          </Card>
+        )
+      }
       mainAction={<PlaceOrderAction form={form} cart={cart} area={area} />}
     >
       <Section title="Caller">

@@ -10,19 +10,16 @@ import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
-import { useIsTablet } from '../../ui/theme';
 import { EFFECT_OPTIONS } from './clause-options';
 import { useRules } from './queries';
 
 export function RulesScreen(): ReactElement {
   const go = useGo();
-  const isTablet = useIsTablet();
   const query = useRules();
   const addButton = <Button label="Add a rule" icon={Plus} writes onPress={() => go.to('NewRule')} />;
-  const mainAction = Boolean(query.data?.items.length) && addButton;
 
   return (
-    <Screen title="Order rules" actions={isTablet && mainAction} footer={!isTablet && mainAction}>
+    <Screen title="Order rules" addButton={Boolean(query.data?.items.length) && addButton}>
       <Loaded query={query}>
         {({ items }) =>
           items.length === 0 ? (

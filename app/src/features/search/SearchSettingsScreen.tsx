@@ -18,7 +18,7 @@ export function SearchSettingsScreen(): ReactElement {
   return (
     <Screen
       title="Shop search"
-      footer={<Button label="Add a synonym" icon={Plus} writes onPress={() => setEditedGroup([])} />}
+      addButton={<Button label="Add a synonym" icon={Plus} writes onPress={() => setEditedGroup([])} />}
     >
       <Section title="Searches that found nothing">
         <Loaded query={misses}>

@@ -1,10 +1,7 @@
 import type { ShopCategory } from '@grocer/core/shop/api';
-import { type ComponentRef, type ReactElement, useRef } from 'react';
-import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
-import { Chip } from '../../ui/Chips';
-import { ChipScroller } from '../../ui/ChipScroller';
-import { space } from '../../ui/tokens';
+import { Chips } from '../../ui/Chips';
 
 interface CategoryChipsProps {
   categories: ShopCategory[];
@@ -14,24 +11,17 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ categories, selectedId }: CategoryChipsProps): ReactElement {
   const go = useGo();
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
-
-  function scrollIntoView({ nativeEvent }: LayoutChangeEvent): void {
-    scrollView.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - 2 * space.xxl), animated: false });
-  }
-
+  const options = [
+    { value: undefined, label: 'All' },
+    ...categories.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   return (
-    <ChipScroller ref={scrollView} role="radiogroup" aria-label="Category">
-      {[{ id: undefined, name: 'All' }, ...categories].map(({ id, name }) => (
-        <View key={id ?? name} onLayout={id === selectedId ? scrollIntoView : undefined}>
-          <Chip
-            role="radio"
-            label={name}
-            selected={id === selectedId}
-            onPress={() => go.setParams({ categoryId: id })}
-          />
-        </View>
-      ))}
-    </ChipScroller>
+    <Chips
+      scroll
+      label="Category"
+      options={options}
+      value={selectedId}
+      onChange={(categoryId) => go.setParams({ categoryId })}
+    />
   );
 }

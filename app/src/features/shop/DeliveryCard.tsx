@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { type Format, useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
@@ -28,10 +28,14 @@ const GuestAddressSheet = createLazyComponent(
   async () => (await import('../address-book/GuestAddressSheet')).GuestAddressSheet,
 );
 
+/** With less room than this for the address, at a font scale of 1, the next slot wraps below it. */
+const MIN_COLUMN_WIDTH = 110;
+
 export function DeliveryCard(): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const { accent } = useTheme();
+  const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
   const area = useCurrentDeliveryArea();
   const detail = describeDestination(useDestination(), area, format);
   const hasCollection = useCollectionBranches().length > 0;
@@ -42,7 +46,7 @@ export function DeliveryCard(): ReactElement {
   return (
     <Stack gap="sm">
       <Card pad="none" gap="none" style={styles.card}>
-        <View style={styles.address}>
+        <View style={[styles.address, columnStyle]}>
           <Touchable aria-label={`${detail.label}: ${detail.value}`} onPress={openSheet}>
             <Detail {...detail} color={accent} />
           </Touchable>
@@ -113,8 +117,14 @@ function describeNextSlot({ nextSlot, refusalMessage }: DeliveryArea, format: Fo
 }
 
 const useStyles = themedStyles((theme) => ({
-  card: { flexDirection: 'row' },
-  address: { flex: 1 },
-  slot: { minWidth: '50%', maxWidth: '60%', borderStartWidth: 1, borderColor: theme.border },
+  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  address: { flexGrow: 1, flexShrink: 1 },
+  slot: {
+    minWidth: '50%',
+    maxWidth: '100%',
+    marginStart: -1,
+    borderStartWidth: 1,
+    borderColor: theme.border,
+  },
   detail: { gap: 2, padding: space.md },
 }));

@@ -28,7 +28,7 @@ export function BranchesScreen(): ReactElement {
   return (
     <Screen
       title="Branches"
-      footer={<Button label="Add a branch" icon={Plus} writes onPress={() => setSheet({})} />}
+      addButton={<Button label="Add a branch" icon={Plus} writes onPress={() => setSheet({})} />}
     >
       <Card pad="none">
         <MapView label="Map of your branches" height={isTablet ? 360 : 220} markers={markers} />

@@ -16,6 +16,9 @@ import { themeFor, useTheme } from '../../ui/theme';
 import { size } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
+/** Fits six swatches, so that the twelve presets make two even rows. */
+const PALETTE_WIDTH = 320;
+
 const PRESETS: Option<string>[] = [
   { value: '#1f7a4d', label: 'Green' },
   { value: '#5f7a1f', label: 'Olive' },
@@ -54,7 +57,7 @@ export function ColorField<Values extends FieldValues>({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row role="radiogroup" aria-label={label} wrap>
+      <Row role="radiogroup" aria-label={label} wrap style={{ maxWidth: PALETTE_WIDTH }}>
         {options.map((option) => (
           <Touchable
             key={option.value}

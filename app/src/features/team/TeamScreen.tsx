@@ -61,7 +61,9 @@ export function TeamScreen(): ReactElement {
   return (
     <Screen
       title="Team"
-      footer={<Button label="Invite someone" icon={UserPlus} writes onPress={() => setInviteRole('staff')} />}
+      addButton={
+        <Button label="Invite someone" icon={UserPlus} writes onPress={() => setInviteRole('staff')} />
+      }
     >
       <PendingInvitations />
       <Loaded query={useTeam()}>

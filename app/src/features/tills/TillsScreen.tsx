@@ -19,7 +19,7 @@ export function TillsScreen(): ReactElement {
   return (
     <Screen
       title="Tills"
-      footer={<Button label="Connect a till" icon={Plus} writes onPress={() => setIsSheetOpen(true)} />}
+      addButton={<Button label="Connect a till" icon={Plus} writes onPress={() => setIsSheetOpen(true)} />}
     >
       <Loaded query={useTillKeys()}>
         {({ items }) =>

@@ -54,13 +54,8 @@ export function SortedListScreen<Item extends { id: string; name: string }>({
           />
         )
       }
-      footer={
-        draftOrder ? (
-          <Button label="Save order" writes onPress={() => saveOrder(draftOrder)} />
-        ) : (
-          <Button label={addLabel} icon={Plus} writes onPress={() => setSheet({})} />
-        )
-      }
+      footer={draftOrder && <Button label="Save order" writes onPress={() => saveOrder(draftOrder)} />}
+      addButton={!draftOrder && <Button label={addLabel} icon={Plus} writes onPress={() => setSheet({})} />}
     >
       <Loaded query={query}>
         {({ items }) =>

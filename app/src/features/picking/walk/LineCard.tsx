@@ -9,6 +9,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Badge } from '../../../ui/Badge';
 import { Banner } from '../../../ui/Banner';
 import { RowGroup } from '../../../ui/Card';
@@ -19,6 +20,9 @@ import { useTheme } from '../../../ui/theme';
 import { ProductPicture } from '../../catalog/ProductPicture';
 import { getCrateTone } from './CrateBadge';
 import { describePick } from './describe-pick';
+
+/** At a font scale of 1. The picture shrinks to make room for larger text. */
+const PICTURE_WIDTH = 132;
 
 export function LineCard({ line, scanCount }: { line: WalkLine; scanCount: number }): ReactElement {
   const { order, item, components } = line;
@@ -64,10 +68,11 @@ export function LineCard({ line, scanCount }: { line: WalkLine; scanCount: numbe
 
 function ProductSummary({ line: { item, product } }: { line: WalkLine }): ReactElement {
   const theme = useTheme();
+  const pictureWidth = PICTURE_WIDTH / useWindowDimensions().fontScale;
   const details = [product.brand, product.packSize && formatPackSize(product.packSize)].filter(Boolean);
   return (
     <Row pad="md" gap="lg">
-      <ProductPicture image={item.image} categoryIcon={item.categoryIcon} width={132} />
+      <ProductPicture image={item.image} categoryIcon={item.categoryIcon} width={pictureWidth} />
       <Stack fill gap="xs" align="flex-start">
         {product.shelf !== '' && (
           <Row gap="xs">
