@@ -17,6 +17,8 @@ export function inserter<Table extends PgTable>(
   const selectList = allColumns.map(([key, column]) =>
     is(column.default, SQL) ? column.default : sql.identifier(key),
   );
+  // V8 would turn an object that gains this many keys one by one into a slow hash table.
+  const emptyRow = Object.fromEntries(jsonColumns.map(([key]) => [key, null]));
   const insertRows = prepared((db) =>
     db.insert<PgTable>(table).select(
       sql`select ${sql.join(selectList, sql`, `)}
@@ -26,7 +28,7 @@ export function inserter<Table extends PgTable>(
 
   return async (db, inputRows) => {
     const rows = inputRows.map((values: Record<string, unknown>) => {
-      const row: Record<string, unknown> = {};
+      const row: Record<string, unknown> = { ...emptyRow };
       for (const [key, column] of jsonColumns)
         row[key] = values[key] ?? column.defaultFn?.() ?? column.default ?? null;
       return row;

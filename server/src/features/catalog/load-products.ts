@@ -24,7 +24,11 @@ export async function loadProducts(
   versions: ProductVersion[],
 ): Promise<Product[]> {
   const rowsById = await productCache.getRows(versions, {
-    loadRows: (productIds) => selectProductsById(db, { storeId, branchId, productIds }),
+    async loadRows(productIds) {
+      const rows = await selectProductsById(db, { storeId, branchId, productIds });
+      // V8 stores Drizzle's wide rows as hash tables. A copy takes a sixth of the memory and is faster to read.
+      return rows.map((row) => ({ ...row }));
+    },
   });
   return versions
     .map(({ id, stock, stockVersion }) => {
