@@ -1,6 +1,6 @@
-import { api } from '@grocer/core/api';
 import { createCode, createOffer } from '@grocer/dev/fixtures/offers';
 import { addToCart, fillCheckoutForm } from './support/checkout';
+import { getLatestOrder } from './support/orders';
 import { button, field, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
@@ -40,7 +40,5 @@ test('a multibuy and a code are named in the cart and kept on the order', async 
   await button(page, 'Place order · £12.00').click();
 
   await expect(page.getByRole('heading', { name: 'Order received' })).toBeVisible();
-  expect((await shop.owner.call(api.orders.list, {})).items).toMatchObject([
-    { total: 1200, discountCode: 'SAVE10' },
-  ]);
+  expect(await getLatestOrder(shop.customer)).toMatchObject({ total: 1200, discountCode: 'SAVE10' });
 });

@@ -4,6 +4,7 @@ import { creditWallet, enableCard, payByCard } from '@grocer/dev/fixtures/paymen
 import { substituteProduct } from '@grocer/dev/fixtures/picking';
 import type { Page } from '@playwright/test';
 import { addToCart, fillCheckoutForm, getPlaceOrderButton } from './support/checkout';
+import { getLatestOrder } from './support/orders';
 import { button, field, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
@@ -136,7 +137,7 @@ test('a customer sets preferences in the cart, and declines a substitute live', 
   await fillCheckoutForm(page);
   await getPlaceOrderButton(page).click();
   await expect(page.getByRole('heading', { name: /^Order #/ })).toBeVisible();
-  const [order] = (await shop.staff.call(api.orders.list, {})).items;
+  const order = await getLatestOrder(shop.customer);
   expect(order.items).toMatchObject([
     { allowSubstitute: true },
     { allowSubstitute: false, pickerNote: 'Thick sliced' },

@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 
 export default defineConfig({
   globalSetup: './support/build-web.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each worker runs a server with 13 database connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -2,6 +2,7 @@ import { api } from '@grocer/core/api';
 import { enableCard, payByCard } from '@grocer/dev/fixtures/payments';
 import { FAR_AWAY } from '@grocer/dev/fixtures/places';
 import { enterAddress, getPlaceOrderButton, getSlotOption } from './support/checkout';
+import { getLatestOrder } from './support/orders';
 import { button, field, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
@@ -28,11 +29,11 @@ test('a customer outside every zone orders a pasted list, and collects it', asyn
   await button(page, 'Place order · £5.50').click();
   await expect(text(page, 'Ask for order #')).toBeVisible();
 
-  const [order] = (await shop.staff.call(api.orders.list, {})).items;
-  const counter = await open(shop.staff, `/orders/${order.id}`);
-  for (const label of ['Accept', 'Mark ready']) await button(counter, label).click();
+  const order = await getLatestOrder(shop.customer);
+  const staffPage = await open(shop.staff, `/orders/${order.id}`);
+  for (const label of ['Accept', 'Mark ready']) await button(staffPage, label).click();
   await expect(page.getByRole('heading', { name: 'Ready to collect' })).toBeVisible();
-  for (const label of ['Hand over', 'Mark collected']) await button(counter, label).click();
+  for (const label of ['Hand over', 'Mark collected']) await button(staffPage, label).click();
   await expect(page.getByRole('heading', { name: 'Collected' })).toBeVisible();
 });
 

@@ -2,6 +2,7 @@ import { api } from '@grocer/core/api';
 import { newEmail, signIn } from '@grocer/dev/fixtures/person';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { enterAddress, fillCheckoutForm, getPlaceOrderButton, getSlotOption } from './support/checkout';
+import { getLatestOrder } from './support/orders';
 import { button, openTab, signInByCode, text } from './support/screen';
 import { expect, test } from './support/test';
 
@@ -38,8 +39,10 @@ test('a guest fills a cart from the shop link and signs in at checkout', async (
 
   await expect(page.getByRole('heading', { name: 'Order received' })).toBeVisible();
   const customer = (await signIn(site, email)).at(shop.store.id);
-  const { items: orders } = await customer.call(api.orders.list, {});
-  expect(orders).toMatchObject([{ total: 420, items: [{ name: 'Whole milk', qty: 1 }] }]);
+  expect(await getLatestOrder(customer)).toMatchObject({
+    total: 420,
+    items: [{ name: 'Whole milk', qty: 1 }],
+  });
 });
 
 test("a product's address opens for a guest, who can check delivery before signing in", async ({
@@ -115,7 +118,7 @@ test('a past order is placed again in five taps, naming what is no longer there'
   await getPlaceOrderButton(page).click();
 
   await expect(text(page, 'Order #1002')).toBeVisible();
-  const [newOrder] = (await shop.customer.call(api.orders.list, {})).items;
+  const newOrder = await getLatestOrder(shop.customer);
   expect(newOrder.items).toMatchObject([
     { name: 'Milk', qty: 2 },
     { name: 'Eggs', qty: 1 },

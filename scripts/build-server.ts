@@ -1,4 +1,4 @@
-import { globSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { build } from 'rolldown';
 import manifest from '../server/package.json' with { type: 'json' };
@@ -15,7 +15,7 @@ const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter((name) => !n
 export async function buildServer(outputDirectory: string): Promise<string[]> {
   const { output } = await build({
     cwd: SERVER_DIRECTORY,
-    input: globSync(['main.ts', '*-worker.ts'], { cwd: SERVER_DIRECTORY }),
+    input: ['main.ts', ...readdirSync(SERVER_DIRECTORY).filter((name) => name.endsWith('-worker.ts'))],
     platform: 'node',
     external: (id) => EXTERNAL_PACKAGES.some((name) => id === name || id.startsWith(`${name}/`)),
     output: { dir: outputDirectory, keepNames: true },

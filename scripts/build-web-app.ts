@@ -1,6 +1,5 @@
 import assert from 'node:assert';
-import { globSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -8,7 +7,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'vite';
 
 const APP_DIRECTORY = fileURLToPath(new URL('../app', import.meta.url));
-const COMPRESSIBLE_FILES = '**/*.{html,js,mjs,css,svg,wasm,webmanifest}';
+const COMPRESSIBLE_FILE = /\.(html|js|mjs|css|svg|wasm|webmanifest)$/;
 // Quality 10 and 11 take many times longer.
 const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
@@ -24,7 +23,7 @@ export async function buildWebApp(outputDirectory: string): Promise<string[]> {
   });
   assert('output' in result, 'Expected Vite to return a single build output');
 
-  const files = globSync(COMPRESSIBLE_FILES, { cwd: outDir });
+  const files = (await readdir(outDir, { recursive: true })).filter((file) => COMPRESSIBLE_FILE.test(file));
   await Promise.all(files.map((file) => precompressFile(join(outDir, file))));
   return result.output.flatMap((file) => (file.type === 'chunk' ? file.moduleIds : []));
 }

@@ -1,11 +1,8 @@
 import { openShop } from '@grocer/dev/fixtures/shop';
-import { act, fireEvent, screen } from '@testing-library/react-native/pure';
+import { act, screen } from '@testing-library/react-native/pure';
 import { Button, Linking } from 'react-native';
 import { renderApp, site } from './support/render-app';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from './support/user-actions';
 
 test("a guest's cart reaches checkout after sign-in, with no browser URL to restore it", async () => {
   const [shop, otherShop] = await Promise.all([openShop(site), openShop(site)]);

@@ -5,7 +5,7 @@ import { parseEntry } from '../src/shopping-list/parse-entry';
 import { parseList } from '../src/shopping-list/parse-list';
 
 const omitText = ({ text: _text, ...entry }) => entry;
-const inGrams = (amount) => ({ measure: { amount, unit: 'g' } });
+const createGramMeasure = (amount) => ({ measure: { amount, unit: 'g' } });
 
 describe('parseEntry', () => {
   test.for<[string, object]>([
@@ -19,15 +19,15 @@ describe('parseEntry', () => {
     ['3 tins of tomatoes', { query: 'tomatoes', packCount: 3 }],
     ['a loaf of bread', { query: 'bread', packCount: 1 }],
     ['a loaf', { query: 'loaf', count: 1 }],
-    ['bananas 1kg', { query: 'bananas', ...inGrams(1000) }],
-    ['500 g mince', { query: 'mince', ...inGrams(500) }],
-    ['1,5 kg of potatoes', { query: 'potatoes', ...inGrams(1500) }],
-    ['flour 1,500 g', { query: 'flour', ...inGrams(1500) }],
-    ['flour 1.500 kg', { query: 'flour', ...inGrams(1500) }],
-    ['1½ kg carrots', { query: 'carrots', ...inGrams(1500) }],
-    ['half a kilo of carrots', { query: 'carrots', ...inGrams(500) }],
-    ['2x400g beans', { query: 'beans', packCount: 2, ...inGrams(400) }],
-    ['beans 400g x 2', { query: 'beans', packCount: 2, ...inGrams(400) }],
+    ['bananas 1kg', { query: 'bananas', ...createGramMeasure(1000) }],
+    ['500 g mince', { query: 'mince', ...createGramMeasure(500) }],
+    ['1,5 kg of potatoes', { query: 'potatoes', ...createGramMeasure(1500) }],
+    ['flour 1,500 g', { query: 'flour', ...createGramMeasure(1500) }],
+    ['flour 1.500 kg', { query: 'flour', ...createGramMeasure(1500) }],
+    ['1½ kg carrots', { query: 'carrots', ...createGramMeasure(1500) }],
+    ['half a kilo of carrots', { query: 'carrots', ...createGramMeasure(500) }],
+    ['2x400g beans', { query: 'beans', packCount: 2, ...createGramMeasure(400) }],
+    ['beans 400g x 2', { query: 'beans', packCount: 2, ...createGramMeasure(400) }],
     ['half a dozen eggs', { query: 'eggs', measure: { amount: 6, unit: 'pack' } }],
   ])('reads "%s"', ([text, expectedEntry]) => {
     expect(omitText(parseEntry(text))).toEqual(expectedEntry);
@@ -41,7 +41,7 @@ describe('parseEntry', () => {
 describe('parseList', () => {
   const expectedEntries = [
     { query: 'milk', count: 2 },
-    { query: 'bananas', ...inGrams(1500) },
+    { query: 'bananas', ...createGramMeasure(1500) },
     { query: 'eggs' },
   ];
 

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openSalesShop } from '../support/sales';
@@ -7,7 +8,7 @@ const instant = fc
   .integer({ min: 0, max: 100 * 24 })
   .map((hours) => new Date(Date.UTC(2027, 1, 20, hours, 30)));
 const toLondonDate = (date) => date.toLocaleDateString('sv-SE', { timeZone: 'Europe/London' });
-const sumOf = (items, key) => items.reduce((total, item) => total + item[key], 0);
+const sumField = (items, key) => items.reduce((total, item) => total + item[key], 0);
 
 /** Computes the report directly from the orders, without the product's code. */
 function computeExpectedReport(orders, { from, to, branchId }) {
@@ -15,25 +16,25 @@ function computeExpectedReport(orders, { from, to, branchId }) {
   const delivered = allDelivered.filter(
     (order) => order.date >= from && order.date <= to && (!branchId || order.branchId === branchId),
   );
-  const byCustomer = [...Map.groupBy(delivered, (order) => order.customerId)];
-  const byProduct = [
-    ...Map.groupBy(
-      delivered.flatMap(({ items }) => items),
-      (item) => item.productId,
-    ),
-  ];
+  const byCustomer = Object.entries(groupBy(delivered, (order) => order.customerId));
+  const deliveredItems = delivered.flatMap(({ items }) => items);
+  const byProduct = Object.entries(groupBy(deliveredItems, (item) => item.productId));
   const hasEarlierOrder = (id) => allDelivered.some((order) => order.customerId === id && order.date < from);
   return {
     current: {
-      revenue: sumOf(delivered, 'total'),
+      revenue: sumField(delivered, 'total'),
       deliveredCount: delivered.length,
-      averageBasket: Math.round(sumOf(delivered, 'total') / Math.max(delivered.length, 1)),
+      averageBasket: Math.round(sumField(delivered, 'total') / Math.max(delivered.length, 1)),
       customerCount: byCustomer.length,
       repeatCustomerCount: byCustomer.filter(([, ownOrders]) => ownOrders.length >= 2).length,
       newCustomerCount: byCustomer.filter(([id]) => !hasEarlierOrder(id)).length,
     },
     topProducts: byProduct
-      .map(([productId, items]) => ({ productId, qty: sumOf(items, 'qty'), amount: sumOf(items, 'amount') }))
+      .map(([productId, items]) => ({
+        productId,
+        qty: sumField(items, 'qty'),
+        amount: sumField(items, 'amount'),
+      }))
       .sort((a, b) => b.amount - a.amount || (a.productId < b.productId ? -1 : 1))
       .slice(0, 10),
   };

@@ -3,7 +3,9 @@ import { KEY_RETENTION_DAYS, STRIPE_PERMISSIONS } from '@grocer/core/cards/accou
 import { after, DAY, MINUTE } from '@grocer/core/clock';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { describe, expect, test } from 'vitest';
-import { openStripeShop, processEvents, site, stripe } from '../support/stripe';
+import { openStripeShop, processEvents, setUpStripeSite, site, stripe } from '../support/stripe';
+
+await setUpStripeSite();
 
 const connectKey = ({ owner }, apiKey) => owner.call(api.cards.connectAccount, { apiKey });
 const createKeyForNewAccount = () => stripe.createApiKey(stripe.createAccount());

@@ -3,7 +3,9 @@ import { DAY, MINUTE } from '@grocer/core/clock';
 import { postSignedEvent, serializeEvent } from '@grocer/dev/stripe/event-sender';
 import { getEpochSeconds } from '@grocer/dev/stripe/objects';
 import { describe, expect, test, vi } from 'vitest';
-import { openStripeShop, processEvents, site, stripe } from '../support/stripe';
+import { openStripeShop, processEvents, setUpStripeSite, site, stripe } from '../support/stripe';
+
+await setUpStripeSite();
 
 const getEndpoint = ({ account }) => [...account.webhookEndpoints.values()][0];
 
@@ -58,15 +60,15 @@ describe('payments', () => {
 
   test('a checkout that times out does not cancel the order that its retry acknowledged', async () => {
     const shop = await openStripeShop();
-    const firstResponse = Promise.withResolvers<never>();
+    let rejectFirstCall;
     const createCharge = vi
       .spyOn(site.server.services.paymentGateway!, 'createCharge')
-      .mockReturnValueOnce(firstResponse.promise);
+      .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectFirstCall = reject)));
     const firstAttempt = shop.placeCardOrder({}, { idempotencyKey: 'key' });
     await expect.poll(() => createCharge).toHaveBeenCalled();
 
     const { orderId } = await shop.placeCardOrder({}, { idempotencyKey: 'key' });
-    firstResponse.reject(new Error('Timed out'));
+    rejectFirstCall(new Error('Timed out'));
     await firstAttempt;
     expect(await shop.getOrder(orderId)).toMatchObject({ status: 'new' });
   });

@@ -110,14 +110,14 @@ describe('the queue', () => {
   test('a temporary failure is retried, and the mail arrives once', async () => {
     const { email, listJobs } = await inviteWithFailure(451);
 
-    await expect.poll(listJobs, { timeout: 20_000 }).toEqual([{ state: 'completed', retry_count: 1 }]);
+    await expect.poll(listJobs).toEqual([{ state: 'completed', retry_count: 1 }]);
     expect(await listMailTo(email)).toHaveLength(1);
   });
 
   test('a permanently rejected recipient is not retried', async () => {
     const { email, listJobs } = await inviteWithFailure(550);
 
-    await expect.poll(listJobs, { timeout: 20_000 }).toEqual([{ state: 'completed', retry_count: 0 }]);
+    await expect.poll(listJobs).toEqual([{ state: 'completed', retry_count: 0 }]);
     expect(await listMailTo(email)).toEqual([]);
   });
 });

@@ -22,12 +22,12 @@ const isRegistered = async (person: Person) => (await person.call(api.notices.ge
 const getBodies = (devices) => devices.map(({ messages }) => messages.map(({ body }) => body));
 
 describe('recipients', () => {
-  const registerAll = ({ staff, rider, customer }: Shop) =>
+  const registerDevices = ({ staff, rider, customer }: Shop) =>
     Promise.all([staff, rider, customer].map((person) => registerDevice(person)));
 
   test('a new order is pushed to staff only, with a link to it', async () => {
     const shop = await openShop(site);
-    const devices = await registerAll(shop);
+    const devices = await registerDevices(shop);
 
     const order = await placeOrder(shop);
 
@@ -42,7 +42,7 @@ describe('recipients', () => {
   test('an assignment is pushed to the rider only', async () => {
     const shop = await openShop(site);
     const order = await placeOrder(shop);
-    const devices = await registerAll(shop);
+    const devices = await registerDevices(shop);
 
     await shop.owner.call(api.orders.assignRider, { orderId: order.id, riderId: shop.rider.id });
     await site.server.catchUp();
@@ -53,7 +53,7 @@ describe('recipients', () => {
   test('the customer is pushed only the latest status', async () => {
     const shop = await openShop(site);
     const { id: orderId } = await placeOrder(shop);
-    const devices = await registerAll(shop);
+    const devices = await registerDevices(shop);
 
     await shop.owner.call(api.orders.advance, { orderId, status: 'preparing' });
     await shop.owner.call(api.orders.advance, { orderId, status: 'ready' });

@@ -21,7 +21,7 @@ const storeId = shop.store.id;
 const getCaller = (server, { token }) => caller(server, { token, storeId });
 const getStatus = async (server, path: string) => (await fetch(server.url + path)).status;
 
-async function connectTo(databaseUrl: string) {
+async function openConnection(databaseUrl: string) {
   const client = new Client(databaseUrl);
   await client.connect();
   onTestFinished(() => client.end());
@@ -36,15 +36,15 @@ describe('two servers on one database', () => {
   });
 
   test("a rename through one is in the other's next search", async () => {
-    const search = async (q: string) =>
+    const searchProducts = async (q: string) =>
       (await getCaller(serverB, shop.staff).call(api.catalog.listProducts, { q })).items;
     const { id } = await shop.addProduct({ name: 'Rhubarb' });
-    expect(await search('rhubarb')).toMatchObject([{ id }]);
+    expect(await searchProducts('rhubarb')).toMatchObject([{ id }]);
 
     await shop.staff.call(api.catalog.updateProduct, { productId: id, name: 'Quince' });
 
-    expect(await search('quince')).toMatchObject([{ id }]);
-    expect(await search('rhubarb')).toEqual([]);
+    expect(await searchProducts('quince')).toMatchObject([{ id }]);
+    expect(await searchProducts('rhubarb')).toEqual([]);
   });
 
   test('a rate limit counts the requests to both', async () => {
@@ -85,7 +85,7 @@ describe('two servers on one database', () => {
       emails.map((email, index) => caller(servers[index % 2]).call(api.auth.requestCode, { email })),
     );
 
-    const database = await connectTo(deployment.databaseUrl);
+    const database = await openConnection(deployment.databaseUrl);
     const countUnfinishedJobs = async () =>
       (await database.query(`select from pgboss.job where state <> 'completed'`)).rowCount;
     await expect.poll(countUnfinishedJobs).toBe(0);
@@ -100,7 +100,7 @@ describe('a database outage', () => {
     const url = new URL(deployment.databaseUrl);
     const name = url.pathname.slice(1);
     url.pathname = 'postgres';
-    const admin = await connectTo(url.href);
+    const admin = await openConnection(url.href);
     await admin.query(`alter database ${name} allow_connections false`);
     try {
       await admin.query(
@@ -155,7 +155,7 @@ test('on SIGTERM a server finishes the request in progress, closes its sockets a
   const server = await deployment.startServer();
   const socket = await listen(server, storeId, shop.staff);
   const { id: productId } = await shop.addProduct();
-  const database = await connectTo(deployment.databaseUrl);
+  const database = await openConnection(deployment.databaseUrl);
   await database.query('begin');
   await database.query('select from products where id = $1 for update', [productId]);
   const update = getCaller(server, shop.staff).call(api.catalog.updateProduct, { productId, price: 999 });

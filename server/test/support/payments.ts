@@ -1,15 +1,11 @@
 import { api } from '@grocer/core/api';
 import { creditWallet, enableCard, payByCard } from '@grocer/dev/fixtures/payments';
 import { openShop } from '@grocer/dev/fixtures/shop';
-import { NO_FAULTS } from '@grocer/dev/server/fake-gateway/faults';
-import { afterEach } from 'vitest';
 import { transact } from '../../src/db/transact';
 import { settleBill } from '../../src/features/billing/settle-bill';
 import { lockOrderById } from '../../src/features/orders/find-order';
 import { changeOrder } from '../../src/features/orders/record-change';
 import { query, site } from './site';
-
-afterEach(() => void Object.assign(site.gateway.faults, NO_FAULTS));
 
 const STATUSES = ['new', 'preparing', 'ready', 'out', 'delivered'];
 

@@ -2,7 +2,6 @@ import { createECDH, randomBytes } from 'node:crypto';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import ece from 'http_ece';
-import { afterAll } from 'vitest';
 import { generateVAPIDKeys } from 'web-push';
 import { createWebPushSender } from '../../adapters/web-push-sender';
 import { listen } from '../../src/http/listen';
@@ -24,9 +23,9 @@ async function receiveMessage(request, response) {
   response.writeHead(device.responseStatus, device.responseHeaders).end();
 }
 
-const server = createServer((request, response) => void receiveMessage(request, response));
+// Shared by the test files of a worker, and closed when the worker exits.
+const server = createServer((request, response) => void receiveMessage(request, response)).unref();
 const origin = `http://127.0.0.1:${await listen(server, 0, '127.0.0.1')}`;
-afterAll(() => server.close().closeAllConnections());
 
 /** The real adapter, restricted to the loopback push service. */
 export const loopbackPushSender = createWebPushSender(

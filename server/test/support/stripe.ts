@@ -2,28 +2,31 @@ import { api } from '@grocer/core/api';
 import { enableCard } from '@grocer/dev/fixtures/payments';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { createScratchDatabase } from '@grocer/dev/server/databases';
-import { startSite } from '@grocer/dev/server/start-site';
+import { type Site, startSite } from '@grocer/dev/server/start-site';
 import { NO_STRIPE_FAULTS } from '@grocer/dev/stripe/faults';
-import { startStripeStandIn } from '@grocer/dev/stripe/stand-in';
+import { startStripeStandIn, type StripeStandIn } from '@grocer/dev/stripe/stand-in';
 import { afterAll, afterEach } from 'vitest';
 import { createStripeGateway } from '../../adapters/stripe/stripe-gateway';
 
-const database = await createScratchDatabase();
-export const stripe = await startStripeStandIn();
+export let stripe: StripeStandIn;
 /** A site whose gateway is the Stripe adapter, connected to the stand-in. */
-export const site = await startSite({
-  databaseUrl: database.url,
-  paymentGateway: createStripeGateway(stripe.url),
-});
+export let site: Site;
 
-afterEach(() => {
-  Object.assign(stripe.faults, NO_STRIPE_FAULTS);
-  site.clock.set(new Date());
-});
-afterAll(async () => {
-  await site.close().finally(database.drop);
-  stripe.close();
-});
+/** Starts `stripe` and `site` for the test file that calls it. */
+export async function setUpStripeSite() {
+  const database = await createScratchDatabase();
+  stripe = await startStripeStandIn();
+  site = await startSite({ databaseUrl: database.url, paymentGateway: createStripeGateway(stripe.url) });
+
+  afterEach(() => {
+    Object.assign(stripe.faults, NO_STRIPE_FAULTS);
+    site.clock.set(new Date());
+  });
+  afterAll(async () => {
+    await site.close().finally(database.drop);
+    stripe.close();
+  });
+}
 
 /** Delivers the pending events, and runs the jobs and sweeps. */
 export async function processEvents() {
