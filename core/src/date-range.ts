@@ -15,7 +15,7 @@ export const dateRange = z
 
 export type DateRange = Record<'from' | 'to', string>;
 
-export function countDays({ from, to }: DateRange): number {
+function countDays({ from, to }: DateRange): number {
   return (Date.parse(to) - Date.parse(from)) / DAY + 1;
 }
 

@@ -6,7 +6,7 @@ import type { Stripe } from 'stripe';
 
 // Each object is a subset of the SDK's own type, so the compiler checks its field names and values.
 
-export type Session = Pick<
+type Session = Pick<
   Stripe.Checkout.Session,
   | 'id'
   | 'object'

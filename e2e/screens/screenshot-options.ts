@@ -6,7 +6,7 @@ export const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
   desktop: { width: 1440, height: 900 },
 };
-export type Size = keyof typeof VIEWPORTS;
+type Size = keyof typeof VIEWPORTS;
 
 const SCHEMES = ['light', 'dark'] as const;
 

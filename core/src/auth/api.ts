@@ -7,7 +7,7 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFE_MINUTES = 10;
 
 const password = z.string('Enter a password.').max(128, 'Use at most 128 characters.').check(storable);
-export const newPassword = password.min(8, 'Use at least 8 characters.');
+const newPassword = password.min(8, 'Use at least 8 characters.');
 const code = z
   .string('Enter the code from the email.')
   .trim()

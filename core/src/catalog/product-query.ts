@@ -5,7 +5,7 @@ import { STOCK_STATUSES } from '../stock/stock-status';
 import { ALLERGENS } from './allergens';
 import { BASE_KINDS } from './kinds';
 
-export const PRODUCT_SORTS = ['name', 'price-low', 'price-high', 'newest'] as const;
+const PRODUCT_SORTS = ['name', 'price-low', 'price-high', 'newest'] as const;
 export type ProductSort = (typeof PRODUCT_SORTS)[number];
 
 export const productQuery = pageQuery.extend({

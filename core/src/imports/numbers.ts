@@ -15,7 +15,7 @@ const CURRENCY_ABBREVIATION =
 const MINOR_UNIT_SUFFIX = /^(?:p|c|ct|¢)$/i;
 
 /** Returns NaN unless `text` is a number written with `decimalMark`. */
-export function parseWithDecimalMark(text: string, decimalMark: DecimalMark): number {
+function parseWithDecimalMark(text: string, decimalMark: DecimalMark): number {
   const digits = text.replace(/^[-−+]/, '');
   if (digits === '' || digits.length > MAX_NUMBER_LENGTH || !NUMBER_PATTERNS[decimalMark].test(digits))
     return NaN;

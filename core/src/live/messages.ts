@@ -16,7 +16,7 @@ export interface LiveRows {
   rider_locations: RiderLocation;
 }
 
-export interface RowChange<Table extends keyof LiveRows> {
+interface RowChange<Table extends keyof LiveRows> {
   table: Table;
   eventType: 'INSERT' | 'UPDATE' | 'DELETE';
   new: LiveRows[Table] | null;

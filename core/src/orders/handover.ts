@@ -14,7 +14,7 @@ export const deliveryPin = z
 export const AGE_CHECK_MISSING = 'Check their age before you hand the order over.';
 
 /** `withheld` means that the age was not proved, and that the restricted items were recorded as refused. */
-export const ageCheckOutcome = z.enum(['passed', 'withheld'], AGE_CHECK_MISSING);
+const ageCheckOutcome = z.enum(['passed', 'withheld'], AGE_CHECK_MISSING);
 
 export const handoverChecks = z.object({ pin: deliveryPin.optional(), ageCheck: ageCheckOutcome.optional() });
 export type HandoverChecks = z.output<typeof handoverChecks>;

@@ -10,7 +10,7 @@ interface Location {
 export type Visit = Location & RoutingStop;
 
 /** One leg of a route, with the bounds that make an insertion check O(1). */
-export interface Leg {
+interface Leg {
   from: Location;
   to: Location;
   distance: number;

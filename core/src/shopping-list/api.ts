@@ -5,7 +5,7 @@ import { endpoint } from '../endpoint';
 import { id, text } from '../fields';
 import { shopProduct } from '../shop/shop-product';
 
-export const MAX_LIST_LENGTH = 5000;
+const MAX_LIST_LENGTH = 5000;
 export const MAX_LIST_ENTRIES = 100;
 
 const listOption = z.object({

@@ -14,6 +14,9 @@ const MARKDOWN_BOLD = /\*\*|__/g;
 const TITLE_OR_COLUMN_NAME =
   /^(?:(?:my )?(?:shopping|grocery) list.*|items?|products?|name|qty|quantity|amount|total)$/;
 
+/** Each join parses the entry's whole text again, so an unlimited run of amounts would take quadratic time. */
+const MAX_CELLS_PER_ENTRY = 10;
+
 /** Splits a pasted list into entries. Titles, headings and empty lines are dropped. */
 export function parseList(text: string): ListEntry[] {
   return text
@@ -39,9 +42,12 @@ function removeLabel(line: string): string {
 /** A cell that holds only an amount is joined to its neighbour, as in a spreadsheet's "Milk,2" or "2,Milk". */
 function parseLine(line: string): ListEntry[] {
   const entries: ListEntry[] = [];
+  let cellCount = 0;
   for (const entry of splitCells(line).map(parseEntry)) {
     const previous = entries.at(-1);
-    const isSameItem = previous && (previous.query === '' || entry.query === '');
+    const isSameItem =
+      previous && cellCount < MAX_CELLS_PER_ENTRY && (previous.query === '' || entry.query === '');
+    cellCount = isSameItem ? cellCount + 1 : 1;
     if (isSameItem) entries.splice(-1, 1, parseEntry(`${previous.text} ${entry.text}`));
     else entries.push(entry);
   }

@@ -8,7 +8,7 @@ import { STAFF } from '../team/roles';
 import { EXPIRY_STATUSES } from './expiry';
 import { MOVE_REASONS } from './move-reasons';
 
-export const MAX_STOCK_LINES = 1000;
+const MAX_STOCK_LINES = 1000;
 export const DEFAULT_EXPIRY_DAYS = 3;
 // Low enough to refuse a barcode that a scanner typed into a quantity field.
 const MAX_MOVE_QUANTITY = 1_000_000;

@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { api } from '@grocer/core/api';
 import type { ProductFields } from '@grocer/core/catalog/product';
-import pMap from 'p-map';
+import { mapAsync } from 'es-toolkit';
 import { BUNDLES, type DemoBundle } from '../catalog/bundles';
 import { BUNDLE_CATEGORY, CATEGORIES, type DemoCategory } from '../catalog/categories';
 import { drawBundle, drawProduct } from '../catalog/draw-picture';
@@ -15,7 +15,7 @@ const BUNDLE_POPULARITY = 2;
 export async function createCatalog({ owner, branchIds }: DemoStore): Promise<DemoProduct[]> {
   const records = readProducts();
   const types = await owner.call(api.catalog.listTypes, {});
-  const categories = await pMap(
+  const categories = await mapAsync(
     CATEGORIES,
     ({ name, icon }) => owner.call(api.catalog.createCategory, { name, icon }),
     { concurrency: 1 },
@@ -73,7 +73,7 @@ export async function createCatalog({ owner, branchIds }: DemoStore): Promise<De
     return saveProduct(fields, drawProduct(record), popularity);
   }
 
-  const products = await pMap(records, createProduct, { concurrency: 6 });
+  const products = await mapAsync(records, createProduct, { concurrency: 6 });
 
   function createBundle({ contents, ...bundle }: DemoBundle, index: number): Promise<DemoProduct> {
     const components = Object.keys(contents).map((name) => getByName(records, name));
@@ -90,7 +90,7 @@ export async function createCatalog({ owner, branchIds }: DemoStore): Promise<De
     return saveProduct(fields, drawBundle(components), BUNDLE_POPULARITY);
   }
 
-  return [...products, ...(await pMap(BUNDLES, createBundle))];
+  return [...products, ...(await mapAsync(BUNDLES, createBundle))];
 }
 
 function formatSku({ skuPrefix }: DemoCategory, index: number): string {

@@ -2,7 +2,7 @@ import assert from 'node:assert';
 import { api } from '@grocer/core/api';
 import type { Zone } from '@grocer/core/delivery/api';
 import { shapeContains } from '@grocer/core/delivery/zone-shape';
-import pMap from 'p-map';
+import { mapAsync } from 'es-toolkit';
 import { signIn } from '../../fixtures/person';
 import { HOME } from '../../fixtures/places';
 import { joinAsCustomer } from '../../fixtures/team';
@@ -57,6 +57,6 @@ export async function createCustomers(
       orderFrequency: 3,
       activeFrom: openingDay,
     }),
-    otherCustomers: await pMap(profiles, createCustomer, { concurrency: 8 }),
+    otherCustomers: await mapAsync(profiles, createCustomer, { concurrency: 8 }),
   };
 }

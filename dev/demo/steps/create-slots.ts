@@ -1,6 +1,6 @@
 import { api } from '@grocer/core/api';
 import type { Slot } from '@grocer/core/delivery/api';
-import pMap from 'p-map';
+import { mapAsync } from 'es-toolkit';
 import type { DemoStore } from '../demo';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -18,5 +18,5 @@ export function createSlots({ owner, branchIds }: DemoStore): Promise<Slot[]> {
   const slots = Object.values(branchIds).flatMap((branchId) =>
     WEEKDAYS.flatMap((weekday) => DAILY_SLOTS.map((slot) => ({ ...slot, branchId, weekday }))),
   );
-  return pMap(slots, (slot) => owner.call(api.delivery.createSlot, slot), { concurrency: 8 });
+  return mapAsync(slots, (slot) => owner.call(api.delivery.createSlot, slot), { concurrency: 8 });
 }

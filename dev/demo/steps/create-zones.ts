@@ -1,6 +1,6 @@
 import { api } from '@grocer/core/api';
 import type { Zone } from '@grocer/core/delivery/api';
-import pMap from 'p-map';
+import { mapAsync } from 'es-toolkit';
 import type { DemoStore } from '../demo';
 
 interface DemoZone extends Pick<Zone, 'name' | 'fee' | 'minOrder' | 'freeAbove'> {
@@ -25,7 +25,7 @@ const ZONES: DemoZone[] = [
 ];
 
 export function createZones({ owner, branchIds }: DemoStore): Promise<Zone[]> {
-  return pMap(
+  return mapAsync(
     ZONES,
     ({ branch, corners, ...terms }) =>
       owner.call(api.delivery.createZone, {

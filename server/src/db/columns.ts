@@ -14,7 +14,7 @@ export const percentColumn = () => numeric({ precision: 6, scale: 3, mode: 'numb
 export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
 
 const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
-export const currentTransactionId = sql`pg_current_xact_id()`;
+const currentTransactionId = sql`pg_current_xact_id()`;
 
 /** The transaction that last wrote the row, for `isWrittenSince`. A raw SQL update must set it. */
 export const writerColumn = () =>

@@ -97,3 +97,7 @@ test('a list of more than 100 entries is refused', async () => {
     'This list has 101 items. Paste up to 100 at a time.',
   );
 });
+
+test('a line of 2,500 amounts is refused, and not joined into one entry', async () => {
+  await expect(matchList('½;'.repeat(2500))).rejects.toThrow('Paste up to 100 at a time.');
+});

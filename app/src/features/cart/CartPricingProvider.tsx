@@ -23,7 +23,8 @@ interface CartPricingProviderProps {
   children: ReactNode;
 }
 
-export const [CartPricingContext, useCartPricing] = requiredContext<CartPricing>('cart pricing');
+const [CartPricingContext, useCartPricing] = requiredContext<CartPricing>('cart pricing');
+export { useCartPricing };
 
 /** Fetches what `quoteOrder` needs once, for every screen that shows the cart's total. */
 export function CartPricingProvider({ isPhoneOrder, children }: CartPricingProviderProps): ReactElement {

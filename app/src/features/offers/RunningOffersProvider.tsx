@@ -21,7 +21,8 @@ interface RunningOffers {
   isLoading: boolean;
 }
 
-export const [RunningOffersContext, useRunningOffers] = requiredContext<RunningOffers>('running offers');
+const [RunningOffersContext, useRunningOffers] = requiredContext<RunningOffers>('running offers');
+export { useRunningOffers };
 
 /** Fetches and indexes today's offers once, for every product card and the cart. */
 export function RunningOffersProvider({ children }: { children: ReactNode }): ReactElement {
