@@ -1,24 +1,6 @@
-import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
+import { downloadFile, uploadCatalogFile } from './support/files';
 import { button, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
-
-async function chooseFile(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click(),
-  ]);
-  const responsePromise = page.waitForResponse(
-    (response) => response.request().method() === 'POST' && response.url().endsWith('/imports'),
-  );
-  await chooser.setFiles({ name: 'products.csv', mimeType: 'text/csv', buffer });
-  await responsePromise;
-}
-
-async function downloadFile(page: Page, buttonName: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, buttonName).click()]);
-  return readFile(await download.path());
-}
 
 test('an owner maps columns, gives the number format, imports and downloads the problem rows', async ({
   shop,
@@ -26,7 +8,7 @@ test('an owner maps columns, gives the number format, imports and downloads the 
 }) => {
   const page = await open(shop.owner, '/products');
   await button(page, 'Import a spreadsheet').click();
-  await chooseFile(page, Buffer.from('Thing;Price\nOat milk;1,800\nJam;ask'));
+  await uploadCatalogFile(page, Buffer.from('Thing;Price\nOat milk;1,800\nJam;ask'));
 
   await button(page, 'Thing: Leave out').click();
   await button(sheet(page), 'Name').click();
@@ -43,7 +25,7 @@ test('an owner maps columns, gives the number format, imports and downloads the 
 test('a file that cannot be read gets its cause and cure', async ({ shop, open }) => {
   const page = await open(shop.owner);
   await button(page, 'Import your products').click();
-  await chooseFile(page, Buffer.from('name,price\nCrème,1', 'latin1'));
+  await uploadCatalogFile(page, Buffer.from('name,price\nCrème,1', 'latin1'));
   await expect(text(page, /not UTF-8 text.*save it as/)).toBeVisible();
 });
 
@@ -52,6 +34,6 @@ test('a downloaded product export has nothing to change', async ({ shop, open })
   const page = await open(shop.owner, '/exports');
   const exportedFile = await downloadFile(page, 'Download products');
   await page.goto('/imports');
-  await chooseFile(page, exportedFile);
+  await uploadCatalogFile(page, exportedFile);
   await expect(button(page, 'Nothing to change')).toBeDisabled();
 });

@@ -1,4 +1,12 @@
 import { newEmail } from '@grocer/dev/fixtures/person';
+import { joinStore, openCheckout } from './steps/ordering';
+import {
+  addStandardSlots,
+  createStore,
+  inviteRiders,
+  readStoreCode,
+  STORE_CHECKLIST,
+} from './steps/store-setup';
 import { getPlaceOrderButton } from './support/checkout';
 import { button, field, openTab, sheet, signInByCode, text } from './support/screen';
 import { expect, test } from './support/test';
@@ -14,13 +22,7 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
     }),
   );
 
-  await test.step('the owner creates a store', async () => {
-    await button(owner, /^Create store/).click();
-    await field(owner, 'Store name').fill('Corner Grocer');
-    await field(owner, 'Address').fill('1 High');
-    await button(owner, '1 High Street').click();
-    await button(owner, 'Create store').click();
-  });
+  await test.step('the owner creates a store', () => createStore(owner, 'Corner Grocer'));
 
   await test.step('the owner draws a zone', async () => {
     await button(owner, /^Draw a delivery zone/).click();
@@ -39,22 +41,10 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
     await expect(text(owner, 'Zone saved')).toBeVisible();
   });
 
-  await test.step('the owner adds slots', async () => {
-    await owner.goto('/delivery/slots');
-    await button(owner, 'Set my own times').click();
-    await button(owner, 'Save slot').click();
-    await button(owner, 'Copy to other days').click();
-    await owner.getByRole('checkbox', { name: 'Every day' }).click();
-    await button(owner, 'Copy slots').click();
-    await expect(sheet(owner)).toBeHidden();
-  });
+  await test.step('the owner adds slots', () => addStandardSlots(owner, STORE_CHECKLIST));
 
   await test.step('the owner invites a rider', async () => {
-    await owner.goto('/settings/team');
-    await button(owner, 'Invite someone').click();
-    await field(owner, 'Email').fill(riderEmail);
-    await owner.getByRole('radio', { name: 'Rider' }).click();
-    await button(owner, 'Send invitation').click();
+    await inviteRiders(owner, [riderEmail]);
     const findLink = () =>
       site.mailbox.received.find((mail) => mail.to === riderEmail).text.match(/http\S+invitations/)?.[0];
     await expect.poll(findLink).toBeDefined();
@@ -63,11 +53,8 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
   });
 
   await test.step('the customer joins by store code', async () => {
-    await owner.goto('/share');
-    const storeCode = await text(owner, /^[A-Z\d]{6}$/).innerText();
     await button(customer, /Shop at a store/).click();
-    await field(customer, 'Store code').fill(storeCode);
-    await button(customer, 'Open the shop').click();
+    await joinStore(customer, await readStoreCode(owner));
   });
 
   await test.step('the owner adds a category and a product', async () => {
@@ -97,13 +84,15 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
     await customer.getByRole('link', { name: 'Whole milk' }).click();
     await button(customer, 'Add to cart').click();
     await button(customer, 'Increase Whole milk').click();
-    await button(customer, /^View cart/).click();
-    await button(customer, /^Check out/).click();
+    await openCheckout(customer);
     await field(customer, 'Address').fill('The Old Forge');
     await button(customer, 'Drop a pin').click();
     await sheet(customer).locator('canvas').tap({ force: true });
     await button(customer, 'Use this spot').click();
-    await customer.getByRole('radio', { name: /^\d\d:\d\d–/ }).click();
+    await customer
+      .getByRole('radio', { name: /^\d\d:\d\d–/ })
+      .last()
+      .click();
     await field(customer, 'Phone').fill('07700 900123');
     await customer.getByRole('radio', { name: 'Cash on delivery' }).click();
     await getPlaceOrderButton(customer).click();

@@ -1,8 +1,9 @@
 import { api } from '@grocer/core/api';
 import { creditWallet, enableCard } from '@grocer/dev/fixtures/payments';
-import type { Locator, Page } from '@playwright/test';
-import { addToCart, fillCheckoutForm, getPlaceOrderButton } from './support/checkout';
-import { button, field, sheet, text } from './support/screen';
+import type { Page } from '@playwright/test';
+import { refundOneUnit } from './steps/money';
+import { addToCart, fillCheckoutForm, getPlaceOrderButton, payOnGatewayPage } from './support/checkout';
+import { button, text } from './support/screen';
 import { expect, test } from './support/test';
 
 /** Opens a filled-in checkout whose total is 12.00. */
@@ -12,12 +13,6 @@ async function openCheckout(shop, open, method: RegExp): Promise<Page> {
   await fillCheckoutForm(page);
   await page.getByRole('radio', { name: method }).click();
   return page;
-}
-
-async function payOnGatewayPage(opener: Locator, amount: string) {
-  const [gatewayPage] = await Promise.all([opener.page().context().waitForEvent('page'), opener.click()]);
-  await button(gatewayPage, `Pay ${amount}`).click();
-  return gatewayPage;
 }
 
 test('check 11: a wallet balance of 10 is refused for a total of 12 @tablet', async ({ shop, open }) => {
@@ -61,10 +56,7 @@ test('staff refund one item and open its credit note', async ({ shop, open }) =>
   });
   const page = await open(shop.staff, `/orders/${order.id}`);
 
-  await button(page, 'Refund').click();
-  await button(sheet(page), 'Add Milk').click();
-  await field(page, 'Reason').fill('Leaking');
-  await button(sheet(page), 'Refund £1.20').click();
+  await refundOneUnit(page, 'Milk', '£1.20');
   await button(page, /^Credit note C-000001/).click();
 
   await expect(page.getByRole('group', { name: 'Items' })).toHaveText(/1 × Milk.*Total refunded£1.20/);

@@ -1,10 +1,15 @@
-import type {
-  LinkingOptions,
-  NavigatorScreenParams,
-  ParamListBase,
-  PathConfigMap,
+import {
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationState,
+  type NavigatorScreenParams,
+  type ParamListBase,
+  type PartialState,
+  type PathConfigMap,
 } from '@react-navigation/native';
 import type { Destinations } from './destinations';
+import { copyParamsToInnerTabs, moveParamsToHosts } from './inner-tab-params';
 import type { Destination } from './routes';
 
 type Nested = Record<string, NavigatorScreenParams<ParamListBase>>;
@@ -16,9 +21,16 @@ export function createLinkingOptions(
 ): LinkingOptions<Routes> {
   const home: PathConfigMap<Routes> =
     tabs.length > 0 ? { Tabs: { screens: pathsOf(tabs) } } : { Welcome: 'welcome' };
+  const hostNames = tabs.filter(({ innerTabs }) => innerTabs).map(({ name }) => name);
   return {
     prefixes: ['grocer://', serverUrl],
     config: { initialRouteName: Object.keys(home)[0], screens: { ...home, ...pathsOf(screens) } },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      return state && moveParamsToHosts(state, hostNames);
+    },
+    getPathFromState: (state, config) =>
+      getPathFromState(copyParamsToInnerTabs(state as PartialState<NavigationState>, hostNames), config),
   };
 }
 

@@ -37,6 +37,12 @@ test('an order placed after `latestNumber` stays unseen', async () => {
   expect(unseen).toEqual({ count: 1, latestNumber: second.number });
 });
 
+test('an order taken by phone counts as seen', async () => {
+  const shop = await openShop(site);
+  await shop.staff.call(api.checkout.placePhoneOrder, shop.orderArgs([[await shop.addProduct(), 1]]));
+  expect(await countUnseen(shop)).toBe(0);
+});
+
 test('an accepted order counts as seen', async () => {
   const shop = await openShop(site);
   const order = await placeOrder(shop);

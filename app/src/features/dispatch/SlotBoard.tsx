@@ -4,7 +4,6 @@ import { plural } from '@grocer/core/words';
 import Package from 'lucide-react-native/icons/package';
 import Route from 'lucide-react-native/icons/route';
 import { type ReactElement, useState } from 'react';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Loaded } from '../../ui/Loaded';
@@ -16,6 +15,7 @@ import { RiderCard } from './RiderCard';
 import { getBranchRiders, getRiderTone, getVisibleStops } from './run-views';
 import { RunCard, RunCardGrid } from './RunCard';
 import { ShiftsButton } from './ShiftsButton';
+import { ShiftsSheet } from './ShiftsSheet';
 import { SlotChips } from './SlotChips';
 import { StopRow } from './StopRow';
 
@@ -30,6 +30,7 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
   const ridersQuery = useRiders();
   const ordersQuery = useSlotOrders(slot);
   const [movingOrder, setMovingOrder] = useState<DispatchOrder>();
+  const [isShiftsSheetOpen, setIsShiftsSheetOpen] = useState(false);
   const riders = getBranchRiders(ridersQuery.data?.items ?? [], slot);
   const orders = ordersQuery.data?.items ?? [];
   const unassigned = orders.filter(({ riderId }) => riderId === null);
@@ -39,6 +40,11 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
   }));
   const hasRiderOnShift = riders.some(({ shift }) => shift?.branchId === slot.branchId);
   const hasWaitingOrders = orders.some(({ status }) => status !== 'out');
+  const nextAction = hasRiderOnShift ? (
+    <PlanButtons slot={slot} onDraft={onDraft} />
+  ) : (
+    <Button label="Choose who is riding" onPress={() => setIsShiftsSheetOpen(true)} />
+  );
 
   return (
     <DispatchLayout
@@ -46,38 +52,33 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
       actions={<ShiftsButton branchId={slot.branchId} />}
       toolbar={<SlotChips slots={slots} selected={slot} />}
       map={{ slot, riders, runs, unassigned }}
-      footer={hasWaitingOrders && <PlanButtons slot={slot} disabled={!hasRiderOnShift} onDraft={onDraft} />}
+      footer={hasWaitingOrders && ridersQuery.data && nextAction}
     >
       <Loaded<unknown> query={ridersQuery.data ? ordersQuery : ridersQuery}>
         {() => (
-          <>
-            {hasWaitingOrders && !hasRiderOnShift && (
-              <Banner
-                title="Nobody is on shift here"
-                detail="Open Shifts and choose who is riding, then plan their runs."
-              />
+          <RunCardGrid>
+            {unassigned.length > 0 && (
+              <RunCard title="No rider yet" subtitle={plural(unassigned.length, 'order')} icon={Package}>
+                {unassigned.map((order) => (
+                  <StopRow key={order.id} order={order} onPress={() => setMovingOrder(order)} />
+                ))}
+              </RunCard>
             )}
-            <RunCardGrid>
-              {unassigned.length > 0 && (
-                <RunCard title="No rider yet" subtitle={plural(unassigned.length, 'order')} icon={Package}>
-                  {unassigned.map((order) => (
-                    <StopRow key={order.id} order={order} onPress={() => setMovingOrder(order)} />
-                  ))}
-                </RunCard>
-              )}
-              {riders.map((rider) => (
-                <RiderCard
-                  key={rider.riderId}
-                  rider={rider}
-                  slot={slot}
-                  tone={getRiderTone(riders, rider.riderId)}
-                  onMove={setMovingOrder}
-                />
-              ))}
-            </RunCardGrid>
-          </>
+            {riders.map((rider) => (
+              <RiderCard
+                key={rider.riderId}
+                rider={rider}
+                slot={slot}
+                tone={getRiderTone(riders, rider.riderId)}
+                onMove={setMovingOrder}
+              />
+            ))}
+          </RunCardGrid>
         )}
       </Loaded>
+      {isShiftsSheetOpen && (
+        <ShiftsSheet branchId={slot.branchId} onClose={() => setIsShiftsSheetOpen(false)} />
+      )}
       {movingOrder && <RiderSheet order={movingOrder} onClose={() => setMovingOrder(undefined)} />}
     </DispatchLayout>
   );
@@ -85,9 +86,8 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
 
 function PlanButtons({
   slot: { slotId, slotStartsAt },
-  disabled,
   onDraft,
-}: Omit<SlotBoardProps, 'slots'> & { disabled: boolean }): ReactElement {
+}: Omit<SlotBoardProps, 'slots'>): ReactElement {
   const draftRuns = useDraftRuns();
   return (
     <ButtonRow>
@@ -95,14 +95,12 @@ function PlanButtons({
         label="Arrange by hand"
         kind="secondary"
         writes
-        disabled={disabled}
         onPress={() => draftRuns({ slotId, slotStartsAt, arrangement: 'current' }).then(onDraft)}
       />
       <Button
         label="Plan runs"
         icon={Route}
         writes
-        disabled={disabled}
         onPress={() => draftRuns({ slotId, slotStartsAt }).then(onDraft)}
       />
     </ButtonRow>

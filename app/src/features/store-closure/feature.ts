@@ -17,7 +17,7 @@ export const storeClosure: Feature = {
       roles: OWNERS,
       menu: {
         workspace: 'manage',
-        section: 'Store',
+        section: 'Advanced',
         icon: DoorClosed,
         hint: 'Stop trading, and keep your records',
       },

@@ -1,7 +1,7 @@
 import type { Input } from '@grocer/core/endpoint';
 import type { noticesApi, UnseenOrders } from '@grocer/core/notices/api';
 import { STAFF } from '@grocer/core/team/roles';
-import { and, count, eq, lte, max, not, notExists, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, lte, max, not, notExists, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { one } from '../../db/rows';
@@ -55,6 +55,8 @@ function matchUnseen(db: Db, storeId: string): SQL | undefined {
     eq(orders.storeId, storeId),
     isNew,
     not(isAwaitingCard),
+    // An order without `customerId` was taken by phone, so staff have seen it.
+    isNotNull(orders.customerId),
     notExists(db.select().from(seenOrders).where(isSameOrder)),
   );
 }

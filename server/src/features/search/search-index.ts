@@ -71,6 +71,11 @@ export class SearchIndex {
     this.#results.clear();
   }
 
+  /** The tokens of `query`, followed by those of each rewrite with a synonym. */
+  expandQuery(query: string): string[][] {
+    return listQueryVariants(tokenize(query).slice(0, MAX_QUERY_TOKENS), this.#synonyms);
+  }
+
   /** The ids of all matching products, most relevant first. */
   search(query: string): string[] {
     const lowerCaseQuery = query.toLowerCase();
@@ -78,8 +83,7 @@ export class SearchIndex {
     if (cached) return cached;
 
     this.#purgeRemovedDocuments();
-    const tokens = tokenize(query).slice(0, MAX_QUERY_TOKENS);
-    const documents = listQueryVariants(tokens, this.#synonyms)
+    const documents = this.expandQuery(query)
       .flatMap((variant) => this.#matchTokens(variant))
       .sort(compareByScore)
       .map((match) => match.document);

@@ -36,11 +36,8 @@ export async function matchList(
   const entries = parseList(text);
   await checkListSize(ctx, entries.flatMap(splitConjunction).length);
   const branch = chooseBranch(await loadStoreBranches(ctx.db, storeId), branchId);
-  const results = await searchEntries(
-    await loadSearchIndex(ctx, storeId),
-    entries,
-    new Set(preferredProductIds),
-  );
+  const index = await loadSearchIndex(ctx, storeId);
+  const results = await searchEntries(index, entries, new Set(preferredProductIds));
 
   const products = await filterProducts(ctx.db, {
     storeId,
@@ -53,7 +50,8 @@ export async function matchList(
   return {
     items: results.map(({ entry, productIds }) => {
       const candidates = productIds.flatMap((productId) => productsById.get(productId) ?? []);
-      return { text: entry.text, options: rankOptions(entry, candidates, preferredProductIds) };
+      const expandedEntry = { ...entry, queryVariants: index.expandQuery(entry.query) };
+      return { text: entry.text, options: rankOptions(expandedEntry, candidates, preferredProductIds) };
     }),
   };
 }

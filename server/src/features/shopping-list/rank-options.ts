@@ -9,12 +9,17 @@ import { isCode, tokenize } from '../search/tokenize';
 
 const MAX_OPTIONS = 6;
 
+interface ExpandedEntry extends ListEntry {
+  /** The result of `SearchIndex.expandQuery` for `query`. */
+  queryVariants: string[][];
+}
+
 /**
  * `candidates` are in order of relevance. Stock, preference and size reorder only those that share the head noun
  * of the first, so that a past purchase of milk chocolate never answers "milk".
  */
 export function rankOptions(
-  entry: ListEntry,
+  entry: ExpandedEntry,
   candidates: ShopProduct[],
   preferredProductIds: string[],
 ): ListOption[] {
@@ -26,7 +31,7 @@ export function rankOptions(
     product,
     ...getListQuantity(entry, product),
     isPreferred: preferredProductIds.includes(product.id),
-    isLiteralMatch: isLiteralMatch(entry, product),
+    isLiteralMatch: entry.queryVariants.some((queryTokens) => isLiteralMatch(queryTokens, product)),
   }));
   const [sameKind, otherKinds] = partition(options, ({ product }) => getHeadNoun(product) === headNoun);
   const ranked = sortBy(sameKind, [
@@ -41,8 +46,7 @@ function getHeadNoun({ name }: ShopProduct): string {
   return pluralize.singular(findHeadToken(name) ?? '');
 }
 
-function isLiteralMatch({ query }: ListEntry, { name, brand }: ShopProduct): boolean {
-  const queryTokens = tokenize(query);
+function isLiteralMatch(queryTokens: string[], { name, brand }: ShopProduct): boolean {
   // The search never corrects a SKU or a barcode.
   if (queryTokens.some(isCode)) return true;
   return (
