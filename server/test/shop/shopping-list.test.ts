@@ -76,6 +76,11 @@ test.for<[string, boolean]>([
   expect(await matchList(text)).toMatchObject([{ options: [{ isLiteralMatch }] }]);
 });
 
+test("the store's synonym is a literal match", async () => {
+  await shop.owner.call(api.search.setSynonyms, { groups: [['chips', 'crisps']] });
+  expect(await matchList('chips')).toMatchObject([{ options: [{ isLiteralMatch: true }] }]);
+});
+
 test('unknown and inactive products are returned without options', async () => {
   expect(await matchList('- 2 saffron\n- quince')).toEqual([
     { text: '2 saffron', options: [] },

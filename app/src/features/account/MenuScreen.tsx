@@ -32,14 +32,16 @@ export function MenuScreen(): ReactElement {
   const membership = `${ROLE_LABELS[role]} at ${store.name}`;
 
   const menuSections = <MenuSections screens={menuScreens} searchText={searchText} isCompact={isLongMenu} />;
-  const profileSections = (
+  const leadingSections = (
     <>
-      <ProfileRow />
+      <Invitations />
+      {workspace !== 'manage' && <ProfileRow />}
       <OtherWorkspaces current={workspace} />
     </>
   );
   const sessionSections = (
     <>
+      {workspace === 'manage' && <ProfileRow />}
       <PushToggle />
       <StoreList />
       <SignOutButton />
@@ -62,17 +64,14 @@ export function MenuScreen(): ReactElement {
             {menuSections}
           </Stack>
           <Stack fill gap="xl">
-            <Invitations />
-            {profileSections}
+            {leadingSections}
             {sessionSections}
           </Stack>
         </Row>
       ) : (
         <>
-          {!searchText && <Invitations />}
-          {workspace === 'manage' && menuSections}
-          {!searchText && profileSections}
-          {workspace !== 'manage' && menuSections}
+          {!searchText && leadingSections}
+          {menuSections}
           {!searchText && sessionSections}
         </>
       )}
