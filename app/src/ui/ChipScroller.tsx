@@ -3,24 +3,27 @@ import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useIsTablet } from './theme';
 import { space } from './tokens';
 
-/** One line of chips that scrolls through its parent's side padding, to the edge of the screen. */
+/** One scrolling line of chips. On a phone it extends through its parent's padding to the screen's edge. */
 export function ChipScroller(
   props: ScrollViewProps & { ref?: Ref<ComponentRef<typeof ScrollView>> },
 ): ReactElement {
+  const isTablet = useIsTablet();
   return (
     <ScrollView
       {...props}
       horizontal
       // A mouse cannot swipe, so wide screens keep the scroll bar.
-      showsHorizontalScrollIndicator={useIsTablet()}
+      showsHorizontalScrollIndicator={isTablet}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
+      style={[styles.scroller, !isTablet && styles.fullBleed]}
+      contentContainerStyle={[styles.content, !isTablet && styles.inset]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
-  content: { gap: space.sm, paddingHorizontal: space.lg },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  fullBleed: { marginHorizontal: -space.lg },
+  content: { gap: space.sm },
+  inset: { paddingHorizontal: space.lg },
 });

@@ -94,15 +94,16 @@ function RadioScroller({ label, chips, selectedIndex }: RadioScrollerProps): Rea
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [initialIndex] = useState(selectedIndex);
   const [viewportWidth, setViewportWidth] = useState(0);
-  const [chipEnd, setChipEnd] = useState(0);
+  const [{ x, width }, setChipLayout] = useState({ x: 0, width: 0 });
 
   useEffect(() => {
-    if (viewportWidth === 0 || chipEnd <= viewportWidth) return;
-    scrollView.current?.scrollTo({ x: chipEnd + space.xxl - viewportWidth, animated: false });
-  }, [chipEnd, viewportWidth]);
+    const overflow = x + width - viewportWidth;
+    if (viewportWidth === 0 || overflow <= 0) return;
+    scrollView.current?.scrollTo({ x: Math.min(overflow + space.xxl, x), animated: false });
+  }, [x, width, viewportWidth]);
 
-  function measureChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setChipEnd(layout.x + layout.width);
+  function measureChip({ nativeEvent }: LayoutChangeEvent): void {
+    setChipLayout(nativeEvent.layout);
   }
 
   return (

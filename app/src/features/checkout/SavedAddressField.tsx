@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import type { Form } from '../../ui/form/use-form';
 import { IconTile } from '../../ui/IconTile';
 import { Sheet } from '../../ui/Sheet';
+import { SplitRow } from '../../ui/SplitRow';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { AddressList } from '../address-book/AddressList';
@@ -40,10 +41,12 @@ export function SavedAddressField({ form }: { form: Form<CheckoutValues> }): Rea
       ) : (
         <Row gap="md">
           <IconTile icon={MapPin} />
-          <Stack fill>
+          <SplitRow
+            fill
+            trailing={<Button label="Change" kind="secondary" onPress={() => setIsSheetOpen(true)} />}
+          >
             <Text bold>{address}</Text>
-          </Stack>
-          <Button label="Change" kind="secondary" onPress={() => setIsSheetOpen(true)} />
+          </SplitRow>
         </Row>
       )}
       {isNewAddress && hasSavedAddresses && (
