@@ -68,6 +68,23 @@ test("a product's address opens for a guest, who can check delivery before signi
   await expect(page.getByRole('region', { name: 'Deliver to' })).toContainText('12 Orchard Road');
 });
 
+test('the product list keeps its scroll position while a product is open', async ({ shop, open }) => {
+  await Promise.all(Array.from({ length: 40 }, (_, index) => shop.addProduct({ name: `Tea ${index + 10}` })));
+  const page = await open(shop.customer, '/shop/products');
+  const card = page.getByRole('article', { name: 'Tea 49' });
+  await page.getByRole('article', { name: 'Tea 10' }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(card).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await card.getByText('Tea 49').click();
+  await expect(button(page, 'Add to cart')).toBeVisible();
+  await page.goBack();
+
+  await expect(card).toBeInViewport();
+});
+
 test("the heart on a product's page saves it as a favourite", async ({ shop, open }) => {
   const product = await shop.addProduct();
   const page = await open(shop.customer, `/shop/products/${product.id}`);

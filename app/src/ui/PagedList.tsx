@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, View, type ViewProps } from 'react-native';
 import type { PagedQuery } from '../data/use-paged-query';
 import { Loaded } from './Loaded';
+import { PauseWhileHidden } from './PauseWhileHidden';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
 
@@ -43,24 +44,26 @@ export function PagedList<Item extends { id: string }>({
       ? [styles.row, index === 0 && styles.firstRow, index === lastIndex && styles.lastRow]
       : [styles.cell, styles.grow];
   return (
-    <FlashList
-      data={query.data}
-      numColumns={columns}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => <View style={getItemStyle(index)}>{renderItem(item)}</View>}
-      ListHeaderComponent={top}
-      ListFooterComponent={
-        query.hasMore && !query.error ? (
-          <ActivityIndicator aria-label="Loading more" style={styles.more} />
-        ) : null
-      }
-      onEndReached={query.loadMore}
-      onEndReachedThreshold={2}
-      // Otherwise a new first item would arrive out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <PauseWhileHidden>
+      <FlashList
+        data={query.data}
+        numColumns={columns}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => <View style={getItemStyle(index)}>{renderItem(item)}</View>}
+        ListHeaderComponent={top}
+        ListFooterComponent={
+          query.hasMore && !query.error ? (
+            <ActivityIndicator aria-label="Loading more" style={styles.more} />
+          ) : null
+        }
+        onEndReached={query.loadMore}
+        onEndReachedThreshold={2}
+        // Otherwise a new first item would arrive out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </PauseWhileHidden>
   );
 }
 
