@@ -21,7 +21,7 @@ export interface Mailbox {
   smtpUrl: string;
   /** Newest first. */
   received: ReceivedMail[];
-  /** Answers the next `RCPT TO` for `email` with this SMTP error code. */
+  /** Responds to the next `RCPT TO` for `email` with this SMTP error code. */
   failOnce: (email: string, responseCode: number) => void;
   /** Accepts further mail without parsing or storing it, for load tests. */
   stopRecording: () => void;

@@ -87,7 +87,7 @@ async function runTeamChecks(db: Db, member: Membership): Promise<Check[]> {
       kind: 'last_owner',
       isBlocking: role === 'owner' && active && !store.closed && (await countOwners(db, store.id)) === 1,
       message:
-        'You are the only owner. Under More, make someone else an owner in Team, or choose Close for good.',
+        'You are the only owner. Under More, make someone else an owner in Team, or close the store in Advanced.',
     },
     {
       kind: 'assigned_orders',

@@ -1,4 +1,4 @@
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { ClosureBlocker } from '@grocer/core/store-closure/api';
 import { plural } from '@grocer/core/words';
@@ -22,7 +22,7 @@ export async function listClosureBlockers({
   const countRows = (table: PgTable & { storeId: AnyPgColumn }, condition?: SQL): Promise<number> =>
     db.$count(table, and(eq(table.storeId, store.id), condition));
 
-  const openOrderCount = await countRows(orders, inArray(orders.status, ORDER_STATUSES.filter(isOpen)));
+  const openOrderCount = await countRows(orders, inArray(orders.status, OPEN_STATUSES));
   const unsettledOrderCount = await countRows(orders, isUnsettled(orders));
   const pendingChargeCount = await countRows(cardCharges, isNotNull(cardCharges.nextSyncAt));
   const floatCount = await countRows(riderFloats);
