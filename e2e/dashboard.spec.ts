@@ -5,6 +5,8 @@ import { createReadyOrder } from '@grocer/dev/fixtures/runs';
 import { button, openTab, text } from './support/screen';
 import { expect, test } from './support/test';
 
+test.use({ hasWebGl: false });
+
 test('an order and the low stock it causes appear live, and open their lists', async ({ shop, open }) => {
   const cream = await shop.addProduct({ name: 'Double cream', stock: 5, lowStock: 2 });
   await shop.addProduct({ name: 'Butter' });

@@ -10,6 +10,8 @@ import { countCash } from './steps/money';
 import { button, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
+test.use({ hasWebGl: false });
+
 const PAYMENT_KINDS = ['card', 'cod', 'wallet', 'card', ...Array(8).fill('cod')];
 const FAILED_ADDRESS = 'House 1, Elm Road';
 const REFUSING_ADDRESS = 'House 2, Elm Road';
@@ -97,7 +99,8 @@ test('twelve orders on two runs, with a failure and a refused line, leave cash, 
   await countCash(page, southRider.name, '55.80');
 
   await site.server.catchUp();
-  const { items: orders } = await shop.staff.call(api.orders.list, {});
+  const { items } = await shop.staff.call(api.orders.list, {});
+  const orders = await Promise.all(items.map(({ id }) => shop.staff.call(api.orders.get, { orderId: id })));
   expect(sum(orders.map(({ paid, repaid }) => paid - repaid))).toBe(11 * ORDER_TOTAL - 120);
   expect([await shop.stockOf(milk), await shop.stockOf(bread)]).toEqual([100 - 24 + 1, 100 - 11]);
   expect(await findSiteViolations(site, shop.store.id)).toEqual([]);

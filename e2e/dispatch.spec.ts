@@ -4,6 +4,8 @@ import { createReadyOrder } from '@grocer/dev/fixtures/runs';
 import { button, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
+test.use({ hasWebGl: false });
+
 test('a planned and reordered run reaches its rider', async ({ site, shop, open }) => {
   const createOrder = (address, kmNorth) =>
     createReadyOrder(shop, { address, lat: SHOP.lat + 0.009 * kmNorth, lng: SHOP.lng, rider: null });

@@ -3,6 +3,8 @@ import { createOutOrder } from '@grocer/dev/fixtures/runs';
 import { button, field, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
+test.use({ hasWebGl: false });
+
 async function openHandover(shop, open, deliveryProof) {
   await shop.owner.call(api.stores.update, { deliveryProof });
   const order = await createOutOrder(shop);

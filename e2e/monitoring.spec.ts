@@ -47,6 +47,6 @@ test('Datadog receives tagged views, requests and errors, without names or addre
     expect(events).toContainEqual(
       expect.objectContaining({ status: 'error', message: 'TypeError', ...tags }),
     );
-  }).toPass({ timeout: 20_000 });
+  }).toPass();
   expect(JSON.stringify(events)).not.toMatch(/Margaret|Orchard/);
 });

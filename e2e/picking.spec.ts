@@ -8,6 +8,8 @@ import { getLatestOrder } from './support/orders';
 import { button, field, sheet, text } from './support/screen';
 import { expect, test } from './support/test';
 
+test.use({ hasWebGl: false });
+
 const getCurrentItem = (page: Page) => page.getByRole('region', { name: 'Current item' });
 const addBananas = (shop) =>
   shop.addProduct({

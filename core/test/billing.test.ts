@@ -57,9 +57,9 @@ test('only weighed lines raise the maximum total', () => {
   expect(maxTotals).toEqual([230, 200]);
 });
 
-test('no weight takes a line above the maximum total shown at checkout', async () => {
+test('no weight takes a line above the maximum total shown at checkout', () => {
   const weight = fc.integer({ min: 1, max: 20_000 }).map((grams) => grams / 1000);
-  await fc.assert(
+  fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 99_999 }),
       weight,
@@ -87,8 +87,8 @@ test('crediting a line one unit at a time leaves no rounding remainder', () => {
   expect(sumByTaxRate(credits)).toEqual(sumByTaxRate(billedLines));
 });
 
-test('two refunds by amount that add up to the bill also add up to its tax at every rate', async () => {
-  await fc.assert(
+test('two refunds by amount that add up to the bill also add up to its tax at every rate', () => {
+  fc.assert(
     fc.property(
       fc.array(fc.integer({ min: 2, max: 99_999 }), { minLength: 1 }),
       fc.nat(),

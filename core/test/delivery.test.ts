@@ -15,14 +15,14 @@ const SQUARE = [
   { lat: 2, lng: 0 },
 ];
 
-test('a slot overlaps a closure exactly when they share an hour', async () => {
+test('a slot overlaps a closure exactly when they share an hour', () => {
   const createHourRange = (max) =>
     fc.uniqueArray(fc.nat(max), { minLength: 2, maxLength: 2 }).map((hours) => hours.sort((a, b) => a - b));
   const toDate = (hour) => `2027-01-1${Math.floor(hour / 24)}`;
   const toTime = (hour) => `${String(hour % 24).padStart(2, '0')}:00`;
   const slotOnSecondDay = createHourRange(23).map((hours) => hours.map((hour) => hour + 24));
 
-  await fc.assert(
+  fc.assert(
     fc.property(slotOnSecondDay, createHourRange(71), ([slotStart, slotEnd], [closureStart, closureEnd]) => {
       const slot = {
         branchId: 'main',

@@ -8,10 +8,10 @@ import { formatPackSizeCell, parsePackSize } from '../src/imports/units';
 import { moneyFormatter } from '../src/money';
 
 describe('numbers', () => {
-  test('an amount reads the same in the format of any locale', async () => {
+  test('an amount reads the same in the format of any locale', () => {
     const locales = fc.constantFrom('en-GB', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'pl-PL', 'pt-BR');
     const currencies = fc.constantFrom('EUR', 'GBP', 'INR', 'PLN', 'BRL', 'CHF');
-    await fc.assert(
+    fc.assert(
       fc.property(fc.nat(1e9), locales, currencies, (amount, locale, currency) => {
         const { figure } = splitPrice(moneyFormatter(currency, locale)(amount));
         expect(scaleToInteger(parseNumber(figure, '.'), 2)).toBe(amount);
@@ -49,9 +49,9 @@ describe('pack sizes', () => {
     expect(parsePackSize(text)).toEqual({ amount, unit });
   });
 
-  test('an exported size reads back unchanged', async () => {
+  test('an exported size reads back unchanged', () => {
     const amount = fc.integer({ min: 1, max: 1e7 }).map((thousandths) => thousandths / 1000);
-    await fc.assert(
+    fc.assert(
       fc.property(fc.record({ amount, unit: fc.constantFrom(...PACK_UNITS) }), (size) => {
         expect(parsePackSize(formatPackSizeCell(size))).toEqual(size);
       }),

@@ -24,8 +24,8 @@ test.each([
   expect(moneyFormatter(currency, 'en')(amount)).toBe(shown);
 });
 
-test('any amount survives being shown in a field and read back', async () => {
-  await fc.assert(
+test('any amount survives being shown in a field and read back', () => {
+  fc.assert(
     fc.property(
       fc.integer({ min: 0, max: MAX_MONEY }),
       fc.constantFrom('JPY', 'GBP', 'KWD'),
@@ -37,8 +37,8 @@ test('any amount survives being shown in a field and read back', async () => {
   );
 });
 
-test("a line's amount is its exact value, rounded half-up", async () => {
-  await fc.assert(
+test("a line's amount is its exact value, rounded half-up", () => {
+  fc.assert(
     fc.property(fc.integer({ min: 1, max: 1e9 }), fc.integer({ min: 1, max: 1e7 }), (price, thousandths) => {
       const { subtotal } = priceOrder(
         [{ price, qty: thousandths / 1000, sellByWeight: true, taxRate: null }],

@@ -101,9 +101,9 @@ test("converting a bill's savings to proportional discounts does not change it",
     expect(priceOrder(lines, null, settings)).toMatchObject({ total: bill.total, savings: bill.savings });
   }));
 
-test("a multibuy's saving equals that of grouping its units one by one", async () => {
+test("a multibuy's saving equals that of grouping its units one by one", () => {
   const lines = fc.array(fc.record({ currentPrice: price, qty: fc.integer({ min: 1, max: 12 }) }));
-  await fc.assert(
+  fc.assert(
     fc.property(multibuy, lines, (deal, multibuyLines) => {
       const unitPrices = multibuyLines
         .flatMap(({ currentPrice, qty }) => Array(qty).fill(currentPrice))

@@ -119,12 +119,12 @@ test.each([
   expect(isUnlikelyWeight({ qty: 1 }, weight)).toBe(expected);
 });
 
-test("a substitute's cap is the largest amount whose taxed total is within the replaced total", async () => {
+test("a substitute's cap is the largest amount whose taxed total is within the replaced total", () => {
   const settings = { ...DEFAULT_BILLING_SETTINGS, pricesIncludeTax: false };
   const getTotal = (price, taxRate) =>
     priceOrder([{ price, qty: 1, sellByWeight: false, taxRate }], null, settings).total;
 
-  await fc.assert(
+  fc.assert(
     fc.property(fc.nat(100_000), fc.nat(100_000), (maxTotal, rateThousandths) => {
       const taxRate = rateThousandths / 1000;
       const amount = getAmountWithinTotal(maxTotal, { taxRate, discounts: [] }, settings);

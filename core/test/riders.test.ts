@@ -36,7 +36,7 @@ describe('cash at the door', () => {
     expect(splitTenderedCash(660, 2000)).toEqual({ collected: 660, change: 1340, shortfall: 0 });
   });
 
-  test('the split accounts for both the cash and the bill', async () => {
+  test('the split accounts for both the cash and the bill', () => {
     const property = fc.property(fc.nat(), fc.nat(), (due, tendered) => {
       const { collected, change, shortfall } = splitTenderedCash(due, tendered);
       expect([collected + change, collected + shortfall, Math.min(change, shortfall)]).toEqual([
@@ -45,7 +45,7 @@ describe('cash at the door', () => {
         0,
       ]);
     });
-    await fc.assert(property, { seed: 1 });
+    fc.assert(property, { seed: 1 });
   });
 
   test.each([

@@ -29,7 +29,8 @@ export function EnterShop({ store, onEnter }: EnterShopProps): ReactElement {
   const needsConsent = !isMember && nextScreen === undefined;
 
   const [enterShop, isEntering] = useTask(async () => {
-    if (!isMember) await joinStore({ code: store.code });
+    // A member joins too, which changes nothing, because `isMember` may come from an outdated cache.
+    await joinStore({ code: store.code });
     await Promise.all([onEnter(store.id, nextScreen ?? linkedScreen ?? 'shop'), endVisit()]);
   });
   const enterWithoutAsking = useEffectEvent(enterShop);

@@ -58,7 +58,7 @@ test('the report equals sums over the orders, for any range and branch', async (
     }),
   });
   const orders = [];
-  for (const plan of await fc.sample(fc.noBias(orderPlan), { seed: SEED, numRuns: 45 })) {
+  for (const plan of fc.sample(fc.noBias(orderPlan), { seed: SEED, numRuns: 45 })) {
     orders.push({ ...(await shop.createOrder(plan)), status: plan.status, date: toLondonDate(plan.at) });
     // Later orders must then be added to existing rollup rows.
     if (orders.length % 10 === 0) await shop.getReport('2027-03-01');
@@ -66,7 +66,7 @@ test('the report equals sums over the orders, for any range and branch', async (
 
   const branchFilter = fc.constantFrom(undefined, ...branches.map(({ id }) => id));
   await fc.assert(
-    fc.property(instant, instant, branchFilter, async (first, second, branchId) => {
+    fc.asyncProperty(instant, instant, branchFilter, async (first, second, branchId) => {
       const [from, to] = [toLondonDate(first), toLondonDate(second)].sort((a, b) => a.localeCompare(b));
       const report = await shop.getReport(from, to, branchId);
       expect(report).toMatchObject(computeExpectedReport(orders, { from, to, branchId }));

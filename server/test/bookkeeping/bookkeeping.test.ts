@@ -76,7 +76,7 @@ async function sumExportedOrderMoney(shop) {
 
 test('stock, wallets, ledgers, receipts and the export agree after any sequence of commands', async () => {
   await fc.assert(
-    fc.property(scenario, async ({ steps, ...setup }) => {
+    fc.asyncProperty(scenario, async ({ steps, ...setup }) => {
       const { shop, orderIds } = await openShopWithOrders(setup);
       for (const { name, orderKind, args } of steps) {
         const order = await shop.getOrder(orderIds[orderKind]);

@@ -21,7 +21,7 @@ test('after any sequence of changes, an order is accepted exactly when the slot 
   const command = fc.constantFrom('order', 'order', 'order', 'order', 'cancel', 0, 1, 3, null);
 
   await fc.assert(
-    fc.property(fc.array(command, { minLength: 12, maxLength: 12 }), async (commands) => {
+    fc.asyncProperty(fc.array(command, { minLength: 12, maxLength: 12 }), async (commands) => {
       const shop = await openShop(site, { slotCapacity: WEEKLY_CAPACITY });
       const milk = await shop.addProduct();
       const orderIds: string[] = [];

@@ -48,9 +48,9 @@ describe('amounts', () => {
     expect(await gateway.confirm(charge)).toMatchObject({ capturedAmount: 1000 });
   });
 
-  test('rounded refunds never exceed the rounded capture, which never exceeds the bill', async () => {
+  test('rounded refunds never exceed the rounded capture, which never exceeds the bill', () => {
     const currencies = fc.constantFrom(...AMOUNTS.map(({ currency }) => currency), 'IQD');
-    await fc.assert(
+    fc.assert(
       fc.property(currencies, fc.array(fc.nat(10_000_000)), (currency, refundAmounts) => {
         const capturedAmount = toStripeAmount(sum(refundAmounts), currency);
         expect(sum(refundAmounts.map((amount) => toStripeAmount(amount, currency)))).toBeLessThanOrEqual(

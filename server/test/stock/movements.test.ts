@@ -163,7 +163,7 @@ test('stock equals the sum of its movements after any concurrent operations', as
   });
 
   await fc.assert(
-    fc.property(steps, async (generatedSteps) => {
+    fc.asyncProperty(steps, async (generatedSteps) => {
       const apples = await shop.addProduct({ typeId: shop.types.weighed, stock: 100 });
       await Promise.all(generatedSteps.map(({ run, grams }) => run(apples, grams / 1000)));
       const deltas = (await listMoves(shop, apples)).map((move) => move.delta);
