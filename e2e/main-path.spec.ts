@@ -105,6 +105,8 @@ test('three new users take a new store to a delivered order @tablet', async ({ s
     await button(owner, /#1001/).click();
     await button(owner, 'Accept').last().click();
     await button(owner, 'Mark ready').last().click();
+    // The change of status replaces the Assign rider button, which would close its sheet.
+    await expect(button(owner, 'Mark ready')).toHaveCount(0);
     await button(owner, 'Assign rider').last().click();
     await button(sheet(owner), /^rider/i).click();
   });
