@@ -9,11 +9,11 @@ await setUpStripeSite();
 
 const connectKey = ({ owner }, apiKey) => owner.call(api.cards.connectAccount, { apiKey });
 const createKeyForNewAccount = () => stripe.createApiKey(stripe.createAccount());
-const query = async (text, ...values) => (await site.server.services.db.$client.query(text, values)).rows;
+const runQuery = async (text, ...values) => (await site.server.services.db.$client.query(text, values)).rows;
 
 async function expireRetention(storeId) {
   const disconnectedAt = after(site.clock.now(), -KEY_RETENTION_DAYS * DAY - MINUTE);
-  await query(
+  await runQuery(
     'update gateway_accounts set disconnected_at = $2 where store_id = $1',
     storeId,
     disconnectedAt,
@@ -70,13 +70,13 @@ describe('connecting', () => {
 describe('stored credentials', () => {
   test('neither the key nor the webhook secret is stored in plain text', async () => {
     const { store } = await openStripeShop();
-    const [row] = await query('select * from gateway_accounts where store_id = $1', store.id);
+    const [row] = await runQuery('select * from gateway_accounts where store_id = $1', store.id);
     expect(JSON.stringify(row) + atob(row.encrypted_credentials)).not.toMatch(/rk_test|whsec/);
   });
 
   async function openShopWithForeignCiphertext() {
     const [shop, otherShop] = await Promise.all([openStripeShop(), openStripeShop()]);
-    await query(
+    await runQuery(
       `update gateway_accounts set encrypted_credentials =
         (select encrypted_credentials from gateway_accounts where store_id = $2) where store_id = $1`,
       shop.store.id,
@@ -176,7 +176,7 @@ describe('disconnecting', () => {
   test('the credentials and the webhook are removed after the retention period', async () => {
     const { store, account } = await openDisconnectedShop();
     await expireRetention(store.id);
-    expect(await query('select * from gateway_accounts where store_id = $1', store.id)).toMatchObject([
+    expect(await runQuery('select * from gateway_accounts where store_id = $1', store.id)).toMatchObject([
       { encrypted_credentials: null },
     ]);
     expect(account.webhookEndpoints.size).toBe(0);

@@ -20,11 +20,16 @@ interface DraftControl extends Pick<Draft, 'productsById'> {
   discardDraft: () => Promise<void>;
 }
 
+/** The current screen's draft in this store. */
+export function useSavedDraft(): ReturnType<typeof useSaved<Draft | null>> {
+  return useSaved<Draft | null>(`draft:${useStore().store.id}:${useRoute().name}`, null);
+}
+
 /** Saves the form's lines on the device as they change, and restores them after a reload or a restart. */
 export function useStockLinesDraft(form: StockLinesForm): DraftControl {
   const go = useGo();
-  const { name, params } = useRoute();
-  const [draft, updateDraft] = useSaved<Draft | null>(`draft:${useStore().store.id}:${name}`, null);
+  const { params } = useRoute();
+  const [draft, updateDraft] = useSavedDraft();
   const [addedProducts, setAddedProducts] = useState<Draft['productsById']>({});
   const productsById = { ...draft?.productsById, ...addedProducts };
   const isLoaded = draft !== undefined;
