@@ -5,7 +5,18 @@ import { positiveMoney } from '../money';
 import { pageOf, pageQuery } from '../page';
 import { MEMBERS, OWNERS } from '../team/roles';
 
-export const WALLET_ENTRY_KINDS = ['topup', 'spend', 'refund', 'withdrawal'] as const;
+/**
+ * `reversal` takes back a card top-up that was refunded or charged back, and `shortfall` first adds the part of it
+ * that was already spent. Both recur with the opposite sign if the money returns to the store.
+ */
+export const WALLET_ENTRY_KINDS = [
+  'topup',
+  'spend',
+  'refund',
+  'withdrawal',
+  'reversal',
+  'shortfall',
+] as const;
 
 const wallet = z.object({ balance: z.int() });
 export type Wallet = z.output<typeof wallet>;

@@ -23,6 +23,8 @@ const ENTRY_LABELS: Record<LedgerKind, string> = {
   refunded: 'Paid back',
   capture_failed: 'Charge failed',
   refund_failed: 'Refund failed',
+  charged_back: 'Taken back by the bank',
+  chargeback_reversed: 'Returned by the bank',
 };
 
 /** An order's payment method, ledger, balance and receipts. `children` are the viewer's actions. */

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Store from 'lucide-react-native/icons/store';
 import Undo from 'lucide-react-native/icons/undo-2';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import type { ReactElement, ReactNode } from 'react';
@@ -27,6 +28,8 @@ const ENTRY_KINDS: Record<WalletEntry['kind'], { title: string; icon: LucideIcon
   spend: { title: 'Payment', icon: ShoppingBasket },
   refund: { title: 'Refund', icon: Undo },
   withdrawal: { title: 'Taken out by the shop', icon: Minus },
+  reversal: { title: 'Top-up correction', icon: Undo },
+  shortfall: { title: 'Covered by the shop', icon: Store },
 };
 
 interface WalletStatementProps extends Pick<HeaderProps, 'title' | 'subtitle'> {

@@ -1,10 +1,12 @@
 import { CHARGE_STATUSES, RETURN_TARGETS } from '@grocer/core/cards/charge';
+import type { Dispute } from '@grocer/core/cards/dispute';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
   foreignKey,
   index,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -34,6 +36,8 @@ export const gatewayAccounts = pgTable(
     connectedAt: instantColumn().notNull(),
     /** Null for the account that takes new charges. */
     disconnectedAt: instantColumn(),
+    /** When `reconcileAccounts` last ran for this account. */
+    reconciledAt: instantColumn(),
   },
   (t) => [
     primaryKey({ columns: [t.storeId, t.id] }),
@@ -72,6 +76,11 @@ export const cardCharges = pgTable(
     captureAmount: moneyColumn().notNull().default(0),
     cancelRequested: boolean().notNull().default(false),
     gatewayChargeId: text(),
+    /** The id by which the gateway's refunds and disputes refer to this charge. Null until it is captured. */
+    gatewayPaymentId: text(),
+    disputes: jsonb().$type<Dispute[]>().notNull().default([]),
+    /** For a top-up that was refunded or charged back, the part that its wallet could not cover. */
+    walletShortfall: moneyColumn().notNull().default(0),
     paymentUrl: text(),
     payBy: instantColumn().notNull(),
     holdExpiresAt: instantColumn(),
@@ -99,6 +108,9 @@ export const cardCharges = pgTable(
       foreignColumns: [gatewayAccounts.storeId, gatewayAccounts.id],
     }),
     index('card_charges_by_account').on(t.storeId, t.accountId, t.id),
+    index('card_charges_by_payment')
+      .on(t.storeId, t.gatewayPaymentId)
+      .where(sql`${t.gatewayPaymentId} is not null`),
     index('card_charges_to_sync')
       .on(t.nextSyncAt)
       .where(sql`${t.nextSyncAt} is not null`),
@@ -114,6 +126,8 @@ export const cardRefunds = pgTable(
     storeId: uuid().notNull(),
     chargeId: uuid().notNull(),
     id: idColumn(),
+    /** The gateway's id of a refund that was made there. Null for one that this server requested. */
+    externalId: text(),
     amount: moneyColumn().notNull(),
     status: text({ enum: CARD_REFUND_STATUSES }).notNull().default('requested'),
     requestedAt: instantColumn().notNull(),

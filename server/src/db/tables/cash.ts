@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, foreignKey, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn, moneyColumn } from '../columns';
 import { orders } from './orders';
+import { branches } from './stores';
 import { memberships } from './team';
 
 /** The float that a rider holds now. Their next cash-up deletes the row. */
@@ -69,5 +70,34 @@ export const cashCollections = pgTable(
       foreignColumns: [cashUps.storeId, cashUps.id],
     }),
     index('cash_collections_by_rider').on(t.storeId, t.riderId, t.cashUpId, t.collectedAt),
+  ],
+);
+
+/** Cash that went into or out of a branch's drawer. Append-only. */
+export const counterCashEntries = pgTable(
+  'counter_cash_entries',
+  {
+    storeId: uuid().notNull(),
+    id: idColumn(),
+    branchId: uuid().notNull(),
+    /** Null for cash that was paid into or out of a wallet. */
+    orderId: uuid(),
+    /** Negative for cash that was paid out. */
+    amount: moneyColumn().notNull(),
+    userId: uuid().notNull(),
+    at: instantColumn().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.storeId, t.at, t.id] }),
+    foreignKey({
+      name: 'counter_cash_entries_branch',
+      columns: [t.storeId, t.branchId],
+      foreignColumns: [branches.storeId, branches.id],
+    }),
+    foreignKey({
+      name: 'counter_cash_entries_order',
+      columns: [t.storeId, t.orderId],
+      foreignColumns: [orders.storeId, orders.id],
+    }),
   ],
 );

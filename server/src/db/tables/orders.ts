@@ -1,3 +1,4 @@
+import type { Refund } from '@grocer/core/billing/refund';
 import { ALLERGENS } from '@grocer/core/catalog/allergens';
 import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
 import type { Discount, Saving } from '@grocer/core/checkout/discounts';
@@ -74,7 +75,10 @@ export const orders = pgTable(
     held: moneyColumn().notNull().default(0),
     paid: moneyColumn().notNull().default(0),
     repaid: moneyColumn().notNull().default(0),
+    chargedBack: moneyColumn().notNull().default(0),
     refunded: moneyColumn().notNull().default(0),
+    /** The refunds of an open order. `refunded` includes them, and they become credit notes when it closes. */
+    pendingRefunds: jsonb().$type<Refund[]>().notNull().default([]),
     due: moneyColumn().notNull(),
     toRepay: moneyColumn().notNull().default(0),
     receiptNumber: integer(),

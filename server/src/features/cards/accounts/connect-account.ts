@@ -20,7 +20,7 @@ import { getGatewayStatus } from './get-gateway-status';
 
 const CONNECT_RATE_LIMIT: RateLimit = { name: 'connect-gateway', tries: 30, perMinutes: 15 };
 
-type VerifiedAccount = Omit<GatewayAccountRow, 'connectedAt' | 'disconnectedAt'>;
+type VerifiedAccount = Omit<GatewayAccountRow, 'connectedAt' | 'disconnectedAt' | 'reconciledAt'>;
 
 /** A new key for a known account replaces its old key, which the owner may already have revoked. */
 export async function connectAccount(
