@@ -22,6 +22,8 @@ export interface Endpoint {
   readonly maxBodyBytes?: number;
   /** It processes a file, so clients wait as long as for a file transfer. */
   readonly longRunning?: true;
+  /** It takes much CPU, memory or database time, so a server runs few at once for each caller. */
+  readonly expensive?: true;
 }
 
 export function endpoint<const E extends Endpoint>(declaration: E): E {

@@ -1,5 +1,6 @@
+import { EventEmitter } from 'node:events';
 import { api } from '@grocer/core/api';
-import { CLOSE_ACCESS_ENDED } from '@grocer/core/live/messages';
+import { CLOSE_ACCESS_ENDED, CLOSE_TRY_AGAIN_LATER } from '@grocer/core/live/messages';
 import { signIn } from '@grocer/dev/fixtures/person';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { joinAsCustomer } from '@grocer/dev/fixtures/team';
@@ -7,6 +8,7 @@ import { startSite } from '@grocer/dev/server/start-site';
 import { expect, onTestFinished, test } from 'vitest';
 import { queriesOn } from '../src/db/connect';
 import { writeOutbox } from '../src/live/outbox';
+import { MAX_SOCKETS_PER_USER, registerSocket } from '../src/live/socket-limit';
 import { connect, listen } from './support/listen';
 import { site } from './support/site';
 
@@ -117,4 +119,16 @@ test('the socket is closed to a bad token and a stranger, and at sign-out', asyn
   const listener = await listen(site, store.id, staff);
   await staff.call(api.auth.signOut, {});
   expect(await listener.closeCode).toBe(CLOSE_ACCESS_ENDED);
+});
+
+test("a socket past a user's limit is closed, until one of the others closes", async () => {
+  const { store, staff } = await openShop(site);
+  const otherSockets = Array.from({ length: MAX_SOCKETS_PER_USER }, () => new EventEmitter());
+  for (const socket of otherSockets) registerSocket(staff.id, socket);
+
+  const refused = await connect(site, store.id, staff.token);
+  expect(await refused.closeCode).toBe(CLOSE_TRY_AGAIN_LATER);
+
+  otherSockets[0].emit('close');
+  expect((await listen(site, store.id, staff)).messages).toEqual([{ type: 'ready' }]);
 });

@@ -89,6 +89,7 @@ export const analyticsApi = {
     method: 'GET',
     path: '/stores/:storeId/analytics',
     access: OWNERS,
+    expensive: true,
     input: dateRange.safeExtend({ branchId: id.optional() }),
     output: report,
   }),

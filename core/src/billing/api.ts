@@ -21,6 +21,7 @@ export const billingApi = {
     method: 'GET',
     path: '/stores/:storeId/exports/accounts',
     access: OWNERS,
+    expensive: true,
     input: z
       .object({ from: calendarDate, to: calendarDate })
       .refine(({ from, to }) => from <= to, { error: "The end can't be before the start.", path: ['to'] })

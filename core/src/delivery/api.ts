@@ -73,6 +73,7 @@ export const deliveryApi = {
     method: 'POST',
     path: '/stores/:storeId/zones/preview',
     access: OWNERS,
+    expensive: true,
     multipart: true,
     maxBodyBytes: MAX_ZONE_BYTES,
     input: z.object({ file: z.file('Choose a file.') }),

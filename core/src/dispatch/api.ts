@@ -97,6 +97,7 @@ export const dispatchApi = {
     method: 'POST',
     path: '/stores/:storeId/dispatch/drafts',
     access: STAFF,
+    expensive: true,
     /** `optimized` runs the route solver, and `current` keeps the existing assignments. */
     input: slotKey.extend({ arrangement: z.enum(['optimized', 'current']).default('optimized') }),
     output: draft,

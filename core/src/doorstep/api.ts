@@ -44,6 +44,7 @@ export const doorstepApi = {
     method: 'POST',
     path: '/stores/:storeId/orders/:orderId/proof/photo',
     access: RIDERS,
+    expensive: true,
     multipart: true,
     maxBodyBytes: MAX_IMAGE_BYTES,
     input: z.object({ file: z.file('Take a photo.') }),

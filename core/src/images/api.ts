@@ -11,6 +11,7 @@ export const imagesApi = {
     method: 'POST',
     path: '/stores/:storeId/images',
     access: STAFF,
+    expensive: true,
     multipart: true,
     maxBodyBytes: MAX_IMAGE_BYTES,
     input: z.object({ file: z.file('Choose a picture.') }),

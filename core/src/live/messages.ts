@@ -58,3 +58,5 @@ export const HEARTBEAT_MS = 20_000;
 
 /** The socket's close code when its token or membership is no longer good. */
 export const CLOSE_ACCESS_ENDED = 4401;
+/** The socket's close code when its user or client address is past a limit. */
+export const CLOSE_TRY_AGAIN_LATER = 1013;

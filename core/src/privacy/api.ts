@@ -25,6 +25,7 @@ export const privacyApi = {
     method: 'GET',
     path: '/me/export',
     access: 'user',
+    expensive: true,
     input: nothing,
     output: download,
   }),

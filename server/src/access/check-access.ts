@@ -39,8 +39,7 @@ function notSignedIn(): Refusal {
   return new Refusal('not_signed_in', 'Please sign in.');
 }
 
-export function readToken({ tokens }: Services, token: string): SessionClaims {
-  const claims = tokens.verify(token);
+export function requireClaims(claims: SessionClaims | undefined): SessionClaims {
   if (!claims) throw notSignedIn();
   return claims;
 }

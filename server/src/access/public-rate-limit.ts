@@ -1,5 +1,5 @@
-import { Refusal } from '@grocer/core/refusal';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimitRefusal } from './rate-limit-refusal';
 
 /** High enough for many shoppers behind one carrier's address, each loading pictures. */
 export const PUBLIC_REQUESTS_PER_MINUTE = 6000;
@@ -12,7 +12,7 @@ const limiter = new RateLimiterMemory({ points: PUBLIC_REQUESTS_PER_MINUTE, dura
 
 export async function limitPublicRequests(clientAddress: string): Promise<void> {
   if (LOOPBACK_ADDRESSES.has(clientAddress)) return;
-  await limiter.consume(clientAddress).catch(() => {
-    throw new Refusal('rate_limited', 'Too many requests. Try again in a minute.');
+  await limiter.consume(clientAddress).catch(({ msBeforeNext }: RateLimiterRes) => {
+    throw new RateLimitRefusal('Too many requests. Try again in a minute.', msBeforeNext);
   });
 }

@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import { MINUTE } from '@grocer/core/clock';
-import { Refusal } from '@grocer/core/refusal';
 import { getTableName, lt, sql } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Services } from '../context';
 import { rateLimits } from '../db/tables/system';
+import { RateLimitRefusal } from './rate-limit-refusal';
 
 export interface RateLimit {
   name: string;
@@ -19,7 +19,7 @@ export async function spendTry(services: Services, limit: RateLimit, who: string
   } catch (outcome) {
     if (!(outcome instanceof RateLimiterRes)) throw outcome;
     const minutes = Math.ceil(outcome.msBeforeNext / MINUTE);
-    throw new Refusal('rate_limited', `Too many tries. Try again in ${minutes} min.`);
+    throw new RateLimitRefusal(`Too many tries. Try again in ${minutes} min.`, outcome.msBeforeNext);
   }
 }
 

@@ -3,6 +3,7 @@ import { Refusal, REFUSAL_STATUS } from '@grocer/core/refusal';
 import type { Context } from 'hono';
 import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
+import { RateLimitRefusal } from '../access/rate-limit-refusal';
 import { isMissingReference } from '../db/violations';
 import { createJsonResponse } from './responses';
 
@@ -12,7 +13,10 @@ export function createErrorResponse(c: Context, thrown: unknown, log: Logger): R
     : thrown;
   if (error instanceof Refusal) {
     const { code, message, field } = error;
-    return createJsonResponse(c, JSON.stringify({ error: { code, message, field } }), REFUSAL_STATUS[code]);
+    const json = JSON.stringify({ error: { code, message, field } });
+    const response = createJsonResponse(c, json, REFUSAL_STATUS[code]);
+    if (error instanceof RateLimitRefusal) response.headers.set('Retry-After', `${error.retryAfterSeconds}`);
+    return response;
   }
 
   const requestId = randomUUID();

@@ -1,9 +1,10 @@
 import { API_BASE, type Download, download } from '@grocer/core/endpoint';
 import type { Context, Handler } from 'hono';
+import { runExpensiveTask, runRequest } from '../access/concurrency-limit';
 import type { Services } from '../context';
 import type { RequestObservation } from '../ports';
 import { createErrorResponse } from './error-response';
-import { identifyCaller } from './identify-caller';
+import { type Credentials, identifyCaller, readCredentials } from './identify-caller';
 import { readIdempotency } from './read-idempotency';
 import { createInputReader } from './read-input';
 import { createFileResponse, createJsonResponse } from './responses';
@@ -17,9 +18,10 @@ export function createHandler({ endpoint, action }: Route, services: Services): 
   const route = `${endpoint.method} ${API_BASE}${endpoint.path}`;
   const readInput = createInputReader(endpoint);
   const serializeOutput = createSerializer(endpoint.output);
+  const runForCaller = endpoint.expensive ? runExpensiveTask : runRequest;
 
-  async function handleRequest(c: Context): Promise<Response> {
-    const context = await identifyCaller(c, endpoint.access, services);
+  async function handleRequest(c: Context, credentials: Credentials): Promise<Response> {
+    const context = await identifyCaller(c, endpoint.access, services, credentials);
     const input = await readInput(c);
     if (endpoint.idempotent && 'userId' in context) {
       context.idempotent = readIdempotency(c, context.userId, input);
@@ -33,8 +35,11 @@ export function createHandler({ endpoint, action }: Route, services: Services): 
 
   return async (c) => {
     const startTime = performance.now();
-    const response = await handleRequest(c).catch((error: unknown) =>
-      createErrorResponse(c, error, services.log),
+    const credentials = readCredentials(c, services);
+    // A till key is not a caller key, because only a query can tell a real one from a forged one.
+    const callerKey = credentials.claims?.userId ?? credentials.clientAddress;
+    const response = await runForCaller(callerKey, () => handleRequest(c, credentials)).catch(
+      (error: unknown) => createErrorResponse(c, error, services.log),
     );
     recordRequest(services, { route, status: response.status, durationMs: performance.now() - startTime });
     return response;

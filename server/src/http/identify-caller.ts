@@ -1,32 +1,53 @@
 import type { Access } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
-import { getConnInfo } from '@hono/node-server/conninfo';
+import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
-import { checkMembership, checkSession, readToken } from '../access/check-access';
-import { normalizeClientAddress } from '../access/client-address';
+import { checkMembership, checkSession, requireClaims } from '../access/check-access';
+import { readClientAddress } from '../access/client-address';
 import { limitPublicRequests } from '../access/public-rate-limit';
+import type { SessionClaims } from '../access/session-tokens';
 import { authenticateTill } from '../access/till-keys';
 import type { MemberContext, PublicContext, Services, TillContext, UserContext } from '../context';
 import { readPathId } from './read-input';
+
+/** What is known of a caller without a database query. */
+export interface Credentials {
+  clientAddress: string;
+  token: string;
+  /** Set if `token` is a session token with a valid signature. */
+  claims: SessionClaims | undefined;
+}
+
+export function readCredentials(
+  c: Context<{ Bindings: HttpBindings }>,
+  { settings, tokens }: Services,
+): Credentials {
+  const token = c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
+  return {
+    clientAddress: readClientAddress(c.env.incoming, settings.proxyHops),
+    token,
+    claims: token ? tokens.verify(token) : undefined,
+  };
+}
 
 export async function identifyCaller(
   c: Context,
   access: Access,
   services: Services,
+  credentials: Credentials,
 ): Promise<PublicContext | TillContext | UserContext | MemberContext> {
-  const clientAddress = normalizeClientAddress(readClientAddress(c, services.settings.proxyHops));
+  const { clientAddress, token } = credentials;
   if (access === 'public') {
     await limitPublicRequests(clientAddress);
     return { ...services, clientAddress };
   }
 
-  const token = c.req.header('Authorization')?.replace(/^Bearer /i, '') ?? '';
   if (access === 'till') {
     const tillKey = await authenticateTill(services, readPathId(c, 'storeId'), token);
     return { ...services, clientAddress, tillKey };
   }
 
-  const claims = readToken(services, token);
+  const claims = requireClaims(credentials.claims);
   if (access === 'user') {
     await checkSession(services, claims);
     return { ...services, ...claims, clientAddress };
@@ -36,10 +57,4 @@ export async function identifyCaller(
     throw new Refusal('wrong_state', "This store has closed for good, so it can't be changed.");
   }
   return { ...services, ...claims, clientAddress, role, store, branches };
-}
-
-/** Counts back through our own proxies only, since a client can write the rest of the header itself. */
-function readClientAddress(c: Context, proxyHops: number): string {
-  const forwarded = proxyHops > 0 ? c.req.header('X-Forwarded-For')?.split(',').at(-proxyHops) : undefined;
-  return forwarded?.trim() ?? getConnInfo(c).remote.address ?? '';
 }

@@ -2,6 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { API_BASE } from '@grocer/core/endpoint';
 import { WebSocketServer } from 'ws';
+import { readClientAddress } from '../access/client-address';
 import type { Services } from '../context';
 import { admit } from './admit';
 import { startRelay } from './relay';
@@ -23,11 +24,12 @@ export function createLiveSockets(services: Services): LiveSockets {
     upgrade(request, connection, head) {
       const storeId = LIVE_PATH.exec(request.url ?? '')?.[1];
       if (!storeId) return void connection.destroy();
+      const clientAddress = readClientAddress(request, services.settings.proxyHops);
       sockets.handleUpgrade(
         request,
         connection,
         head,
-        (socket) => void admit(services, relay, socket, storeId),
+        (socket) => void admit(services, relay, socket, { storeId, clientAddress }),
       );
     },
     async close() {

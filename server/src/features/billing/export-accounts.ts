@@ -2,8 +2,10 @@ import type { billingApi } from '@grocer/core/billing/api';
 import type { Download, Input } from '@grocer/core/endpoint';
 import { type Money, moneyFigure } from '@grocer/core/money';
 import { stringify } from 'csv-stringify/sync';
+import { spendTry } from '../../access/rate-limit';
 import type { MemberContext } from '../../context';
 import { transact } from '../../db/transact';
+import { EXPORTS_PER_USER } from '../data-exports/stream-csv';
 import { type AccountRow, listLedgerRows, listReceiptRows, listWalletRows } from './account-rows';
 
 const HEADER = [
@@ -22,6 +24,7 @@ export async function exportAccounts(
   ctx: MemberContext,
   { from, to }: Input<typeof billingApi.exportAccounts>,
 ): Promise<Download> {
+  await spendTry(ctx, EXPORTS_PER_USER, ctx.userId);
   const { id: storeId, timeZone, currency } = ctx.store;
   const period = { storeId, timeZone, from, to };
   const rows = await transact(ctx, async (tx) => {

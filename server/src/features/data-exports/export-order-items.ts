@@ -17,10 +17,11 @@ interface ExportedItem extends OrderItemRow, Pick<OrderRow, 'number' | 'status' 
   sku: string;
 }
 
-export async function exportOrderItems({ db, store }: MemberContext, range: DateRange): Promise<Download> {
+export async function exportOrderItems(ctx: MemberContext, range: DateRange): Promise<Download> {
+  const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
   const timestampFormat = createTimestampFormat(timeZone);
-  return streamCsv<ExportedItem>({
+  return streamCsv<ExportedItem>(ctx, {
     fileName: `order-items-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Order', ({ number }) => number],

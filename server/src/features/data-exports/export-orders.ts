@@ -14,10 +14,11 @@ interface ExportedOrder extends OrderRow {
   branchName: string;
 }
 
-export async function exportOrders({ db, store }: MemberContext, range: DateRange): Promise<Download> {
+export async function exportOrders(ctx: MemberContext, range: DateRange): Promise<Download> {
+  const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
   const timestampFormat = createTimestampFormat(timeZone);
-  return streamCsv<ExportedOrder>({
+  return streamCsv<ExportedOrder>(ctx, {
     fileName: `orders-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Order', ({ number }) => number],

@@ -29,7 +29,7 @@ export async function exportProducts(
 ): Promise<Download> {
   const { db, store, settings } = ctx;
   const branch = await branchToShow(db, store.id, branchId);
-  return streamCsv<ExportedProduct>({
+  return streamCsv<ExportedProduct>(ctx, {
     fileName: `products-${getStoreDate(ctx)}.csv`,
     readPage: (last) => readProducts(db, { storeId: store.id, branchId: branch.id }, last),
     columns: [

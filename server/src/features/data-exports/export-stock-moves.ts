@@ -20,11 +20,12 @@ type ExportedMove = typeof stockMoves.$inferSelect &
   };
 
 /** Rows follow the primary key, because an index by time would add a write to every checkout. */
-export async function exportStockMoves({ db, store }: MemberContext, range: DateRange): Promise<Download> {
+export async function exportStockMoves(ctx: MemberContext, range: DateRange): Promise<Download> {
+  const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
   const { branchId, productId, version } = stockMoves;
   const timestampFormat = createTimestampFormat(timeZone);
-  return streamCsv<ExportedMove>({
+  return streamCsv<ExportedMove>(ctx, {
     fileName: `stock-movements-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Time', ({ at }) => timestampFormat.format(at)],

@@ -1,8 +1,12 @@
 import type { Download } from '@grocer/core/endpoint';
 import { escapeFormula } from '@grocer/core/imports/formula-escape';
 import { type Options, stringify } from 'csv-stringify/sync';
+import { runExpensiveTask } from '../../access/concurrency-limit';
+import { type RateLimit, spendTry } from '../../access/rate-limit';
+import type { MemberContext } from '../../context';
 
 export const EXPORT_PAGE_SIZE = 1000;
+export const EXPORTS_PER_USER: RateLimit = { name: 'csv-exports', tries: 600, perMinutes: 60 };
 
 export type CsvColumn<Row> = [
   header: string,
@@ -24,7 +28,11 @@ const CSV_OPTIONS: Options = {
 };
 
 /** Reads each page only when the client is ready for it, and holds no database connection in between. */
-export function streamCsv<Row>({ fileName, columns, readPage }: CsvExport<Row>): Download {
+export async function streamCsv<Row>(
+  ctx: MemberContext,
+  { fileName, columns, readPage }: CsvExport<Row>,
+): Promise<Download> {
+  await spendTry(ctx, EXPORTS_PER_USER, ctx.userId);
   let lastRow: Row | undefined;
   const body = new ReadableStream<Uint8Array>({
     start(controller) {
@@ -33,7 +41,7 @@ export function streamCsv<Row>({ fileName, columns, readPage }: CsvExport<Row>):
       controller.enqueue(Buffer.from(stringify([headers], { ...CSV_OPTIONS, bom: true })));
     },
     async pull(controller) {
-      const rows = await readPage(lastRow);
+      const rows = await runExpensiveTask(ctx.userId, () => readPage(lastRow));
       lastRow = rows.at(-1);
       const records = rows.map((row) => columns.map(([, getCell]) => getCell(row)));
       if (records.length > 0) controller.enqueue(Buffer.from(stringify(records, CSV_OPTIONS)));

@@ -14,12 +14,13 @@ interface ProblemRow extends SheetRow {
 }
 
 export async function exportProblems(
-  { db, store }: MemberContext,
+  ctx: MemberContext,
   { importId }: Input<typeof importsApi.exportProblems>,
 ): Promise<Download> {
+  const { db, store } = ctx;
   const key = { storeId: store.id, importId };
   const { fileName, layout } = await findImport(db, key);
-  return streamCsv<ProblemRow>({
+  return streamCsv<ProblemRow>(ctx, {
     fileName: `${fileName.replace(/\.\w+$/, '')}-problems.csv`,
     columns: [
       ['Row', ({ row }) => row],
