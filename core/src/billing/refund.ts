@@ -20,7 +20,7 @@ export interface Credit {
 
 /** Prices each refund against what the previous ones left of `billLines`. */
 export function priceRefunds(billLines: readonly BillLine[], refunds: readonly Refund[]): Credit[] {
-  let refundableLines = getRefundableLines(billLines, []);
+  let refundableLines = billLines;
   return refunds.map((refund) => {
     const lines = priceRefund(refundableLines, refund);
     refundableLines = getRefundableLines(refundableLines, lines);

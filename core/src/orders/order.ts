@@ -27,7 +27,7 @@ export const orderSummary = z.object({
   subtotal: z.int(),
   fee: z.int(),
   total: z.int(),
-  /** The sum of the credit notes, including any part that is still in `toRepay`. */
+  /** The sum of the refunds, including any part that is still in `toRepay`. */
   refunded: z.int(),
   /** What the customer still owes. In the state `cod_due`, this is the cash to collect. */
   due: z.int(),
@@ -109,6 +109,8 @@ export const order = orderSummary.extend({
   paid: z.int(),
   /** All money given back, according to the ledger. */
   repaid: z.int(),
+  /** What the cardholder's bank has taken back in a dispute, and not returned. */
+  chargedBack: z.int(),
   receiptNumber: z.int().nullable(),
   /** The age that the recipient must prove at the handover. Null if no rule asked for an age check. */
   minimumAge: z.int().nullable(),

@@ -16,6 +16,7 @@ interface PayableOrder {
   held: Money;
   paid: Money;
   repaid: Money;
+  chargedBack: Money;
   refunded: Money;
 }
 
@@ -25,22 +26,24 @@ interface PaymentSummary {
   toRepay: Money;
 }
 
-/** Compares the bill, less its credit notes, with the money that the store has received and kept. */
+/** Compares the bill, less its refunds, with the money that the store has received and kept. */
 export function summarizePayment(order: PayableOrder): PaymentSummary {
   // A card hold covers the maximum total, and only the final total is captured.
-  if (order.held > 0) return { paymentState: 'paid', due: 0, toRepay: 0 };
+  if (order.held > 0)
+    return { paymentState: isFullyRefunded(order) ? 'refunded' : 'paid', due: 0, toRepay: 0 };
 
   const payable = isUnfulfilled(order) ? 0 : order.total - order.refunded;
   const balance = payable - (order.paid - order.repaid);
   return {
     paymentState: getPaymentState(order, balance > 0),
     due: Math.max(balance, 0),
-    toRepay: Math.max(-balance, 0),
+    // A chargeback repays the customer, but never makes them owe: their bank decides that.
+    toRepay: Math.max(-balance - order.chargedBack, 0),
   };
 }
 
 function getPaymentState(order: PayableOrder, hasAmountDue: boolean): PaymentState {
-  if (order.refunded > 0 && order.refunded === order.total) return 'refunded';
+  if (isFullyRefunded(order)) return 'refunded';
   if (isUnfulfilled(order)) return ['paid', 'refunded'].includes(order.paymentState) ? 'refunded' : 'failed';
 
   const isDelivered = order.status === 'delivered';
@@ -60,6 +63,10 @@ function getPaymentState(order: PayableOrder, hasAmountDue: boolean): PaymentSta
   }
 }
 
+function isFullyRefunded({ refunded, total }: PayableOrder): boolean {
+  return refunded > 0 && refunded === total;
+}
+
 function isUnfulfilled({ status }: PayableOrder): boolean {
   return !isOpen(status) && status !== 'delivered';
 }
@@ -68,11 +75,15 @@ export function isAwaitingCardPayment(order: Pick<PayableOrder, 'paymentKind' | 
   return order.paymentKind === 'card' && order.paymentState === 'pending';
 }
 
-/** Refunds exceed neither the bill nor what was paid. A card hold counts as paid. */
+/**
+ * A refund exceeds neither the rest of the bill nor the money that the store has kept, which includes a card hold.
+ * A payment that was charged back cannot be refunded.
+ */
 export function getRefundableAmount(
-  order: Pick<PayableOrder, 'total' | 'held' | 'paid' | 'refunded'>,
+  order: Pick<PayableOrder, 'total' | 'held' | 'paid' | 'repaid' | 'chargedBack' | 'refunded'>,
 ): Money {
-  return Math.max(Math.min(order.total, order.held + order.paid) - order.refunded, 0);
+  if (order.chargedBack > 0) return 0;
+  return Math.max(Math.min(order.total - order.refunded, order.held + order.paid - order.repaid), 0);
 }
 
 /** A bill is final once its receipt is issued or its card is captured. Later reductions are refunds. */

@@ -1,7 +1,7 @@
 import { api } from '@grocer/core/api';
 import { MINUTE } from '@grocer/core/clock';
 import { describe, expect, test } from 'vitest';
-import { advanceClock, openPaymentShop } from '../support/payments';
+import { advanceClock, captureExpiringHolds, openPaymentShop } from '../support/payments';
 import { site } from '../support/site';
 
 /** An order for 20.00 plus a fee of 3.00, which fills its slot, and an `addition` of two loaves at 1.50. */
@@ -76,10 +76,16 @@ describe('added items', () => {
     });
   });
 
-  test('are refused once a refund has made the bill final', async () => {
+  test('leave an earlier refund as it is', async () => {
     const { shop, orderId, addItems } = await openShopWithOrder('wallet');
     await shop.refundAmount(orderId, 100);
-    await expect(addItems()).rejects.toMatchObject({ code: 'wrong_state' });
+    expect(await addItems()).toMatchObject({ total: 2600, refunded: 100, paid: 2600, repaid: 100 });
+  });
+
+  test('are refused once the capture of an expiring hold has made the bill final', async () => {
+    const { addItems } = await openShopWithOrder('card');
+    await captureExpiringHolds();
+    await expect(addItems()).rejects.toThrow('This order has been billed');
   });
 
   test('make a paid bank transfer owe the difference', async () => {

@@ -106,6 +106,7 @@ describe('webhooks', () => {
   test('refund.failed makes the refund an amount to repay', async () => {
     const shop = await openStripeShop();
     const { orderId, chargeId } = await shop.placeHeldOrder();
+    await shop.dispatchOrder(orderId);
     await shop.refundOrder(orderId, 500);
     await stripe.failRefunds(chargeId);
     await processEvents();
@@ -115,6 +116,7 @@ describe('webhooks', () => {
   test('a refund failure whose event is lost is found within a day', async () => {
     const shop = await openStripeShop();
     const { orderId, chargeId } = await shop.placeHeldOrder();
+    await shop.dispatchOrder(orderId);
     stripe.faults.notificationCount = 0;
     await shop.refundOrder(orderId, 500);
     await stripe.failRefunds(chargeId);

@@ -98,6 +98,18 @@ describe('limits', () => {
     expect((await shop.orderWithCode()).subtotal).toBe(900);
   });
 
+  test('a returned order gives its use back', async () => {
+    const { staff, rider, orderWithCode } = await openCodeShop({ maxUses: 1, maxUsesPerCustomer: 1 });
+    const { id: orderId, items } = await orderWithCode();
+    await staff.call(api.orders.assignRider, { orderId, riderId: rider.id });
+    for (const status of ['preparing', 'ready', 'out'] as const)
+      await staff.call(api.orders.advance, { orderId, status });
+    await rider.call(api.doorstep.failAttempt, { orderId, reason: 'Nobody home' });
+    const lines = [{ itemId: items[0].id, outcome: 'restocked' as const }];
+    await staff.call(api.doorstep.returnOrder, { orderId, lines });
+    expect((await orderWithCode()).subtotal).toBe(900);
+  });
+
   test('a repeated request gets its order back and counts one use', async () => {
     const shop = await openCodeShop({ maxUses: 1 });
     const options = { idempotencyKey: randomUUID() };

@@ -227,6 +227,7 @@ describe('gateway faults', () => {
   test('a refund that fails later becomes an amount to repay, and is not sent again', async () => {
     const shop = await openPaymentShop();
     const orderId = await shop.placePaidOrder('card');
+    await shop.advanceTo(orderId, 'out');
     await shop.refundAmount(orderId, 500);
     await gateway.failRefunds((await shop.getGatewayCharge(orderId)).chargeId);
     await site.server.catchUp();

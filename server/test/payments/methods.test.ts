@@ -182,6 +182,14 @@ describe('refunds', () => {
     });
   });
 
+  test('a customer who paid too little can get all of it back, and no more', async () => {
+    const shop = await openPaymentShop();
+    const orderId = await shop.placeOrder('cod');
+    await shop.advanceTo(orderId, 'delivered', 1500);
+    await shop.refundAmount(orderId, 1500);
+    expect(await shop.refundAmount(orderId, 500)).toMatchObject({ refunded: 2000, toRepay: 1500 });
+  });
+
   test('a refund does not restock', async () => {
     const shop = await openPaymentShop();
     await shop.refundAmount(await shop.placePaidOrder('wallet'), 2000);

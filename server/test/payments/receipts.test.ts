@@ -28,7 +28,7 @@ describe('receipts', () => {
 
   test('numbers have no gaps when requests run at once and repeats roll back', async () => {
     const shop = await openPaymentShop();
-    const orderIds = await Promise.all([1, 2, 3, 4].map(() => shop.placePaidOrder('wallet')));
+    const orderIds = await Promise.all([1, 2, 3, 4].map(() => shop.placePaidOrder('cod')));
     await Promise.all(
       [...orderIds, ...orderIds].map((orderId) =>
         shop.staff.call(

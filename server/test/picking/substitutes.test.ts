@@ -1,6 +1,7 @@
 import { api } from '@grocer/core/api';
 import { getItem } from '@grocer/dev/fixtures/picking';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { captureExpiringHolds } from '../support/payments';
 import { site } from '../support/site';
 import { getFutureDate } from '../support/stock';
 import { openPickingShop } from './picking-shop';
@@ -85,10 +86,10 @@ describe('adding', () => {
   });
 
   test('a final bill takes no substitute', async () => {
-    const order = await orderMilk('wallet');
-    await shop.refundAmount(order.id, 10);
+    const order = await orderMilk('card');
+    await captureExpiringHolds();
 
-    await expect(shop.substituteProduct(order, milk, oatMilk)).rejects.toThrow('already has its receipt');
+    await expect(shop.substituteProduct(order, milk, oatMilk)).rejects.toThrow('already been charged');
   });
 
   test('a substituted item cannot be picked again', async () => {

@@ -1,4 +1,5 @@
 import { api } from '@grocer/core/api';
+import { DAY, HOUR } from '@grocer/core/clock';
 import { creditWallet, enableCard, payByCard } from '@grocer/dev/fixtures/payments';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { transact } from '../../src/db/transact';
@@ -48,9 +49,9 @@ export async function openPaymentShop(options = {}) {
     placeOrder,
     advanceTo,
     /** A cash order is delivered. A wallet starts with 50.00 more than it had. */
-    async placePaidOrder(kind, basket?) {
+    async placePaidOrder(kind, basket?, fields?) {
       if (kind === 'wallet') await creditWallet(owner, customer, 5000);
-      const orderId = await placeOrder(kind, basket);
+      const orderId = await placeOrder(kind, basket, fields);
       if (kind === 'card') await payByCard(site, customer, orderId);
       if (kind === 'cod') await advanceTo(orderId, 'delivered');
       if (kind === 'custom')
@@ -88,3 +89,6 @@ export async function advanceClock(milliseconds: number) {
   site.clock.advance(milliseconds);
   await site.server.catchUp();
 }
+
+/** Moves the clock past the capture deadline of the holds that were just placed. */
+export const captureExpiringHolds = () => advanceClock(7 * DAY - 11 * HOUR);

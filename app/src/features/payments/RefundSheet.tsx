@@ -2,7 +2,7 @@ import { sumLineTotals } from '@grocer/core/billing/bill-line';
 import { creditQuantity } from '@grocer/core/billing/credit-lines';
 import type { Order } from '@grocer/core/orders/order';
 import { paymentsApi } from '@grocer/core/payments/api';
-import { getRefundableAmount, isBillFinal, type PaymentKind } from '@grocer/core/payments/payment-state';
+import { getRefundableAmount, type PaymentKind } from '@grocer/core/payments/payment-state';
 import { getRefundAllowance } from '@grocer/core/payments/refund-limit';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -89,14 +89,9 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
         <MoneyField form={form} name="amount" label="Amount" hint={`Up to ${format.money(maxAmount)}.`} />
       )}
       <TextField form={form} name="reason" label="Reason" hint="The customer sees it on the credit note." />
-      {!isBillFinal(order) && (
-        <Banner
-          title="This makes the bill final"
-          detail="Missing items will still be refunded, but extra weight and substitutes won't be charged."
-        />
-      )}
       <Text size="small" muted>
-        {DESTINATIONS[order.paymentKind]} Nothing is restocked.
+        {order.held > 0 ? 'The card will be charged that much less.' : DESTINATIONS[order.paymentKind]}{' '}
+        Nothing is restocked.
       </Text>
     </FormSheet>
   );

@@ -1,5 +1,6 @@
 import { type BillLine, sumLineTotals } from '@grocer/core/billing/bill-line';
 import { getRefundableLines } from '@grocer/core/billing/credit-lines';
+import { priceRefunds } from '@grocer/core/billing/refund';
 import { sum } from '@grocer/core/decimal';
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
@@ -60,4 +61,11 @@ export async function listUncreditedLines(db: Db, order: OrderRow): Promise<Bill
     .filter((receipt) => receipt.kind === 'credit_note')
     .flatMap((creditNote) => creditNote.lines);
   return getRefundableLines(await listBillLines(db, order), creditedLines);
+}
+
+/** Returns the bill's lines less those of its credit notes and of its pending refunds. */
+export async function listUnrefundedLines(db: Db, order: OrderRow): Promise<BillLine[]> {
+  const lines = await listUncreditedLines(db, order);
+  const pendingLines = priceRefunds(lines, order.pendingRefunds).flatMap((credit) => credit.lines);
+  return getRefundableLines(lines, pendingLines);
 }

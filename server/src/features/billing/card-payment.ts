@@ -10,14 +10,15 @@ import { type ChargeKey, syncChargeQueue } from './queues';
 
 // The ledger records each operation when it is requested. If the gateway refuses it, `cards` adds a reversal.
 
-/** Captures the order's total and releases the rest of the hold. Does nothing without a hold. */
+/** Captures the order's total less its refunds, and releases the rest of the hold. Does nothing without a hold. */
 export async function captureCardHold(tx: Tx, actor: Actor, order: OrderRow): Promise<OrderRow> {
   if (order.held === 0) return order;
-  if (order.total === 0) return cancelCardCharge(tx, actor, order);
+  const amount = order.total - order.refunded;
+  if (amount === 0) return cancelCardCharge(tx, actor, order);
 
-  await requestChargeOutcome(tx, actor, order, { captureAmount: order.total });
+  await requestChargeOutcome(tx, actor, order, { captureAmount: amount });
   const released = await recordEntry(tx, actor, order, { kind: 'released', amount: order.held });
-  return recordEntry(tx, actor, released, { kind: 'captured', amount: order.total });
+  return recordEntry(tx, actor, released, { kind: 'captured', amount });
 }
 
 /** Closes the payment page of an uncaptured charge, or voids its hold. */

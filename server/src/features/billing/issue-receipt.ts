@@ -1,4 +1,5 @@
-import { type BillLine, sumByTaxRate, sumLineTotals } from '@grocer/core/billing/bill-line';
+import { sumByTaxRate, sumLineTotals } from '@grocer/core/billing/bill-line';
+import { type Credit, priceRefunds } from '@grocer/core/billing/refund';
 import type { ReceiptKind } from '@grocer/core/receipts/receipt';
 import { eq, sql } from 'drizzle-orm';
 import type { Actor } from '../../context';
@@ -7,7 +8,7 @@ import type { OrderRow } from '../../db/tables/orders';
 import { receiptCounters, type ReceiptRow, receipts } from '../../db/tables/receipts';
 import { stores } from '../../db/tables/stores';
 import type { Tx } from '../../db/transact';
-import { listBillLines } from './bill-lines';
+import { listBillLines, listUncreditedLines } from './bill-lines';
 import { updatePaymentSummary } from './ledger';
 
 const COUNTER_COLUMNS = { receipt: 'receiptCount', credit_note: 'creditNoteCount' } as const;
@@ -20,14 +21,32 @@ export async function issueReceipt(tx: Tx, actor: Actor, order: OrderRow): Promi
   return { ...order, receiptNumber: receipt.number };
 }
 
+/** Issues the receipt of an order that is closing, and a credit note for each of its pending refunds. */
+export async function closeBill(tx: Tx, actor: Actor, openOrder: OrderRow): Promise<OrderRow> {
+  const order = await issueReceipt(tx, actor, openOrder);
+  if (order.pendingRefunds.length === 0) return order;
+
+  // The audit log already names who made each refund, who need not be `actor`.
+  const server = { ...actor, userId: null };
+  for (const credit of priceRefunds(await listUncreditedLines(tx, order), order.pendingRefunds))
+    await insertCreditNote(tx, server, order, credit);
+  return { ...order, pendingRefunds: [] };
+}
+
 export async function issueCreditNote(
   tx: Tx,
   actor: Actor,
   order: OrderRow,
-  credit: { lines: BillLine[]; reason: string },
+  credit: Credit,
 ): Promise<OrderRow> {
-  const creditNote = await insertReceipt(tx, actor, order, { kind: 'credit_note', ...credit });
-  return updatePaymentSummary({ ...order, refunded: order.refunded + creditNote.total });
+  await insertCreditNote(tx, actor, order, credit);
+  return updatePaymentSummary({ ...order, refunded: order.refunded + sumLineTotals(credit.lines) });
+}
+
+/** A `credit` that totals 0 inserts nothing. */
+async function insertCreditNote(tx: Tx, actor: Actor, order: OrderRow, credit: Credit): Promise<void> {
+  if (sumLineTotals(credit.lines) > 0)
+    await insertReceipt(tx, actor, order, { kind: 'credit_note', ...credit });
 }
 
 async function insertReceipt(

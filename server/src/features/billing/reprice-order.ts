@@ -1,18 +1,26 @@
 import { type PricedOrder, priceOrder } from '@grocer/core/checkout/price-order';
 import { getDeliveryFee } from '@grocer/core/checkout/surcharge';
+import { isBillFinal } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
 import { matchOrderItem } from '../../db/order-items';
 import { type OrderItemRow, orderItems, type OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { updatePaymentSummary } from './ledger';
 
-/** Prices `items` at their `suppliedQty`, with the discounts, fees and tax rates fixed at checkout. */
+/**
+ * Prices `items` at their `suppliedQty`, with the discounts, fees and tax rates fixed at checkout.
+ * On a final bill, weight above `billedQty` is free.
+ */
 export function priceSuppliedItems(
   order: OrderRow,
   items: OrderItemRow[],
 ): PricedOrder<OrderItemRow & { saved: OrderItemRow }> {
   const { surcharges, feeTaxRate, pricesIncludeTax } = order;
-  const lines = items.map((item) => ({ ...item, qty: item.suppliedQty, saved: item }));
+  const lines = items.map((item) => ({
+    ...item,
+    qty: isBillFinal(order) ? Math.min(item.suppliedQty, item.billedQty) : item.suppliedQty,
+    saved: item,
+  }));
   return priceOrder(
     lines,
     { fee: getDeliveryFee(order), freeAbove: null, surcharges },

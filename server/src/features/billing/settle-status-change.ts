@@ -5,7 +5,7 @@ import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import { captureCardHold } from './card-payment';
 import { collectCash } from './collect-cash';
-import { issueReceipt } from './issue-receipt';
+import { closeBill } from './issue-receipt';
 import { recordRiderCash } from './record-rider-cash';
 import { settleBill } from './settle-bill';
 import { settleWallet } from './wallet-payment';
@@ -27,6 +27,6 @@ export async function settleStatusChange(
 
   await recordRiderCash(tx, actor, order, cashCollected);
   order = await collectCash(tx, actor, order, cashCollected);
-  order = await issueReceipt(tx, actor, order);
+  order = await closeBill(tx, actor, order);
   return settleWallet(tx, actor, order);
 }

@@ -29,6 +29,7 @@ export function getInitialPaymentColumns(
     paid,
     held: 0,
     repaid: 0,
+    chargedBack: 0,
     refunded: 0,
   });
   return { ...summary, paymentKind: kind, paymentLabel: getPaymentLabel(method, fulfilment), paid };

@@ -9,6 +9,7 @@ import { getItemById, listOrderItems, matchOrderItem } from '../../db/order-item
 import { refusedItems } from '../../db/tables/doorstep';
 import { orderItems, type OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
+import { priceSuppliedItems } from '../billing/reprice-order';
 import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
@@ -48,7 +49,7 @@ export function refuseItems(
 async function spreadFixedDiscount(tx: Tx, order: OrderRow): Promise<void> {
   const items = await listOrderItems(tx, order);
   if (!items.some(({ discounts }) => discounts.some(({ orderAmount }) => orderAmount))) return;
-  for (const item of items) {
+  for (const item of priceSuppliedItems(order, items).lines) {
     await tx
       .update(orderItems)
       .set({ discounts: toProportionalDiscounts(item) })

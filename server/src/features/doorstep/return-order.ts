@@ -6,7 +6,8 @@ import type { MemberContext } from '../../context';
 import { getItemById, listOrderItems } from '../../db/order-items';
 import type { OrderItemRow } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
-import { returnPayment } from '../billing/refund-lines';
+import { returnPayment } from '../billing/refunds';
+import { releaseCode } from '../offers/code-uses';
 import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
@@ -25,6 +26,7 @@ export function returnOrder(ctx: MemberContext, input: ReturnInput): Promise<Ord
 
     const returned = await returnPayment(tx, ctx, { ...order, status: 'returned' }, note);
     await returnGoods(tx, ctx, order, { lines, note });
+    await releaseCode(tx, order);
     const set = { ...returned, failedAttemptReason: null, cancelReason: reason };
     return presentOrder(tx, ctx, await changeOrder(tx, ctx, order, { kind: 'status', set }));
   });

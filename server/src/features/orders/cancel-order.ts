@@ -9,7 +9,7 @@ import type { Actor, Member, MemberContext } from '../../context';
 import { listOrderItems } from '../../db/order-items';
 import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
-import { returnPayment } from '../billing/refund-lines';
+import { returnPayment } from '../billing/refunds';
 import { releaseSlot } from '../delivery/book-slot';
 import { releaseCode } from '../offers/code-uses';
 import { lockOrder } from './find-order';

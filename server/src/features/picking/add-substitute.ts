@@ -53,7 +53,7 @@ function checkSubstitutable(order: OrderRow, item: OrderItemRow, substitute: Ord
     throw new Refusal('wrong_state', `The customer doesn't want a substitute for ${item.name}.`);
   }
   if (isBillFinal(order)) {
-    throw new Refusal('wrong_state', "This order already has its receipt, so a substitute can't be added.");
+    throw new Refusal('wrong_state', "The card has already been charged, so a substitute can't be added.");
   }
   if (substitute) throw new Refusal('duplicate', `${item.name} already has a substitute.`);
   if (!item.isShort) throw new Refusal('wrong_state', `Mark ${item.name} as short or missing first.`);

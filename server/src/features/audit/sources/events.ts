@@ -16,6 +16,7 @@ const CATEGORIES_BY_TYPE: Record<AuditEvent['type'], AuditCategory> = {
   member_removed: 'people',
   customer_blocked: 'people',
   customer_unblocked: 'people',
+  open_order_refunded: 'refunds',
   refund_limit_changed: 'settings',
   card_account: 'settings',
   store_closed: 'settings',
@@ -47,6 +48,7 @@ async function listRecords(scope: AuditScope): Promise<AuditRecord[]> {
     ...row,
     category: CATEGORIES_BY_TYPE[event.type],
     action: describeEvent(event, memberName, scope),
+    orderId: 'orderId' in event ? event.orderId : null,
   }));
 }
 
@@ -75,6 +77,8 @@ function describeEvent(event: AuditEvent, memberName: string | null, { formatMon
       return `blocked the customer ${memberName}.`;
     case 'customer_unblocked':
       return `unblocked the customer ${memberName}.`;
+    case 'open_order_refunded':
+      return `refunded ${formatMoney(event.amount)} on order #${event.orderNumber}.`;
     case 'refund_limit_changed':
       return event.limit === null
         ? 'removed the refund limit for staff.'

@@ -6,7 +6,7 @@ import { isManualRepayment, ledgerEntries } from '../../../db/tables/payments';
 import { isCreditNote, receipts } from '../../../db/tables/receipts';
 import { type AuditRecord, type AuditScope, type AuditSource, buildKey, matchScope } from '../audit-source';
 
-/** Who decided on a refund. Every refund has a credit note, whatever the payment method. */
+/** Who decided on a refund. One of an open order has no credit note yet, so `eventSource` lists it. */
 export const refundSource: AuditSource = { categories: ['refunds'], listRecords: listRefunds };
 
 /** Who then paid the money back by hand. */
