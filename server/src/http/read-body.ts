@@ -23,13 +23,13 @@ export function createBodyReader(endpoint: Endpoint): (c: Context) => Promise<un
   const limitChunkedBody = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
 
   return async (c) => {
-    // `bodyLimit` makes @hono/node-server build a full Request, so only a body of unknown length uses it.
-    if (c.req.header('Transfer-Encoding')) await limitChunkedBody(c, () => Promise.resolve());
-    else if (Number(c.req.header('Content-Length')) > maxBytes) refuseBody();
-
+    if (Number(c.req.header('Content-Length')) > maxBytes) refuseBody();
     try {
+      // `bodyLimit` makes @hono/node-server build a full Request, so only a body of unknown length uses it.
+      if (c.req.header('Transfer-Encoding')) await limitChunkedBody(c, () => Promise.resolve());
       return endpoint.multipart ? await c.req.parseBody() : JSON.parse((await c.req.text()) || '{}');
-    } catch {
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
       const format = endpoint.multipart ? 'form data' : 'JSON';
       throw new Refusal('invalid_input', `The request's body is not valid ${format}.`);
     }
