@@ -75,7 +75,7 @@ describe.for(endpoints.filter(({ sample }) => sample))('$name', ({ feature, endp
 
   test('refuses invalid input, and changes nothing', async () => {
     await getFixture();
-    const listChangedTables = isRead ? () => [] : await watchTables();
+    const listChangedTables = isRead ? () => [] : await watchTables(site);
 
     const results = await sendInputs(generateInvalidInputs);
 

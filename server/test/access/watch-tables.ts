@@ -1,6 +1,7 @@
+import type { Site } from '@grocer/dev/server/start-site';
 import { escapeIdentifier } from 'pg';
 import { onTestFinished, vi } from 'vitest';
-import { query, site } from '../support/site';
+import { query } from '../support/site';
 
 // A refused request still counts against its rate limit.
 const tables = await query(
@@ -12,21 +13,21 @@ const versionColumns = tables
   .map(({ tablename }) => escapeIdentifier(tablename))
   .map((table) => `(select concat(count(*), ':', max(xmin::text::bigint)) from ${table}) as ${table}`);
 
-async function getTableVersions(): Promise<Record<string, string>> {
+async function getTableVersions(site: Site): Promise<Record<string, string>> {
   const statement = { name: 'table-versions', text: `select ${versionColumns.join()}` };
   return (await site.server.services.db.$client.query(statement)).rows[0];
 }
 
 /** Returns a function that lists the tables written since this call. */
-export async function watchTables() {
+export async function watchTables(site: Site) {
   // With the clock frozen and the background work done, only a request can write.
   const frozenClock = vi.spyOn(site.clock, 'now').mockReturnValue(site.clock.now());
   onTestFinished(() => frozenClock.mockRestore());
   await site.server.catchUp();
 
-  const initialVersions = await getTableVersions();
+  const initialVersions = await getTableVersions(site);
   return async () => {
-    const versions = await getTableVersions();
+    const versions = await getTableVersions(site);
     return Object.keys(versions).filter((table) => versions[table] !== initialVersions[table]);
   };
 }
