@@ -8,6 +8,7 @@ export function getSettings(env: Environment): Settings {
     publicUrl: env.PUBLIC_URL,
     proxyHops: env.PROXY_HOPS,
     storeCreators: env.STORE_CREATORS,
+    imageQuotaGb: env.IMAGE_QUOTA_GB,
     datadog:
       env.DATADOG_CLIENT_TOKEN && env.DATADOG_APPLICATION_ID
         ? {

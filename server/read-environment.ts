@@ -27,6 +27,7 @@ const environmentSchema = z
     SMTP_URL: required.pipe(z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })),
     MAIL_FROM: required.includes('@', 'must contain an email address'),
     STORE_CREATORS: storeCreators.default([]),
+    IMAGE_QUOTA_GB: z.coerce.number('must be a positive number').positive().default(200),
     STRIPE_API_URL: secureOrigin.optional(),
     OSRM_URL: httpUrl.optional(),
     PHOTON_URL: httpUrl.optional(),

@@ -78,6 +78,7 @@ export async function startSite({
       secret: 'known to all, and so only for loopback',
       proxyHops: 0,
       storeCreators: 'anyone',
+      imageQuotaGb: 200,
       mapStyleUrls: { light: `${url}/dev/map-styles/light`, dark: `${url}/dev/map-styles/dark` },
     },
   );

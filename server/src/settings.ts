@@ -11,6 +11,8 @@ export interface Settings {
   proxyHops: number;
   /** Who may create a store: any signed-in user, or the users with these lowercase email addresses. */
   storeCreators: 'anyone' | string[];
+  /** The most that one store's images may occupy, in gigabytes. */
+  imageQuotaGb: number;
   mapStyleUrls: MapStyleUrls;
   /** Passed to the phone and web apps. Monitoring is off without it. */
   datadog?: DatadogSettings;

@@ -4,7 +4,7 @@ import { openShop } from '@grocer/dev/fixtures/shop';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createImage, uploadImage } from '../support/images';
-import { site } from '../support/site';
+import { overrideSettings, site } from '../support/site';
 
 const shop = await openShop(site);
 
@@ -122,4 +122,13 @@ test('a replaced logo is deleted', async () => {
   await shop.owner.call(api.stores.update, { logoUrl: await uploadImage(shop.owner) });
 
   expect(await getStatusAfterExpiry(oldUrl)).toBe(404);
+});
+
+test("an upload is refused once its own store's quota is used", async () => {
+  const [fullShop, emptyShop] = await Promise.all([openShop(site), openShop(site)]);
+  overrideSettings({ imageQuotaGb: 1e-6 });
+  await uploadImage(fullShop.staff, createImage(1200, 1200));
+
+  await expect(uploadImage(fullShop.staff)).rejects.toMatchObject({ code: 'limit_reached' });
+  await expect(uploadImage(emptyShop.staff)).resolves.toContain(emptyShop.store.id);
 });
