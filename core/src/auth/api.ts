@@ -4,6 +4,8 @@ import { email, id, requiredText, storable, text } from '../fields';
 import { ROLES } from '../team/roles';
 
 export const CODE_LENGTH = 6;
+/** For an email address whose codes someone may be guessing. */
+export const LONG_CODE_LENGTH = 10;
 export const CODE_LIFE_MINUTES = 10;
 
 const password = z.string('Enter a password.').max(128, 'Use at most 128 characters.').check(storable);
@@ -11,7 +13,10 @@ const newPassword = password.min(8, 'Use at least 8 characters.');
 const code = z
   .string('Enter the code from the email.')
   .trim()
-  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH} digits from the email.`);
+  .regex(
+    new RegExp(`^(\\d{${CODE_LENGTH}}|\\d{${LONG_CODE_LENGTH}})$`),
+    'Enter all the digits from the email.',
+  );
 
 const user = z.object({ id, email: z.string(), name: z.string() });
 export type User = z.output<typeof user>;

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { MINUTE } from '@grocer/core/clock';
 import { getTableName, lt, sql } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Services } from '../context';
 import { rateLimits } from '../db/tables/system';
 import { RateLimitRefusal } from './rate-limit-refusal';
@@ -14,13 +14,16 @@ export interface RateLimit {
 
 /** Counts one try by `who`, across all servers, and refuses it if that is too many. */
 export async function spendTry(services: Services, limit: RateLimit, who: string): Promise<void> {
-  try {
-    await createLimiter(services, limit).consume(hash('sha256', who));
-  } catch (outcome) {
-    if (!(outcome instanceof RateLimiterRes)) throw outcome;
-    const minutes = Math.ceil(outcome.msBeforeNext / MINUTE);
-    throw new RateLimitRefusal(`Too many tries. Try again in ${minutes} min.`, outcome.msBeforeNext);
+  const { consumedPoints, msBeforeNext } = await countTry(services, limit, who);
+  if (consumedPoints > limit.tries) {
+    const minutes = Math.ceil(msBeforeNext / MINUTE);
+    throw new RateLimitRefusal(`Too many tries. Try again in ${minutes} min.`, msBeforeNext);
   }
+}
+
+/** Counts one try by `who`, and never refuses it. */
+export function countTry(services: Services, limit: RateLimit, who: string): Promise<RateLimiterRes> {
+  return createLimiter(services, limit).penalty(hash('sha256', who));
 }
 
 /** Undoes one `spendTry`, for a limit that counts only failures. */

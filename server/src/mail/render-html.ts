@@ -63,7 +63,7 @@ function renderBlock(block: MailBlock, brand: MailBrand): Html {
       return html`<p style="margin:0 0 16px">${block.text}</p>`;
     case 'code':
       return html`<p
-        style="margin:0 0 16px;padding:16px;border-radius:10px;background:#f7f5f1;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center"
+        style="margin:0 0 16px;padding:16px;border-radius:10px;background:#f7f5f1;font-size:30px;font-weight:700;letter-spacing:4px;text-align:center"
       >
         ${block.code}
       </p>`;

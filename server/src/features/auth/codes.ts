@@ -1,8 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { CODE_LENGTH } from '@grocer/core/auth/api';
 
-export function newCode(): string {
-  return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+export function generateCode(length: number): string {
+  return String(randomInt(10 ** length)).padStart(length, '0');
 }
 
 /** Keyed, because a plain hash of six digits could be reversed from a copy of the database. */

@@ -1,4 +1,4 @@
-import { CODE_LIFE_MINUTES } from '@grocer/core/auth/api';
+import { CODE_LENGTH, CODE_LIFE_MINUTES, LONG_CODE_LENGTH } from '@grocer/core/auth/api';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { signInChallenges, users } from '../../db/tables/auth';
@@ -9,15 +9,15 @@ import { composeMail, getMailBrand } from '../../mail/compose-mail';
 import type { MailContent } from '../../mail/mail-content';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
 import { findStoreByCode } from '../stores/load-store';
-import { hashCode, newCode } from './codes';
+import { generateCode, hashCode } from './codes';
 
 /** Generates the code when it is sent, so that the queue never holds it unhashed. */
-export const mailCode: Job<{ challengeId: string; storeCode: string | undefined }> = {
+export const mailCode: Job<{ challengeId: string; storeCode: string | undefined; isLong: boolean }> = {
   name: 'mail-code',
   concurrency: MAIL_CONCURRENCY,
-  async run(services, { challengeId, storeCode }) {
+  async run(services, { challengeId, storeCode, isLong }) {
     const { db, clock, settings } = services;
-    const code = newCode();
+    const code = generateCode(isLong ? LONG_CODE_LENGTH : CODE_LENGTH);
     const [challenge] = await db
       .update(signInChallenges)
       .set({ codeHash: hashCode(settings.secret, challengeId, code) })

@@ -1,14 +1,14 @@
-import type { authApi, Session } from '@grocer/core/auth/api';
+import { type authApi, CODE_LENGTH, type Session } from '@grocer/core/auth/api';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { refundTry, spendTry } from '../../access/rate-limit';
+import { refundTry } from '../../access/rate-limit';
 import type { PublicContext } from '../../context';
 import { sessions, signInChallenges, users } from '../../db/tables/auth';
 import { transact, type Tx } from '../../db/transact';
 import { disconnect } from '../../live/publish';
 import { hashCode } from './codes';
-import { GUESSES_PER_CODE, WRONG_CODES_PER_EMAIL } from './limits';
+import { GUESSES_PER_CODE, UNUSED_SHORT_CODES } from './limits';
 import { hashPassword, refuseCommonPassword } from './passwords';
 import { startSession, userWithEmail } from './start-session';
 
@@ -48,11 +48,10 @@ async function verifyCode(ctx: PublicContext, challengeId: string, code: string)
     .returning();
   if (!challenge) throw codeSpent();
 
-  await spendTry(ctx, WRONG_CODES_PER_EMAIL, challenge.email);
   if (challenge.codeHash !== hashCode(settings.secret, challengeId, code)) {
     throw new Refusal('wrong_credentials', "That code isn't right. Check the email and try again.", 'code');
   }
-  await refundTry(ctx, WRONG_CODES_PER_EMAIL, challenge.email);
+  if (code.length === CODE_LENGTH) await refundTry(ctx, UNUSED_SHORT_CODES, challenge.email);
 }
 
 /** Whoever knew the old password is signed out. */

@@ -2,10 +2,9 @@ import type { authApi, Session } from '@grocer/core/auth/api';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import { eq } from 'drizzle-orm';
-import { spendTry } from '../../access/rate-limit';
 import type { PublicContext } from '../../context';
 import { users } from '../../db/tables/auth';
-import { PASSWORDS_PER_EMAIL, SIGN_INS_PER_CLIENT } from './limits';
+import { limitSignIns, PASSWORD_LIMITS } from './limits';
 import { isPassword } from './passwords';
 import { startSession } from './start-session';
 
@@ -13,8 +12,7 @@ export async function signInWithPassword(
   ctx: PublicContext,
   { email, password }: Input<typeof authApi.signInWithPassword>,
 ): Promise<Session> {
-  await spendTry(ctx, SIGN_INS_PER_CLIENT, ctx.clientAddress);
-  await spendTry(ctx, PASSWORDS_PER_EMAIL, email);
+  await limitSignIns(ctx, email, PASSWORD_LIMITS);
 
   const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
   if (!(await isPassword(password, user?.passwordHash)) || !user) {
