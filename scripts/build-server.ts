@@ -1,12 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { build } from 'rolldown';
-import manifest from '../server/package.json' with { type: 'json' };
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../server', import.meta.url));
 
-// Dependencies load from node_modules, because some have native addons or worker files of their own.
-const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@grocer/'));
+// These have native addons or worker code of their own. Bundling the others saves memory.
+const EXTERNAL_PACKAGES = ['@node-rs/argon2', 'pino', 'piscina', 'read-excel-file', 'sharp'];
 
 /**
  * Bundles `main.ts` and each `*-worker.ts`, and returns the paths of the bundled modules.
@@ -17,8 +16,8 @@ export async function buildServer(outputDirectory: string): Promise<string[]> {
     cwd: SERVER_DIRECTORY,
     input: ['main.ts', ...readdirSync(SERVER_DIRECTORY).filter((name) => name.endsWith('-worker.ts'))],
     platform: 'node',
-    external: (id) => EXTERNAL_PACKAGES.some((name) => id === name || id.startsWith(`${name}/`)),
-    output: { dir: outputDirectory, keepNames: true },
+    external: EXTERNAL_PACKAGES,
+    output: { dir: outputDirectory, keepNames: true, comments: false, charset: 'ascii' },
   });
   return output.flatMap((file) => (file.type === 'chunk' ? file.moduleIds : []));
 }

@@ -2,9 +2,10 @@ import { UNIT } from './amount-patterns';
 import { type ListEntry, parseEntry } from './parse-entry';
 
 const LINE_BREAK = /[\n\r\v\f\u2028\u2029]/;
+const SEPARATOR_CHARACTERS = ';\t|•、，';
 /** A comma is decimal only between digits that a unit follows, and not after a multiplier such as "x2". */
 const SEPARATOR = new RegExp(
-  String.raw`[;\t|•、，]|(?<=[x×]\d+),|(?<!\d),|,(?!\d+\s?(?:${UNIT}|[;\t|"]|$))`,
+  String.raw`[${SEPARATOR_CHARACTERS}]|(?<=[x×]\d+),|(?<!\d),|,(?!\d+\s?(?:${UNIT}|[;\t|"]|$))`,
   'iu',
 );
 /** Bullets, emoji, check boxes and ordinals such as "1." or "2)". */

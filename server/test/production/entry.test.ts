@@ -7,6 +7,7 @@ import { HOME, SHOP } from '@grocer/dev/fixtures/places';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { afterAll, describe, expect, test } from 'vitest';
 import { SETTING_NAMES } from '../../read-environment';
+import { createWorkbook } from '../support/imports';
 
 const deployment = await createDeployment();
 afterAll(() => deployment.close());
@@ -31,6 +32,17 @@ describe('the server bundle', () => {
   test('has no sign-in without a code', async () => {
     const body = JSON.stringify({ email: creatorEmail });
     expect((await fetch(`${server.url}/dev/sign-in`, { method: 'POST', body })).status).toBe(404);
+  });
+
+  test('reads a workbook in its bundled worker', async () => {
+    const workbook = createWorkbook({
+      Products: [
+        ['name', 'price'],
+        ['Milk', 1.2],
+      ],
+    });
+    const file = new File([workbook], 'products.xlsx');
+    expect(await shop.owner.call(api.imports.create, { file })).toMatchObject({ state: 'ready', errors: [] });
   });
 
   test('plans routes in its bundled worker', async () => {
