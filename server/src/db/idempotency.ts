@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, like, lt, sql } from 'drizzle-orm';
 import type { Db } from './connect';
@@ -11,6 +12,15 @@ export interface IdempotentRequest {
   key: string;
   /** A hash of the path and the input. */
   fingerprint: string;
+}
+
+/**
+ * Without this lock, a retry could be refused, say by a cut-off, while the first request goes on to commit.
+ * The statement has no parameters, so that it can share a round trip with `begin`.
+ */
+export function getKeyLockStatement({ callerId, key }: IdempotentRequest): string {
+  const lockId = hash('sha256', `${callerId} ${key}`, 'buffer').readBigInt64BE();
+  return `select pg_advisory_xact_lock(${lockId})`;
 }
 
 const insertAnswer = prepared((db) =>

@@ -1,7 +1,7 @@
 import type { PoolClient } from 'pg';
 import { type LiveEvent, writeOutbox } from '../live/outbox';
 import { type Database, type Db, queriesOn } from './connect';
-import { findAnswer, type IdempotentRequest, keepAnswer } from './idempotency';
+import { findAnswer, getKeyLockStatement, type IdempotentRequest, keepAnswer } from './idempotency';
 
 export type Tx = Db & { outbox: LiveEvent[] };
 
@@ -12,16 +12,17 @@ interface Scope {
 
 /**
  * Runs an action's one transaction. Locks are taken in this order, and within a table by id:
- * import, store, membership, order, product, slot, card charge, receipt counter, wallet, stock level,
- * slot booking, discount code, run.
+ * idempotency key, import, store, membership, order, product, slot, card charge, receipt counter, wallet,
+ * stock level, slot booking, discount code, run.
  *
- * A repeated idempotent request always fails, at the latest on its key, and then gets the first result.
- * So the result must be plain JSON, and the usual request pays for no look-up.
+ * A repeated idempotent request waits for the first one, fails, at the latest on its key, and then gets the
+ * first result. So the result must be plain JSON, and the usual request pays for no look-up.
  */
 export async function transact<Result>(scope: Scope, work: (tx: Tx) => Promise<Result>): Promise<Result> {
   const { db, idempotent } = scope;
+  const beginStatement = idempotent ? `begin; ${getKeyLockStatement(idempotent)}` : 'begin';
   try {
-    return await inTransaction(db, async (tx) => {
+    return await inTransaction(db, beginStatement, async (tx) => {
       const result = await work(tx);
       if (idempotent) await keepAnswer(tx, idempotent, result);
       await writeOutbox(tx, tx.outbox);
@@ -37,12 +38,16 @@ export async function transact<Result>(scope: Scope, work: (tx: Tx) => Promise<R
 // Drizzle's own `transaction` makes a new handle each time, which would lose the prepared statements.
 const handles = new WeakMap<PoolClient, Db>();
 
-async function inTransaction<Result>(db: Database, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+async function inTransaction<Result>(
+  db: Database,
+  beginStatement: string,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
   const client = await db.$client.connect();
   const handle = handles.get(client) ?? queriesOn(client);
   handles.set(client, handle);
   try {
-    await client.query('begin');
+    await client.query(beginStatement);
     const result = await work(Object.assign(handle, { outbox: [] }));
     await client.query('commit');
     return result;
