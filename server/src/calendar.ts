@@ -1,14 +1,30 @@
+import { MINUTE } from '@grocer/core/clock';
 import { addDays, type DateRange, listDates } from '@grocer/core/date-range';
 import { and, gte, lt, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import type { MemberContext } from './context';
 
 // Time zones are applied here and never in SQL, because PostgreSQL lacks or misreads some names that `Intl` accepts.
 
-export function getLocalTime(instant: Date, timeZone: string): { date: string; hour: number } {
-  const localTime = DateTime.fromJSDate(instant, { zone: timeZone });
-  return { date: localTime.toFormat('yyyy-MM-dd'), hour: localTime.hour };
+interface LocalTime {
+  readonly date: string;
+  readonly hour: number;
+}
+
+/** Resolving a time zone offset is slow, and every checkout resolves the current minute. */
+const localTimeCache = new LRUCache<string, LocalTime, { instant: Date; zone: string }>({
+  max: 1000,
+  memoMethod(_key, _stale, { context: { instant, zone } }) {
+    const localTime = DateTime.fromJSDate(instant, { zone });
+    return { date: localTime.toFormat('yyyy-MM-dd'), hour: localTime.hour };
+  },
+});
+
+export function getLocalTime(instant: Date, zone: string): LocalTime {
+  const epochMinute = Math.floor(instant.getTime() / MINUTE);
+  return localTimeCache.memo(`${epochMinute} ${zone}`, { context: { instant, zone } });
 }
 
 /** Returns today's date in the store's time zone, as YYYY-MM-DD. */

@@ -4,9 +4,11 @@ import type { Services } from './context';
 import { connect } from './db/connect';
 import { forgetOldAnswers } from './db/idempotency';
 import { migrateUnderLock } from './db/migrate';
+import { analyzeGrownTables } from './db/planner-statistics';
 import { features } from './features';
 import { createHttpApp, type HttpApp } from './http/app';
 import { openJobQueue } from './jobs/queue';
+import { repeat } from './jobs/repeat';
 import { startSweeps } from './jobs/sweeps';
 import { forgetOldEvents } from './live/outbox';
 import { createLiveSockets, type UpgradeListener } from './live/sockets';
@@ -27,6 +29,8 @@ export interface Server {
   close: () => Promise<void>;
 }
 
+const STATISTICS_CHECK_INTERVAL_MS = 1000;
+
 export async function createServer(ports: Ports, settings: Settings): Promise<Server> {
   await migrateUnderLock(settings.databaseUrl);
   const db = connect(settings.databaseUrl, ports.log);
@@ -39,6 +43,11 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     forgetOldEvents,
     ...features.flatMap((feature) => feature.sweeps ?? []),
   ]);
+  const statistics = repeat(
+    () => analyzeGrownTables(db),
+    STATISTICS_CHECK_INTERVAL_MS,
+    (err) => ports.log.warn({ err }, 'Could not analyze a table'),
+  );
   const sockets = createLiveSockets(services);
   const app = createHttpApp(
     services,
@@ -58,7 +67,7 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     },
     closeSockets: sockets.close,
     async close() {
-      await Promise.all([sockets.close(), sweeps.stop()]);
+      await Promise.all([sockets.close(), sweeps.stop(), statistics.stop()]);
       await jobs.stop();
       ports.mailer.close();
       await db.$client.end();

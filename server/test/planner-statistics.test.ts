@@ -1,8 +1,9 @@
+import { api } from '@grocer/core/api';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { expect, test } from 'vitest';
 import { transact } from '../src/db/transact';
 import { importCsv } from './support/run-import';
-import { site } from './support/site';
+import { query, site } from './support/site';
 
 const PRODUCT_COUNT = 1200;
 
@@ -24,4 +25,15 @@ test("a generic plan expects the largest store's row count, not the average", as
     return tx.execute('explain (format json) execute list_products(null)');
   });
   expect(rows).toMatchObject([{ 'QUERY PLAN': [{ Plan: { 'Plan Rows': PRODUCT_COUNT } }] }]);
+});
+
+test('the first orders get statistics without autovacuum', async () => {
+  await query('alter table order_items set (autovacuum_enabled = false)');
+  const { items } = await largeShop.customer.call(api.catalog.listProducts, {});
+  const basket = items.map((product) => [product, 1]);
+  await largeShop.placeOrder(basket);
+  await largeShop.placeOrder(basket);
+  await expect
+    .poll(() => query("select reltuples > 0 as analyzed from pg_class where relname = 'order_items'"))
+    .toEqual([{ analyzed: true }]);
 });

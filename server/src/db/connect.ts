@@ -3,13 +3,15 @@ import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 /** Runs queries, in a transaction or outside one. */
-export type Db = NodePgDatabase;
-export type Database = Db & { $client: Pool };
+export type Db<Client = Pool | PoolClient> = NodePgDatabase & { $client: Client };
+export type Database = Db<Pool>;
 
 export function connect(databaseUrl: string, log: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
+    // A new connection has to parse and plan every prepared statement again.
+    idleTimeoutMillis: 300_000,
     // Subqueries that seldom run inflate cost estimates, and JIT compilation then takes longer than the query.
     // oxlint-disable-next-line typescript/no-misused-promises -- The pool awaits `onConnect`, although its type is void.
     onConnect: (client) => client.query('set jit = off'),
@@ -20,6 +22,6 @@ export function connect(databaseUrl: string, log: Logger): Database {
   return queriesOn(pool);
 }
 
-export function queriesOn<Client extends Pool | PoolClient>(client: Client): Db & { $client: Client } {
+export function queriesOn<Client extends Pool | PoolClient>(client: Client): Db<Client> {
   return Object.assign(drizzle({ client, casing: 'snake_case' }), { $client: client });
 }

@@ -1,7 +1,9 @@
 import { type Client, escapeIdentifier } from 'pg';
+import type { Database } from './connect';
 
+const ORDER_TABLES = ['orders', 'order_items'];
 /** Tables that prepared statements read, and in which one store can have far more rows than the average. */
-const SKEWED_TABLES = ['products', 'stock_levels', 'orders', 'order_items'];
+const SKEWED_TABLES = ['products', 'stock_levels', ...ORDER_TABLES];
 
 /**
  * A prepared statement's generic plan assumes a store of average size. Among many small stores that is
@@ -20,4 +22,18 @@ export async function overrideStoreStatistics(client: Client): Promise<void> {
       `alter table ${escapeIdentifier(tableName)} alter ${escapeIdentifier(columnName)} set (n_distinct = 1)`,
     );
   }
+}
+
+/**
+ * Analyzes each order table that has more than doubled since its last analysis. Plans that were cached
+ * while a table was nearly empty scan it, foreign key checks included, and autovacuum looks only once a minute.
+ */
+export async function analyzeGrownTables({ $client: pool }: Database): Promise<void> {
+  const { rows } = await pool.query<{ tableName: string }>(
+    `select relname as "tableName" from pg_class
+      where oid = any($1::regclass[]) and pg_stat_get_live_tuples(oid) > 2 * reltuples + 50`,
+    [ORDER_TABLES],
+  );
+  for (const { tableName } of rows)
+    await pool.query(`analyze (skip_locked) ${escapeIdentifier(tableName)} (store_id)`);
 }

@@ -1,3 +1,4 @@
+import { fillPlaceholders, type Query, type SQL, sql } from 'drizzle-orm';
 import type { Db } from './connect';
 
 interface Statement<Result> {
@@ -20,4 +21,33 @@ export function prepared<Result>(
     statements.set(db, statement);
     return statement.execute(values);
   };
+}
+
+/**
+ * Like `prepared`, but returns each row as an array of the driver's values, in which `numeric` and `bigint`
+ * are strings. For a page of narrow rows, Drizzle's own row mapping takes longer than the rest of the query.
+ */
+export function preparedTuples<Tuple extends unknown[]>(
+  build: (db: Db) => { toSQL: () => Query },
+  { cachePlan = true } = {},
+): (db: Db, values: Record<string, unknown>) => Promise<Tuple[]> {
+  const name = cachePlan ? `statement_${++statementCount}` : undefined;
+  let query: Query | undefined;
+
+  return async (db, values) => {
+    query ??= build(db).toSQL();
+    const { rows } = await db.$client.query<Tuple>(
+      { name, text: query.sql, rowMode: 'array' },
+      fillPlaceholders(query.params, values),
+    );
+    return rows;
+  };
+}
+
+/**
+ * A placeholder whose value the planner cannot see. PostgreSQL plans a prepared statement again on every
+ * execution if knowing a value lowers its cost estimate, even when the plan stays the same.
+ */
+export function createOpaquePlaceholder(name: string, sqlType: string): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
 }

@@ -16,7 +16,7 @@ const GZIP_JSON_HEADERS = { ...JSON_HEADERS, 'Content-Encoding': 'gzip', Vary: '
 // Compressing a shorter body saves at most two packets.
 const MIN_COMPRESSIBLE_LENGTH = 4096;
 
-export function createJsonResponse(c: Context, json: string, status = 200): Response {
+export function createJsonResponse(c: Context, json: string | Buffer<ArrayBuffer>, status = 200): Response {
   if (json.length < MIN_COMPRESSIBLE_LENGTH || !isGzipAccepted(c)) {
     return new Response(json, { status, headers: JSON_HEADERS });
   }

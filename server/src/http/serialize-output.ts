@@ -1,31 +1,46 @@
 import type { Page } from '@grocer/core/page';
 import { z } from 'zod';
 
-type Serializer = (output: unknown) => string;
+type Serializer = (output: unknown) => string | Buffer<ArrayBuffer>;
+
+const ITEM_SEPARATOR = Buffer.from(',');
 
 /** The serializer validates a value against `schema`, and returns the JSON of its declared fields. */
 export function createSerializer(schema: z.ZodType): Serializer {
+  const stringify = createStringifier(schema);
   const itemSchema = getPageItemSchema(schema);
-  if (itemSchema) return createPageSerializer(createSerializer(itemSchema));
-  const compiledSchema = z.compile(schema);
-  return (output) => JSON.stringify(compiledSchema.parse(output));
+  if (!itemSchema) return stringify;
+
+  const encodeCachedPage = createCachedPageEncoder(createStringifier(itemSchema));
+  return (output) => {
+    const page = output as Page<object>;
+    return page.items.every(Object.isFrozen) ? encodeCachedPage(page) : stringify(page);
+  };
 }
 
-/** A frozen item comes from a cache and cannot change, so it is serialized only once. */
-function createPageSerializer(serializeItem: Serializer): Serializer {
-  const jsonByItem = new WeakMap<object, string>();
+function createStringifier(schema: z.ZodType): (value: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (value) => JSON.stringify(compiledSchema.parse(value));
+}
 
-  function getItemJson(item: object): string {
-    if (!Object.isFrozen(item)) return serializeItem(item);
-    const json = jsonByItem.get(item) ?? serializeItem(item);
-    jsonByItem.set(item, json);
-    return json;
+/** A frozen item comes from a cache and cannot change, so it is validated and encoded only once. */
+function createCachedPageEncoder(
+  stringifyItem: (item: object) => string,
+): (page: Page<object>) => Buffer<ArrayBuffer> {
+  const bytesByItem = new WeakMap<object, Buffer>();
+
+  function encodeItem(item: object): Buffer {
+    const bytes = bytesByItem.get(item) ?? Buffer.from(stringifyItem(item));
+    bytesByItem.set(item, bytes);
+    return bytes;
   }
 
-  return (output) => {
-    const { items, nextCursor } = output as Page<object>;
-    return `{"items":[${items.map(getItemJson).join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
-  };
+  return ({ items, nextCursor }) =>
+    Buffer.concat([
+      Buffer.from('{"items":['),
+      ...items.flatMap((item) => [ITEM_SEPARATOR, encodeItem(item)]).slice(1),
+      Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
+    ]);
 }
 
 function getPageItemSchema(schema: z.ZodType): z.ZodObject | undefined {

@@ -27,6 +27,17 @@ test('a renamed product is found by its new name only', async () => {
   expect([await listNames({ q: 'rocket' }), await listNames({ q: 'arugula' })]).toEqual([[], ['Arugula']]);
 });
 
+test('each of many concurrent searches finds the product that was added just before it', async () => {
+  const names = Array.from({ length: 30 }, (_, index) => `Item${100 + index}`);
+  const results = await Promise.all(
+    names.map(async (name) => {
+      await shop.addProduct({ name });
+      return listNames({ q: name });
+    }),
+  );
+  expect(results).toEqual(names.map((name) => [name]));
+});
+
 test('a write that commits after a later one is still indexed', async () => {
   const product = await shop.addProduct({ name: 'Rocket' });
   const connection = await site.server.services.db.$client.connect();

@@ -7,7 +7,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import type { Db } from '../../db/connect';
 import { INLINE_PAGE_LIMIT } from '../../db/paging';
-import { prepared } from '../../db/prepared';
+import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
 import { products, productTypes } from '../../db/tables/catalog';
 import { loadProducts, type ProductVersion } from './load-products';
 import {
@@ -29,7 +29,7 @@ export interface ProductFilters extends Pick<
 }
 
 /** The value of the sort column, and the product's id. */
-export type SortKey = [value: string | number, id: string];
+export type SortKey = [value: string, id: string];
 
 /** What decides a query's SQL text. Each distinct shape is prepared once. */
 interface QueryShape {
@@ -40,6 +40,14 @@ interface QueryShape {
 }
 
 type FilterName = keyof typeof FILTERS;
+
+type VersionTuple = [
+  id: string,
+  version: string | null,
+  stock: string,
+  stockVersion: number,
+  sortValue: string,
+];
 
 const { placeholder } = sql;
 
@@ -72,30 +80,34 @@ function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: Query
   const { column, isDescending } = SORTS[sort ?? 'newest'];
   const sortColumns = [column, products.id];
   const comparison = isDescending ? sql`<` : sql`>`;
-  const fields = {
-    ...PRODUCT_VERSION_FIELDS,
-    sortValue: sql`${column}`.mapWith(column) as SQL<SortKey[0]>,
-  };
+  const lastKey = [
+    createOpaquePlaceholder('lastValue', column.getSQLType()),
+    createOpaquePlaceholder('lastId', 'uuid'),
+  ];
+  const fields = { ...PRODUCT_VERSION_FIELDS, sortValue: column };
   const query = joinProductTables(db.select(fields).from(products).$dynamic(), [
     ...filterNames.map((name) => FILTERS[name]),
     stockStatus && STOCK_FILTERS[stockStatus],
-    hasCursor
-      ? sql`${sortColumns} ${comparison} (${placeholder('lastValue')}, ${placeholder('lastId')})`
-      : undefined,
+    hasCursor ? sql`${sortColumns} ${comparison} ${lastKey}` : undefined,
   ]);
   return sort ? query.orderBy(...sortColumns.map(isDescending ? desc : asc)).limit(INLINE_PAGE_LIMIT) : query;
 }
 
-const getStatement = memoize((shape: QueryShape) => prepared((db) => buildQuery(db, shape)), {
-  getCacheKey: (shape) => JSON.stringify(shape),
-});
+const getStatement = memoize(
+  (shape: QueryShape) =>
+    preparedTuples<VersionTuple>((db) => buildQuery(db, shape), {
+      // These can match a few products or most of them, so no one cached plan suits all their values.
+      cachePlan: !shape.filterNames.includes('kind') && !shape.filterNames.includes('selection'),
+    }),
+  { getCacheKey: (shape) => JSON.stringify(shape) },
+);
 
 /** With `paging`, at most `PAGE_LIMIT` sorted rows after `lastKey`. Without it, every match, unsorted. */
 export async function findProductVersions(
   db: Db,
   filters: ProductFilters,
   paging?: { sort: ProductSort; lastKey: SortKey | undefined },
-): Promise<(ProductVersion & { sortValue: SortKey[0] })[]> {
+): Promise<(ProductVersion & { sortValue: string })[]> {
   const { storeId, kind, selection, stockStatus } = filters;
   const shape: QueryShape = {
     filterNames: FILTER_NAMES.filter((name) => filters[name] !== undefined),
@@ -112,9 +124,14 @@ export async function findProductVersions(
     selectedProductIds: selection?.productIds,
     selectedCategoryIds: selection?.categoryIds,
   };
-  // These can match a few products or most of them, so no one cached plan suits all their values.
-  if (kind || selection) return buildQuery(db, shape).execute(values);
-  return getStatement(shape)(db, values);
+  const rows = await getStatement(shape)(db, values);
+  return rows.map(([id, version, stock, stockVersion, sortValue]) => ({
+    id,
+    version,
+    stock: Number(stock),
+    stockVersion,
+    sortValue,
+  }));
 }
 
 /** The planner can estimate how many products have given type ids, but not how many join to a kind. */

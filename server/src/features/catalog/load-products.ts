@@ -1,5 +1,6 @@
 import type { Product } from '@grocer/core/catalog/product';
 import { sql } from 'drizzle-orm';
+import { compactRows } from '../../db/compact-rows';
 import type { Db } from '../../db/connect';
 import { prepared } from '../../db/prepared';
 import { createRowCache, type RowVersion } from '../../db/row-cache';
@@ -26,8 +27,7 @@ export async function loadProducts(
   const rowsById = await productCache.getRows(versions, {
     async loadRows(productIds) {
       const rows = await selectProductsById(db, { storeId, branchId, productIds });
-      // V8 stores Drizzle's wide rows as hash tables. A copy takes a sixth of the memory and is faster to read.
-      return rows.map((row) => ({ ...row }));
+      return compactRows(rows);
     },
   });
   return versions

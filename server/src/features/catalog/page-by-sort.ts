@@ -8,10 +8,12 @@ import { readCursor, toPage } from '../../db/paging';
 import { findProductVersions, type ProductFilters, type SortKey } from './filter-products';
 import { loadProducts } from './load-products';
 
+const priceKey = z.tuple([z.string().regex(/^\d{1,15}$/), id]);
+
 const SORT_KEY_SCHEMAS: Record<ProductSort, z.ZodType<SortKey>> = {
   name: z.tuple([text(4000), id]),
-  'price-low': z.tuple([z.int(), id]),
-  'price-high': z.tuple([z.int(), id]),
+  'price-low': priceKey,
+  'price-high': priceKey,
   newest: z.tuple([id, id]),
 };
 

@@ -54,7 +54,7 @@ export const PRODUCT_VERSION_FIELDS = {
   stockVersion: sql<number>`coalesce(${stockLevels.version}, 0)`,
 };
 
-const PRODUCT_FIELDS = {
+export const PRODUCT_FIELDS = {
   ...omit(getTableColumns(products), ['storeId', 'sortName', 'archived', 'updatedAt', 'writer']),
   ...PRODUCT_VERSION_FIELDS,
   baseKind: productTypes.baseKind,

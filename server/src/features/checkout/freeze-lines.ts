@@ -6,17 +6,34 @@ import { refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import { sumByProduct } from '@grocer/core/stock/demand';
 import { sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import { prepared } from '../../db/prepared';
 import { products } from '../../db/tables/catalog';
 import type { Tx } from '../../db/transact';
-import { selectProducts } from '../catalog/select-products';
+import { joinProductTables, PRODUCT_FIELDS } from '../catalog/select-products';
 
 export type FrozenLine = QuotableLine &
   Partial<ItemPreferences> &
   Pick<OrderItem, 'image' | 'categoryIcon' | 'components'>;
 
+const LINE_FIELDS = pick(PRODUCT_FIELDS, [
+  'id',
+  'active',
+  'name',
+  'unit',
+  'sellByWeight',
+  'categoryId',
+  'categoryIcon',
+  'price',
+  'taxRate',
+  'images',
+  'bundleItems',
+]);
+
 const lockProducts = prepared((db) =>
-  selectProducts(db, sql`${products.id} = any(${sql.placeholder('productIds')})`)
+  joinProductTables(db.select(LINE_FIELDS).from(products).$dynamic(), [
+    sql`${products.id} = any(${sql.placeholder('productIds')})`,
+  ])
     .orderBy(products.id)
     .for('share', { of: products }),
 );

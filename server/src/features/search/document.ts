@@ -23,6 +23,8 @@ export interface SearchDocument {
   /** From the brand, the SKU and the barcodes. */
   attributeTerms: Term[];
   category: IndexedCategory;
+  /** The number of recent orders that contain the product. */
+  orderCount: number;
 }
 
 /** Starts a qualifier, as in "Tuna in olive oil" or "Milk, organic". */

@@ -17,6 +17,8 @@ interface CachedIndex {
   /** Every write visible in this database snapshot is in the index. Null before the first load. */
   snapshot: string | null;
   salesExpireAt: number;
+  callCount: number;
+  servedCallCount: number;
 }
 
 const MAX_CACHED_PRODUCTS = 200_000;
@@ -29,27 +31,29 @@ const indexCache = new LRUCache<string, CachedIndex>({
 });
 
 /** The store's index, including every write committed before this call, by any server. */
-export async function loadSearchIndex({ db, clock }: Services, storeId: string): Promise<SearchIndex> {
+export async function loadSearchIndex(services: Services, storeId: string): Promise<SearchIndex> {
   const cached = getOrCreateCachedIndex(storeId);
-  const now = clock.now().getTime();
-  const isCurrent =
-    now < cached.salesExpireAt && !(await readCatalogState(db, storeId, cached.snapshot)).hasChanges;
-  if (isCurrent) return cached.index;
-
+  const callNumber = ++cached.callCount;
   await cached.mutex.acquire();
   try {
-    await applyCatalogChanges(db, storeId, cached);
-    if (now >= cached.salesExpireAt) {
-      cached.index.setOrderCounts(await countRecentOrdersByProduct(db, storeId));
-      cached.salesExpireAt = now + SALES_TTL_MS;
+    // One refresh serves every call that was already waiting when it started.
+    if (callNumber > cached.servedCallCount) {
+      const { callCount } = cached;
+      await refreshIndex(services, storeId, cached);
+      cached.servedCallCount = callCount;
     }
   } finally {
     cached.mutex.release();
   }
-  // The cache measures an entry only on insertion.
-  indexCache.delete(storeId);
-  indexCache.set(storeId, cached);
   return cached.index;
+}
+
+async function refreshIndex({ db, clock }: Services, storeId: string, cached: CachedIndex): Promise<void> {
+  await applyCatalogChanges(db, storeId, cached);
+  const now = clock.now().getTime();
+  if (now < cached.salesExpireAt) return;
+  cached.index.setOrderCounts(await countRecentOrdersByProduct(db, storeId));
+  cached.salesExpireAt = now + SALES_TTL_MS;
 }
 
 function getOrCreateCachedIndex(storeId: string): CachedIndex {
@@ -58,6 +62,8 @@ function getOrCreateCachedIndex(storeId: string): CachedIndex {
     mutex: new Mutex(),
     snapshot: null,
     salesExpireAt: 0,
+    callCount: 0,
+    servedCallCount: 0,
   };
   indexCache.set(storeId, cached);
   return cached;
@@ -75,4 +81,7 @@ async function applyCatalogChanges(db: Db, storeId: string, cached: CachedIndex)
   }
   cached.index.setSynonyms(await readSynonyms(db, storeId));
   cached.snapshot = snapshot;
+  // The cache measures an entry only on insertion.
+  indexCache.delete(storeId);
+  indexCache.set(storeId, cached);
 }

@@ -31,17 +31,17 @@ export function matchDocuments(expansions: Expansion[]): Match[] {
 }
 
 function matchDocument(document: SearchDocument, expansions: Expansion[]): Match | undefined {
-  const match: Match = { document, score: 0, inferredTerm: undefined };
   const matchedTerms: Term[] = [];
+  let penalty = 0;
+  let inferredTerm: Term | undefined;
   for (const expansion of expansions) {
     const best = findBestTerm(document, expansion);
     if (!best) return undefined;
     matchedTerms.push(best.term);
-    match.score -= best.penalty;
-    if (expansion.get(best.term) !== 0) match.inferredTerm = best.term;
+    penalty += best.penalty;
+    if (expansion.get(best.term) !== 0) inferredTerm = best.term;
   }
-  match.score += scoreName(document, matchedTerms);
-  return match;
+  return { document, score: scoreName(document, matchedTerms) - penalty, inferredTerm };
 }
 
 function findBestTerm(document: SearchDocument, expansion: Expansion): TermMatch | undefined {
@@ -50,6 +50,7 @@ function findBestTerm(document: SearchDocument, expansion: Expansion): TermMatch
     const fieldPenalty = terms === document.nameTerms ? 0 : OUTSIDE_NAME_PENALTY;
     for (const term of terms) {
       const penalty = (expansion.get(term) ?? Infinity) + fieldPenalty;
+      if (penalty === 0) return { term, penalty };
       if (penalty < (best?.penalty ?? Infinity)) best = { term, penalty };
     }
   }

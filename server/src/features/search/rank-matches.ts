@@ -15,16 +15,11 @@ const READING_WEIGHT = 0.7;
 const REPEAT_PENALTY = 4;
 
 /** Adds the signals that depend on the whole result set to each score in `matches`. */
-export function rankMatches(
-  matches: Match[],
-  expansions: Expansion[],
-  orderCounts: Map<string, number>,
-): void {
+export function rankMatches(matches: Match[], expansions: Expansion[]): void {
   const categoryScores = scoreCategories(matches, expansions);
   for (const match of matches) {
-    const { category, productId } = match.document;
-    match.score +=
-      (categoryScores.get(category) ?? 0) + SALES_WEIGHT * Math.log1p(orderCounts.get(productId) ?? 0);
+    const { category, orderCount } = match.document;
+    match.score += (categoryScores.get(category) ?? 0) + SALES_WEIGHT * Math.log1p(orderCount);
   }
   interleaveInferredTerms(matches, expansions);
 }
@@ -66,9 +61,8 @@ function scoreCategories(matches: Match[], expansions: Expansion[]): Map<Indexed
  */
 function interleaveInferredTerms(matches: Match[], expansions: Expansion[]): void {
   const readings = new Map<Term, { offset: number; matchCount: number }>();
-  for (const match of matches.sort(compareByScore)) {
+  for (const match of matches.filter(hasInferredTerm).toSorted(compareByScore)) {
     const term = match.inferredTerm;
-    if (!term) continue;
     const reading = readings.get(term) ?? {
       offset: READING_WEIGHT * (scoreReading(term, expansions) - match.score),
       matchCount: 0,
@@ -77,6 +71,10 @@ function interleaveInferredTerms(matches: Match[], expansions: Expansion[]): voi
     reading.matchCount++;
     match.score += reading.offset - REPEAT_PENALTY * Math.log(reading.matchCount);
   }
+}
+
+function hasInferredTerm(match: Match): match is Match & { inferredTerm: Term } {
+  return match.inferredTerm !== undefined;
 }
 
 function scoreReading(term: Term, expansions: Expansion[]): number {

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { prepared } from '../../db/prepared';
+import { createOpaquePlaceholder, prepared } from '../../db/prepared';
 import { one } from '../../db/rows';
 import { currentSnapshot, isWrittenSince } from '../../db/snapshots';
 import { categories, products } from '../../db/tables/catalog';
@@ -17,10 +17,11 @@ const BATCH_SIZE = 2000;
 const RECENT_ORDER_COUNT = 2000;
 
 const selectCatalogState = prepared((db) => {
+  const snapshot = createOpaquePlaceholder('snapshot', 'pg_snapshot');
   // `exists` would be planned as a sequential scan, on the assumption that a match comes early.
   const changeChecks = [products, categories, searchSynonyms].map(
     (table) => sql`0 < (select count(*) from ${table}
-      where ${table.storeId} = ${sql.placeholder('storeId')} and ${isWrittenSince(table.writer, sql.placeholder('snapshot'))})`,
+      where ${table.storeId} = ${sql.placeholder('storeId')} and ${isWrittenSince(table.writer, snapshot)})`,
   );
   return db
     .select({ snapshot: currentSnapshot, hasChanges: sql<boolean>`${sql.join(changeChecks, sql` or `)}` })

@@ -46,9 +46,14 @@ export class SearchIndex {
       head: headToken === undefined ? undefined : this.#vocabulary.getOrCreateTerm(headToken),
       attributeTerms: this.#getTerms([brand, sku, ...barcodes].join(' ')),
       category: this.#getOrCreateCategory(categoryName ?? ''),
+      orderCount: this.#orderCounts.get(id) ?? 0,
     };
     this.#documents.set(id, document);
-    for (const term of listTerms(document)) term.documents.push(document);
+    for (const term of listTerms(document)) {
+      // Most terms are one product's code, and `push` would reserve space for 16 more documents.
+      if (term.documents.length === 0) term.documents = [document];
+      else term.documents.push(document);
+    }
     this.#updateStatistics(document, 1);
   }
 
@@ -68,6 +73,7 @@ export class SearchIndex {
   /** `orderCounts` maps a product id to the number of recent orders that contain it. */
   setOrderCounts(orderCounts: Map<string, number>): void {
     this.#orderCounts = orderCounts;
+    for (const [id, document] of this.#documents) document.orderCount = orderCounts.get(id) ?? 0;
     this.#results.clear();
   }
 
@@ -83,14 +89,23 @@ export class SearchIndex {
     if (cached) return cached;
 
     this.#purgeRemovedDocuments();
-    const documents = this.expandQuery(query)
-      .flatMap((variant) => this.#matchTokens(variant))
-      .sort(compareByScore)
-      .map((match) => match.document);
-    const skuMatches = documents.filter((document) => document.sku === lowerCaseQuery);
-    const productIds = uniq([...skuMatches, ...documents]).map((document) => document.productId);
+    const documents = this.#rankDocuments(query);
+    const skuIndex = documents.findIndex((document) => document.sku === lowerCaseQuery);
+    if (skuIndex > 0) documents.unshift(...documents.splice(skuIndex, 1));
+    const productIds = documents.map((document) => document.productId);
     this.#results.set(lowerCaseQuery, productIds);
     return productIds;
+  }
+
+  #rankDocuments(query: string): SearchDocument[] {
+    const [matches = [], ...synonymMatches] = this.expandQuery(query).map((tokens) =>
+      this.#matchTokens(tokens),
+    );
+    const documents = matches
+      .concat(...synonymMatches)
+      .sort(compareByScore)
+      .map((match) => match.document);
+    return synonymMatches.length > 0 ? uniq(documents) : documents;
   }
 
   #matchTokens(tokens: string[], options = { forceCorrections: false }): Match[] {
@@ -98,7 +113,7 @@ export class SearchIndex {
     const matches = matchDocuments(expansions);
     if (matches.length === 0 && !options.forceCorrections)
       return this.#matchTokens(tokens, { forceCorrections: true });
-    rankMatches(matches, expansions, this.#orderCounts);
+    rankMatches(matches, expansions);
     return matches;
   }
 

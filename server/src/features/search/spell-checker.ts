@@ -13,7 +13,12 @@ export interface Correction {
 interface Entry {
   spelling: string;
   term: Term;
-  letterMask: number;
+}
+
+/** The spellings of one length. The masks have an array of their own, which is much faster to scan. */
+interface Bucket {
+  entries: Entry[];
+  letterMasks: number[];
 }
 
 const MIN_LENGTH = 3;
@@ -29,25 +34,26 @@ const SAME_SOUND_FACTOR = 0.65;
 const FIRST_LETTER_COST = 0.4;
 
 export class SpellChecker {
-  readonly #entriesByLength: Entry[][] = [];
+  readonly #bucketsByLength: Bucket[] = [];
 
   add(spelling: string, term: Term): void {
     if (!isCorrectable(spelling)) return;
-    const entries = (this.#entriesByLength[spelling.length] ??= []);
-    entries.push({ spelling, term, letterMask: getLetterMask(spelling) });
+    const bucket = (this.#bucketsByLength[spelling.length] ??= { entries: [], letterMasks: [] });
+    bucket.entries.push({ spelling, term });
+    bucket.letterMasks.push(getLetterMask(spelling));
   }
 
   findCorrections(token: string, maxEdits: number): Correction[] {
     if (!isCorrectable(token)) return [];
     const tokenMask = getLetterMask(token);
     const [tokenSound] = doubleMetaphone(token);
-    const corrections = this.#findCandidates(token, maxEdits).flatMap(({ spelling, term, letterMask }) => {
+    const corrections = this.#findCandidates(token, maxEdits).flatMap(({ spelling, term }) => {
       const editCount = measureDistance(token, spelling).steps;
       if (editCount === 0 || editCount > maxEdits) return [];
       const soundsAlike = tokenSound !== '' && doubleMetaphone(spelling).includes(tokenSound);
       const cost =
         editCount * (soundsAlike ? SAME_SOUND_FACTOR : 1) -
-        (letterMask === tokenMask ? SAME_LETTERS_DISCOUNT : 0) +
+        (getLetterMask(spelling) === tokenMask ? SAME_LETTERS_DISCOUNT : 0) +
         (spelling[0] === token[0] ? 0 : FIRST_LETTER_COST);
       return [{ spelling, term, cost }];
     });
@@ -63,14 +69,14 @@ export class SpellChecker {
     for (let lengthDelta = -maxEdits; lengthDelta <= maxEdits; lengthDelta++) {
       const maxRemovedLetters = maxEdits - Math.max(0, lengthDelta);
       const maxAddedLetters = maxEdits - Math.max(0, -lengthDelta);
-      for (const entry of this.#entriesByLength[token.length + lengthDelta] ?? []) {
-        if (
-          countBits(tokenMask & ~entry.letterMask) <= maxRemovedLetters &&
-          countBits(entry.letterMask & ~tokenMask) <= maxAddedLetters
-        ) {
-          candidates.push(entry);
-        }
-      }
+      const bucket = this.#bucketsByLength[token.length + lengthDelta];
+      bucket?.letterMasks.forEach((letterMask, index) => {
+        const isClose =
+          hasAtMostBits(tokenMask & ~letterMask, maxRemovedLetters) &&
+          hasAtMostBits(letterMask & ~tokenMask, maxAddedLetters);
+        const entry = isClose && bucket.entries[index];
+        if (entry) candidates.push(entry);
+      });
     }
     return candidates;
   }
@@ -86,8 +92,8 @@ function getLetterMask(token: string): number {
   return mask;
 }
 
-function countBits(mask: number): number {
-  let bitCount = 0;
-  for (let remaining = mask; remaining !== 0; remaining &= remaining - 1) bitCount++;
-  return bitCount;
+function hasAtMostBits(mask: number, maxBitCount: number): boolean {
+  let remainingBits = mask;
+  for (let bitCount = 0; bitCount < maxBitCount; bitCount++) remainingBits &= remainingBits - 1;
+  return remainingBits === 0;
 }

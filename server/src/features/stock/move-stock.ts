@@ -2,7 +2,7 @@ import { addQuantities, type Quantity } from '@grocer/core/quantity';
 import type { MoveReason } from '@grocer/core/stock/move-reasons';
 import { MEMBERS } from '@grocer/core/team/roles';
 import { sql } from 'drizzle-orm';
-import { prepared } from '../../db/prepared';
+import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
 import { products } from '../../db/tables/catalog';
 import { stockLevels, stockMoves } from '../../db/tables/stock';
 import type { Tx } from '../../db/transact';
@@ -27,7 +27,9 @@ export interface Movement extends BranchKey {
 
 const { placeholder } = sql;
 
-const applyMovement = prepared((db) => {
+type MoveTuple = [productId: string, delta: string, stockAfter: string, version: number];
+
+const applyMovement = preparedTuples<MoveTuple>((db) => {
   const changes = sql`unnest(${placeholder('productIds')}::uuid[], ${placeholder('deltas')}::numeric[])
     as change (product_id, delta)`;
   const levels = db.$with('levels').as(
@@ -43,7 +45,7 @@ const applyMovement = prepared((db) => {
       })
       .returning(),
   );
-  const wasteCost = sql`case when ${placeholder('reason')} = 'waste' then (
+  const wasteCost = sql`case when ${createOpaquePlaceholder('reason', 'text')} = 'waste' then (
     select round(-delta * cost) from ${products} product
     where (product.store_id, product.id) = (levels.store_id, levels.product_id)) end`;
   return db
@@ -69,13 +71,19 @@ const applyMovement = prepared((db) => {
  */
 export async function moveStock(tx: Tx, movement: Movement): Promise<Map<string, Quantity>> {
   const { storeId, branchId, deltas, note = '', orderId = null } = movement;
-  const moves = await applyMovement(tx, {
+  const rows = await applyMovement(tx, {
     ...movement,
     note,
     orderId,
     productIds: [...deltas.keys()],
     deltas: [...deltas.values()],
   });
+  const moves = rows.map(([id, delta, stock, stockVersion]) => ({
+    id,
+    delta: Number(delta),
+    stock: Number(stock),
+    stockVersion,
+  }));
 
   for (const { id, delta, stock, stockVersion } of movement.skipLiveEvents ? [] : moves) {
     publish(
