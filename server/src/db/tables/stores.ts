@@ -1,6 +1,7 @@
 import { type BillingSettings, DEFAULT_BILLING_SETTINGS } from '@grocer/core/billing/settings';
 import { DELIVERY_PROOFS } from '@grocer/core/orders/handover';
 import type { Layout } from '@grocer/core/stores/layout';
+import { DEFAULT_UNITS, type StoreUnits } from '@grocer/core/stores/units';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -22,10 +23,13 @@ export const stores = pgTable('stores', {
   code: text().notNull().unique(),
   currency: text().notNull(),
   timeZone: text().notNull(),
+  units: jsonb().$type<StoreUnits>().notNull().default(DEFAULT_UNITS),
   logoUrl: text(),
   primaryColor: text().notNull(),
   layout: jsonb().$type<Layout>().notNull(),
   billing: jsonb().$type<BillingSettings>().notNull().default(DEFAULT_BILLING_SETTINGS),
+  /** Whether an owner has saved `billing`, even unchanged. */
+  billingConfirmed: boolean().notNull().default(false),
   /** Replaced whenever an offer or a rule changes, which invalidates every server's cache of them. */
   pricingRevision: uuid(),
   /** Null means no limit. */
