@@ -29,6 +29,7 @@ export function PhoneMap({
   cooperativeGestures,
   onPress,
   onUserMove,
+  onZoomChange,
 }: MapSurfaceProps): ReactElement {
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
@@ -63,7 +64,10 @@ export function PhoneMap({
       scaleBarPosition={{ top: 8, left: 8 }}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
       onPress={({ nativeEvent }) => onPress?.(toPoint(nativeEvent.lngLat))}
-      onRegionDidChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove()}
+      onRegionDidChange={({ nativeEvent }) => {
+        onZoomChange(nativeEvent.zoom);
+        if (nativeEvent.userInteraction) onUserMove();
+      }}
     >
       <Camera ref={cameraRef} initialViewState={{ bounds: toBoundingBox(bounds), padding: CAMERA_PADDING }} />
       <GeoJSONSource id="shapes" data={shapes}>

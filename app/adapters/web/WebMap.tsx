@@ -43,6 +43,7 @@ export function WebMap({
   cooperativeGestures,
   onPress,
   onUserMove,
+  onZoomChange,
 }: MapSurfaceProps): ReactElement {
   const [map, setMap] = useState<MapRef | null>(null);
   const { showBoundary } = useErrorBoundary();
@@ -76,7 +77,10 @@ export function WebMap({
         cursor={onPress && 'crosshair'}
         onLoad={({ target }) => target.touchZoomRotate.disableRotation()}
         onClick={({ lngLat }) => onPress?.(toPoint(lngLat))}
-        onMoveEnd={({ originalEvent }) => originalEvent && onUserMove()}
+        onMoveEnd={({ originalEvent, viewState }) => {
+          onZoomChange(viewState.zoom);
+          if (originalEvent) onUserMove();
+        }}
         // An event with no target is a failed start, as without WebGL. Tile errors leave the map usable.
         onError={({ target, error }) => target ?? showBoundary(error)}
       >

@@ -39,4 +39,6 @@ export interface MapSurfaceProps {
   onPress: ((point: Point) => void) | undefined;
   /** The user panned or zoomed. */
   onUserMove: () => void;
+  /** Called with the zoom level after each camera movement, including the first fit. */
+  onZoomChange: (zoom: number) => void;
 }

@@ -2,26 +2,26 @@ import type { Point } from '@grocer/core/addresses/point';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MapAnnotation, MapCamera } from '../../ports/map';
+import type { MapCamera } from '../../ports/map';
 import { usePorts } from '../../ports/ports';
 import { Button } from '../Button';
 import { Stack } from '../Stack';
-import { type Theme, useTheme } from '../theme';
+import { useTheme } from '../theme';
 import { space } from '../tokens';
+import { createAnnotations } from './create-annotations';
 import {
-  getToneColor,
   type MapHandle,
   type MapMarker,
   type MapRoute,
   type MapZone,
   toShapeCollection,
 } from './map-content';
-import { HandleSymbol, MapCaption, MarkerSymbol } from './MapSymbols';
+import { HandleSymbol, MapCaption } from './MapSymbols';
 import { useCameraBounds } from './use-camera-bounds';
 import { useMapStyle } from './use-map-style';
-import { getCaptionPosition, getExtent } from './zone-geometry';
+import { getExtent } from './zone-geometry';
 
 export interface InteractiveMapProps {
   zones?: readonly MapZone[] | undefined;
@@ -36,6 +36,8 @@ export interface InteractiveMapProps {
   cooperativeGestures: boolean;
 }
 
+/** Assumed until the map reports its zoom level. */
+const STREET_ZOOM = 16;
 const EMPTY: readonly never[] = [];
 
 export function InteractiveMap({
@@ -51,6 +53,7 @@ export function InteractiveMap({
   const { MapSurface } = usePorts();
   const theme = useTheme();
   const cameraRef = useRef<MapCamera>(null);
+  const [zoom, setZoom] = useState(STREET_ZOOM);
   const { mapStyle, isUnavailable } = useMapStyle();
   const shapes = useMemo(() => toShapeCollection(theme, zones, routes), [theme, zones, routes]);
   const zoneExtents = useMemo(() => zones.flatMap(({ shape }) => getExtent(shape)), [zones]);
@@ -72,13 +75,13 @@ export function InteractiveMap({
         bounds={camera.bounds}
         shapes={shapes}
         annotations={[
-          ...zones.flatMap((zone) => toZoneCaption(zone, markers, theme)),
-          ...markers.map((marker) => ({ ...marker, content: <MarkerSymbol marker={marker} /> })),
+          ...createAnnotations(markers, zones, zoom, theme),
           ...handles.map((handle) => ({ ...handle, content: <HandleSymbol kind={handle.kind} /> })),
         ]}
         cooperativeGestures={cooperativeGestures}
         onPress={onPress}
         onUserMove={camera.markMovedByUser}
+        onZoomChange={setZoom}
       />
       <Stack gap="xs" style={styles.controls}>
         {!cooperativeGestures && (
@@ -98,18 +101,6 @@ export function InteractiveMap({
       )}
     </>
   );
-}
-
-function toZoneCaption(
-  { id, shape, label, tone }: MapZone,
-  markers: readonly Point[],
-  theme: Theme,
-): MapAnnotation[] {
-  if (!label) return [];
-  const content = (
-    <MapCaption text={label} color={tone === 'neutral' ? theme.muted : getToneColor(theme, tone)} />
-  );
-  return [{ ...getCaptionPosition(shape, markers), id: `zone-${id}`, label, content }];
 }
 
 const styles = StyleSheet.create({

@@ -6,16 +6,20 @@ import { Text } from '../Text';
 import { themedStyles, useTheme } from '../theme';
 import { radius, size, space } from '../tokens';
 import { getToneColor, type MapHandle, type MapMarker } from './map-content';
+import { CAPTION_HEIGHT, type CaptionSide, DISC_SIZE, MAX_CAPTION_WIDTH } from './symbol-layout';
 
-const DISC_SIZE = 34;
-const CAPTION_HEIGHT = 22;
-
-export function MarkerSymbol({ marker }: { marker: MapMarker }): ReactElement {
+export function MarkerSymbol({
+  marker,
+  captionSide,
+}: {
+  marker: MapMarker;
+  captionSide: CaptionSide;
+}): ReactElement {
   const { label, icon: Icon = MapPin, text, tone, hideLabel } = marker;
   const theme = useTheme();
   const styles = useStyles();
   return (
-    <View style={hideLabel ? styles.target : styles.captioned}>
+    <View style={hideLabel ? styles.target : styles[captionSide]}>
       <View style={[styles.disc, { backgroundColor: getToneColor(theme, tone) }]}>
         {text ? (
           <Text size="small" bold figures color={theme.surface} allowFontScaling={false}>
@@ -58,8 +62,9 @@ const useStyles = themedStyles((theme) => ({
   target: { ...centered, width: size.target, height: size.target },
   // Smaller than a vertex's target, so that it does not cover the vertices of a short edge.
   midpointTarget: { ...centered, width: space.xl, height: space.xl },
-  // The top padding offsets the caption, so that the disc stays centred on the position.
-  captioned: { ...centered, paddingTop: CAPTION_HEIGHT },
+  // The padding offsets the caption, so that the disc stays centred on the position.
+  below: { ...centered, paddingTop: CAPTION_HEIGHT },
+  above: { ...centered, paddingBottom: CAPTION_HEIGHT, flexDirection: 'column-reverse' },
   disc: {
     ...centered,
     width: DISC_SIZE,
@@ -72,7 +77,7 @@ const useStyles = themedStyles((theme) => ({
   caption: {
     ...centered,
     height: CAPTION_HEIGHT,
-    maxWidth: 160,
+    maxWidth: MAX_CAPTION_WIDTH,
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
     borderWidth: 1,
