@@ -1,7 +1,7 @@
 import { openShop } from '@grocer/dev/fixtures/shop';
-import { act, screen } from '@testing-library/react-native/pure';
-import { Button, Linking } from 'react-native';
-import { renderApp, site } from './support/render-app';
+import { screen } from '@testing-library/react-native/pure';
+import { Button } from 'react-native';
+import { openLink, renderApp, site } from './support/render-app';
 import { pressButton } from './support/user-actions';
 
 test("a guest's cart reaches checkout after sign-in, with no browser URL to restore it", async () => {
@@ -23,13 +23,10 @@ test("a guest's cart reaches checkout after sign-in, with no browser URL to rest
 test('a shop link opens the shop while the app is running', async () => {
   const shop = await openShop(site);
   await shop.addProduct({ name: 'Milk' });
-  const { mock } = jest.mocked(Linking).addEventListener.mockClear();
   await renderApp(shop.owner, 'more');
   await screen.findByRole('heading', { name: 'More' });
 
-  await act(() => {
-    for (const [, listener] of mock.calls) listener({ url: `${site.url}/s/${shop.store.code}` });
-  });
+  await openLink(`s/${shop.store.code}`);
 
   expect(await screen.findByRole('button', { name: 'Add Milk' })).toBeTruthy();
 });

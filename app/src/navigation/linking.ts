@@ -8,8 +8,10 @@ import {
   type PartialState,
   type PathConfigMap,
 } from '@react-navigation/native';
+import { consumeInitialUrl } from './deferred-link';
 import type { Destinations } from './destinations';
 import { copyParamsToInnerTabs, moveParamsToHosts } from './inner-tab-params';
+import { selectParentTab } from './parent-tab';
 import type { Destination } from './routes';
 
 type Nested = Record<string, NavigatorScreenParams<ParamListBase>>;
@@ -25,9 +27,10 @@ export function createLinkingOptions(
   return {
     prefixes: ['grocer://', serverUrl],
     config: { initialRouteName: Object.keys(home)[0], screens: { ...home, ...pathsOf(screens) } },
+    getInitialURL: consumeInitialUrl,
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
-      return state && moveParamsToHosts(state, hostNames);
+      return state && selectParentTab(moveParamsToHosts(state, hostNames), { tabs, screens });
     },
     getPathFromState: (state, config) =>
       getPathFromState(copyParamsToInnerTabs(state as PartialState<NavigationState>, hostNames), config),

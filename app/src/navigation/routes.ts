@@ -58,6 +58,8 @@ export type ScreenDefinition = {
   [Name in keyof ScreenParams]: Destination<Name, ScreenParams[Name]> & {
     /** Lists the screen on a workspace's last tab. */
     menu?: MenuEntry;
+    /** A link opens the screen above the first of these tabs that the user has. By default, `menu` or `path` decides. */
+    parentTabs?: readonly (keyof TabParams)[];
   };
 }[keyof ScreenParams];
 

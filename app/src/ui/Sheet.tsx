@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -24,11 +25,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { top, bottom } = useSafeAreaInsets();
-  const isVisible = useCanPresentModal();
+  const canPresent = useCanPresentModal();
+  const isScreenCovered = useIsScreenCovered();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={canPresent && !isScreenCovered}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -70,6 +72,18 @@ function useCanPresentModal(): boolean {
     return () => clearTimeout(timer);
   }, []);
   return canPresent;
+}
+
+/**
+ * A modal would stay above a screen that a link or a notice opens. This follows events instead of `useIsFocused`,
+ * because `LeaveGuard` opens its sheet from a screen that may already be covered.
+ */
+function useIsScreenCovered(): boolean {
+  const navigation = use(NavigationContext);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => navigation?.addListener('blur', () => setIsCovered(true)), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => setIsCovered(false)), [navigation]);
+  return isCovered;
 }
 
 const useStyles = themedStyles((theme) => ({

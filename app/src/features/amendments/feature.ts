@@ -13,6 +13,7 @@ export const amendments: Feature = {
       name: 'AddItems',
       title: 'Add items',
       path: 'orders/:orderId/add',
+      parentTabs: ['Orders', 'Purchases'],
       roles: MEMBERS,
       load: async () => (await import('./AddItemsScreen')).AddItemsScreen,
     },

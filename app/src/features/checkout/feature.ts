@@ -13,6 +13,7 @@ export const checkout: Feature = {
       name: 'Checkout',
       title: 'Checkout',
       path: 'shop/checkout',
+      parentTabs: ['Cart'],
       roles: MEMBERS,
       guestAccess: 'allowed',
       load: async () => (await import('./CheckoutScreen')).CheckoutScreen,

@@ -16,6 +16,7 @@ export const notices: Feature = {
       name: 'OrderLink',
       title: 'Order',
       path: 'stores/:storeId/orders/:orderId',
+      parentTabs: ['Orders', 'Deliveries', 'Purchases'],
       roles: MEMBERS,
       load: async () => (await import('./OrderLinkScreen')).OrderLinkScreen,
     },

@@ -14,6 +14,7 @@ export const receipts: Feature = {
       name: 'Receipt',
       title: 'Receipt',
       path: 'orders/:orderId/receipts/:receiptId',
+      parentTabs: ['Orders', 'Purchases'],
       roles: MEMBERS,
       load: async () => (await import('./ReceiptScreen')).ReceiptScreen,
     },

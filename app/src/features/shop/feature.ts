@@ -114,6 +114,7 @@ export const shop: Feature = {
       name: 'AboutShop',
       title: 'About the shop',
       path: 'shop/about',
+      parentTabs: ['ShopHome'],
       menu: { workspace: 'shop', section: 'Store', icon: Info, hint: 'Contact, terms and privacy' },
       load: async () => (await import('./AboutShopScreen')).AboutShopScreen,
     },
