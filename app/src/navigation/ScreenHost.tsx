@@ -5,6 +5,7 @@ import { ErrorState, Loaded } from '../ui/Loaded';
 import { Screen, SurroundingsContext } from '../ui/Screen';
 import { useIsTablet } from '../ui/theme';
 import { features } from './features';
+import { OrderSheetHost } from './OrderSheetHost';
 import type { ScreenDefinition, TabDefinition } from './routes';
 import { useGo } from './use-go';
 
@@ -47,7 +48,7 @@ export function ScreenHost({
         )}
       >
         {data ? (
-          createElement(data, params)
+          <OrderSheetHost>{createElement(data, params)}</OrderSheetHost>
         ) : (
           <Screen title={title} width="page">
             <Loaded query={{ data, error, refetch: () => mutate() }} />

@@ -5,12 +5,12 @@ import { useConnection } from '../data/connection';
 import { Text } from './Text';
 import { type Theme, useTheme } from './theme';
 import { radius, size, space } from './tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { useTask } from './use-task';
 
 type Kind = 'primary' | 'secondary' | 'soft' | 'plain' | 'danger';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'opensSheet'> {
   label: string;
   /** If it gives a promise, the button is busy until that settles, and a failure becomes a toast. */
   onPress: () => unknown;
@@ -32,6 +32,7 @@ export function Button({
   icon: Icon,
   iconOnly,
   large,
+  opensSheet,
   ...state
 }: ButtonProps): ReactElement {
   const { color, ...surface } = colorsOf(kind, useTheme());
@@ -43,6 +44,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={busy}
+      opensSheet={opensSheet}
       disabled={state.disabled || (state.writes && !online)}
       onPress={() => press()}
       style={[styles.button, large && styles.large, iconOnly && styles.iconOnly, surface]}

@@ -5,9 +5,9 @@ import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps {
+interface ListRowProps extends Pick<TouchableProps, 'opensSheet'> {
   title: string;
   subtitle?: string | undefined;
   leading?: ReactNode;
@@ -26,6 +26,7 @@ export function ListRow({
   trailing,
   selected,
   expanded,
+  opensSheet,
   onPress,
 }: ListRowProps): ReactElement {
   const theme = useTheme();
@@ -45,7 +46,7 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable aria-expanded={expanded} style={style} onPress={() => onPress()}>
+    <Touchable aria-expanded={expanded} opensSheet={opensSheet} style={style} onPress={() => onPress()}>
       {content}
     </Touchable>
   ) : (

@@ -1,8 +1,9 @@
 import type { Order } from '@grocer/core/orders/order';
 import { getNextStatus } from '@grocer/core/orders/status';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMemberStore } from '../../data/current-store';
+import { useOpenOrderSheet } from '../../navigation/OrderSheetHost';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { createLazyComponent } from '../../ui/lazy-component';
 import { Row, Stack } from '../../ui/Stack';
@@ -22,26 +23,29 @@ export function ProblemButtons({
   large,
 }: { order: Order } & Pick<ButtonProps, 'large'>): ReactElement | null {
   const store = useMemberStore();
-  const [openSheet, setOpenSheet] = useState<'refuse' | 'fail'>();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const openOrderSheet = useOpenOrderSheet();
   if (getNextStatus(order, store) !== 'delivered' || order.failedAttemptReason !== null) return null;
 
-  const buttonProps = { kind: 'secondary', writes: true, large } as const;
+  const buttonProps = { kind: 'secondary', writes: true, opensSheet: true, large } as const;
   return (
-    <>
-      <Row wrap>
+    <Row wrap>
+      <Stack style={styles.action}>
+        <Button
+          {...buttonProps}
+          label="Item refused"
+          onPress={() => openOrderSheet(RefuseItemsSheet, order)}
+        />
+      </Stack>
+      {order.status === 'out' && (
         <Stack style={styles.action}>
-          <Button {...buttonProps} label="Item refused" onPress={() => setOpenSheet('refuse')} />
+          <Button
+            {...buttonProps}
+            label="Can't deliver"
+            onPress={() => openOrderSheet(FailAttemptSheet, order)}
+          />
         </Stack>
-        {order.status === 'out' && (
-          <Stack style={styles.action}>
-            <Button {...buttonProps} label="Can't deliver" onPress={() => setOpenSheet('fail')} />
-          </Stack>
-        )}
-      </Row>
-      {openSheet === 'refuse' && <RefuseItemsSheet order={order} onClose={closeSheet} />}
-      {openSheet === 'fail' && <FailAttemptSheet order={order} onClose={closeSheet} />}
-    </>
+      )}
+    </Row>
   );
 }
 

@@ -2,9 +2,10 @@ import { canAddItems, isAmendable } from '@grocer/core/amendments/amendment-rule
 import type { Order } from '@grocer/core/orders/order';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/current-store';
+import { useOpenOrderSheet } from '../../navigation/OrderSheetHost';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
@@ -14,35 +15,33 @@ import { ChangeSlotSheet } from './ChangeSlotSheet';
 export function AmendmentActions({ order }: { order: Order }): ReactElement | null {
   const go = useGo();
   const { role } = useStore();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openOrderSheet = useOpenOrderSheet();
 
   if (!isAmendable(order, role)) return null;
   return (
-    <>
-      <Row wrap>
-        {canAddItems(order, role) && (
-          <View style={styles.action}>
-            <Button
-              label="Add items"
-              kind="secondary"
-              icon={Plus}
-              writes
-              onPress={() => go.to('AddItems', { orderId: order.id })}
-            />
-          </View>
-        )}
+    <Row wrap>
+      {canAddItems(order, role) && (
         <View style={styles.action}>
           <Button
-            label="Change time"
+            label="Add items"
             kind="secondary"
-            icon={CalendarClock}
+            icon={Plus}
             writes
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => go.to('AddItems', { orderId: order.id })}
           />
         </View>
-      </Row>
-      {isSheetOpen && <ChangeSlotSheet order={order} onClose={() => setIsSheetOpen(false)} />}
-    </>
+      )}
+      <View style={styles.action}>
+        <Button
+          label="Change time"
+          kind="secondary"
+          icon={CalendarClock}
+          writes
+          opensSheet
+          onPress={() => openOrderSheet(ChangeSlotSheet, order)}
+        />
+      </View>
+    </Row>
   );
 }
 

@@ -1,6 +1,8 @@
-import type { OrderSummary } from '@grocer/core/orders/order';
+import type { ListedOrder } from '@grocer/core/orders/listed-order';
+import type { Order } from '@grocer/core/orders/order';
 import Bike from 'lucide-react-native/icons/bike';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useOpenOrderSheet } from '../../navigation/OrderSheetHost';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { createLazyComponent } from '../../ui/lazy-component';
 
@@ -9,18 +11,16 @@ const RiderSheet = createLazyComponent('RiderSheet', async () => (await import('
 export function AssignRiderButton({
   order,
   kind,
-}: { order: OrderSummary } & Pick<ButtonProps, 'kind'>): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+}: { order: Order | ListedOrder } & Pick<ButtonProps, 'kind'>): ReactElement {
+  const openOrderSheet = useOpenOrderSheet();
   return (
-    <>
-      <Button
-        kind={kind}
-        writes
-        icon={Bike}
-        label={order.riderId ? 'Change rider' : 'Assign rider'}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && <RiderSheet order={order} onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <Button
+      kind={kind}
+      writes
+      opensSheet
+      icon={Bike}
+      label={order.riderId ? 'Change rider' : 'Assign rider'}
+      onPress={() => openOrderSheet(RiderSheet, order)}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { ordersApi } from '@grocer/core/orders/api';
 import type { Order } from '@grocer/core/orders/order';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useOpenOrderSheet } from '../../navigation/OrderSheetHost';
 import { Button } from '../../ui/Button';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { TextField } from '../../ui/form/TextField';
@@ -9,12 +10,15 @@ import { Text } from '../../ui/Text';
 import { useCancelOrder } from './queries';
 
 export function CancelOrderButton({ order }: { order: Order }): ReactElement {
-  const [asking, setAsking] = useState(false);
+  const openOrderSheet = useOpenOrderSheet();
   return (
-    <>
-      <Button label="Cancel order" kind="danger" writes onPress={() => setAsking(true)} />
-      {asking && <CancelSheet order={order} onClose={() => setAsking(false)} />}
-    </>
+    <Button
+      label="Cancel order"
+      kind="danger"
+      writes
+      opensSheet
+      onPress={() => openOrderSheet(CancelSheet, order)}
+    />
   );
 }
 

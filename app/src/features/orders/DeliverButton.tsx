@@ -1,7 +1,7 @@
 import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { Order } from '@grocer/core/orders/order';
-import { type ReactElement, useState } from 'react';
-import { useFullOrder } from '../../data/use-full-order';
+import type { ReactElement } from 'react';
+import { useOpenOrderSheet } from '../../navigation/OrderSheetHost';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { createLazyComponent } from '../../ui/lazy-component';
 import { HANDOVER_LABELS } from './handover-labels';
@@ -15,19 +15,14 @@ type DeliverButtonProps = { order: Order | ListedOrder } & Pick<ButtonProps, 'ki
 
 /** Always confirms, because the next order's button takes this one's position and a double tap would hit it. */
 export function DeliverButton({ order, ...buttonProps }: DeliverButtonProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const fullOrder = useFullOrder(order, isSheetOpen);
-  const label = HANDOVER_LABELS[order.fulfilment].button;
+  const openOrderSheet = useOpenOrderSheet();
   return (
-    <>
-      <Button
-        {...buttonProps}
-        label={label}
-        writes
-        busy={isSheetOpen && !fullOrder}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      {isSheetOpen && fullOrder && <HandoverSheet order={fullOrder} onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <Button
+      {...buttonProps}
+      label={HANDOVER_LABELS[order.fulfilment].button}
+      writes
+      opensSheet
+      onPress={() => openOrderSheet(HandoverSheet, order)}
+    />
   );
 }

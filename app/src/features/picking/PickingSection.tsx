@@ -7,8 +7,9 @@ import { plural } from '@grocer/core/words';
 import Printer from 'lucide-react-native/icons/printer';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { usePrint } from '../../data/use-download';
+import { useOpenOrderSheet } from '../../navigation/OrderSheetHost';
 import { Button } from '../../ui/Button';
 import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
@@ -20,7 +21,7 @@ import { UnpackBanner } from './UnpackBanner';
 
 export function PickingSection({ order }: { order: Order }): ReactElement | null {
   const printSlip = usePrint(pickingApi.printPackingSlip);
-  const [isPacking, setIsPacking] = useState(false);
+  const openOrderSheet = useOpenOrderSheet();
   if (!isOpen(order.status) || isAwaitingCardPayment(order)) return null;
 
   const { bagCount, pickerName } = order;
@@ -44,7 +45,13 @@ export function PickingSection({ order }: { order: Order }): ReactElement | null
             leading={<IconTile icon={ShoppingBag} />}
             trailing={
               canSetBags && (
-                <Button label="Count bags" kind="secondary" writes onPress={() => setIsPacking(true)} />
+                <Button
+                  label="Count bags"
+                  kind="secondary"
+                  writes
+                  opensSheet
+                  onPress={() => openOrderSheet(PackSheet, order)}
+                />
               )
             }
           />
@@ -57,7 +64,6 @@ export function PickingSection({ order }: { order: Order }): ReactElement | null
         writes
         onPress={() => printSlip({ orderId: order.id })}
       />
-      {isPacking && <PackSheet order={order} onClose={() => setIsPacking(false)} />}
     </Section>
   );
 }
