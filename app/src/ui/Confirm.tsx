@@ -52,7 +52,7 @@ export function ConfirmButton({
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button kind="danger" writes {...button} onPress={() => setAsking(true)} />
+      <Button kind="danger" writes {...button} opensSheet onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           question={question}

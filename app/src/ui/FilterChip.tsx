@@ -27,6 +27,7 @@ export function FilterChip<Value>(props: ChoiceProps<Value>): ReactElement {
     <>
       <Touchable
         aria-label={`${props.label}: ${chosen?.label}`}
+        opensSheet
         onPress={() => setOpen(true)}
         style={[chipStyles.chip, colors, { maxWidth }]}
       >

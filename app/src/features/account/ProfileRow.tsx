@@ -19,6 +19,7 @@ export function ProfileRow(): ReactElement {
           title={account.name}
           subtitle={account.email}
           leading={<IconTile icon={User} />}
+          opensSheet
           onPress={() => setIsRenaming(true)}
         />
         <ListRow

@@ -20,10 +20,11 @@ export function AddressBookScreen(): ReactElement {
           icon={MapPin}
           title="No saved addresses"
           detail="Save one to see your delivery times, and to check out faster."
-          action={<Button label="Add an address" onPress={() => setIsAdding(true)} />}
+          action={<Button label="Add an address" opensSheet onPress={() => setIsAdding(true)} />}
         />
       ) : (
         <AddressList
+          opensSheet
           currentAddress={addresses?.[0]?.address}
           onSelect={setEditedAddress}
           onAdd={() => setIsAdding(true)}

@@ -14,9 +14,11 @@ interface AddressListProps {
   currentAddress: string | undefined;
   onSelect: (address: SavedAddress) => void;
   onAdd: () => void;
+  /** Whether `onSelect` and `onAdd` open a sheet. */
+  opensSheet?: boolean;
 }
 
-export function AddressList({ currentAddress, onSelect, onAdd }: AddressListProps): ReactElement {
+export function AddressList({ currentAddress, onSelect, onAdd, opensSheet }: AddressListProps): ReactElement {
   return (
     <Loaded query={useSavedAddresses()} skeleton={<Skeleton rows={2} height={64} />}>
       {(addresses) => (
@@ -28,10 +30,16 @@ export function AddressList({ currentAddress, onSelect, onAdd }: AddressListProp
               subtitle={saved.doorNote}
               leading={<IconTile icon={MapPin} />}
               trailing={saved.address === currentAddress ? <Badge label="Current" /> : undefined}
+              opensSheet={opensSheet}
               onPress={() => onSelect(saved)}
             />
           ))}
-          <ListRow title="Add an address" leading={<IconTile icon={Plus} />} onPress={onAdd} />
+          <ListRow
+            title="Add an address"
+            leading={<IconTile icon={Plus} />}
+            opensSheet={opensSheet}
+            onPress={onAdd}
+          />
         </RowGroup>
       )}
     </Loaded>

@@ -60,10 +60,16 @@ export function AddressField<Values extends FieldValues>({
               Pinned on the map
             </Text>
           </Stack>
-          <Button label="Move the pin" kind="plain" onPress={() => setIsPinSheetOpen(true)} />
+          <Button label="Move the pin" kind="plain" opensSheet onPress={() => setIsPinSheetOpen(true)} />
         </Row>
       ) : (
-        <Button label="Drop a pin" kind="secondary" icon={MapPin} onPress={() => setIsPinSheetOpen(true)} />
+        <Button
+          label="Drop a pin"
+          kind="secondary"
+          icon={MapPin}
+          opensSheet
+          onPress={() => setIsPinSheetOpen(true)}
+        />
       )}
       {isPinSheetOpen && (
         <PinSheet

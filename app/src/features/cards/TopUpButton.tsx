@@ -22,7 +22,7 @@ export function TopUpButton({ suggestedAmount, kind }: TopUpProps & Pick<ButtonP
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button label="Top up" icon={Plus} kind={kind} writes onPress={() => setIsSheetOpen(true)} />
+      <Button label="Top up" icon={Plus} kind={kind} writes opensSheet onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <TopUpSheet suggestedAmount={suggestedAmount} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

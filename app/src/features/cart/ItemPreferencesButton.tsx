@@ -23,7 +23,7 @@ export function ItemPreferencesButton({ item }: { item: CartItem }): ReactElemen
   const Icon = allowSubstitute ? Repeat : Ban;
   return (
     <>
-      <Touchable onPress={() => setIsEditing(true)} style={styles.button}>
+      <Touchable opensSheet onPress={() => setIsEditing(true)} style={styles.button}>
         <Icon size={16} color={theme.muted} />
         <Text size="small" muted numberOfLines={1}>
           If sold out: {allowSubstitute ? 'something similar' : 'nothing'}

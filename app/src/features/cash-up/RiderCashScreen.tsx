@@ -29,9 +29,10 @@ export function RiderCashScreen({ riderId }: { riderId: string }): ReactElement 
               label={cash.float > 0 ? 'Change float' : 'Give a float'}
               kind="secondary"
               writes
+              opensSheet
               onPress={() => setOpenSheet('float')}
             />
-            <Button label="Count cash" writes onPress={() => setOpenSheet('count')} />
+            <Button label="Count cash" writes opensSheet onPress={() => setOpenSheet('count')} />
           </ButtonRow>
         )
       }

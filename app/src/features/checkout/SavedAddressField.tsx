@@ -43,14 +43,21 @@ export function SavedAddressField({ form }: { form: Form<CheckoutValues> }): Rea
           <IconTile icon={MapPin} />
           <SplitRow
             fill
-            trailing={<Button label="Change" kind="secondary" onPress={() => setIsSheetOpen(true)} />}
+            trailing={
+              <Button label="Change" kind="secondary" opensSheet onPress={() => setIsSheetOpen(true)} />
+            }
           >
             <Text bold>{address}</Text>
           </SplitRow>
         </Row>
       )}
       {isNewAddress && hasSavedAddresses && (
-        <Button label="Use a saved address" kind="secondary" onPress={() => setIsSheetOpen(true)} />
+        <Button
+          label="Use a saved address"
+          kind="secondary"
+          opensSheet
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && (
         <Sheet title="Deliver to" onClose={() => setIsSheetOpen(false)}>

@@ -7,7 +7,7 @@ export function ShiftsButton({ branchId }: { branchId?: string }): ReactElement 
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Button label="Shifts" kind="secondary" icon={Users} onPress={() => setIsSheetOpen(true)} />
+      <Button label="Shifts" kind="secondary" icon={Users} opensSheet onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <ShiftsSheet branchId={branchId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -43,7 +43,7 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
   const nextAction = hasRiderOnShift ? (
     <PlanButtons slot={slot} onDraft={onDraft} />
   ) : (
-    <Button label="Choose who is riding" onPress={() => setIsShiftsSheetOpen(true)} />
+    <Button label="Choose who is riding" opensSheet onPress={() => setIsShiftsSheetOpen(true)} />
   );
 
   return (

@@ -33,7 +33,7 @@ export function StopRow({
   const theme = useTheme();
   return (
     <Row gap="none" role="article" aria-label={`Order ${order.number}`} style={styles.row}>
-      <Touchable accessibilityHint="Choose its rider" onPress={onPress} style={styles.summary}>
+      <Touchable accessibilityHint="Choose its rider" opensSheet onPress={onPress} style={styles.summary}>
         {leading}
         <Stack fill gap="xs">
           <Text numberOfLines={2}>{order.address}</Text>

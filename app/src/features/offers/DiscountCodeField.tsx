@@ -59,6 +59,7 @@ export function DiscountCodeField({
         kind="secondary"
         icon={TicketPercent}
         writes
+        opensSheet
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

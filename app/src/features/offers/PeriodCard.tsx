@@ -37,7 +37,7 @@ export function PeriodCard({
   const status = getPeriodStatus(period, format.today());
   return (
     <Card pad="none" style={styles.card}>
-      <Touchable onPress={onPress} style={styles.content}>
+      <Touchable opensSheet onPress={onPress} style={styles.content}>
         <Row justify="space-between">
           <Text size="title">{dealLabel}</Text>
           {isUsedUp && status === 'running' ? (

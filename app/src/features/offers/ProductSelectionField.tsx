@@ -37,9 +37,21 @@ export function ProductSelectionField<Values extends FieldValues>({
       <Stack gap="sm">
         <SelectionList selection={selection} categories={categories} onRemove={removeId} />
         <Row wrap>
-          <Button label="Product" kind="soft" icon={Plus} onPress={() => setOpenPicker('productIds')} />
+          <Button
+            label="Product"
+            kind="soft"
+            icon={Plus}
+            opensSheet
+            onPress={() => setOpenPicker('productIds')}
+          />
           {categories.length > 0 && (
-            <Button label="Category" kind="soft" icon={Plus} onPress={() => setOpenPicker('categoryIds')} />
+            <Button
+              label="Category"
+              kind="soft"
+              icon={Plus}
+              opensSheet
+              onPress={() => setOpenPicker('categoryIds')}
+            />
           )}
         </Row>
       </Stack>

@@ -29,7 +29,7 @@ export function PromotionListScreen<Item extends { id: string }>({
 }: PromotionListScreenProps<Item>): ReactElement {
   const isTablet = useIsTablet();
   const [sheet, setSheet] = useState<{ item?: Item }>();
-  const addButton = <Button label={addLabel} icon={Plus} writes onPress={() => setSheet({})} />;
+  const addButton = <Button label={addLabel} icon={Plus} writes opensSheet onPress={() => setSheet({})} />;
 
   return (
     <Screen title={title} width="page" scroll={false} addButton={Boolean(query.data?.length) && addButton}>

@@ -38,7 +38,13 @@ export function ConnectedAccount({ account }: { account: GatewayAccount }): Reac
       </RowGroup>
       <Stack>
         <ConnectionTest key={account.connectedAt} />
-        <Button label="Replace the key" kind="secondary" writes onPress={() => setIsReplacingKey(true)} />
+        <Button
+          label="Replace the key"
+          kind="secondary"
+          writes
+          opensSheet
+          onPress={() => setIsReplacingKey(true)}
+        />
         <ConfirmButton
           label="Disconnect"
           question="Disconnect Stripe?"

@@ -21,7 +21,7 @@ export function PaymentMethodsScreen(): ReactElement {
   return (
     <Screen
       title="Payment methods"
-      addButton={<Button label="Add a method" icon={Plus} writes onPress={() => setSheet({})} />}
+      addButton={<Button label="Add a method" icon={Plus} writes opensSheet onPress={() => setSheet({})} />}
     >
       <Loaded query={query}>
         {({ items }) => <MethodSections methods={items} onEdit={(method) => setSheet({ method })} />}
@@ -69,6 +69,7 @@ function MethodSections({ methods, onEdit }: MethodSectionsProps): ReactElement 
                 icon={Pencil}
                 iconOnly
                 writes
+                opensSheet
                 onPress={() => onEdit(method)}
               />
             </MethodRow>

@@ -18,10 +18,21 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
 
   return (
     <>
-      {due > 0 && <Button label="Mark paid" kind="soft" writes onPress={() => setSheet('payment')} />}
-      {toRepay > 0 && <Button label="Mark repaid" kind="soft" writes onPress={() => setSheet('repayment')} />}
+      {due > 0 && (
+        <Button label="Mark paid" kind="soft" writes opensSheet onPress={() => setSheet('payment')} />
+      )}
+      {toRepay > 0 && (
+        <Button label="Mark repaid" kind="soft" writes opensSheet onPress={() => setSheet('repayment')} />
+      )}
       {getRefundableAmount(order) > 0 && (
-        <Button label="Refund" kind="secondary" icon={Undo} writes onPress={() => setSheet('refund')} />
+        <Button
+          label="Refund"
+          kind="secondary"
+          icon={Undo}
+          writes
+          opensSheet
+          onPress={() => setSheet('refund')}
+        />
       )}
       {sheet === 'payment' && (
         <SettlementSheet

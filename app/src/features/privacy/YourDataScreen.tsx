@@ -54,6 +54,7 @@ export function YourDataScreen(): ReactElement {
                   icon={Trash}
                   writes
                   disabled={blockers.length > 0}
+                  opensSheet
                   onPress={() => setIsConfirming(true)}
                 />
               </>

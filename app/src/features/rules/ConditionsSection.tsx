@@ -51,7 +51,13 @@ export function ConditionsSection({
         </Card>
       ))}
       {conditions.length < MAX_CONDITIONS && (
-        <Button label="Add a condition" kind="soft" icon={Plus} onPress={() => setIsPickerOpen(true)} />
+        <Button
+          label="Add a condition"
+          kind="soft"
+          icon={Plus}
+          opensSheet
+          onPress={() => setIsPickerOpen(true)}
+        />
       )}
       {isPickerOpen && (
         <OptionSheet

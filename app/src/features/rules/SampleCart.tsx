@@ -73,6 +73,7 @@ export function SampleCart({ rule, options }: SampleCartProps): ReactElement {
           label="Add to the sample"
           kind="secondary"
           icon={Plus}
+          opensSheet
           onPress={() => setIsPickerOpen(true)}
         />
         {rule && items.length > 0 ? (

@@ -18,7 +18,9 @@ export function SearchSettingsScreen(): ReactElement {
   return (
     <Screen
       title="Shop search"
-      addButton={<Button label="Add a synonym" icon={Plus} writes onPress={() => setEditedGroup([])} />}
+      addButton={
+        <Button label="Add a synonym" icon={Plus} writes opensSheet onPress={() => setEditedGroup([])} />
+      }
     >
       <Section title="Searches that found nothing">
         <Loaded query={misses}>
@@ -35,6 +37,7 @@ export function SearchSettingsScreen(): ReactElement {
                   key={query}
                   title={query}
                   subtitle={`${plural(searchCount, 'search', 'searches')}. Sold under another name? Add a synonym.`}
+                  opensSheet
                   onPress={() => setEditedGroup([query])}
                 />
               ))}
@@ -53,7 +56,12 @@ export function SearchSettingsScreen(): ReactElement {
                 />
               )}
               {groups.map((group) => (
-                <ListRow key={group.join()} title={group.join(', ')} onPress={() => setEditedGroup(group)} />
+                <ListRow
+                  key={group.join()}
+                  title={group.join(', ')}
+                  opensSheet
+                  onPress={() => setEditedGroup(group)}
+                />
               ))}
             </RowGroup>
           )}

@@ -26,7 +26,11 @@ export function AllergenFilter(): ReactElement {
 
   return (
     <>
-      <Touchable onPress={() => setIsSheetOpen(true)} style={[chipStyles.chip, surface, { flexShrink: 1 }]}>
+      <Touchable
+        opensSheet
+        onPress={() => setIsSheetOpen(true)}
+        style={[chipStyles.chip, surface, { flexShrink: 1 }]}
+      >
         <WheatOff size={16} color={color} />
         <Text size="small" bold color={color} numberOfLines={1}>
           {isActive ? `No ${allergens.join(', ')}` : 'Allergens'}

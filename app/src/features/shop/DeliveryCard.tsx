@@ -47,7 +47,7 @@ export function DeliveryCard(): ReactElement {
     <Stack gap="sm">
       <Card pad="none" gap="none" style={styles.card}>
         <View style={[styles.address, columnStyle]}>
-          <Touchable aria-label={`${detail.label}: ${detail.value}`} onPress={openSheet}>
+          <Touchable aria-label={`${detail.label}: ${detail.value}`} opensSheet onPress={openSheet}>
             <Detail {...detail} color={accent} />
           </Touchable>
         </View>
@@ -59,7 +59,7 @@ export function DeliveryCard(): ReactElement {
         <Banner
           icon={MapPinOff}
           title={area.refusalMessage}
-          action={hasCollection && <Button label="Collect" kind="secondary" onPress={openSheet} />}
+          action={hasCollection && <Button label="Collect" kind="secondary" opensSheet onPress={openSheet} />}
         />
       )}
       {isSheetOpen && <DestinationSheet onClose={() => setIsSheetOpen(false)} />}

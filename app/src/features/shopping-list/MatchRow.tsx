@@ -47,7 +47,7 @@ export function MatchRow({ match, selection: { option, qty }, onChange }: MatchR
           <OptionBadge option={option} />
         </Row>
         {match.options.length > 1 && (
-          <Button label="Swap" kind="plain" onPress={() => setIsSheetOpen(true)} />
+          <Button label="Swap" kind="plain" opensSheet onPress={() => setIsSheetOpen(true)} />
         )}
       </Row>
       <Row style={styles.product}>

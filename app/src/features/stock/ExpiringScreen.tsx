@@ -47,6 +47,7 @@ export function ExpiringScreen(params: { branchId?: string }): ReactElement {
             subtitle={`About ${formatQuantity(lot.qty, lot)} left${lot.shelf && ` · ${lot.shelf}`}`}
             leading={<ProductPicture image={lot.image} categoryIcon={lot.categoryIcon} />}
             trailing={<ExpiryBadge useBy={lot.useBy} />}
+            opensSheet
             onPress={() => setOpenLot(lot)}
           />
         )}

@@ -49,6 +49,7 @@ export function ProductFinder({ onFind, continuous, scanFieldRef }: ProductFinde
           kind="secondary"
           icon={Search}
           iconOnly
+          opensSheet
           onPress={() => setPicker({ searchText: '' })}
         />
       </Row>

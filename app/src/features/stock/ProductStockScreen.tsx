@@ -73,10 +73,18 @@ function StockActions(props: { product: Product; branchId: string }): ReactEleme
           kind="secondary"
           icon={ClipboardCheck}
           writes
+          opensSheet
           onPress={() => setOpenSheet('count')}
         />
-        <Button label="Remove" kind="secondary" icon={Minus} writes onPress={() => setOpenSheet('remove')} />
-        <Button label="Add" icon={Plus} writes onPress={() => setOpenSheet('add')} />
+        <Button
+          label="Remove"
+          kind="secondary"
+          icon={Minus}
+          writes
+          opensSheet
+          onPress={() => setOpenSheet('remove')}
+        />
+        <Button label="Add" icon={Plus} writes opensSheet onPress={() => setOpenSheet('add')} />
       </ButtonRow>
       {openSheet === 'count' && <CountSheet {...props} onClose={closeSheet} />}
       {(openSheet === 'add' || openSheet === 'remove') && (

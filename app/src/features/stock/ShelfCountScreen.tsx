@@ -63,6 +63,7 @@ function BranchCount({ branchId }: { branchId: string }): ReactElement {
                 trailing={
                   <Badge tone={delta === 0 ? 'green' : 'amber'} label={formatDelta(delta, product)} />
                 }
+                opensSheet
                 onPress={() => setOpenProduct(product)}
               />
             ))}

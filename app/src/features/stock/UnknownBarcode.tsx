@@ -44,6 +44,7 @@ export function UnknownBarcode({ barcode, onRetry, onDismiss }: UnknownBarcodePr
           kind="secondary"
           writes
           busy={isLinking}
+          opensSheet
           onPress={() => setIsPickerOpen(true)}
         />
         <Button

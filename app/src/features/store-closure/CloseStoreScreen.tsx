@@ -45,6 +45,7 @@ function CloseStoreCard(): ReactElement {
               icon={DoorClosed}
               writes
               disabled={blockers.length > 0}
+              opensSheet
               onPress={() => setIsConfirming(true)}
             />
           </>

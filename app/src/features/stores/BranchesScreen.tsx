@@ -28,7 +28,7 @@ export function BranchesScreen(): ReactElement {
   return (
     <Screen
       title="Branches"
-      addButton={<Button label="Add a branch" icon={Plus} writes onPress={() => setSheet({})} />}
+      addButton={<Button label="Add a branch" icon={Plus} writes opensSheet onPress={() => setSheet({})} />}
     >
       <Card pad="none">
         <MapView label="Map of your branches" height={isTablet ? 360 : 220} markers={markers} />
@@ -41,6 +41,7 @@ export function BranchesScreen(): ReactElement {
             subtitle={branch.offersCollection ? `${branch.address} · Offers collection` : branch.address}
             leading={<IconTile icon={Store} />}
             trailing={branch.open ? <Badge label="Open" tone="green" /> : <Badge label="Closed" />}
+            opensSheet
             onPress={() => setSheet({ branch })}
           />
         ))}

@@ -71,7 +71,7 @@ export function ColorField<Values extends FieldValues>({
           </Touchable>
         ))}
       </Row>
-      <Button label="Use your own colour" kind="plain" onPress={() => setIsSheetOpen(true)} />
+      <Button label="Use your own colour" kind="plain" opensSheet onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <CustomColorSheet color={value} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -37,6 +37,7 @@ export function PendingInvitations(): ReactElement | null {
             title={invitation.email}
             subtitle={describeInvitation(invitation)}
             leading={<IconTile icon={Mail} tone="amber" />}
+            opensSheet
             onPress={() => setSelectedId(invitation.id)}
           />
         ))}

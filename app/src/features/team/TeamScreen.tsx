@@ -42,6 +42,7 @@ export function TeamScreen(): ReactElement {
               title={member.userId === userId ? `${member.name} (you)` : member.name}
               subtitle={member.email}
               leading={<IconTile icon={icon} tone={tone} />}
+              opensSheet
               onPress={() => setSelectedMember(member)}
             />
           ))}
@@ -50,6 +51,7 @@ export function TeamScreen(): ReactElement {
               title={inviteLabel}
               subtitle={ROLE_DESCRIPTIONS[role]}
               leading={<IconTile icon={UserPlus} />}
+              opensSheet
               onPress={() => setInviteRole(role)}
             />
           )}
@@ -62,7 +64,13 @@ export function TeamScreen(): ReactElement {
     <Screen
       title="Team"
       addButton={
-        <Button label="Invite someone" icon={UserPlus} writes onPress={() => setInviteRole('staff')} />
+        <Button
+          label="Invite someone"
+          icon={UserPlus}
+          writes
+          opensSheet
+          onPress={() => setInviteRole('staff')}
+        />
       }
     >
       <PendingInvitations />

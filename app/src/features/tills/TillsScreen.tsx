@@ -19,7 +19,9 @@ export function TillsScreen(): ReactElement {
   return (
     <Screen
       title="Tills"
-      addButton={<Button label="Connect a till" icon={Plus} writes onPress={() => setIsSheetOpen(true)} />}
+      addButton={
+        <Button label="Connect a till" icon={Plus} writes opensSheet onPress={() => setIsSheetOpen(true)} />
+      }
     >
       <Loaded query={useTillKeys()}>
         {({ items }) =>

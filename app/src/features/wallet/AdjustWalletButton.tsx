@@ -31,7 +31,7 @@ export function AdjustWalletButton(props: AdjustWalletProps): ReactElement {
   const { label, kind } = OPERATIONS[props.operation];
   return (
     <>
-      <Button label={label} kind={kind} writes onPress={() => setIsSheetOpen(true)} />
+      <Button label={label} kind={kind} writes opensSheet onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && <AdjustWalletSheet {...props} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -31,7 +31,7 @@ export function SelectField<Values extends FieldValues>({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <Touchable aria-label={`${label}: ${chosen ?? 'Choose'}`} onPress={() => setOpen(true)}>
+      <Touchable aria-label={`${label}: ${chosen ?? 'Choose'}`} opensSheet onPress={() => setOpen(true)}>
         <Row justify="space-between" style={[styles.box, Boolean(error) && styles.invalid]}>
           <Text muted={!chosen} numberOfLines={1}>
             {chosen ?? 'Choose'}

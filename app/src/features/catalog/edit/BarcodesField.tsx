@@ -29,7 +29,13 @@ export function BarcodesField({ form }: { form: ProductForm }): ReactElement {
           />
         </Row>
       ))}
-      <Button label="Add a barcode" kind="soft" icon={ScanBarcode} onPress={() => setIsScanning(true)} />
+      <Button
+        label="Add a barcode"
+        kind="soft"
+        icon={ScanBarcode}
+        opensSheet
+        onPress={() => setIsScanning(true)}
+      />
       {isScanning && (
         <ScanSheet
           title="Add a barcode"

@@ -37,7 +37,13 @@ export function BundleItemsField({ form }: { form: ProductForm }): ReactElement 
             />
           </Row>
         ))}
-        <Button label="Add a product" kind="soft" icon={Plus} onPress={() => setIsPickerOpen(true)} />
+        <Button
+          label="Add a product"
+          kind="soft"
+          icon={Plus}
+          opensSheet
+          onPress={() => setIsPickerOpen(true)}
+        />
       </Card>
       {isPickerOpen && <ProductPickerSheet onPick={addItem} onClose={() => setIsPickerOpen(false)} />}
     </Section>

@@ -21,6 +21,7 @@ export function CategoryField({ form }: { form: ProductForm }): ReactElement {
         icon={Plus}
         iconOnly
         writes
+        opensSheet
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -43,7 +43,7 @@ export function ImagesField({ form }: { form: ProductForm }): ReactElement {
     <Field label="Pictures" error={error}>
       <Row wrap>
         {urls.map((url, index) => (
-          <Touchable key={url} aria-label={`Picture ${index + 1}`} onPress={() => setOpenUrl(url)}>
+          <Touchable key={url} aria-label={`Picture ${index + 1}`} opensSheet onPress={() => setOpenUrl(url)}>
             <ProductPicture image={url} categoryIcon={null} width={size.largeTarget} />
           </Touchable>
         ))}

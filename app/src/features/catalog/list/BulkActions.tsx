@@ -53,6 +53,7 @@ export function BulkActions({ productIds, filters, onSelect, onDone }: BulkActio
               kind="soft"
               writes
               disabled={productIds.length === 0}
+              opensSheet
               onPress={() => setOpenAction(action)}
             />
           </Stack>

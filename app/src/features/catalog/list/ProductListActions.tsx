@@ -82,6 +82,7 @@ export function ProductListActions({
         kind="secondary"
         icon={Ellipsis}
         iconOnly
+        opensSheet
         onPress={() => setOpenSheet('menu')}
       />
       <Button
@@ -89,6 +90,7 @@ export function ProductListActions({
         kind="secondary"
         icon={ScanBarcode}
         iconOnly
+        opensSheet
         onPress={() => setOpenSheet('scan')}
       />
       <Button

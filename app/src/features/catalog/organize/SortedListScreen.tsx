@@ -55,7 +55,9 @@ export function SortedListScreen<Item extends { id: string; name: string }>({
         )
       }
       footer={draftOrder && <Button label="Save order" writes onPress={() => saveOrder(draftOrder)} />}
-      addButton={!draftOrder && <Button label={addLabel} icon={Plus} writes onPress={() => setSheet({})} />}
+      addButton={
+        !draftOrder && <Button label={addLabel} icon={Plus} writes opensSheet onPress={() => setSheet({})} />
+      }
     >
       <Loaded query={query}>
         {({ items }) =>

@@ -38,7 +38,7 @@ export function ClosureSection(): ReactElement {
           </RowGroup>
         )}
       </Loaded>
-      <Button label="Add a closure" icon={Plus} writes onPress={() => setOpenSheet({})} />
+      <Button label="Add a closure" icon={Plus} writes opensSheet onPress={() => setOpenSheet({})} />
       {bookedClosures.map((closure) => (
         <BookedOrders key={closure.id} closure={closure} />
       ))}
@@ -59,6 +59,7 @@ function ClosureRow({ closure, onPress }: { closure: Closure; onPress: () => voi
           <Badge tone="amber" label={`${plural(closure.orderCount, 'order')} booked`} />
         ) : undefined
       }
+      opensSheet
       onPress={onPress}
     />
   );

@@ -63,6 +63,7 @@ function SlotUsageList({ branchId, date }: { branchId: string | undefined; date:
                 title={`${slot.start}–${slot.end}`}
                 subtitle={`${slot.booked} of ${getEffectiveCapacity(slot)} booked`}
                 trailing={renderBadge(slot)}
+                opensSheet
                 onPress={() => setEditedSlot(slot)}
               />
             ))}

@@ -27,11 +27,13 @@ export function BookingRulesSection(): ReactElement {
               <ListRow
                 title="Cut-off"
                 subtitle={formatCutOff(rules.cutOffMinutes)}
+                opensSheet
                 onPress={() => setIsEditing(true)}
               />
               <ListRow
                 title="How far ahead"
                 subtitle={formatDaysAhead(rules.bookingDaysAhead)}
+                opensSheet
                 onPress={() => setIsEditing(true)}
               />
             </RowGroup>

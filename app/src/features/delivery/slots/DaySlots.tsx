@@ -26,6 +26,7 @@ export function DaySlots({ branchId, weekday, slots }: DaySlotsProps): ReactElem
             key={slot.id}
             title={`${slot.start}–${slot.end}`}
             subtitle={`Up to ${plural(slot.capacity, 'order')}`}
+            opensSheet
             onPress={() => setEditedSlot(slot)}
           />
         ))}
@@ -39,6 +40,7 @@ export function DaySlots({ branchId, weekday, slots }: DaySlotsProps): ReactElem
           kind="secondary"
           icon={Copy}
           writes
+          opensSheet
           onPress={() => setIsCopying(true)}
         />
       )}

@@ -26,7 +26,9 @@ export function SlotsScreen(params: { branchId?: string }): ReactElement {
   const query = useWeeklySlots(branchId);
   const hasSlots = Boolean(query.data?.items.length);
   const daySlots = query.data?.items.filter((slot) => slot.weekday === weekday) ?? [];
-  const addButton = <Button label="Add a slot" icon={Plus} writes onPress={() => setIsAdding(true)} />;
+  const addButton = (
+    <Button label="Add a slot" icon={Plus} writes opensSheet onPress={() => setIsAdding(true)} />
+  );
 
   function renderWeek(slots: Slot[]): ReactElement {
     const selector = { slots, value: weekday, onChange: setWeekday };

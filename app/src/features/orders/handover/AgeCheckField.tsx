@@ -25,6 +25,7 @@ export function AgeCheckField({ form, order }: HandoverFieldProps): ReactElement
             kind="soft"
             large
             writes
+            opensSheet
             onPress={() => setIsSheetOpen(true)}
           />
         )}

@@ -66,6 +66,7 @@ export function ActiveWalk({ walk }: { walk: Walk }): ReactElement {
             label="All items"
             kind="secondary"
             icon={List}
+            opensSheet
             onPress={() => setOpenSheet({ name: 'overview' })}
           />
         )
@@ -92,6 +93,7 @@ export function ActiveWalk({ walk }: { walk: Walk }): ReactElement {
               large
               label={`Pack order #${firstOrder.number}`}
               writes
+              opensSheet
               onPress={() => openPackSheet(firstOrder.id)}
             />
           )

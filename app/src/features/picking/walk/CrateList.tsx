@@ -35,7 +35,7 @@ function CrateRow({ order, onPack }: { order: Order; onPack: () => void }): Reac
       subtitle={`${order.contactName}\n${describeProgress(progress)}`}
       trailing={
         progress.pickedCount === progress.itemCount ? (
-          <Button label="Pack" kind="soft" writes onPress={onPack} />
+          <Button label="Pack" kind="soft" writes opensSheet onPress={onPack} />
         ) : (
           <ConfirmButton
             label="Release"

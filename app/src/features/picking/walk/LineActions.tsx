@@ -29,6 +29,7 @@ function PickActions({ line: { order, item }, onOpenSheet, onDone }: LineActions
         label="Short or missing"
         kind="secondary"
         writes
+        opensSheet
         onPress={() => onOpenSheet({ name: 'shortage', itemId })}
       />
       {item.sellByWeight ? (
@@ -37,6 +38,7 @@ function PickActions({ line: { order, item }, onOpenSheet, onDone }: LineActions
           label="Enter weight"
           icon={Scale}
           writes
+          opensSheet
           onPress={() => onOpenSheet({ name: 'weight', itemId })}
         />
       ) : (
@@ -64,6 +66,7 @@ function CorrectionActions({ line, onOpenSheet, onDone }: LineActionsProps): Rea
           label="Add a substitute"
           kind="secondary"
           writes
+          opensSheet
           onPress={() => onOpenSheet({ name: 'substitute', itemId: item.id })}
         />
       )}

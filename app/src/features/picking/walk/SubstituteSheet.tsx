@@ -76,6 +76,7 @@ export function SubstituteSheet({ line, onDone }: Omit<LineSheetProps, 'onClose'
           kind="secondary"
           icon={Search}
           iconOnly
+          opensSheet
           onPress={() => setIsSearching(true)}
         />
       </Row>
