@@ -12,13 +12,13 @@ export interface ScreenParams {}
 export type Workspace = 'manage' | 'ride' | 'shop';
 
 export const MENU_SECTIONS = [
+  'You',
   'Daily work',
   'Catalog',
   'Delivery',
   'Money',
   'Store',
   'Advanced',
-  'You',
 ] as const;
 
 export interface MenuEntry {

@@ -3,7 +3,7 @@ import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useIsTablet } from './theme';
 import { space } from './tokens';
 
-/** One scrolling line of chips. On a phone it extends through its parent's padding to the screen's edge. */
+/** One scrolling line of chips. It extends through its parent's padding, to the edge of the screen or pane. */
 export function ChipScroller(
   props: ScrollViewProps & { ref?: Ref<ComponentRef<typeof ScrollView>> },
 ): ReactElement {
@@ -15,15 +15,13 @@ export function ChipScroller(
       // A mouse cannot swipe, so wide screens keep the scroll bar.
       showsHorizontalScrollIndicator={isTablet}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, !isTablet && styles.fullBleed]}
-      contentContainerStyle={[styles.content, !isTablet && styles.inset]}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  fullBleed: { marginHorizontal: -space.lg },
-  content: { gap: space.sm },
-  inset: { paddingHorizontal: space.lg },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  content: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -14,13 +14,20 @@ export interface HeaderProps {
   onBack?: (() => void) | undefined;
 }
 
-export function Header({ title, subtitle, leading, actions, onBack }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  leading,
+  actions,
+  onBack,
+  isSecondPane,
+}: HeaderProps & { isSecondPane?: boolean | undefined }): ReactElement {
   return (
     <Row gap="md" style={{ minHeight: size.largeTarget, paddingVertical: space.xs }}>
       {onBack && <Button label="Back" kind="secondary" icon={ArrowLeft} iconOnly onPress={onBack} />}
       {leading}
       <SplitRow fill trailing={actions ? <Row>{actions}</Row> : null}>
-        <Text role="heading" size={onBack || leading ? 'title' : 'display'} numberOfLines={2}>
+        <Text role="heading" size={onBack || leading || isSecondPane ? 'title' : 'display'} numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends Pick<TouchableProps, 'opensSheet'> {
   title: string;
   subtitle?: string | undefined;
+  /** For an email address, which would wrap in the middle of a word. */
+  truncatesSubtitle?: boolean;
   leading?: ReactNode;
   /** A chevron, unless given, when the row can be pressed. */
   trailing?: ReactNode;
@@ -22,6 +24,7 @@ interface ListRowProps extends Pick<TouchableProps, 'opensSheet'> {
 export function ListRow({
   title,
   subtitle,
+  truncatesSubtitle,
   leading,
   trailing,
   selected,
@@ -37,7 +40,7 @@ export function ListRow({
       <SplitRow fill trailing={trailing}>
         <Text>{title}</Text>
         {subtitle ? (
-          <Text size="small" muted>
+          <Text size="small" muted numberOfLines={truncatesSubtitle ? 1 : undefined}>
             {subtitle}
           </Text>
         ) : null}

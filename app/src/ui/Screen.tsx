@@ -66,7 +66,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <Stack gap="sm" style={[column, styles.top]}>
-        <Header onBack={goBack} actions={headerActions} {...header} />
+        <Header onBack={goBack} isSecondPane={secondPane} actions={headerActions} {...header} />
         {!online && !secondPane && (
           <Banner
             icon={WifiOff}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SurroundingsContext } from './Screen';
 import { themedStyles, useIsTablet } from './theme';
+import { size } from './tokens';
 
 const SECOND_PANE = { secondPane: true };
 
@@ -24,5 +25,5 @@ export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode
 const useStyles = themedStyles((theme) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: theme.background },
   pane: { flex: 1, minWidth: 0 },
-  list: { maxWidth: 560, borderEndWidth: 1, borderColor: theme.border },
+  list: { maxWidth: size.formWidth, borderEndWidth: 1, borderColor: theme.border },
 }));

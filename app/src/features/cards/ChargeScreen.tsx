@@ -22,7 +22,16 @@ export function ChargeScreen({ chargeId }: { chargeId: string }): ReactElement {
   }
 
   return (
-    <Screen title="Card payment" footer={<Button label="Continue" onPress={leaveScreen} />}>
+    <Screen
+      title="Card payment"
+      footer={
+        <Button
+          label="Continue"
+          kind={query.data?.status === 'pending' ? 'secondary' : 'primary'}
+          onPress={leaveScreen}
+        />
+      }
+    >
       <Loaded query={query}>{(charge) => <ChargeStatus charge={charge} />}</Loaded>
     </Screen>
   );

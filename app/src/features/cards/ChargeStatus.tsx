@@ -48,12 +48,7 @@ export function ChargeStatus({ charge }: { charge: Charge }): ReactElement {
       detail={`This updates by itself once your card is approved for ${amount}.`}
       action={
         charge.paymentUrl !== null && (
-          <Button
-            label="Open the payment page"
-            kind="secondary"
-            writes
-            onPress={() => openPaymentPage(charge)}
-          />
+          <Button label="Open the payment page" writes onPress={() => openPaymentPage(charge)} />
         )
       }
     />

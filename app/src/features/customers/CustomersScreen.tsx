@@ -57,6 +57,7 @@ export function CustomersScreen({ selected }: { selected?: string }): ReactEleme
               <ListRow
                 title={customer.name}
                 subtitle={customer.email}
+                truncatesSubtitle
                 selected={customer.id === selected}
                 trailing={<CustomerStatus customer={customer} />}
                 onPress={() => openCustomer(customer.id)}

@@ -10,13 +10,11 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Card, RowGroup, Section } from '../../ui/Card';
 import { ConfirmButton } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
-import { Grid } from '../../ui/Grid';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
-import { useIsTablet } from '../../ui/theme';
 import { BranchFilter } from '../stores/BranchFilter';
 import { FailedOrderButtons } from './FailedOrderButtons';
 import { GoodsRow } from './GoodsRow';
@@ -27,7 +25,6 @@ export function ReturnsScreen({ branchId }: { branchId?: string }): ReactElement
   return (
     <Screen
       title="Returns"
-      width="page"
       actions={<BranchFilter value={branchId} onChange={(id) => go.setParams({ branchId: id })} />}
     >
       <Loaded query={usePendingReturns(branchId)}>{(returns) => <ReturnLists {...returns} />}</Loaded>
@@ -36,7 +33,6 @@ export function ReturnsScreen({ branchId }: { branchId?: string }): ReactElement
 }
 
 function ReturnLists({ failedOrders, refusedItems }: PendingReturns): ReactElement {
-  const columnCount = useIsTablet() ? 2 : 1;
   if (failedOrders.length === 0 && refusedItems.length === 0) {
     return (
       <EmptyState
@@ -50,20 +46,16 @@ function ReturnLists({ failedOrders, refusedItems }: PendingReturns): ReactEleme
     <>
       {failedOrders.length > 0 && (
         <Section title="Failed deliveries">
-          <Grid columnCount={columnCount}>
-            {failedOrders.map((order) => (
-              <FailedOrderCard key={order.id} order={order} />
-            ))}
-          </Grid>
+          {failedOrders.map((order) => (
+            <FailedOrderCard key={order.id} order={order} />
+          ))}
         </Section>
       )}
       {refusedItems.length > 0 && (
         <Section title="Refused items">
-          <Grid columnCount={columnCount}>
-            {refusedItems.map((item) => (
-              <RefusedItemCard key={item.id} item={item} />
-            ))}
-          </Grid>
+          {refusedItems.map((item) => (
+            <RefusedItemCard key={item.id} item={item} />
+          ))}
         </Section>
       )}
     </>

@@ -78,6 +78,6 @@ const useStyles = themedStyles((theme) => ({
     elevation: 0,
     boxShadow: 'none',
   },
-  tab: { width: 'auto', paddingHorizontal: space.lg },
+  tab: { width: 'auto', paddingHorizontal: space.md },
   indicator: { height: 3, backgroundColor: theme.accent },
 }));

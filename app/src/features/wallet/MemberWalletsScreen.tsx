@@ -50,6 +50,7 @@ export function MemberWalletsScreen({ selected }: { selected?: string }): ReactE
               <ListRow
                 title={name}
                 subtitle={email}
+                truncatesSubtitle
                 selected={id === selected}
                 trailing={
                   <Text bold figures>

@@ -2,6 +2,7 @@ import { type DateRange, dateRange } from '@grocer/core/date-range';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { Chips } from '../Chips';
+import { useIsTablet } from '../theme';
 import { DateField } from './DateTimeField';
 import { FormSheet } from './FormSheet';
 import { useForm } from './use-form';
@@ -20,6 +21,7 @@ interface DateRangePickerProps extends DateRangeProps {
 /** A chip for each preset, and one that opens a sheet for any other range. */
 export function DateRangePicker({ presets, ...props }: DateRangePickerProps): ReactElement {
   const { value, onChange } = props;
+  const isTablet = useIsTablet();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedPreset = presets.find(({ from, to }) => from === value.from && to === value.to);
   const customLabel = selectedPreset ? 'Choose dates' : formatRange(value);
@@ -34,7 +36,7 @@ export function DateRangePicker({ presets, ...props }: DateRangePickerProps): Re
   return (
     <>
       <Chips
-        scroll
+        scroll={!isTablet}
         label="Dates"
         options={labels.map((label) => ({ value: label, label }))}
         value={selectedPreset?.label ?? customLabel}

@@ -19,7 +19,7 @@ import { Loaded } from '../../../ui/Loaded';
 import { Screen } from '../../../ui/Screen';
 import type { Tone } from '../../../ui/tokens';
 import { useZones } from '../queries';
-import { PanelFooter, ZoneMapLayout } from './ZoneMapLayout';
+import { ZoneMapLayout } from './ZoneMapLayout';
 
 const ZONE_TONES: Tone[] = ['green', 'blue', 'amber', 'violet', 'teal'];
 /** With more zones than this, their captions would cover the map. */
@@ -39,7 +39,7 @@ export function ZonesScreen(): ReactElement {
       actions={
         <Button label="Import" kind="secondary" icon={FileUp} writes onPress={() => go.to('ImportZones')} />
       }
-      footer={hasZones && <PanelFooter>{drawButton}</PanelFooter>}
+      addButton={hasZones && drawButton}
     >
       <Loaded query={query}>
         {({ items }) =>

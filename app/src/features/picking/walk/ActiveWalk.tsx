@@ -114,11 +114,13 @@ export function ActiveWalk({ walk }: { walk: Walk }): ReactElement {
         />
       )}
       {!currentLine && !isTablet && overview}
-      <LineList
-        title="Up next"
-        lines={unpickedLines.filter((line) => line !== currentLine).slice(0, UP_NEXT_COUNT)}
-        {...listProps}
-      />
+      {!isTablet && (
+        <LineList
+          title="Up next"
+          lines={unpickedLines.filter((line) => line !== currentLine).slice(0, UP_NEXT_COUNT)}
+          {...listProps}
+        />
+      )}
     </Screen>
   );
 
