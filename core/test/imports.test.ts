@@ -45,8 +45,18 @@ describe('pack sizes', () => {
     ['Pack of 6', 6, 'pack'],
     ['1,250 g', 1250, 'g'],
     ['1,250 kg', 1.25, 'kg'],
+    ['5 lbs', 5, 'lb'],
+    ['1.125 oz', 1.125, 'oz'],
+    ['12 x 12 Fl. Oz.', 144, 'fl oz'],
+    ['1/2 gal', 0.5, 'gal'],
+    ['4 pints', 4, 'pt'],
+    ['1 dozen', 12, 'pack'],
   ] as const)('%s is %d %s', ([text, amount, unit]) => {
     expect(parsePackSize(text)).toEqual({ amount, unit });
+  });
+
+  test("a wholesaler's case size is not read as a fraction", () => {
+    expect(parsePackSize('12/2 lb')).toBeUndefined();
   });
 
   test('an exported size reads back unchanged', () => {

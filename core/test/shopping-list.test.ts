@@ -70,6 +70,7 @@ describe('getListQuantity', () => {
   const packaged = { unit: 'each', step: 1, sellByWeight: false };
   const eggs = { ...packaged, name: 'Eggs', packSize: { amount: 6, unit: 'pack' } };
   const mince = { ...packaged, name: 'Mince', packSize: { amount: 500, unit: 'g' } };
+  const milk = { ...packaged, name: 'Milk', packSize: { amount: 64, unit: 'fl oz' } };
   const spice = { ...packaged, name: 'Chinese 5 spice', packSize: null };
   const apples = { name: 'Apples', unit: 'kg', step: 0.25, sellByWeight: true, packSize: null };
 
@@ -81,6 +82,7 @@ describe('getListQuantity', () => {
     ['mince 1kg', mince, 2, false],
     ['mince 400g', mince, 1, true],
     ['2 x 1l mince', mince, 2, true],
+    ['a gallon of milk', milk, 2, false],
     ['5 spice', spice, 1, false],
     ['apples', apples, 0.25, false],
     ['apples 750 g', apples, 0.75, false],

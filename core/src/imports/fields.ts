@@ -15,6 +15,7 @@ export const IMPORT_FIELD_LABELS = {
   step: 'Weight step',
   cost: 'Cost',
   taxRate: 'Tax rate',
+  isTaxable: 'Taxable',
   allergens: 'Allergens',
   lowStock: 'Low stock',
   shelf: 'Shelf location',

@@ -53,9 +53,11 @@ export function parseMoneyCell(
   return { amount, isRounded: amount / 10 ** decimalCount !== value, unit: parts.unit };
 }
 
-export function parseTaxRateCell(cell: Cell): number {
+/** Returns undefined for a cell that only marks the product as taxable. */
+export function parseTaxRateCell(cell: Cell): number | undefined {
   const text = String(cell);
-  if (/^(?:zero|zero[ -]rated?|exempt|none)$/i.test(text)) return 0;
+  if (/^(?:zero|zero[ -]rated?|exempt|none|n|no|false)$/i.test(text)) return 0;
+  if (/^(?:taxable|standard|y|yes|true)$/i.test(text)) return undefined;
   const value = parseNumber(text.replace(/\s?%$/, '').replace(',', '.'), '.');
   if (Number.isNaN(value))
     throw createCellError('taxRate', `${quoteCell(cell)} is not a percentage, like 20%.`);

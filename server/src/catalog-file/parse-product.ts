@@ -70,7 +70,8 @@ export function parseProduct(
       .map((barcode) => barcode.trim())
       .filter(Boolean),
     cost: parseField('cost', (cell) => parseMoneyCell(cell, 'cost', format).amount),
-    taxRate: parseField('taxRate', parseTaxRateCell),
+    taxRate:
+      parseField('isTaxable', parseBooleanCell) === false ? 0 : parseField('taxRate', parseTaxRateCell),
     stock: parseField('stock', parseQuantity),
     lowStock: parseField('lowStock', parseQuantity),
     step: parseField('step', parseQuantity),
@@ -132,7 +133,7 @@ function parsePricing(
     fields.packSize && fields.unit ? parsePackSize(`${fields.packSize} ${fields.unit}`) : undefined;
   const packSize = fields.packSize ? (splitPackSize ?? parsePackSize(String(fields.packSize))) : undefined;
   if (fields.packSize && !packSize) {
-    const message = `${quoteCell(fields.packSize)} is not a size like 500 g, 1.5 L or 6 pack.`;
+    const message = `${quoteCell(fields.packSize)} is not a size like 500 g, 1.5 L, 16 oz or 6 pack.`;
     warnings.push({ reason: 'Pack size left out', message });
   }
 

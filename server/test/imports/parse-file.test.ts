@@ -113,6 +113,10 @@ describe("a grocer's own sheet", () => {
     ['price,size,unit', '2,1.5,kg', { price: 200, packSize: { amount: 1.5, unit: 'kg' } }],
     ['price,VAT', '2,20%', { price: 200, taxRate: 20 }],
     ['price,VAT', '2,0.055', { price: 200, taxRate: 5.5 }],
+    ['price,Tax', '2,N', { price: 200, taxRate: 0 }],
+    ['price,Tax', '2,Y', { price: 200 }],
+    ['price,Taxable', '2,0', { price: 200, taxRate: 0 }],
+    ['price,Taxable', '2,1', { price: 200 }],
     [
       'price,EAN,stock',
       '2,036000291452; 96385074,n/a',

@@ -21,6 +21,7 @@ export const shopify: FileFormat = {
     description: ['body html', 'description'],
     brand: ['vendor'],
     cost: ['cost per item'],
+    isTaxable: ['variant taxable', 'charge tax'],
     active: ['status'],
     imageUrls: ['image src', 'product image url'],
   },
@@ -46,7 +47,7 @@ function normalizeProduct(
 
   return group.map((record) => {
     const options = OPTION_HEADERS.map((header) => getText(record, header));
-    const { sku, price, taxRate, packSize } = record.fields;
+    const { sku, price, packSize } = record.fields;
     const isVariant = record === first || options.some(Boolean) || (sku ?? price) !== undefined;
     if (!isVariant) return { ...record, isMerged: true };
 
@@ -59,7 +60,6 @@ function normalizeProduct(
         first.fields.name,
         options.filter((option) => !/^default title$/i.test(option)),
       ),
-      taxRate: isFalse(getText(record, 'variant taxable', 'charge tax')) ? 0 : taxRate,
       packSize: measure || packSize,
       imageUrls: [getText(record, 'variant image', 'variant image url'), ...imageUrls].join('\n'),
     };

@@ -13,7 +13,19 @@ import { ALLERGEN_OPTIONS } from '../allergen-options';
 import { BarcodesField } from './BarcodesField';
 import type { ProductForm } from './product-form';
 
-const PACK_UNIT_LABELS = { g: 'grams', kg: 'kilograms', ml: 'millilitres', l: 'litres', pack: 'items' };
+const PACK_UNIT_LABELS = {
+  g: 'grams',
+  kg: 'kilograms',
+  ml: 'millilitres',
+  l: 'litres',
+  oz: 'ounces',
+  lb: 'pounds',
+  'fl oz': 'fluid ounces',
+  pt: 'pints',
+  qt: 'quarts',
+  gal: 'gallons',
+  pack: 'items',
+};
 const PACK_UNIT_OPTIONS = PACK_UNITS.map((value) => ({ value, label: PACK_UNIT_LABELS[value] }));
 
 /** The optional fields, collapsed until requested. */
