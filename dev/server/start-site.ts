@@ -64,7 +64,10 @@ export async function startSite({
     {
       clock,
       geocoder: localGeocoder,
-      catalogParser: createWorkerCatalogParser(CATALOG_WORKER_URL, ['--import', 'tsx']),
+      catalogParser: createWorkerCatalogParser(CATALOG_WORKER_URL, {
+        execArgv: ['--import', 'tsx'],
+        idleTimeout: 10_000,
+      }),
       imageFetcher: offlineImageFetcher,
       routeSolver: createWorkerRouteSolver(ROUTE_WORKER_URL, ['--import', 'tsx']),
       log: createLog('warn'),

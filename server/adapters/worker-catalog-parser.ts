@@ -8,14 +8,20 @@ export type WorkerResult = { file: ParsedFile } | { refusal: Pick<Refusal, 'code
 
 const PARSE_TIMEOUT_MS = 150_000;
 
-/** Runs `catalog-worker.ts`, or its bundle, at `workerUrl`. The thread exits when idle, which frees its memory. */
-export function createWorkerCatalogParser(workerUrl: URL, execArgv: string[] = []): CatalogParser {
+/**
+ * Runs `catalog-worker.ts`, or its bundle, at `workerUrl`. The thread exits `idleTimeout` milliseconds after
+ * a file, which frees its memory before the rows are applied and indexed.
+ */
+export function createWorkerCatalogParser(
+  workerUrl: URL,
+  { execArgv = [], idleTimeout = 0 }: { execArgv?: string[]; idleTimeout?: number } = {},
+): CatalogParser {
   const pool = new Piscina<ParseRequest, WorkerResult>({
     filename: workerUrl.href,
     execArgv,
     minThreads: 0,
     maxThreads: 2,
-    idleTimeout: 10_000,
+    idleTimeout,
     resourceLimits: { maxOldGenerationSizeMb: 1536, maxYoungGenerationSizeMb: 24 },
   });
   return {

@@ -109,12 +109,17 @@ function detectNumberFormat(records: SourceRecord[]): {
   decimalMark: DecimalMark;
   ambiguousNumber: string | null;
 } {
-  const listCells = (names: ImportField[]): Cell[] =>
-    records.flatMap(({ fields }) => names.flatMap((name) => fields[name] ?? []));
-  const money = detectDecimalMark(listCells(MONEY_FIELDS));
-  const overall = detectDecimalMark(listCells([...MONEY_FIELDS, ...QUANTITY_FIELDS]));
+  const moneyCells = listDistinctCells(records, MONEY_FIELDS);
+  const money = detectDecimalMark(moneyCells);
+  const overall = detectDecimalMark([...moneyCells, ...listDistinctCells(records, QUANTITY_FIELDS)]);
   return {
     decimalMark: overall.decimalMark,
     ambiguousNumber: money.ambiguousNumber ?? overall.ambiguousNumber ?? null,
   };
+}
+
+function listDistinctCells(records: SourceRecord[], fieldNames: ImportField[]): Cell[] {
+  const cells = new Set<Cell>();
+  for (const { fields } of records) for (const name of fieldNames) cells.add(fields[name] ?? '');
+  return [...cells];
 }

@@ -6,7 +6,6 @@ import { Refusal } from '@grocer/core/refusal';
 import { plural } from '@grocer/core/words';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { unzipSync, zipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/node';
 import { countKnownHeaders } from './match-columns';
 import type { SheetRow } from './parsed-file';
 import { HEADER_SEARCH_ROWS } from './split-header';
@@ -51,6 +50,8 @@ export function checkRowCount(rowCount: number): void {
 }
 
 async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+  // Imported on demand, because each file starts a new worker and most files are CSV.
+  const { default: readExcelFile } = await import('read-excel-file/node');
   try {
     const sheets = await readExcelFile(repackWithinLimit(bytes));
     return sheets.map(({ sheet, data }) => ({

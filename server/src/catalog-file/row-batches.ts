@@ -2,7 +2,7 @@ import { constants, gunzipSync, gzipSync } from 'node:zlib';
 import { chunk } from 'es-toolkit';
 import type { ParsedRow } from './parsed-file';
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1000;
 /** Smaller, because each bundle is written with statements of its own. */
 const BUNDLE_BATCH_SIZE = 50;
 

@@ -183,7 +183,7 @@ describe('batches', () => {
 
   /** Marks an import of three batches as running, without enqueuing its job. */
   async function createRunningImport() {
-    const lines = Array.from({ length: 1200 }, (_, index) => `S${index},Product ${index},1,2`);
+    const lines = Array.from({ length: 2200 }, (_, index) => `S${index},Product ${index},1,2`);
     const { id } = await uploadCsv(shop, 'sku,name,price,stock', ...lines);
     await query(
       "update catalog_imports set state = 'running', counts = counts || '{\"created\": 0}' where id = $1",
@@ -195,20 +195,20 @@ describe('batches', () => {
   test('two workers apply each batch once', async () => {
     const { id, key } = await createRunningImport();
     await Promise.all([applyImportJob.run(services, key), applyImportJob.run(services, key)]);
-    expect(await getImport({ id })).toMatchObject({ state: 'done', counts: { created: 1200, unchanged: 0 } });
-    expect(await listRows('stock_moves')).toHaveLength(1200);
+    expect(await getImport({ id })).toMatchObject({ state: 'done', counts: { created: 2200, unchanged: 0 } });
+    expect(await listRows('stock_moves')).toHaveLength(2200);
   });
 
   test('an import that fails within a batch resumes at that batch', async () => {
     const { id, key } = await createRunningImport();
-    await query("alter table products add constraint injected_fault check (sku <> 'S700') not valid");
+    await query("alter table products add constraint injected_fault check (sku <> 'S1200') not valid");
     for (let attempt = 0; attempt < 5; attempt++)
       await expect(applyImportJob.run(services, key)).rejects.toThrow();
     await query('alter table products drop constraint injected_fault');
-    expect(await getImport({ id })).toMatchObject({ state: 'failed', counts: { created: 500 } });
+    expect(await getImport({ id })).toMatchObject({ state: 'failed', counts: { created: 1000 } });
 
-    expect(await applyImport(shop, { id })).toMatchObject({ state: 'done', counts: { created: 1200 } });
-    expect(await listRows('stock_moves')).toHaveLength(1200);
+    expect(await applyImport(shop, { id })).toMatchObject({ state: 'done', counts: { created: 2200 } });
+    expect(await listRows('stock_moves')).toHaveLength(2200);
   });
 
   test('applying a finished import again does nothing', async () => {

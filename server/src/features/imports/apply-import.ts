@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { ParsedRow } from '../../catalog-file/parsed-file';
 import { decodeBatch } from '../../catalog-file/row-batches';
 import type { Services } from '../../context';
@@ -22,19 +22,17 @@ import { createPendingCatalog } from './resolve-values';
 import { insertCategories, writeProducts } from './write-products';
 
 /** After this many batches the job enqueues its successor, so that other stores' imports get a turn. */
-const BATCHES_PER_JOB = 40;
-const BATCHES_BEFORE_ANALYZE = 2;
-const MIN_ROWS_FOR_FINAL_ANALYZE = 1000;
+const BATCHES_PER_JOB = 20;
+const MIN_ROWS_FOR_ANALYZE = 1000;
 const MAX_FAILURE_COUNT = 5;
 
 export const applyImport: Job<ImportKey> = {
   name: 'apply-import',
   async run(services, key) {
     try {
-      let appliedCount = 0;
-      while (await transact(services, (tx) => applyNextBatch(tx, services, key))) {
-        if (++appliedCount === BATCHES_BEFORE_ANALYZE) await analyzeStoreColumns(services);
-      }
+      let shouldContinue = true;
+      while (shouldContinue)
+        shouldContinue = await transact(services, (tx) => applyNextBatch(tx, services, key));
     } catch (error) {
       await transact(services, (tx) => recordFailure(tx, key));
       throw error;
@@ -50,6 +48,7 @@ async function applyNextBatch(tx: Tx, services: Services, key: ImportKey): Promi
   const catalogImport = await lockImport(tx, key);
   if (catalogImport.state !== 'running') return false;
   publishImportChange(tx, key.storeId);
+  const shouldAnalyze = catalogImport.layout.rowCount >= MIN_ROWS_FOR_ANALYZE;
   const isBatchOfImport = isInImport(importBatches, key);
   const [batch] = await tx
     .select()
@@ -63,10 +62,11 @@ async function applyNextBatch(tx: Tx, services: Services, key: ImportKey): Promi
     await tx
       .delete(importBatches)
       .where(and(isBatchOfImport, eq(importBatches.batchIndex, batch.batchIndex)));
+    if (shouldAnalyze && batch.batchIndex === 0) await analyzeStoreColumns(tx);
     if ((batch.batchIndex + 1) % BATCHES_PER_JOB !== 0) return true;
     await services.jobs.enqueue(tx, applyImport, key);
   } else {
-    if (catalogImport.layout.rowCount >= MIN_ROWS_FOR_FINAL_ANALYZE) await analyzeCatalogTables(tx);
+    if (shouldAnalyze) await analyzeCatalogTables(tx);
     await tx.update(catalogImports).set({ state: 'done' }).where(isImport(key));
   }
   // Once per job, because every open app refetches its products.
@@ -114,7 +114,7 @@ async function applyRows(
   const rowNumbers = rows.map(({ row }) => row);
   await tx
     .delete(importProblems)
-    .where(and(isInImport(importProblems, key), inArray(importProblems.row, rowNumbers)));
+    .where(and(isInImport(importProblems, key), sql`${importProblems.row} = any(${sql.param(rowNumbers)})`));
   await saveProblems(tx, key, plans);
   const counts = addToCounts(catalogImport.counts, plans);
   await tx
@@ -131,8 +131,8 @@ async function applyRows(
  * While the statistics show no products for a store, every index that starts with `store_id` looks equally
  * cheap to the planner, and a lookup by SKU or id may scan the whole store. Autovacuum is too late to help.
  */
-async function analyzeStoreColumns({ db }: Services): Promise<void> {
-  await db.execute(
+async function analyzeStoreColumns(tx: Tx): Promise<void> {
+  await tx.execute(
     sql`analyze (skip_locked) products (store_id), product_barcodes (store_id), stock_levels (store_id, branch_id)`,
   );
 }

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { ImportField } from '@grocer/core/imports/fields';
@@ -65,6 +66,8 @@ export type RowPlan = ProductPlan | (SheetRow & { outcome: 'merged' | 'skipped';
 /** Decides what each row does, and writes nothing. The preview and the import both use it, so they agree. */
 export function planRows(rows: ParsedRow[], catalog: CatalogSlice, pending: PendingCatalog): RowPlan[] {
   const rowsByProduct = new Map<ProductRow, number>();
+  // Generating random bytes costs more than planning a row, so a batch's ids share them and differ in `seq`.
+  const random = randomBytes(16);
   return rows.map((parsedRow): RowPlan => {
     const { row, cells } = parsedRow;
     if (parsedRow.kind === 'merged') return { row, cells, outcome: 'merged', problems: [] };
@@ -79,7 +82,8 @@ export function planRows(rows: ParsedRow[], catalog: CatalogSlice, pending: Pend
           `This product is also in row ${firstRow}, which is the one used.`,
         );
       if (existing) rowsByProduct.set(existing, row);
-      return planProduct(parsedRow, {
+      const productId = existing?.id ?? createId({ random, seq: row });
+      return planProduct(parsedRow, productId, {
         values: parsedRow.values,
         existing,
         catalog,
@@ -97,7 +101,7 @@ export function isProductPlan(plan: RowPlan): plan is ProductPlan {
   return 'product' in plan;
 }
 
-function planProduct({ row, cells, values }: ParsedProduct, context: RowContext): ProductPlan {
+function planProduct({ row, cells, values }: ParsedProduct, id: string, context: RowContext): ProductPlan {
   const { existing, pending, warnings } = context;
   const { name, active } = resolveName(context);
   const price = values.price ?? existing?.price;
@@ -112,7 +116,7 @@ function planProduct({ row, cells, values }: ParsedProduct, context: RowContext)
     values.allergens && existing && xor(values.allergens, existing.allergens).length === 0;
   const product: ProductPlan['product'] = {
     ...values,
-    id: existing?.id ?? createId(),
+    id,
     sku: existing?.sku ?? values.sku,
     name,
     active,
