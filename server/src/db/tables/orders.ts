@@ -6,7 +6,7 @@ import type { Surcharge } from '@grocer/core/checkout/surcharge';
 import { FULFILMENTS } from '@grocer/core/orders/fulfilment';
 import { DEFAULT_ITEM_PREFERENCES } from '@grocer/core/orders/item-preferences';
 import type { OrderItem } from '@grocer/core/orders/order';
-import { isOpen, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { isOpen, OPEN_STATUSES, ORDER_STATUSES } from '@grocer/core/orders/status';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
 import type { WriteOff } from '@grocer/core/picking/pick-stock';
 import { type SQL, sql } from 'drizzle-orm';
@@ -150,7 +150,11 @@ export const orders = pgTable(
     uniqueIndex('orders_crate')
       .on(t.storeId, t.pickerId, t.crateNumber)
       .where(sql`${t.status} = 'preparing' and ${t.crateNumber} is not null`),
-    index('orders_by_contact_name').using('gin', t.contactName.op('gin_trgm_ops')),
+    index('orders_closed_by_contact_name')
+      .using('gin', t.contactName.op('gin_trgm_ops'))
+      .where(isOneOf(t.status, CLOSED_STATUSES)),
+    index('orders_closed_by_placement').on(t.storeId, t.createdAt).where(isOneOf(t.status, CLOSED_STATUSES)),
+    index('orders_closed_by_picker').on(t.storeId, t.pickerId).where(isOneOf(t.status, CLOSED_STATUSES)),
     index('orders_by_day').on(t.storeId, t.slotDate),
     index('orders_by_delivery')
       .on(t.storeId, t.deliveredAt)
@@ -181,6 +185,12 @@ export const orders = pgTable(
   ],
 );
 export type OrderRow = typeof orders.$inferSelect;
+
+/**
+ * True for every order. The `orders_closed_*` indexes omit open orders, so that checkout does not write them.
+ * With this condition, a query reads closed orders from such an index, and open ones from `orders_by_status`.
+ */
+export const isClosedOrOpen = sql`(${isOneOf(orders.status, CLOSED_STATUSES)} or ${isOneOf(orders.status, OPEN_STATUSES)})`;
 
 /** A line keeps the product as it was when ordered. */
 export const orderItems = pgTable(

@@ -4,10 +4,11 @@ import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { createTimestampFormat, isWithinDates } from '../../calendar';
+import { createTimestampFormat } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import { branches } from '../../db/tables/stores';
+import { matchPlacedOrders } from './match-placed-orders';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
 interface ExportedOrder extends OrderRow {
@@ -18,6 +19,7 @@ export async function exportOrders(ctx: MemberContext, range: DateRange): Promis
   const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
   const timestampFormat = createTimestampFormat(timeZone);
+  const isExported = await matchPlacedOrders(ctx, range);
   return streamCsv<ExportedOrder>(ctx, {
     fileName: `orders-${range.from}-to-${range.to}.csv`,
     columns: [
@@ -56,13 +58,7 @@ export async function exportOrders(ctx: MemberContext, range: DateRange): Promis
         })
         .from(orders)
         .innerJoin(branches, and(eq(branches.storeId, storeId), eq(branches.id, orders.branchId)))
-        .where(
-          and(
-            eq(orders.storeId, storeId),
-            isWithinDates(orders.createdAt, range, timeZone),
-            last && gt(orders.number, last.number),
-          ),
-        )
+        .where(and(isExported, last && gt(orders.number, last.number)))
         .orderBy(orders.number)
         .limit(EXPORT_PAGE_SIZE),
   });

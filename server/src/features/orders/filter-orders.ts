@@ -1,8 +1,8 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import { isStaff } from '@grocer/core/team/roles';
-import { and, eq, ilike, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { isUnsettled, orders } from '../../db/tables/orders';
+import { isClosedOrOpen, isUnsettled, orders } from '../../db/tables/orders';
 import { containing } from '../../db/text-match';
 import { visibleOrders } from './visibility';
 
@@ -24,7 +24,16 @@ function matchNumberOrName({ role, userId }: MemberContext, q: string): SQL | un
   if (digits) return eq(orders.number, Number(digits));
   // A match would tell a rider the name on a closed order, which they may no longer see.
   return and(
-    ilike(orders.contactName, containing(q)),
+    sql`${orders.contactName} ilike any(${sql.param(getNamePatterns(q))})`,
+    isClosedOrOpen,
     isStaff(role) ? undefined : eq(orders.customerId, userId),
   );
+}
+
+/**
+ * One or two letters match only the start of a word, because elsewhere they form no trigram to look up.
+ * Scripts without letter case match anywhere, since their names are often written without spaces.
+ */
+function getNamePatterns(q: string): string[] {
+  return /^\p{Cased_Letter}{1,2}$/u.test(q) ? [`${q}%`, `% ${q}%`, `%-${q}%`] : [containing(q)];
 }
