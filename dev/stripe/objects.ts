@@ -29,7 +29,13 @@ export interface PaymentIntent extends Pick<
   } | null;
 }
 
-export type Refund = Pick<Stripe.Refund, 'id' | 'object' | 'amount' | 'metadata' | 'status'>;
+type ReversalField = 'id' | 'object' | 'amount' | 'created' | 'metadata' | 'payment_intent' | 'status';
+
+export type Refund = Pick<Stripe.Refund, ReversalField>;
+
+export interface Dispute extends Pick<Stripe.Dispute, ReversalField> {
+  balance_transactions: Pick<Stripe.BalanceTransaction, 'amount'>[];
+}
 
 export type WebhookEndpoint = Required<
   Pick<Stripe.WebhookEndpoint, 'id' | 'enabled_events' | 'secret' | 'status' | 'url'>
@@ -43,6 +49,7 @@ export interface Payment {
   /** Stripe exposes `intent` only after the shopper has submitted the page. */
   isSubmitted: boolean;
   refunds: Refund[];
+  disputes: Dispute[];
 }
 
 export interface StoredResponse {
@@ -77,10 +84,12 @@ export function getEpochSeconds(offsetMs = 0): number {
   return Math.floor((Date.now() + offsetMs) / 1000);
 }
 
-/** Returns the amount received less the refunds that did not fail. */
-export function getNetAmount({ intent, refunds }: Payment): number {
-  return (
-    intent.amount_received -
-    sum(refunds.filter(({ status }) => status !== 'failed').map(({ amount }) => amount))
-  );
+/** Returns the amount received less the chargebacks and the refunds that did not fail. */
+export function getNetAmount(payment: Payment): number {
+  const refunds = payment.refunds.filter(({ status }) => status !== 'failed');
+  return payment.intent.amount_received - sum(refunds.map(({ amount }) => amount)) - getChargedBack(payment);
+}
+
+export function getChargedBack({ disputes }: Payment): number {
+  return sum(disputes.flatMap((dispute) => dispute.balance_transactions).map(({ amount }) => -amount));
 }

@@ -62,6 +62,7 @@ export function createSessionRoutes(
         account,
         isSubmitted: false,
         refunds: [],
+        disputes: [],
         session: {
           id,
           object: 'checkout.session',

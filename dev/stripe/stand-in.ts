@@ -3,19 +3,21 @@ import { STRIPE_PERMISSIONS, type StripePermission } from '@grocer/core/cards/ac
 import { listen } from '@grocer/server/http/listen';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
-import type { CardholderActions } from '../server/fake-gateway/fake-gateway';
+import type { CardholderActions, ReversalActions } from '../server/fake-gateway/fake-gateway';
 import { createCardholderActions } from './cardholder-actions';
+import { createDisputeRoutes } from './dispute-routes';
 import { createEventSender } from './event-sender';
 import { injectNetworkFaults, injectResponseDelay, NO_STRIPE_FAULTS, type StripeFaults } from './faults';
 import { createIntentRoutes } from './intent-routes';
 import { type Account, type ApiEnvironment, type ApiKey, createObjectId, type Payment } from './objects';
 import { createRefundRoutes } from './refund-routes';
 import { authenticateKey, getResource, replayIdempotentRequest } from './requests';
+import { createReversalActions } from './reversals';
 import { createSessionRoutes } from './session-routes';
 import { createWebhookEndpointRoutes } from './webhook-endpoint-routes';
 
 /** An in-memory imitation, on loopback, of the part of Stripe's API that the adapter uses. */
-export interface StripeStandIn extends CardholderActions {
+export interface StripeStandIn extends CardholderActions, ReversalActions {
   url: string;
   faults: StripeFaults;
   /** By our charge id. */
@@ -33,6 +35,7 @@ export async function startStripeStandIn(): Promise<StripeStandIn> {
   const apiKeys = new Map<string, ApiKey>();
   const payments = new Map<string, Payment>();
   const events = createEventSender(faults);
+  const getPayment = (chargeId: string): Payment => getResource(payments, chargeId);
 
   const app = new Hono<ApiEnvironment>()
     .use(
@@ -44,13 +47,15 @@ export async function startStripeStandIn(): Promise<StripeStandIn> {
     .route('/v1/checkout/sessions', createSessionRoutes(events, payments))
     .route('/v1/payment_intents', createIntentRoutes(events))
     .route('/v1/refunds', createRefundRoutes(events))
+    .route('/v1/disputes', createDisputeRoutes())
     .route('/v1/webhook_endpoints', createWebhookEndpointRoutes());
   const handleRequest = getRequestListener(app.fetch);
   const server = createServer((request, response) => void handleRequest(request, response));
   const port = await listen(server, 0, '127.0.0.1');
 
   return {
-    ...createCardholderActions(events, (chargeId) => getResource(payments, chargeId)),
+    ...createCardholderActions(events, getPayment),
+    ...createReversalActions(events, getPayment),
     url: `http://127.0.0.1:${port}`,
     faults,
     payments,

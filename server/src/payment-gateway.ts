@@ -1,4 +1,5 @@
 import type { ChargeStatus, ReturnTarget } from '@grocer/core/cards/charge';
+import type { Dispute } from '@grocer/core/cards/dispute';
 import type { Money } from '@grocer/core/money';
 
 export interface GatewayWebhook {
@@ -33,6 +34,12 @@ export interface GatewayNotification {
   headers: Headers;
 }
 
+/** A notification about an external refund or a dispute has no `chargeId`. */
+export interface NotificationSubject {
+  chargeId: string | undefined;
+  paymentId: string | undefined;
+}
+
 export interface ChargeRequest {
   apiKey: string;
   storeId: string;
@@ -65,6 +72,11 @@ export interface GatewayRefund {
   status: 'pending' | 'succeeded' | 'failed';
 }
 
+/** A refund that was not made through `refund`. Its `refundId` is the processor's own. */
+export interface ExternalRefund extends GatewayRefund {
+  amount: Money;
+}
+
 export interface GatewayCharge {
   /** `pending` until a card is authorized, also after a decline. `cancelled` if expired, voided or lapsed. */
   status: ChargeStatus;
@@ -72,6 +84,8 @@ export interface GatewayCharge {
   /** Set while `status` is `held`. */
   holdExpiresAt: Date | null;
   refunds: GatewayRefund[];
+  /** Set once `status` is `captured`. */
+  payment?: { id: string; externalRefunds: ExternalRefund[]; disputes: Dispute[] };
 }
 
 /**
@@ -94,8 +108,8 @@ export interface PaymentGateway {
   /** Resolves to whether `apiKey` belongs to the account that holds any of `objects`. */
   isSameAccount: (apiKey: string, objects: AccountObjects) => Promise<boolean>;
   deleteWebhook: (apiKey: string, webhookId: string) => Promise<void>;
-  /** Returns the `chargeId` that the notification is about, if any. Throws if its signature is invalid. */
-  parseNotification: (notification: GatewayNotification, webhookSecret: string) => string | undefined;
+  /** Throws if the notification's signature is invalid. */
+  parseNotification: (notification: GatewayNotification, webhookSecret: string) => NotificationSubject;
   /**
    * Creates a payment page that places a hold of `amount` on the shopper's card. Reject with a `Refusal` if the
    * shopper can fix the cause, such as an amount below the minimum. Any other error hides the card method.
@@ -110,4 +124,6 @@ export interface PaymentGateway {
   /** Releases the whole hold. */
   void: (charge: ChargeReference) => Promise<GatewayCharge>;
   refund: (charge: ChargeReference, amount: Money, refundId: string) => Promise<GatewayCharge>;
+  /** Resolves to the payment id of each external refund and dispute that was created after `since`. */
+  listReversedPayments: (apiKey: string, since: Date) => Promise<string[]>;
 }

@@ -4,14 +4,19 @@ import { instant } from '../fields';
 /** How long a disconnected account's key is kept, for its open holds and for refunds. */
 export const KEY_RETENTION_DAYS = 30;
 
-/** The resources that a restricted key must be able to write, as Stripe's dashboard names them. */
+/** The resources that a restricted key needs, as Stripe's dashboard names them. */
 export const STRIPE_PERMISSIONS = [
   'Charges and Refunds',
   'Payment Intents',
   'Checkout Sessions',
   'Webhook Endpoints',
+  'Disputes',
 ] as const;
 export type StripePermission = (typeof STRIPE_PERMISSIONS)[number];
+
+export function getRequiredAccess(permission: StripePermission): 'Read' | 'Write' {
+  return permission === 'Disputes' ? 'Read' : 'Write';
+}
 
 const MISSING_KEY_MESSAGE = 'Paste the key from Stripe.';
 

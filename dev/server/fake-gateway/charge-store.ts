@@ -1,21 +1,29 @@
 import type { ChargeStatus } from '@grocer/core/cards/charge';
+import type { Dispute } from '@grocer/core/cards/dispute';
 import type { Money } from '@grocer/core/money';
 import { notFound } from '@grocer/core/refusal';
 import type { ChargeRequest, GatewayRefund } from '@grocer/server/payment-gateway';
 import { Pool } from 'pg';
+
+export interface FakeRefund extends GatewayRefund {
+  amount: Money;
+  isExternal: boolean;
+}
 
 export interface FakeCharge extends Omit<ChargeRequest, 'apiKey' | 'payBy'> {
   /** `processing` is a submitted payment that the card's issuer has not yet approved. */
   status: ChargeStatus | 'processing';
   capturedAmount: Money;
   holdExpiresAt: string | null;
-  refunds: (GatewayRefund & { amount: Money })[];
+  refunds: FakeRefund[];
+  dispute?: Dispute;
 }
 
 export interface ChargeStore {
   /** Does nothing if a charge with this `chargeId` exists. */
   insert: (charge: FakeCharge) => Promise<void>;
   get: (chargeId: string) => Promise<FakeCharge>;
+  list: () => Promise<FakeCharge[]>;
   /** Atomically merges the result of `getChanges` into the charge. */
   update: (chargeId: string, getChanges: (charge: FakeCharge) => Partial<FakeCharge>) => Promise<FakeCharge>;
   close: () => Promise<void>;
@@ -49,6 +57,10 @@ export async function openChargeStore(connectionString: string): Promise<ChargeS
       );
       if (!rows[0]) throw notFound('payment');
       return rows[0].charge;
+    },
+    async list() {
+      const { rows } = await pool.query<{ charge: FakeCharge }>('select charge from fake_gateway.charges');
+      return rows.map((row) => row.charge);
     },
     async update(chargeId, getChanges) {
       const current = await store.get(chargeId);

@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { after, type Clock, DAY } from '@grocer/core/clock';
+import type { Money } from '@grocer/core/money';
 import type { ChargeKey } from '@grocer/server/features/billing/queues';
 import type { PaymentGateway } from '@grocer/server/payment-gateway';
 import { type ChargeStore, openChargeStore } from './charge-store';
 import { type GatewayFaults, NO_FAULTS } from './faults';
-import { createMerchantApi } from './merchant-api';
+import { addRefund, createMerchantApi } from './merchant-api';
 
 export const HOLD_LIFETIME_MS = 7 * DAY;
 
@@ -17,8 +19,18 @@ export interface CardholderActions {
   failRefunds: (chargeId: string) => Promise<void>;
 }
 
+/** Takes back a captured payment without going through the server. */
+export interface ReversalActions {
+  refundInDashboard: (chargeId: string, amount: Money) => Promise<void>;
+  /** Opens a dispute that moves no money. */
+  openInquiry: (chargeId: string) => Promise<void>;
+  /** Opens a dispute, or escalates the inquiry, and withdraws the captured amount. */
+  chargeBack: (chargeId: string) => Promise<void>;
+  winDispute: (chargeId: string) => Promise<void>;
+}
+
 /** A card processor that moves no money. */
-export interface FakeGateway extends CardholderActions {
+export interface FakeGateway extends CardholderActions, ReversalActions {
   port: PaymentGateway;
   faults: GatewayFaults;
   close: () => Promise<void>;
@@ -46,6 +58,14 @@ export async function openFakeGateway(options: FakeGatewayOptions): Promise<Fake
     );
   }
 
+  function setDispute(chargeId: string, { isChargedBack }: { isChargedBack: boolean }): Promise<void> {
+    return updateAndNotify(chargeId, ({ status, capturedAmount: amount }) =>
+      status === 'captured'
+        ? { dispute: { id: chargeId, amount, chargedBack: isChargedBack ? amount : 0 } }
+        : {},
+    );
+  }
+
   return {
     port: createMerchantApi(charges, faults, options.pageUrl),
     faults,
@@ -65,5 +85,12 @@ export async function openFakeGateway(options: FakeGatewayOptions): Promise<Fake
       updateAndNotify(chargeId, ({ refunds }) => ({
         refunds: refunds.map((refund) => ({ ...refund, status: 'failed' })),
       })),
+    refundInDashboard: (chargeId, amount) =>
+      updateAndNotify(chargeId, (charge) =>
+        addRefund(charge, { refundId: randomUUID(), amount, isExternal: true }),
+      ),
+    openInquiry: (chargeId) => setDispute(chargeId, { isChargedBack: false }),
+    chargeBack: (chargeId) => setDispute(chargeId, { isChargedBack: true }),
+    winDispute: (chargeId) => setDispute(chargeId, { isChargedBack: false }),
   };
 }

@@ -1,7 +1,7 @@
 import { sum } from '@grocer/core/decimal';
 import type { Money } from '@grocer/core/money';
 import type { ChargeReference, GatewayCharge, PaymentGateway } from '@grocer/server/payment-gateway';
-import type { ChargeStore, FakeCharge } from './charge-store';
+import type { ChargeStore, FakeCharge, FakeRefund } from './charge-store';
 import { type GatewayFaults, runRead, runWrite } from './faults';
 
 const WEBHOOK = { id: 'fake-webhook', secret: 'unused' };
@@ -53,24 +53,41 @@ export function createMerchantApi(
     refund: (reference, amount, refundId) =>
       updateCharge(reference, 'captured', (charge) => {
         if (charge.refunds.some((refund) => refund.refundId === refundId)) return {};
-        const status = amount <= getNetAmount(charge) ? 'succeeded' : 'failed';
-        return { refunds: [...charge.refunds, { refundId, amount, status }] };
+        return addRefund(charge, { refundId, amount, isExternal: false });
       }),
+    // The fake keeps no creation times, so it also lists the payments that were reversed before `since`.
+    async listReversedPayments() {
+      return (await runRead(faults, charges.list))
+        .filter(({ dispute, refunds }) => dispute || refunds.some(({ isExternal }) => isExternal))
+        .map(({ chargeId }) => chargeId);
+    },
   };
 }
 
-/** Returns the captured amount less the refunds that did not fail. */
-export function getNetAmount({ capturedAmount, refunds }: FakeCharge): Money {
-  return (
-    capturedAmount - sum(refunds.filter(({ status }) => status !== 'failed').map(({ amount }) => amount))
-  );
+/** A refund above the charge's net amount is added as failed. */
+export function addRefund(charge: FakeCharge, refund: Omit<FakeRefund, 'status'>): Partial<FakeCharge> {
+  const status = refund.amount <= getNetAmount(charge) ? 'succeeded' : 'failed';
+  return { refunds: [...charge.refunds, { ...refund, status }] };
 }
 
-function toGatewayCharge({ status, capturedAmount, holdExpiresAt, refunds }: FakeCharge): GatewayCharge {
+/** Returns the captured amount less the chargeback and the refunds that did not fail. */
+export function getNetAmount({ capturedAmount, refunds, dispute }: FakeCharge): Money {
+  const refundedAmount = sum(refunds.filter(({ status }) => status !== 'failed').map(({ amount }) => amount));
+  return capturedAmount - refundedAmount - (dispute?.chargedBack ?? 0);
+}
+
+function toGatewayCharge(charge: FakeCharge): GatewayCharge {
+  const { chargeId, status, capturedAmount, holdExpiresAt, refunds, dispute } = charge;
+  const externalRefunds = refunds.filter(({ isExternal }) => isExternal);
   return {
     status: status === 'processing' ? 'pending' : status,
     capturedAmount,
     holdExpiresAt: status === 'held' && holdExpiresAt ? new Date(holdExpiresAt) : null,
-    refunds: refunds.map((refund) => ({ refundId: refund.refundId, status: refund.status })),
+    refunds: refunds
+      .filter(({ isExternal }) => !isExternal)
+      .map((refund) => ({ refundId: refund.refundId, status: refund.status })),
+    ...(status === 'captured' && {
+      payment: { id: chargeId, externalRefunds, disputes: dispute ? [dispute] : [] },
+    }),
   };
 }

@@ -1,4 +1,4 @@
-import type { StripePermission } from '@grocer/core/cards/account';
+import { getRequiredAccess, type StripePermission } from '@grocer/core/cards/account';
 import { Refusal } from '@grocer/core/refusal';
 import { Stripe } from 'stripe';
 import type { AccountObjects, ConnectionRequest, GatewayConnection } from '../../src/payment-gateway';
@@ -23,6 +23,7 @@ export async function connectAccount(stripe: Stripe, request: ConnectionRequest)
       .create({ payment_intent: NONEXISTENT_INTENT_ID })
       .catch(ignorePermanentError)
       .catch(createErrorHandler('Charges and Refunds')),
+    stripe.disputes.list({ limit: 1 }).catch(createErrorHandler('Disputes')),
   ]);
   const webhook = await upsertWebhook(stripe, request).catch(createErrorHandler('Webhook Endpoints'));
   return { isLive: session.livemode, webhook };
@@ -76,7 +77,7 @@ function describeAccountError(error: unknown, permission: StripePermission): str
     return "Stripe doesn't accept this key. It may be incomplete, expired or deleted.";
   }
   if (error instanceof Stripe.errors.StripePermissionError) {
-    return `This key is missing a permission. In Stripe, edit the key and set ${permission} to Write.`;
+    return `This key is missing a permission. In Stripe, edit the key and set ${permission} to ${getRequiredAccess(permission)}.`;
   }
   return isPermanentError(error) ? `Stripe says: ${error.message}` : undefined;
 }

@@ -1,9 +1,10 @@
 import { DAY } from '@grocer/core/clock';
 import type { Money } from '@grocer/core/money';
 import type { Stripe } from 'stripe';
-import type { ChargeReference, GatewayCharge, GatewayRefund } from '../../src/payment-gateway';
+import type { ChargeReference, GatewayCharge } from '../../src/payment-gateway';
 import { fromStripeAmount, toStripeAmount } from './amounts';
-import { CAPTURE_AMOUNT_KEY, REFUND_ID_KEY } from './metadata';
+import { CAPTURE_AMOUNT_KEY } from './metadata';
+import { readReversals } from './read-reversals';
 
 /** Stripe's default, for a payment that has no `capture_before`. */
 const DEFAULT_HOLD_LIFETIME_MS = 7 * DAY;
@@ -21,12 +22,11 @@ export async function readCharge(
   const intent = session.payment_intent as Stripe.PaymentIntent | null;
 
   if (intent?.status === 'succeeded') {
-    const refunds = await listRefunds(stripe, intent.id);
     return {
       status: 'captured',
       capturedAmount: getCapturedAmount(intent, currency),
       holdExpiresAt: null,
-      refunds,
+      ...(await readReversals(stripe, intent.id, currency)),
     };
   }
   if (intent?.status === 'requires_capture') {
@@ -48,19 +48,4 @@ function getCapturedAmount(intent: Stripe.PaymentIntent, currency: string): Mone
   return toStripeAmount(requestedAmount, currency) === intent.amount_received
     ? requestedAmount
     : fromStripeAmount(intent.amount_received, currency);
-}
-
-/** Omits refunds that were made in Stripe's dashboard, which have no `refundId`. */
-async function listRefunds(stripe: Stripe, intentId: string): Promise<GatewayRefund[]> {
-  const refunds: GatewayRefund[] = [];
-  for await (const { metadata, status } of stripe.refunds.list({ payment_intent: intentId, limit: 100 })) {
-    const refundId = metadata?.[REFUND_ID_KEY];
-    if (refundId) refunds.push({ refundId, status: toRefundStatus(status) });
-  }
-  return refunds;
-}
-
-function toRefundStatus(status: string | null): GatewayRefund['status'] {
-  if (status === 'succeeded') return 'succeeded';
-  return status === 'failed' || status === 'canceled' ? 'failed' : 'pending';
 }

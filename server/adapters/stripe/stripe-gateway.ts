@@ -3,6 +3,7 @@ import { connectAccount, isSameAccount } from './accounts';
 import { createStripeRunner, ignoreMissingResource } from './client';
 import { createSession } from './create-session';
 import { readCharge } from './read-charge';
+import { listReversedPayments } from './read-reversals';
 import { captureCharge, expireCharge, refundCharge, voidCharge } from './update-charge';
 import { parseNotification } from './webhooks';
 
@@ -26,5 +27,6 @@ export function createStripeGateway(apiUrl?: string): PaymentGateway {
     void: (charge) => run(charge.apiKey, (stripe) => voidCharge(stripe, charge)),
     refund: (charge, amount, refundId) =>
       run(charge.apiKey, (stripe) => refundCharge(stripe, charge, amount, refundId)),
+    listReversedPayments: (apiKey, since) => run(apiKey, (stripe) => listReversedPayments(stripe, since)),
   };
 }

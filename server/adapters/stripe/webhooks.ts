@@ -1,5 +1,10 @@
 import { Stripe } from 'stripe';
-import type { ConnectionRequest, GatewayNotification, GatewayWebhook } from '../../src/payment-gateway';
+import type {
+  ConnectionRequest,
+  GatewayNotification,
+  GatewayWebhook,
+  NotificationSubject,
+} from '../../src/payment-gateway';
 import { ignoreMissingResource } from './client';
 import { CHARGE_ID_KEY } from './metadata';
 
@@ -9,8 +14,12 @@ const EVENT_TYPES: Stripe.WebhookEndpointCreateParams.EnabledEvent[] = [
   'payment_intent.amount_capturable_updated',
   'payment_intent.succeeded',
   'payment_intent.canceled',
+  'refund.created',
   'refund.updated',
   'refund.failed',
+  'charge.dispute.created',
+  'charge.dispute.funds_withdrawn',
+  'charge.dispute.funds_reinstated',
 ];
 
 /** Restores the settings of `webhook` if it still exists, and otherwise creates an endpoint. */
@@ -30,11 +39,15 @@ export async function upsertWebhook(
   return { id, secret };
 }
 
-/** Reads only `metadata`, which has the same shape in every API version. */
+/** Reads only `metadata` and `payment_intent`, which have the same shape in every API version. */
 export function parseNotification(
   { body, headers }: GatewayNotification,
   secret: string,
-): string | undefined {
+): NotificationSubject {
   const { object } = Stripe.webhooks.constructEvent(body, headers.get('Stripe-Signature') ?? '', secret).data;
-  return 'metadata' in object ? object.metadata?.[CHARGE_ID_KEY] : undefined;
+  const intent = 'payment_intent' in object ? object.payment_intent : undefined;
+  return {
+    chargeId: 'metadata' in object ? object.metadata?.[CHARGE_ID_KEY] : undefined,
+    paymentId: typeof intent === 'string' ? intent : undefined,
+  };
 }

@@ -1,14 +1,13 @@
 import { api } from '@grocer/core/api';
-import { after, DAY } from '@grocer/core/clock';
 import { sum } from '@grocer/core/decimal';
 import { parseMoney } from '@grocer/core/money';
 import { PAYMENT_KINDS } from '@grocer/core/payments/payment-state';
 import { Refusal } from '@grocer/core/refusal';
 import { createCode, createOffer, createRule } from '@grocer/dev/fixtures/offers';
 import { creditWallet, payByCard } from '@grocer/dev/fixtures/payments';
-import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { exportAccountRows } from '../support/accounts';
 import { openPaymentShop } from '../support/payments';
 import { site } from '../support/site';
 import { COMMANDS } from './commands';
@@ -65,9 +64,7 @@ function ignoreRefusal(error: unknown) {
 }
 
 async function sumExportedOrderMoney(shop) {
-  const [from, to] = [-DAY, DAY].map((offset) => after(site.clock.now(), offset).toISOString().slice(0, 10));
-  const response = await shop.owner.send(api.billing.exportAccounts, { from, to });
-  const rows = parse<Record<string, string>>(await response.text(), { bom: true, columns: true });
+  const rows = await exportAccountRows(shop, site.clock.now());
   const orderRows = rows.filter((row) => !row.Entry.startsWith('Wallet'));
   return ['Gross', 'Money'].map((column) =>
     sum(orderRows.map((row) => parseMoney(row[column] || '0', 'GBP'))),
@@ -86,7 +83,7 @@ test('stock, wallets, ledgers, receipts and the export agree after any sequence 
 
       expect(await findViolations(shop.store.id)).toEqual([]);
       const orders = await Promise.all(Object.values(orderIds).map(shop.getOrder));
-      const expectedSum = sum(orders.map((order) => order.paid - order.repaid));
+      const expectedSum = sum(orders.map((order) => order.paid - order.repaid - order.chargedBack));
       expect(await sumExportedOrderMoney(shop)).toEqual([expectedSum, expectedSum]);
     }),
     { seed: 1, numRuns: 15 },

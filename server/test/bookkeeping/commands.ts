@@ -127,6 +127,15 @@ export const COMMANDS: Record<string, Command> = {
     args: { failure: fc.constantFrom('expireHold', 'failRefunds') },
     run: async (shop, order, { failure }) => site.gateway[failure](await shop.getChargeId(order.id)),
   },
+  reverseAtGateway: {
+    weight: 6,
+    args: {
+      action: fc.constantFrom('refundInDashboard', 'chargeBack', 'winDispute'),
+      amount: fc.integer({ min: 1, max: 500 }),
+    },
+    run: async (shop, order, { action, amount }) =>
+      site.gateway[action](await shop.getChargeId(order.id), amount),
+  },
   advanceClock: { weight: 1, run: () => advanceClock(8 * MINUTE) },
   ...DOORSTEP_COMMANDS,
 };

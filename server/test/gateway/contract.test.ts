@@ -79,6 +79,7 @@ describe.each([
       capturedAmount: 1850,
       holdExpiresAt: null,
       refunds: [],
+      payment: { id: expect.any(String), externalRefunds: [], disputes: [] },
     });
   });
 
@@ -140,6 +141,24 @@ describe.each([
     await gateway.refund(charge, 500, refundId);
     await processor.failRefunds(charge.chargeId);
     expect((await gateway.confirm(charge)).refunds).toEqual([{ refundId, status: 'failed' }]);
+  });
+
+  test("a refund made in the processor's dashboard is listed as external", async () => {
+    const charge = await createCapturedCharge();
+    await processor.refundInDashboard(charge.chargeId, 500);
+    expect(await gateway.confirm(charge)).toMatchObject({
+      refunds: [],
+      payment: { externalRefunds: [{ amount: 500, status: 'succeeded' }] },
+    });
+  });
+
+  test('a refund of a payment that was charged back is listed as failed', async () => {
+    const charge = await createCapturedCharge();
+    await processor.chargeBack(charge.chargeId);
+    expect(await gateway.refund(charge, 500, randomUUID())).toMatchObject({
+      refunds: [{ status: 'failed' }],
+      payment: { disputes: [{ amount: 2000, chargedBack: 2000 }] },
+    });
   });
 
   test('a capture rejects during an outage, instead of reporting a state', async () => {

@@ -1,5 +1,5 @@
 import { api } from '@grocer/core/api';
-import { KEY_RETENTION_DAYS, STRIPE_PERMISSIONS } from '@grocer/core/cards/account';
+import { getRequiredAccess, KEY_RETENTION_DAYS, STRIPE_PERMISSIONS } from '@grocer/core/cards/account';
 import { after, DAY, MINUTE } from '@grocer/core/clock';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { describe, expect, test } from 'vitest';
@@ -52,7 +52,9 @@ describe('connecting', () => {
       stripe.createAccount(),
       STRIPE_PERMISSIONS.filter((name) => name !== permission),
     );
-    await expect(connectKey(await openShop(site), apiKey)).rejects.toThrow(`set ${permission} to Write`);
+    await expect(connectKey(await openShop(site), apiKey)).rejects.toThrow(
+      `set ${permission} to ${getRequiredAccess(permission)}`,
+    );
   });
 
   test("an account that cannot take the store's currency is refused", async () => {

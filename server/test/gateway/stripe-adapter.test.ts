@@ -105,6 +105,26 @@ test.each([
   expect(await gateway.confirm(charge)).toMatchObject({ refunds: [{ status }] });
 });
 
+test.each([
+  { name: 'partly reinstated', status: 'lost', amounts: [-2000, 500], expectedAmount: 1500 },
+  { name: 'withdrawn in another currency', status: 'lost', amounts: [-2340], expectedAmount: 2000 },
+  { name: 'reinstated at another rate', status: 'won', amounts: [-2340, 2310], expectedAmount: 0 },
+  { name: 'withdrawn again on appeal', status: 'lost', amounts: [-2000, 2000, -2000], expectedAmount: 2000 },
+])(
+  'a dispute whose funds were $name has $expectedAmount charged back',
+  async ({ status, amounts, expectedAmount }) => {
+    const charge = await createCapturedCharge();
+    await stripe.chargeBack(charge.chargeId);
+    Object.assign(getPayment(charge).disputes[0], {
+      status,
+      balance_transactions: amounts.map((amount) => ({ amount })),
+    });
+    expect((await gateway.confirm(charge)).payment?.disputes).toMatchObject([
+      { chargedBack: expectedAmount },
+    ]);
+  },
+);
+
 test('an authentication error contains no part of the key', async () => {
   const error = await gateway.checkAccount('rk_test_dummy_unknownWXYZ').catch((thrown) => thrown);
   expect(error.message).toContain('StripeAuthenticationError');

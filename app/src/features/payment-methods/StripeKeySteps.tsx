@@ -1,4 +1,4 @@
-import { STRIPE_PERMISSIONS } from '@grocer/core/cards/account';
+import { getRequiredAccess, STRIPE_PERMISSIONS } from '@grocer/core/cards/account';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement, ReactNode } from 'react';
 import { openUrl } from '../../data/open-url';
@@ -26,11 +26,11 @@ export function StripeKeySteps({ form }: { form: KeyForm }): ReactElement {
       </Step>
       <Step number={2} title="Press “Create restricted key”">
         <Text size="small" muted>
-          Name it after your shop. Set these to Write, and leave the rest at None.
+          Name it after your shop. Set these permissions, and leave the rest at None.
         </Text>
         <Row wrap>
           {STRIPE_PERMISSIONS.map((permission) => (
-            <Badge key={permission} label={permission} tone="blue" />
+            <Badge key={permission} label={`${permission}: ${getRequiredAccess(permission)}`} tone="blue" />
           ))}
         </Row>
       </Step>

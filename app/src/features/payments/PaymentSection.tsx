@@ -4,6 +4,7 @@ import type { LedgerKind } from '@grocer/core/payments/ledger';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormat } from '../../data/use-format';
 import { AmountRow } from '../../ui/AmountRow';
+import { Banner } from '../../ui/Banner';
 import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -29,9 +30,17 @@ const ENTRY_LABELS: Record<LedgerKind, string> = {
 
 /** An order's payment method, ledger, balance and receipts. `children` are the viewer's actions. */
 export function PaymentSection({ order, children }: { order: Order; children?: ReactNode }): ReactElement {
-  const { due, toRepay } = order;
+  const format = useFormat();
+  const { due, toRepay, chargedBack } = order;
   return (
     <Section title="Payment">
+      {chargedBack > 0 && (
+        <Banner
+          tone="red"
+          title="This card payment was disputed"
+          detail={`The bank took back ${format.money(chargedBack)}, so the order can't be refunded.`}
+        />
+      )}
       <Loaded query={useLedger(order.id)} skeleton={<Skeleton rows={1} />}>
         {({ items }) => (
           <RowGroup>

@@ -2,6 +2,7 @@ import type { Percent } from '@grocer/core/billing/settings';
 import type { DateRange } from '@grocer/core/date-range';
 import type { Money } from '@grocer/core/money';
 import { LEDGER_EFFECTS } from '@grocer/core/payments/ledger';
+import type { WalletEntry } from '@grocer/core/wallet/api';
 import { and, desc, eq, isNull, notInArray, sql } from 'drizzle-orm';
 import { isWithinDates, selectLocalDate } from '../../calendar';
 import type { Db } from '../../db/connect';
@@ -14,7 +15,7 @@ export interface AccountPeriod extends DateRange {
   timeZone: string;
 }
 
-/** A row has either `gross`, which is what was billed, or `money`, which is what moved. Both are signed. */
+/** `gross` is what was billed, and `money` is what moved. Both are signed. */
 export interface AccountRow {
   date: string;
   method: string;
@@ -26,6 +27,15 @@ export interface AccountRow {
 }
 
 const DATE_ALIAS = sql`local_date`;
+
+const WALLET_ENTRY_NAMES: Record<WalletEntry['kind'], string> = {
+  topup: 'Wallet top-ups',
+  withdrawal: 'Wallet withdrawals',
+  reversal: 'Wallet top-ups reversed',
+  shortfall: 'Wallet shortfalls',
+  spend: 'Payments',
+  refund: 'Repayments',
+};
 
 export async function listReceiptRows(db: Db, period: AccountPeriod): Promise<AccountRow[]> {
   const taxRate = sql`rate."taxRate"`;
@@ -74,6 +84,10 @@ export async function listLedgerRows(db: Db, period: AccountPeriod): Promise<Acc
     .orderBy(ledgerEntries.kind);
   return groups.map(({ date, method, kind, amount }) => {
     const { column, sign } = LEDGER_EFFECTS[kind];
+    if (column === 'chargedBack') {
+      const money = -sign * amount;
+      return { date, method, entry: sign > 0 ? 'Chargebacks' : 'Chargebacks reversed', gross: money, money };
+    }
     const suffix = sign < 0 ? ' that failed' : '';
     return column === 'paid'
       ? { date, method, entry: `Payments${suffix}`, money: sign * amount }
@@ -104,8 +118,8 @@ export async function listWalletRows(db: Db, period: AccountPeriod): Promise<Acc
   return groups.map((group) => ({
     date: group.date,
     method: group.isByCard ? 'Card' : 'Other',
-    entry: group.kind === 'topup' ? 'Wallet top-ups' : 'Wallet withdrawals',
+    entry: WALLET_ENTRY_NAMES[group.kind],
     gross: group.amount,
-    money: group.amount,
+    ...(group.kind !== 'shortfall' && { money: group.amount }),
   }));
 }

@@ -11,6 +11,8 @@ import { probeFailingGateways } from './gateway-health';
 import { getCharge, getOrderCharge } from './get-charge';
 import { confirmCharge } from './request-sync';
 import { getAppReturnPage } from './return-url';
+import { mailChargeAlert } from './reversals/alert-owners';
+import { reconcileAccount, reconcileAccounts } from './reversals/reconcile-accounts';
 import { sweepCharges } from './sweep-charges';
 import { syncCharge } from './sync-charge';
 import { createWebhookRoutes } from './webhook';
@@ -28,6 +30,6 @@ export const cards: Feature = {
     route(cardsApi.disconnectAccount, disconnectAccount),
   ],
   createWebhookRoutes,
-  jobs: [{ ...syncChargeQueue, concurrency: 5, run: syncCharge }],
-  sweeps: [sweepCharges, probeFailingGateways, eraseExpiredCredentials],
+  jobs: [{ ...syncChargeQueue, concurrency: 5, run: syncCharge }, reconcileAccount, mailChargeAlert],
+  sweeps: [sweepCharges, reconcileAccounts, probeFailingGateways, eraseExpiredCredentials],
 };

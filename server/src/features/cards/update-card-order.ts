@@ -1,4 +1,3 @@
-import type { Money } from '@grocer/core/money';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { Actor } from '../../context';
 import type { ChargeRow } from '../../db/tables/cards';
@@ -36,14 +35,4 @@ export async function applyChargeStatus(
   const note =
     state.status === 'captured' ? 'The card was charged a different amount' : 'The card payment failed';
   return changeOrder(tx, actor, order, { kind: 'payment', note, set });
-}
-
-export async function applyRefundFailure(
-  tx: Tx,
-  actor: Actor,
-  order: OrderRow,
-  amount: Money,
-): Promise<OrderRow> {
-  const set = await recordEntry(tx, actor, order, { kind: 'refund_failed', amount });
-  return changeOrder(tx, actor, order, { kind: 'payment', note: 'A refund to the card failed', set });
 }

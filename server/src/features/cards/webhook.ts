@@ -5,11 +5,11 @@ import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type { Services } from '../../context';
 import { readPathId } from '../../http/read-input';
-import type { GatewayNotification } from '../../payment-gateway';
+import type { GatewayNotification, NotificationSubject } from '../../payment-gateway';
 import { type AccountKey, getAccount } from './accounts/account-rows';
 import { decryptCredentials } from './accounts/credentials';
 import { requireGateway } from './gateway-health';
-import { requestChargeSync } from './request-sync';
+import { requestChargeSync, requestPaymentSync } from './request-sync';
 
 const MAX_BODY_BYTES = 250_000;
 
@@ -31,20 +31,21 @@ export function createWebhookRoutes(services: Services): Hono {
     if (!credentials) throw notFound('account');
 
     const notification = { body: await c.req.text(), headers: c.req.raw.headers };
-    const chargeId = readChargeId(services, notification, credentials.webhookSecret);
+    const subject = readSubject(services, notification, credentials.webhookSecret);
+    const chargeId = id.safeParse(subject.chargeId).data;
     if (chargeId) await requestChargeSync(services, { storeId: accountKey.storeId, chargeId });
+    else if (subject.paymentId) await requestPaymentSync(services, accountKey.storeId, subject.paymentId);
     return c.json({});
   });
 }
 
-/** Returns undefined for a notification about a payment that another system made on the same account. */
-function readChargeId(
+function readSubject(
   services: Services,
   notification: GatewayNotification,
   secret: string,
-): string | undefined {
+): NotificationSubject {
   try {
-    return id.safeParse(requireGateway(services).parseNotification(notification, secret)).data;
+    return requireGateway(services).parseNotification(notification, secret);
   } catch {
     throw new Refusal('invalid_input', 'The signature of the notification is invalid or has expired.');
   }
