@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme';
+import { matchMenuSearch } from './match-menu-search';
 
 type MenuLink = MenuEntry & Pick<ScreenDefinition, 'name' | 'title'>;
 
@@ -91,9 +92,7 @@ function MenuRow({ name, title, hint, icon }: MenuLink): ReactElement {
 function listMenuGroups(screens: ScreenDefinition[], searchText: string): MenuGroup[] {
   const matchingLinks = screens
     .flatMap(({ name, title, menu }) => (menu ? [{ name, title, ...menu }] : []))
-    .filter(({ title, hint, section }) =>
-      `${title} ${hint} ${section}`.toLowerCase().includes(searchText.toLowerCase()),
-    )
+    .filter(({ title, hint, section }) => matchMenuSearch(`${title} ${hint} ${section}`, searchText))
     .sort((a, b) => a.title.localeCompare(b.title));
   return MENU_SECTIONS.map((section) => ({
     section,
