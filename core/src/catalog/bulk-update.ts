@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { percent } from '../billing/settings';
 import { scaleHalfUp } from '../decimal';
 import { id } from '../fields';
 import { type Money, positiveMoney } from '../money';
@@ -21,6 +22,8 @@ export const bulkUpdate = z
     /** Raises each price by this percentage, or lowers it if negative. */
     pricePercent: pricePercent.optional(),
     categoryId: id.nullable().optional(),
+    /** Null selects the store's default rate. */
+    taxRate: percent.nullable().optional(),
     active: z.boolean().optional(),
   })
   .refine((update) => update.price === undefined || update.pricePercent === undefined, {
@@ -30,6 +33,6 @@ export const bulkUpdate = z
 export type BulkChanges = Omit<z.output<typeof bulkUpdate>, 'productIds'>;
 
 /** Rounds half-up, and never below one minor unit. */
-export function applyPricePercent(price: Money, percent: number): Money {
-  return Math.max(1, scaleHalfUp(price, 10_000 + Math.round(percent * 100), 10_000));
+export function applyPricePercent(price: Money, percentChange: number): Money {
+  return Math.max(1, scaleHalfUp(price, 10_000 + Math.round(percentChange * 100), 10_000));
 }

@@ -109,6 +109,12 @@ describe('bulk updates', () => {
     expect((await getProduct(product)).price).toBe(expectedPrice);
   });
 
+  test.for([0, 8.875, null])('the tax rate can be set to %s', async (taxRate) => {
+    const product = await shop.addProduct({ taxRate: 5 });
+    await updateProducts([product], { taxRate });
+    expect((await getProduct(product)).taxRate).toBe(taxRate);
+  });
+
   test('a retried percentage is applied once', async () => {
     const product = await shop.addProduct({ price: 100 });
     await updateProducts([product], { pricePercent: 10 }, { idempotencyKey: 'retry' });

@@ -6,11 +6,12 @@ import { Button } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { type ProductFilters, useBulkUpdateProducts, useMatchingProductIds } from '../queries';
-import { BulkCategorySheet, BulkPriceSheet, BulkVisibilitySheet } from './BulkSheets';
+import { BulkCategorySheet, BulkPriceSheet, BulkTaxSheet, BulkVisibilitySheet } from './BulkSheets';
 
 const ACTIONS = [
   { label: 'Price', Sheet: BulkPriceSheet },
   { label: 'Category', Sheet: BulkCategorySheet },
+  { label: 'Tax', Sheet: BulkTaxSheet },
   { label: 'Show or hide', Sheet: BulkVisibilitySheet },
 ];
 

@@ -7,6 +7,7 @@ import { FormSheet } from '../../../ui/form/FormSheet';
 import { MoneyField, NumberField } from '../../../ui/form/NumberField';
 import { ChipsField, SelectField } from '../../../ui/form/SelectField';
 import { useForm } from '../../../ui/form/use-form';
+import { TaxRateField } from '../../billing/TaxRateField';
 import { useCategoryOptions } from '../use-category-options';
 
 interface BulkSheetProps {
@@ -63,6 +64,19 @@ export function BulkCategorySheet({ onApply, ...sheet }: BulkSheetProps): ReactE
   return (
     <FormSheet title="Change category" form={form} {...sheet}>
       <SelectField form={form} name="categoryId" label="New category" options={options} />
+    </FormSheet>
+  );
+}
+
+export function BulkTaxSheet({ onApply, ...sheet }: BulkSheetProps): ReactElement {
+  const form = useForm({
+    schema: z.object({ taxRate: bulkUpdate.shape.taxRate.unwrap() }),
+    defaults: { taxRate: null },
+    onSubmit: onApply,
+  });
+  return (
+    <FormSheet title="Change tax rate" form={form} {...sheet}>
+      <TaxRateField form={form} name="taxRate" />
     </FormSheet>
   );
 }
