@@ -35,13 +35,13 @@ test("a new store's checklist follows its set-up and opens the next step", async
     branch: { name: 'High Street', ...SHOP },
   });
   const page = await open(user);
-  await expect(text(page, '2 of 6 done')).toBeVisible();
+  await expect(text(page, '2 of 7 done')).toBeVisible();
 
   await user
     .at(store.id)
     .call(api.delivery.createSlot, { weekday: 1, start: '10:00', end: '12:00', capacity: 5 });
 
-  await expect(text(page, '3 of 6 done')).toBeVisible();
+  await expect(text(page, '3 of 7 done')).toBeVisible();
   await button(page, /^Draw a delivery zone/).click();
   await expect(page.getByRole('heading', { name: 'New zone' })).toBeVisible();
 });

@@ -59,6 +59,9 @@ test("a new owner's first week ends with cash, stock and accounts in agreement",
     await receiveGoods(owner, { 'Whole milk': 20, 'Sourdough loaf': 10, Bananas: 15 });
     await addRadiusZone(owner, STORE_CHECKLIST, '3');
     await addStandardSlots(owner, STORE_CHECKLIST);
+    await openChecklistStep(owner, STORE_CHECKLIST, 'Check your tax');
+    await button(owner, 'Save').click();
+    await expect(text(owner, '6 of 7 done')).toBeVisible();
   });
 
   await test.step('the owner sets up a second branch', async () => {

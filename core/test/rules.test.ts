@@ -104,9 +104,9 @@ test('a rule reads as a sentence', () => {
     effect: { kind: 'add_fee', name: 'Cool bag', amount: 150 },
   };
   const namesById = new Map(Object.entries({ a: 'Peas', b: 'Sorbet' }));
-  expect(describeRule(rule, { namesById, formatMoney: moneyFormatter('GBP', 'en') })).toBe(
-    'When the cart has Peas or Sorbet and the subtotal is under £20.00, add £1.50 as “Cool bag”',
-  );
+  expect(
+    describeRule(rule, { namesById, formatMoney: moneyFormatter('GBP', 'en'), formatTimeOfDay: String }),
+  ).toBe('When the cart has Peas or Sorbet and the subtotal is under £20.00, add £1.50 as “Cool bag”');
 });
 
 test('a rule cannot both depend on a payment method and hide one', () => {

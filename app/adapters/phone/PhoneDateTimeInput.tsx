@@ -14,10 +14,20 @@ import { useTheme } from '../../src/ui/theme';
 import { Touchable } from '../../src/ui/Touchable';
 
 const MODES = {
-  date: { Icon: Calendar, valueFormat: 'YYYY-MM-DD', displayFormat: 'D MMM YYYY', datePrefix: '' },
+  date: {
+    Icon: Calendar,
+    valueFormat: 'YYYY-MM-DD',
+    displayOptions: { day: 'numeric', month: 'short', year: 'numeric' },
+    datePrefix: '',
+  },
   // The pickers take a full date. This one has no daylight saving transition.
-  time: { Icon: Clock, valueFormat: 'HH:mm', displayFormat: 'HH:mm', datePrefix: '2025-01-08T' },
-};
+  time: {
+    Icon: Clock,
+    valueFormat: 'HH:mm',
+    displayOptions: { hour: 'numeric', minute: '2-digit' },
+    datePrefix: '2025-01-08T',
+  },
+} as const;
 
 /** Opens the system's picker: a dialog on Android, and a calendar or wheels in a sheet on iOS. */
 export function PhoneDateTimeInput({
@@ -29,13 +39,15 @@ export function PhoneDateTimeInput({
   max,
   invalid,
 }: DateTimeInputProps): ReactElement {
-  const { Icon, valueFormat, displayFormat, datePrefix } = MODES[mode];
+  const { Icon, valueFormat, displayOptions, datePrefix } = MODES[mode];
   const theme = useTheme();
   const styles = useInputStyles();
   const [sheetValue, setSheetValue] = useState<Date>();
 
   const parseValue = (text: string): Date => dayjs(datePrefix + text).toDate();
-  const displayText = value ? dayjs(parseValue(value)).format(displayFormat) : 'Choose';
+  const displayText = value
+    ? new Intl.DateTimeFormat(undefined, displayOptions).format(parseValue(value))
+    : 'Choose';
   const pickerOptions = {
     mode,
     minimumDate: min ? parseValue(min) : undefined,
@@ -53,7 +65,6 @@ export function PhoneDateTimeInput({
     DateTimePickerAndroid.open({
       ...pickerOptions,
       value: initialValue,
-      is24Hour: true,
       neutralButton: { label: 'Clear' },
       onNeutralButtonPress: () => commitValue(null),
       onValueChange: (_event, date) => commitValue(date),

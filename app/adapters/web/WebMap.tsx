@@ -41,6 +41,7 @@ export function WebMap({
   shapes,
   annotations,
   cooperativeGestures,
+  scaleUnit,
   onPress,
   onUserMove,
   onZoomChange,
@@ -84,7 +85,7 @@ export function WebMap({
         // An event with no target is a failed start, as without WebGL. Tile errors leave the map usable.
         onError={({ target, error }) => target ?? showBoundary(error)}
       >
-        <ScaleControl position="top-left" />
+        <ScaleControl position="top-left" unit={scaleUnit} />
         <Source id="shapes" type="geojson" data={shapes}>
           {SHAPE_LAYERS.map((layer) => (
             <Layer key={layer.id} {...layer} />

@@ -1,4 +1,6 @@
 import { type Money, moneyFormatter } from '@grocer/core/money';
+import type { PublicStore } from '@grocer/core/shop/public-store';
+import { formatTimeOfDay, formatTimeRange } from '@grocer/core/stores/format-time';
 import dayjs from 'dayjs';
 import { useMemo } from 'react';
 import { usePorts } from '../ports/ports';
@@ -11,6 +13,10 @@ export interface Format {
   today: () => string;
   /** "Today", "Tomorrow" or "Sat 9 Jan", from YYYY-MM-DD. */
   day: (date: string) => string;
+  /** "14:05" or "2:05pm", from HH:mm. */
+  timeOfDay: (time: string) => string;
+  /** "10:00–12:00", from HH:mm. */
+  timeRange: (range: { start: string; end: string }) => string;
   /** "14:05" */
   time: (instant: string) => string;
   /** "Today, 14:05" */
@@ -24,7 +30,7 @@ const NEAR_DAYS = ['Yesterday', 'Today', 'Tomorrow'];
 export const [FormatContext, useFormat] = requiredContext<Format>("store's format");
 
 /** Made once for the whole app, because `Intl`'s formatters are slow to build. */
-export function useFormatFor({ currency, timeZone }: { currency: string; timeZone: string }): Format {
+export function useFormatFor({ currency, timeZone, units }: PublicStore): Format {
   const { clock } = usePorts();
   return useMemo(() => {
     // Swedish writes dates and times as ISO 8601 does.
@@ -36,7 +42,7 @@ export function useFormatFor({ currency, timeZone }: { currency: string; timeZon
     });
     const times = new Intl.DateTimeFormat('sv-SE', { timeZone, hour: '2-digit', minute: '2-digit' });
     const today = (): string => dates.format(clock.now());
-    const time = (instant: string): string => times.format(new Date(instant));
+    const time = (instant: string): string => formatTimeOfDay(times.format(new Date(instant)), units);
     const day = (date: string): string =>
       NEAR_DAYS[dayjs(date).diff(today(), 'day') + 1] ??
       dayjs(date).format(dayjs(date).isSame(today(), 'year') ? 'ddd D MMM' : 'D MMM YYYY');
@@ -44,9 +50,12 @@ export function useFormatFor({ currency, timeZone }: { currency: string; timeZon
       money: moneyFormatter(currency),
       today,
       day,
+      timeOfDay: (timeOfDay) => formatTimeOfDay(timeOfDay, units),
+      timeRange: ({ start, end }) => formatTimeRange(start, end, units),
       time,
       moment: (instant) => `${day(dates.format(new Date(instant)))}, ${time(instant)}`,
-      slot: ({ slotDate, slotStart, slotEnd }) => `${day(slotDate)}, ${slotStart}–${slotEnd}`,
+      slot: ({ slotDate, slotStart, slotEnd }) =>
+        `${day(slotDate)}, ${formatTimeRange(slotStart, slotEnd, units)}`,
     };
-  }, [clock, currency, timeZone]);
+  }, [clock, currency, timeZone, units]);
 }

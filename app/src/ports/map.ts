@@ -36,6 +36,8 @@ export interface MapSurfaceProps {
   annotations: MapAnnotation[];
   /** Leaves one-finger drags and the mouse wheel to the enclosing scroll view. */
   cooperativeGestures: boolean;
+  /** The native scale bar has no such option, and follows the device's locale. */
+  scaleUnit: 'metric' | 'imperial';
   onPress: ((point: Point) => void) | undefined;
   /** The user panned or zoomed. */
   onUserMove: () => void;

@@ -42,7 +42,7 @@ const stockAlert = z.object({
 });
 export type StockAlert = z.output<typeof stockAlert>;
 
-/** `hasProduct`, `hasPaymentMethod` and `hasOrder` describe the store, and the other fields one branch. */
+/** The fields up to `isOpen` describe one branch, and the rest the store. */
 const setupProgress = z.object({
   branchId: id,
   branchName: z.string(),
@@ -53,6 +53,7 @@ const setupProgress = z.object({
   isOpen: z.boolean(),
   hasProduct: z.boolean(),
   hasPaymentMethod: z.boolean(),
+  billingConfirmed: z.boolean(),
   hasOrder: z.boolean(),
 });
 export type SetupProgress = z.output<typeof setupProgress>;

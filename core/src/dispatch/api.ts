@@ -11,8 +11,11 @@ export const MAX_PLANNED_ORDERS = 300;
 export const DEFAULT_LOAD_LIMIT = 6;
 export const MAX_LOAD_LIMIT = 50;
 
-function createIntegerSchema(min: number, max: number): z.ZodInt {
-  const message = `Enter a whole number from ${min} to ${max}.`;
+function createIntegerSchema(
+  min: number,
+  max: number,
+  message = `Enter a whole number from ${min} to ${max}.`,
+): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
@@ -40,7 +43,7 @@ const dispatchRider = z.object({
 export type DispatchRider = z.output<typeof dispatchRider>;
 
 const ridingTimes = z.object({
-  ridingSpeedKmh: createIntegerSchema(3, 90),
+  ridingSpeedKmh: createIntegerSchema(3, 90, 'Enter a whole number from 3 to 90 km/h, or 2 to 56 mph.'),
   stopMinutes: createIntegerSchema(0, 60),
 });
 export type RidingTimes = z.output<typeof ridingTimes>;

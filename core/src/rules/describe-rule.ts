@@ -5,6 +5,7 @@ import type { Condition, Effect, RuleFields } from './rule';
 export interface DescriptionContext {
   namesById: ReadonlyMap<string, string>;
   formatMoney: (amount: Money) => string;
+  formatTimeOfDay: (time: string) => string;
 }
 
 const MAX_LISTED_NAMES = 4;
@@ -31,7 +32,7 @@ export function describeCondition(condition: Condition, context: DescriptionCont
         'or',
       )}`;
     case 'time':
-      return `the slot starts from ${condition.from} until ${condition.to}`;
+      return `the slot starts from ${context.formatTimeOfDay(condition.from)} until ${context.formatTimeOfDay(condition.to)}`;
     case 'subtotal':
       return `the subtotal is ${condition.comparison === 'under' ? 'under' : 'at least'} ${context.formatMoney(condition.amount)}`;
     case 'products': {

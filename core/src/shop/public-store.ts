@@ -11,6 +11,7 @@ export const publicStore = store
     code: true,
     currency: true,
     timeZone: true,
+    units: true,
     logoUrl: true,
     primaryColor: true,
     layout: true,

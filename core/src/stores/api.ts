@@ -8,6 +8,7 @@ import { DELIVERY_PROOFS } from '../orders/handover';
 import { MEMBERS, OWNERS } from '../team/roles';
 import { layout } from './layout';
 import { branchFields, brandColor, policies, storeSettings } from './store';
+import { storeUnits } from './units';
 
 export const STORE_CODE_LENGTH = 6;
 
@@ -22,6 +23,7 @@ export const store = z.object({
   code: z.string(),
   currency: z.string(),
   timeZone: z.string(),
+  units: storeUnits,
   logoUrl: z.string().nullable(),
   primaryColor: z.string(),
   layout,
@@ -44,6 +46,8 @@ export const storesApi = {
     idempotent: true,
     input: storeSettings.pick({ name: true, timeZone: true }).extend({
       currency: currencyCode,
+      units: storeUnits.optional(),
+      pricesIncludeTax: billingSettings.shape.pricesIncludeTax.optional(),
       primaryColor: brandColor.optional(),
       branch: branchFields,
     }),

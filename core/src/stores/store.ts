@@ -4,6 +4,7 @@ import { email, phoneNumber, requiredText, text } from '../fields';
 import { imageUrl } from '../images/image-url';
 import { DELIVERY_PROOFS } from '../orders/handover';
 import { layout } from './layout';
+import { storeUnits } from './units';
 
 const MAX_POLICY_LENGTH = 30_000;
 
@@ -18,6 +19,7 @@ export const brandColor = z
 export const storeSettings = z.object({
   name: requiredText(80, 'Give your store a name.'),
   timeZone,
+  units: storeUnits,
   logoUrl: imageUrl.nullable(),
   primaryColor: brandColor,
   layout,

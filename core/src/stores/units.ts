@@ -9,3 +9,5 @@ export const storeUnits = z.object({
 export type StoreUnits = z.output<typeof storeUnits>;
 
 export const DEFAULT_UNITS: StoreUnits = { distance: 'km', weight: 'kg', clock: '24h' };
+
+export const KILOMETRES_PER_UNIT: Record<StoreUnits['distance'], number> = { km: 1, mi: 1.609344 };

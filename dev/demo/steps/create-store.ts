@@ -17,6 +17,7 @@ export async function createStore(site: Site, now: DateTime): Promise<DemoStore>
     name: "Hartley's Grocers",
     currency: 'GBP',
     timeZone: TIME_ZONE,
+    units: { distance: 'mi', weight: 'kg', clock: '24h' },
     branch: { name: 'High Street', ...SHOP },
   });
   const [mainBranch] = branches;

@@ -101,8 +101,18 @@ test('a new store still needs a product, a zone and a slot', async () => {
     hasSlot: false,
     isOpen: true,
     hasPaymentMethod: true,
+    billingConfirmed: false,
     hasOrder: false,
   });
+});
+
+test('saving the tax settings unchanged confirms them', async () => {
+  const { owner, store } = await createEmptyStore();
+
+  await owner.call(api.billing.updateSettings, store.billing);
+
+  const { items } = await owner.call(api.dashboard.getSetupProgress, {});
+  expect(items[0].billingConfirmed).toBe(true);
 });
 
 test('a slot at one branch does not complete the set-up of another', async () => {

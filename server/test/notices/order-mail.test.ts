@@ -48,6 +48,16 @@ test('a confirmation lists the slot, the lines, the total and a link', async () 
   );
 });
 
+test("a confirmation gives the slot on the store's 12-hour clock", async () => {
+  const shop = await openShop(site);
+  await shop.owner.call(api.stores.update, { units: { ...shop.store.units, clock: '12h' } });
+  await shop.placeOrder([[await shop.addProduct(), 1]]);
+
+  const [mail] = await listMailTo(shop.customer.email);
+
+  expect(mail.text).toContain('10am–12pm');
+});
+
 test('the customer is mailed when the order leaves, and not for the steps before', async () => {
   const { advanceTo, listSubjects } = await placeOrder();
 

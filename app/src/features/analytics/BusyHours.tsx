@@ -2,6 +2,7 @@ import type { BusyHour } from '@grocer/core/analytics/api';
 import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFormat } from '../../data/use-format';
 import { Card, Section } from '../../ui/Card';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -16,11 +17,13 @@ const MIN_OPACITY = 0.15;
 /** A heat map of the orders placed in each hour of the week. */
 export function BusyHours({ hours }: { hours: BusyHour[] }): ReactElement | null {
   const styles = useStyles();
+  const format = useFormat();
   if (hours.length === 0) return null;
   const peak = hours.reduce((busiest, candidate) =>
     candidate.orderCount > busiest.orderCount ? candidate : busiest,
   );
-  const peakTime = `${formatWeekday(peak.weekday)}s, ${formatHour(peak.hour)}–${formatHour(peak.hour + 1)}`;
+  const peakHours = format.timeRange({ start: toTimeOfDay(peak.hour), end: toTimeOfDay(peak.hour + 1) });
+  const peakTime = `${formatWeekday(peak.weekday)}s, ${peakHours}`;
 
   function renderCell(weekday: number, hour: number): ReactElement {
     const orderCount = hours.find((cell) => cell.weekday === weekday && cell.hour === hour)?.orderCount ?? 0;
@@ -56,7 +59,7 @@ export function BusyHours({ hours }: { hours: BusyHour[] }): ReactElement | null
             <Row gap="none">
               {LABELLED_HOURS.map((hour) => (
                 <Text key={hour} size="caption" muted style={styles.hourLabel}>
-                  {formatHour(hour)}
+                  {format.timeOfDay(toTimeOfDay(hour))}
                 </Text>
               ))}
             </Row>
@@ -68,7 +71,7 @@ export function BusyHours({ hours }: { hours: BusyHour[] }): ReactElement | null
   );
 }
 
-function formatHour(hour: number): string {
+function toTimeOfDay(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
 }
 

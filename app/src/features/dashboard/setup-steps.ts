@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Apple from 'lucide-react-native/icons/apple';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Percent from 'lucide-react-native/icons/percent';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Store from 'lucide-react-native/icons/store';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -33,6 +34,13 @@ export function listStoreSteps(go: Go, progress: SetupProgress): SetupStep[] {
       onPress: () => go.to('PaymentMethods'),
     },
     ...listBranchSteps(go, progress),
+    {
+      title: 'Check your tax',
+      hint: 'Your rate, and what receipts say.',
+      icon: Percent,
+      isDone: progress.billingConfirmed,
+      onPress: () => go.to('BillingSettings'),
+    },
     {
       title: 'Take your first order',
       hint: 'Share your link, or print a poster.',

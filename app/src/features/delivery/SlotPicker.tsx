@@ -89,6 +89,7 @@ interface SlotOptionProps {
 
 function SlotOption({ slot, selected, onPress }: SlotOptionProps): ReactElement {
   const theme = useTheme();
+  const format = useFormat();
   return (
     <Touchable
       role="radio"
@@ -99,7 +100,7 @@ function SlotOption({ slot, selected, onPress }: SlotOptionProps): ReactElement 
     >
       <Stack fill>
         <Text figures bold={selected}>
-          {slot.start}–{slot.end}
+          {format.timeRange(slot)}
         </Text>
       </Stack>
       {slot.full && <Badge label="Full" />}

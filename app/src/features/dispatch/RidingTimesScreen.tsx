@@ -1,5 +1,8 @@
 import { dispatchApi, type RidingTimes } from '@grocer/core/dispatch/api';
+import { parseQuantity } from '@grocer/core/quantity';
+import { KILOMETRES_PER_UNIT } from '@grocer/core/stores/units';
 import type { ReactElement } from 'react';
+import { useStore } from '../../data/current-store';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { LeaveGuard } from '../../ui/form/LeaveGuard';
@@ -9,6 +12,8 @@ import { useSettingsForm } from '../../ui/form/use-settings-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { useRidingTimes, useUpdateRidingTimes } from './queries';
+
+const SPEED_UNITS = { km: 'km/h', mi: 'mph' };
 
 export function RidingTimesScreen(): ReactElement {
   const query = useRidingTimes();
@@ -21,6 +26,7 @@ export function RidingTimesScreen(): ReactElement {
 }
 
 function RidingTimesForm({ saved }: { saved: RidingTimes & { hasRoadTimes: boolean } }): ReactElement {
+  const { distance } = useStore().store.units;
   const form = useSettingsForm({
     schema: dispatchApi.updateRidingTimes.input,
     saved,
@@ -45,7 +51,9 @@ function RidingTimesForm({ saved }: { saved: RidingTimes & { hasRoadTimes: boole
           form={form}
           name="ridingSpeedKmh"
           label="Riding speed"
-          unit="km/h"
+          unit={SPEED_UNITS[distance]}
+          parse={(typed) => Math.round(parseQuantity(typed) * KILOMETRES_PER_UNIT[distance])}
+          show={(speedKmh) => (speedKmh / KILOMETRES_PER_UNIT[distance]).toFixed(0)}
           hint="Measured in a straight line, so allow for corners and traffic. Lower it if riders arrive later than estimated."
         />
         <NumberField

@@ -18,6 +18,7 @@ export interface RuleOptions extends DescriptionContext {
 
 /** What a rule can refer to, and the names of everything that `rule` does refer to. */
 export function useRuleOptions(rule: RuleFields | undefined): RuleOptions {
+  const format = useFormat();
   const zones = useZones().data?.items ?? [];
   const methods = usePaymentMethods().data?.items ?? [];
   const categories = useCategories().data?.items ?? [];
@@ -31,5 +32,5 @@ export function useRuleOptions(rule: RuleFields | undefined): RuleOptions {
   const namesById = new Map<string, string>();
   for (const { value, label } of Object.values(idOptions).flat()) namesById.set(value, label);
   for (const { id, name } of [...categories, ...products]) namesById.set(id, name);
-  return { zones, idOptions, namesById, formatMoney: useFormat().money };
+  return { zones, idOptions, namesById, formatMoney: format.money, formatTimeOfDay: format.timeOfDay };
 }

@@ -22,12 +22,26 @@ const schema = storeSettings.pick({
   workflowSkipReady: true,
   deliveryProof: true,
   timeZone: true,
+  units: true,
 });
 
 const PROOF_OPTIONS: Option<DeliveryProof>[] = [
   { value: 'none', label: 'None' },
   { value: 'photo', label: 'Photo' },
   { value: 'pin', label: "Customer's PIN" },
+];
+
+const DISTANCE_OPTIONS = [
+  { value: 'km', label: 'Kilometres' },
+  { value: 'mi', label: 'Miles' },
+];
+const WEIGHT_OPTIONS = [
+  { value: 'kg', label: 'Kilograms' },
+  { value: 'lb', label: 'Pounds' },
+];
+const CLOCK_OPTIONS = [
+  { value: '24h', label: '14:30' },
+  { value: '12h', label: '2:30pm' },
 ];
 
 export function StoreSettingsScreen(): ReactElement {
@@ -71,7 +85,7 @@ export function StoreSettingsScreen(): ReactElement {
           />
         </Card>
       </Section>
-      <Section title="Time and currency">
+      <Section title="Time and units">
         <Card gap="lg">
           <SelectField
             form={form}
@@ -79,6 +93,15 @@ export function StoreSettingsScreen(): ReactElement {
             label="Time zone"
             hint="Time slots and each day's figures follow it."
             options={getTimeZoneOptions(store.timeZone)}
+          />
+          <ChipsField form={form} name="units.clock" label="Show times as" options={CLOCK_OPTIONS} />
+          <ChipsField form={form} name="units.distance" label="Distances" options={DISTANCE_OPTIONS} />
+          <ChipsField
+            form={form}
+            name="units.weight"
+            label="Weights"
+            hint="For new products. Those you already have keep their unit."
+            options={WEIGHT_OPTIONS}
           />
           <Text size="small" muted>
             Your prices are in {store.currency}. A store keeps the currency that it was created with.

@@ -25,7 +25,7 @@ export const settings: Feature = {
       title: 'Store settings',
       path: 'settings/store',
       roles: OWNERS,
-      menu: { ...MENU_SECTION, icon: Settings, hint: 'Store code, contact details, order steps' },
+      menu: { ...MENU_SECTION, icon: Settings, hint: 'Contact details, order steps, time and units' },
       load: async () => (await import('./StoreSettingsScreen')).StoreSettingsScreen,
     },
     {

@@ -19,7 +19,7 @@ import { AddressField } from '../addresses/AddressField';
 import { ColorField } from './ColorField';
 import { LogoField } from './LogoField';
 import { useCreateStore, useSaveLogo } from './queries';
-import { CURRENCY_OPTIONS, getDeviceRegion, getTimeZoneOptions } from './region';
+import { CURRENCY_OPTIONS, getDeviceRegion, getRegionalDefaults, getTimeZoneOptions } from './region';
 
 export function CreateStoreScreen(): ReactElement {
   if (useAccount().account.canCreateStore) return <CreateStoreForm />;
@@ -49,7 +49,7 @@ function CreateStoreForm(): ReactElement {
       branch: { name: 'Main shop', address: '' },
     },
     async onSubmit(values) {
-      const store = await createStore(values);
+      const store = await createStore({ ...values, ...getRegionalDefaults(values.timeZone) });
       // The store now exists, so a failed upload must not leave the form open to create a second one.
       if (logo) await saveLogo(store.id, logo).catch(showLogoFailure);
       await openStore(store.id);

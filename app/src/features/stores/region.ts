@@ -1,4 +1,5 @@
 import { currencyCode } from '@grocer/core/money';
+import { DEFAULT_UNITS, type StoreUnits } from '@grocer/core/stores/units';
 import {
   getAllTimezones,
   getCountriesForTimezone,
@@ -11,6 +12,11 @@ import type { Option } from '../../ui/Chips';
 
 const CURRENCY_BY_COUNTRY: Record<string, string> = countryToCurrency;
 const NATIONAL_CURRENCIES = new Set(Object.values(CURRENCY_BY_COUNTRY));
+const TAX_EXCLUSIVE_COUNTRIES = new Set(['CA', 'US']);
+const UNITS_BY_COUNTRY: Record<string, StoreUnits> = {
+  GB: { ...DEFAULT_UNITS, distance: 'mi' },
+  US: { distance: 'mi', weight: 'lb', clock: '12h' },
+};
 
 /** Leaves out the funds and precious metals that ISO 4217 also lists. */
 export const CURRENCY_OPTIONS: Option<string>[] = currencies
@@ -31,8 +37,17 @@ export function getTimeZoneOptions(selectedZone: string): Option<string>[] {
 /** The currency follows the time zone, because many devices use the en-US locale outside the US. */
 export function getDeviceRegion(): { timeZone: string; currency: string | undefined } {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
-  const country = getCountryForTimezone(timeZone);
-  return { timeZone, currency: currencyCode.safeParse(country && CURRENCY_BY_COUNTRY[country.id]).data };
+  const country = getCountryForTimezone(timeZone)?.id ?? '';
+  return { timeZone, currency: currencyCode.safeParse(CURRENCY_BY_COUNTRY[country]).data };
+}
+
+/** The conventions of the country of `timeZone`, which a new store starts with. */
+export function getRegionalDefaults(timeZone: string): { units: StoreUnits; pricesIncludeTax: boolean } {
+  const country = getCountryForTimezone(timeZone)?.id ?? '';
+  return {
+    units: UNITS_BY_COUNTRY[country] ?? DEFAULT_UNITS,
+    pricesIncludeTax: !TAX_EXCLUSIVE_COUNTRIES.has(country),
+  };
 }
 
 function toTimeZoneOption(name: string): Option<string> {

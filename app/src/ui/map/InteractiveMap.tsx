@@ -2,8 +2,9 @@ import type { Point } from '@grocer/core/addresses/point';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, use, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StoreContext } from '../../data/current-store';
 import type { MapCamera } from '../../ports/map';
 import { usePorts } from '../../ports/ports';
 import { Button } from '../Button';
@@ -52,6 +53,8 @@ export function InteractiveMap({
 }: InteractiveMapProps): ReactElement {
   const { MapSurface } = usePorts();
   const theme = useTheme();
+  // There is no store yet on the Create store screen.
+  const distanceUnit = use(StoreContext)?.store.units.distance;
   const cameraRef = useRef<MapCamera>(null);
   const [zoom, setZoom] = useState(STREET_ZOOM);
   const { mapStyle, isUnavailable } = useMapStyle();
@@ -79,6 +82,7 @@ export function InteractiveMap({
           ...handles.map((handle) => ({ ...handle, content: <HandleSymbol kind={handle.kind} /> })),
         ]}
         cooperativeGestures={cooperativeGestures}
+        scaleUnit={distanceUnit === 'mi' ? 'imperial' : 'metric'}
         onPress={onPress}
         onUserMove={camera.markMovedByUser}
         onZoomChange={setZoom}

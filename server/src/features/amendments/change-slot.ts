@@ -45,7 +45,7 @@ export function changeSlot(
 
     const movedOrder = await changeOrder(tx, ctx, order, {
       kind: 'amended',
-      note: `Moved to ${formatSlot(slot)}`,
+      note: `Moved to ${formatSlot(slot, ctx.store.units)}`,
       // The rider was planned for the previous slot.
       set: { ...slot, minimumAge, riderId: null, riderName: null },
     });

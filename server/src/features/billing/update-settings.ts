@@ -16,7 +16,7 @@ export function updateBillingSettings(
     const store = one(
       await tx
         .update(stores)
-        .set({ billing: sql`${stores.billing} || ${JSON.stringify(changes)}::jsonb` })
+        .set({ billing: sql`${stores.billing} || ${JSON.stringify(changes)}::jsonb`, billingConfirmed: true })
         .where(eq(stores.id, ctx.store.id))
         .returning(),
     );

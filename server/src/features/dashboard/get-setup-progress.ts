@@ -22,6 +22,7 @@ export async function getSetupProgress({ db, store }: MemberContext): Promise<Pa
       exists (select from ${slots} where ${isAtBranch} and not archived) as "hasSlot",
       exists (select from ${products} where store_id = ${store.id} and not archived) as "hasProduct",
       exists (select from ${paymentMethods} where store_id = ${store.id} and enabled) as "hasPaymentMethod",
+      ${store.billingConfirmed}::boolean as "billingConfirmed",
       exists (select from ${orders} where store_id = ${store.id}) as "hasOrder"
     from ${branches} branch
     where store_id = ${store.id}

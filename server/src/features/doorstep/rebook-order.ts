@@ -21,7 +21,7 @@ export function rebookOrder(
     checkAttemptFailed(order);
 
     const slot = await moveSlotBooking(tx, ctx, order, slotChoice);
-    const slotLabel = formatSlot(slot);
+    const slotLabel = formatSlot(slot, ctx.store.units);
     const rebooked = await changeOrder(tx, ctx, order, {
       kind: 'doorstep',
       note: `Rebooked for ${slotLabel}`,

@@ -86,12 +86,12 @@ function getCancellationContent({ order, url }: OrderMailData): MailContent {
   };
 }
 
-function getDetailsTable({ order, branch }: OrderMailData): MailBlock {
+function getDetailsTable({ store, order, branch }: OrderMailData): MailBlock {
   return {
     type: 'table',
     rows: [
       { label: 'Order', value: `#${order.number}` },
-      { label: 'When', value: formatSlot(order) },
+      { label: 'When', value: formatSlot(order, store.units) },
       order.address === null
         ? { label: 'Collect from', value: `${branch.name}, ${branch.address}` }
         : { label: 'Where', value: order.address },

@@ -3,6 +3,7 @@ import type { Order } from '@grocer/core/orders/order';
 import type { pickingApi } from '@grocer/core/picking/api';
 import { getShortageRows } from '@grocer/core/picking/item-changes';
 import { formatQuantity } from '@grocer/core/quantity';
+import type { StoreUnits } from '@grocer/core/stores/units';
 import type { MemberContext } from '../../context';
 import { formatSlot } from '../delivery/format-slot';
 import { getOrder } from '../orders/get-order';
@@ -24,19 +25,19 @@ export async function printPackingSlip(
     details: ctx.store.contactPhone,
     title: `Packing slip for order #${order.number}`,
     sections: [
-      { name: 'Details', rows: getDetailRows(order) },
+      { name: 'Details', rows: getDetailRows(order, ctx.store.units) },
       ...getTitledSection('In your bags', packedRows),
       ...getTitledSection('Shortages', getShortageRows(order.items)),
     ],
   });
 }
 
-function getDetailRows(order: Order): Rows {
+function getDetailRows(order: Order, units: StoreUnits): Rows {
   return [
     { label: 'Customer', value: order.contactName ?? '' },
     { label: 'Address', value: order.address ?? '' },
     { label: 'Door note', value: order.doorNote ?? '' },
-    { label: 'Slot', value: formatSlot(order) },
+    { label: 'Slot', value: formatSlot(order, units) },
     { label: 'Bags', value: String(order.bagCount ?? ''), bold: true },
   ].filter(({ value }) => value !== '');
 }

@@ -2,6 +2,7 @@ import { moneyFormatter } from '@grocer/core/money';
 import type { DescriptionContext } from '@grocer/core/rules/describe-rule';
 import { listReferences } from '@grocer/core/rules/references';
 import type { RuleFields } from '@grocer/core/rules/rule';
+import { formatTimeOfDay } from '@grocer/core/stores/format-time';
 import { and, eq, inArray } from 'drizzle-orm';
 import { checkIdsExist } from '../../db/check-ids-exist';
 import type { Db } from '../../db/connect';
@@ -39,5 +40,9 @@ export async function loadDescriptionContext(
       .where(and(eq(table.storeId, store.id), inArray(table.id, references[type])));
     for (const row of rows) namesById.set(row.id, row.name);
   }
-  return { namesById, formatMoney: moneyFormatter(store.currency, 'en') };
+  return {
+    namesById,
+    formatMoney: moneyFormatter(store.currency, 'en'),
+    formatTimeOfDay: (time) => formatTimeOfDay(time, store.units),
+  };
 }

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { DEFAULT_BILLING_SETTINGS } from '@grocer/core/billing/settings';
 import { BASE_KIND_LABELS, BASE_KINDS } from '@grocer/core/catalog/kinds';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
@@ -22,7 +23,12 @@ const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 export function createStore(
   ctx: UserContext,
-  { branch, primaryColor = DEFAULT_COLOR, ...fields }: Input<typeof storesApi.create>,
+  {
+    branch,
+    primaryColor = DEFAULT_COLOR,
+    pricesIncludeTax = DEFAULT_BILLING_SETTINGS.pricesIncludeTax,
+    ...fields
+  }: Input<typeof storesApi.create>,
 ): Promise<Store> {
   return transact(ctx, async (tx) => {
     const { email } = one(
@@ -37,6 +43,7 @@ export function createStore(
       ...fields,
       primaryColor,
       layout: DEFAULT_LAYOUT,
+      billing: { ...DEFAULT_BILLING_SETTINGS, pricesIncludeTax },
       createdAt,
     });
     const storeId = store.id;

@@ -1,6 +1,7 @@
 import { isBundle } from '@grocer/core/catalog/kinds';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { ReactElement } from 'react';
+import { useStore } from '../../../data/current-store';
 import { showDone } from '../../../data/toast';
 import { useGo } from '../../../navigation/use-go';
 import { Banner } from '../../../ui/Banner';
@@ -35,11 +36,12 @@ function NewProductForm({
   ...params
 }: NewProductParams & { types: ProductType[] }): ReactElement {
   const go = useGo();
+  const { units } = useStore().store;
   const branchId = useStockBranch(params.branchId).id;
   const createProduct = useCreateProduct();
   const form = useForm({
     schema: productFormSchema,
-    defaults: getNewProductValues(types[0], barcode),
+    defaults: getNewProductValues(types[0], barcode, units),
     async onSubmit({ stock, bundleItems, ...fields }) {
       const hasBundleType = types.some((type) => type.id === fields.typeId && isBundle(type));
       await createProduct({ ...fields, branchId, ...(hasBundleType ? { bundleItems } : { stock }) });

@@ -1,8 +1,10 @@
+import { getDefaultUnit } from '@grocer/core/catalog/default-unit';
 import { PACK_UNITS } from '@grocer/core/catalog/pack-size';
 import { type Product, productFields, productQuantity } from '@grocer/core/catalog/product';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import { positiveQuantity, quantity } from '@grocer/core/quantity';
 import { countedQuantity } from '@grocer/core/stock/api';
+import type { StoreUnits } from '@grocer/core/stores/units';
 import { customAlphabet } from 'nanoid/non-secure';
 import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
@@ -25,21 +27,20 @@ export const productFormSchema = productFields.extend({
 export type ProductFormValues = z.input<typeof productFormSchema>;
 export type ProductForm = Form<ProductFormValues>;
 
-export function getDefaultUnit(sellByWeight: boolean): string {
-  return sellByWeight ? 'kg' : 'each';
-}
+const DEFAULT_PACK_UNITS = { kg: 'g', lb: 'oz' } as const;
 
 const generateSkuDigits = customAlphabet('0123456789', 7);
 
 export function getNewProductValues(
   type: ProductType | undefined,
   barcode: string | undefined,
+  units: StoreUnits,
 ): DefaultValues<ProductFormValues> {
   return {
     typeId: type?.id,
     name: '',
     sku: `P${generateSkuDigits()}`,
-    unit: getDefaultUnit(type?.sellByWeight ?? false),
+    unit: getDefaultUnit(type?.sellByWeight ?? false, units),
     price: undefined,
     taxRate: null,
     categoryId: null,
@@ -52,7 +53,7 @@ export function getNewProductValues(
     bundleItems: [],
     description: '',
     brand: '',
-    packSize: { amount: null, unit: 'g' },
+    packSize: { amount: null, unit: DEFAULT_PACK_UNITS[units.weight] },
     allergens: [],
     cost: null,
     shelf: '',
@@ -60,12 +61,12 @@ export function getNewProductValues(
   };
 }
 
-export function toFormValues(product: Product): ProductFormValues {
+export function toFormValues(product: Product, units: StoreUnits): ProductFormValues {
   return {
     ...product,
     isUploading: false,
     stock: null,
     lowStock: product.lowStock || null,
-    packSize: product.packSize ?? { amount: null, unit: 'g' },
+    packSize: product.packSize ?? { amount: null, unit: DEFAULT_PACK_UNITS[units.weight] },
   };
 }

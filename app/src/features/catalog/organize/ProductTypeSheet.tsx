@@ -41,7 +41,7 @@ export function ProductTypeSheet({ type, onClose }: ProductTypeSheetProps): Reac
         form={form}
         name="sellByWeight"
         label="Sold by weight"
-        hint="Customers can order part of a unit, like 0.25 kg."
+        hint="Customers can order part of a kilogram or a pound."
       />
       {type && (
         <ConfirmButton

@@ -65,12 +65,17 @@ function ClosureRow({ closure, onPress }: { closure: Closure; onPress: () => voi
   );
 }
 
-function formatPeriod({ startDate, startTime, endDate, endTime }: Closure, { day }: Format): string {
+function formatPeriod(
+  { startDate, startTime, endDate, endTime }: Closure,
+  { day, timeOfDay }: Format,
+): string {
   if (startDate !== endDate) {
     const formatBoundary = (date: string, time: string | null): string =>
-      time ? `${day(date)}, ${time}` : day(date);
+      time ? `${day(date)}, ${timeOfDay(time)}` : day(date);
     return `${formatBoundary(startDate, startTime)} – ${formatBoundary(endDate, endTime)}`;
   }
-  const times = [startTime && `from ${startTime}`, endTime && `until ${endTime}`].filter(Boolean).join(' ');
+  const times = [startTime && `from ${timeOfDay(startTime)}`, endTime && `until ${timeOfDay(endTime)}`]
+    .filter(Boolean)
+    .join(' ');
   return `${day(startDate)}, ${times || 'all day'}`;
 }

@@ -43,6 +43,7 @@ export function DateCapacitySection(): ReactElement {
 }
 
 function SlotUsageList({ branchId, date }: { branchId: string | undefined; date: string }): ReactElement {
+  const format = useFormat();
   const closures = useClosures().data?.items ?? [];
   const [editedSlot, setEditedSlot] = useState<SlotUsage>();
 
@@ -60,7 +61,7 @@ function SlotUsageList({ branchId, date }: { branchId: string | undefined; date:
             {items.map((slot) => (
               <ListRow
                 key={slot.id}
-                title={`${slot.start}–${slot.end}`}
+                title={format.timeRange(slot)}
                 subtitle={`${slot.booked} of ${getEffectiveCapacity(slot)} booked`}
                 trailing={renderBadge(slot)}
                 opensSheet

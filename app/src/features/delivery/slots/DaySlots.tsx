@@ -2,6 +2,7 @@ import type { Slot } from '@grocer/core/delivery/slot';
 import { plural } from '@grocer/core/words';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactElement, useState } from 'react';
+import { useFormat } from '../../../data/use-format';
 import { Button } from '../../../ui/Button';
 import { RowGroup, Section } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
@@ -16,6 +17,7 @@ interface DaySlotsProps {
 }
 
 export function DaySlots({ branchId, weekday, slots }: DaySlotsProps): ReactElement {
+  const format = useFormat();
   const [editedSlot, setEditedSlot] = useState<Slot>();
   const [isCopying, setIsCopying] = useState(false);
   return (
@@ -24,7 +26,7 @@ export function DaySlots({ branchId, weekday, slots }: DaySlotsProps): ReactElem
         {slots.map((slot) => (
           <ListRow
             key={slot.id}
-            title={`${slot.start}–${slot.end}`}
+            title={format.timeRange(slot)}
             subtitle={`Up to ${plural(slot.capacity, 'order')}`}
             opensSheet
             onPress={() => setEditedSlot(slot)}

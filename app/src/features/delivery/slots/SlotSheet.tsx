@@ -1,6 +1,7 @@
 import { deliveryApi } from '@grocer/core/delivery/api';
 import type { Args } from '@grocer/core/endpoint';
 import type { ReactElement } from 'react';
+import { useFormat } from '../../../data/use-format';
 import { ConfirmButton } from '../../../ui/Confirm';
 import { TimeField } from '../../../ui/form/DateTimeField';
 import { FieldRow } from '../../../ui/form/FieldRow';
@@ -17,6 +18,7 @@ interface SlotSheetProps {
 }
 
 export function SlotSheet({ slot, onClose }: SlotSheetProps): ReactElement {
+  const format = useFormat();
   const slotId = slot.id;
   const dayName = formatWeekday(slot.weekday);
   const createSlot = useDeliveryAction(deliveryApi.createSlot);
@@ -48,7 +50,7 @@ export function SlotSheet({ slot, onClose }: SlotSheetProps): ReactElement {
       {slotId && (
         <ConfirmButton
           label="Delete slot"
-          question={`Delete ${dayName} ${slot.start}–${slot.end}?`}
+          question={`Delete ${dayName} ${format.timeRange(slot)}?`}
           consequence="Customers can no longer choose it. Orders already booked keep their time."
           onPress={() => deleteSlot({ slotId }).then(onClose)}
         />

@@ -1,9 +1,13 @@
+import { KILOMETRES_PER_UNIT } from '@grocer/core/stores/units';
+import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
+import { useStore } from '../../../data/current-store';
 import { Button } from '../../../ui/Button';
 import { Row, Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 
-const RADII_KM = [1, 2, 3, 5];
+/** In the store's unit of distance. */
+const RADII = [1, 2, 3, 5];
 
 interface RadiusButtonsProps {
   branchName: string;
@@ -11,12 +15,18 @@ interface RadiusButtonsProps {
 }
 
 export function RadiusButtons({ branchName, onSelect }: RadiusButtonsProps): ReactElement {
+  const { distance } = useStore().store.units;
   return (
     <Stack gap="sm">
       <Text bold>{`How far from ${branchName} do you deliver?`}</Text>
       <Row wrap>
-        {RADII_KM.map((radiusKm) => (
-          <Button key={radiusKm} label={`${radiusKm} km`} kind="soft" onPress={() => onSelect(radiusKm)} />
+        {RADII.map((radius) => (
+          <Button
+            key={radius}
+            label={distance === 'mi' ? plural(radius, 'mile') : `${radius} km`}
+            kind="soft"
+            onPress={() => onSelect(radius * KILOMETRES_PER_UNIT[distance])}
+          />
         ))}
       </Row>
     </Stack>
