@@ -27,21 +27,29 @@ export async function openSavedCache(storage: AsyncStorage, userId: string): Pro
 
   const states = new Map<string, State>(entries.map(({ key, data }) => [key, { data }]));
   const keysOldestFirst = new Set(states.keys());
+  // SWR keeps the same object when a refetch returns equal data, so that need not be written again.
+  const writtenData = new Map<string, unknown>();
   let isOpen = true;
 
   async function saveEntry(key: string, data: unknown): Promise<void> {
     keysOldestFirst.delete(key);
     keysOldestFirst.add(key);
+    if (writtenData.get(key) === data) return;
+    writtenData.set(key, data);
     const evictedKeys = [...keysOldestFirst]
       .filter((otherKey) => getEndpointPath(otherKey) === getEndpointPath(key))
       .slice(0, -MAX_ENTRIES_PER_ENDPOINT);
-    for (const evictedKey of evictedKeys) keysOldestFirst.delete(evictedKey);
+    for (const evictedKey of evictedKeys) {
+      keysOldestFirst.delete(evictedKey);
+      writtenData.delete(evictedKey);
+    }
 
     // A response is always an object, so an array holds the pages of a paged query.
     const persistedData = Array.isArray(data) ? data.slice(0, MAX_PAGES_PER_ENTRY) : data;
     const entry: CacheEntry = { key, data: persistedData, savedAt: Date.now() };
     await storage.setItem(prefix + key, JSON.stringify(entry));
-    await storage.removeMany(evictedKeys.map((evictedKey) => prefix + evictedKey));
+    if (evictedKeys.length > 0)
+      await storage.removeMany(evictedKeys.map((evictedKey) => prefix + evictedKey));
   }
 
   return {

@@ -3,8 +3,14 @@ import type { Page } from '@grocer/core/page';
 import { use, useMemo } from 'react';
 import useSWRInfinite from 'swr/infinite';
 import { StoreIdContext } from './current-store';
-import { useApi } from './use-api';
-import { type Query, type QueryKey, type QueryOptions, swrOptions, useFreshQuery } from './use-query';
+import {
+  type Query,
+  type QueryKey,
+  type QueryOptions,
+  swrOptions,
+  useDeferredApi,
+  useFreshQuery,
+} from './use-query';
 
 export interface PagedQuery<Item> extends Query<Item[]> {
   hasMore: boolean;
@@ -19,7 +25,7 @@ export function usePagedQuery<E extends Endpoint>(
   args: Args<E> | null,
   options?: QueryOptions,
 ): PagedQuery<ItemOf<E>> {
-  const call = useApi();
+  const call = useDeferredApi();
   const storeId = use(StoreIdContext);
   const keyOf = (_index: number, previous: Page<unknown> | null): QueryKey | null =>
     args && previous?.nextCursor !== null

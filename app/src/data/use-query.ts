@@ -7,7 +7,7 @@ import { StoreIdContext } from './current-store';
 import { markStale, type Subject, useWhenStale } from './live';
 import { NoAnswer } from './send';
 import { showFailure } from './toast';
-import { useApi } from './use-api';
+import { type Call, useApi } from './use-api';
 
 export interface Query<Data> {
   data: Data | undefined;
@@ -30,17 +30,32 @@ export type QueryKey = [path: string, storeId: string | undefined, args: object]
 
 const DEFAULT_THROTTLE_MS = 500;
 
-/** Reads an endpoint, through the cache. Null arguments mean that there is nothing to ask yet. */
+/**
+ * Reads an endpoint, through the cache. Null arguments mean that there is nothing to ask yet.
+ * `options.fallbackData` is returned while the cache has no response.
+ */
 export function useQuery<E extends Endpoint>(
   endpoint: E,
   args: Args<E> | null,
-  options?: QueryOptions,
+  options?: QueryOptions & { fallbackData?: Output<E> | undefined },
 ): Query<Output<E>> {
-  const call = useApi();
+  const call = useDeferredApi();
   const storeId = use(StoreIdContext);
   const key: QueryKey | null = args && [endpoint.path, storeId, args];
-  const response = useSWR<Output<E>, Error>(key, args && (() => call(endpoint, args)), swrOptions(options));
+  const response = useSWR<Output<E>, Error>(key, args && (() => call(endpoint, args)), {
+    ...swrOptions(options),
+    fallbackData: options?.fallbackData,
+  });
   return useFreshQuery(response, options);
+}
+
+/** Sends each request in a task of its own, so that a screen's queries do not delay its first frame. */
+export function useDeferredApi(): Call {
+  const call = useApi();
+  return async (endpoint, args) => {
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    return call(endpoint, args);
+  };
 }
 
 export function swrOptions(options: QueryOptions | undefined): SWRConfiguration {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../ui/Text';
@@ -19,7 +19,6 @@ interface NavBarProps {
 /** The tabs of the workspace in use: along the bottom of a phone, down the side of a tablet. */
 export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { tabs } = useDestinations();
   const active = tabs.find((tab) => tab.name === activeName) ?? tabs[0];
@@ -30,31 +29,46 @@ export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElemen
     <View role="navigation" aria-label="Main" style={[styles[layout], clearance]}>
       {tabs
         .filter((tab) => tab.workspace === active?.workspace)
-        .map((tab) => {
-          const color = tab === active ? theme.accent : theme.muted;
-          return (
-            <View key={tab.name} style={layout === 'bar' && styles.share}>
-              <Touchable
-                aria-label={tab.title}
-                aria-current={tab === active ? 'page' : undefined}
-                onPress={() => onOpen(tab.name)}
-                style={styles.tab}
-              >
-                <View style={[styles.pill, tab === active && styles.activePill]}>
-                  <tab.icon size={22} color={color} />
-                </View>
-                <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-                  {tab.title}
-                </Text>
-              </Touchable>
-              {/* Outside the button, whose label would hide the count from screen readers. */}
-              {tab.useBadge && <Count useBadge={tab.useBadge} />}
-            </View>
-          );
-        })}
+        .map((tab) => (
+          <View key={tab.name} style={layout === 'bar' && styles.share}>
+            <Touchable
+              aria-label={tab.title}
+              aria-current={tab === active ? 'page' : undefined}
+              onPress={() => onOpen(tab.name)}
+              style={styles.tab}
+            >
+              <TabLabel tab={tab} isActive={tab === active} />
+            </Touchable>
+            {/* Outside the button, whose label would hide the count from screen readers. */}
+            {tab.useBadge && <Count useBadge={tab.useBadge} />}
+          </View>
+        ))}
     </View>
   );
 }
+
+/** Memoized, because the bar re-renders on every navigation. */
+const TabLabel = memo(function TabLabel({
+  tab,
+  isActive,
+}: {
+  tab: TabDefinition;
+  isActive: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const color = isActive ? theme.accent : theme.muted;
+  return (
+    <>
+      <View style={[styles.pill, isActive && styles.activePill]}>
+        <tab.icon size={22} color={color} />
+      </View>
+      <Text size="caption" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {tab.title}
+      </Text>
+    </>
+  );
+});
 
 function Count({ useBadge }: Required<Pick<TabDefinition, 'useBadge'>>): ReactElement | null {
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -14,7 +14,12 @@ interface BadgeProps {
   solid?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon: Icon, solid }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+  solid,
+}: BadgeProps): ReactElement {
   const { ink, tint } = useTheme().tones[tone];
   const [color, backgroundColor] = solid ? [tint, ink] : [ink, tint];
   return (
@@ -25,7 +30,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon, solid }: BadgeProps
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

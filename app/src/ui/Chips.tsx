@@ -113,11 +113,15 @@ function RadioScroller({ label, chips, selectedIndex }: RadioScrollerProps): Rea
       aria-label={label}
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
     >
-      {chips.map((chip, index) => (
-        <View key={chip.key} onLayout={index === initialIndex ? measureChip : undefined}>
-          {chip}
-        </View>
-      ))}
+      {chips.map((chip, index) =>
+        index === initialIndex ? (
+          <View key={chip.key} onLayout={measureChip}>
+            {chip}
+          </View>
+        ) : (
+          chip
+        ),
+      )}
     </ChipScroller>
   );
 }

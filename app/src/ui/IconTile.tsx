@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from './theme';
 import { radius, type Tone } from './tokens';
@@ -10,14 +10,18 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon: Icon, tone = 'neutral', size = 40 }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon: Icon,
+  tone = 'neutral',
+  size = 40,
+}: IconTileProps): ReactElement {
   const { ink, tint } = useTheme().tones[tone];
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: tint }]}>
       <Icon size={size / 2} color={ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator, ScrollView, View, type ViewProps } from 'react-native';
 import type { PagedQuery } from '../data/use-paged-query';
 import { Loaded } from './Loaded';
@@ -15,6 +15,8 @@ interface PagedListProps<Item> {
   columns?: number;
   /** Joins the items into one card with hairlines between them, as `RowGroup` does. */
   grouped?: boolean;
+  /** A new value scrolls to the top. Unlike a new `key`, it keeps the rows mounted for reuse. */
+  scrollResetKey?: string;
 }
 
 /** Cards in a list or a grid that loads as it scrolls. It goes in a `Screen` with `scroll={false}`. */
@@ -25,8 +27,12 @@ export function PagedList<Item extends { id: string }>({
   header,
   columns = 1,
   grouped,
+  scrollResetKey,
 }: PagedListProps<Item>): ReactElement {
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
+
   const top = header && <View style={styles.cell}>{header}</View>;
   if (!query.data?.length) {
     return (
@@ -46,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <PauseWhileHidden>
       <FlashList
+        ref={listRef}
         data={query.data}
         numColumns={columns}
         keyExtractor={(item) => item.id}

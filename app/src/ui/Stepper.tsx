@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
@@ -40,7 +41,6 @@ export function Stepper({
   const theme = useTheme();
   const isCollapsed = collapsible && value === 0;
   const isLastStep = collapsible && value <= step;
-  const DecrementIcon = isLastStep ? Trash : Minus;
   const { color, ...surface } =
     filled && !isCollapsed
       ? { color: theme.onPrimary, backgroundColor: theme.primary, borderColor: theme.primary }
@@ -56,7 +56,7 @@ export function Stepper({
             onPress={() => onChange(Math.max(min, addQuantities(value, -step)))}
             style={[styles.button, large && styles.largeButton]}
           >
-            <DecrementIcon size={18} color={color} />
+            <Icon icon={isLastStep ? Trash : Minus} size={18} color={color} />
           </Touchable>
           <Text
             size={large ? 'title' : 'small'}
@@ -78,7 +78,7 @@ export function Stepper({
         onPress={() => onChange(Math.min(max, addQuantities(value, step)))}
         style={[styles.button, large && styles.largeButton]}
       >
-        <Plus size={isCollapsed ? 22 : 18} color={color} />
+        <Icon icon={Plus} size={isCollapsed ? 22 : 18} color={color} />
       </Touchable>
     </View>
   );

@@ -7,7 +7,6 @@ import {
   type ImageStyle,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
@@ -27,11 +26,14 @@ export interface Theme extends Palette {
 
 export const BrandColorContext = createContext(DEFAULT_COLOR);
 
+/** Provided once, because `useColorScheme` would add a subscription for every text and button. */
+export const DarkModeContext = createContext(false);
+
 const themes = new Map<string, Theme>();
 
 export function useTheme(): Theme {
   const brand = use(BrandColorContext);
-  const dark = useColorScheme() === 'dark';
+  const dark = use(DarkModeContext);
   return themeFor(brand, dark);
 }
 

@@ -3,6 +3,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
@@ -26,7 +27,7 @@ export function CartBar(): ReactElement {
       onPress={() => go.toTab('Cart')}
       style={styles.bar}
     >
-      <ShoppingCart size={20} color={onPrimary} />
+      <Icon icon={ShoppingCart} size={20} color={onPrimary} />
       <Text bold color={onPrimary} style={styles.label}>
         View cart · {itemsLabel}
       </Text>

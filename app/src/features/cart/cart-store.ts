@@ -6,6 +6,7 @@ import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { nanoid } from 'nanoid/non-secure';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { shallow } from 'zustand/shallow';
 import { requiredContext } from '../../required-context';
 
 /** A null value marks a product that is no longer on sale. */
@@ -17,8 +18,8 @@ interface CartState extends LocalCart {
   /** The `Idempotency-Key` of this cart's order. It is persisted, so that a retry after a restart reuses it. */
   checkoutKey: string;
   discountCode: string | undefined;
-  /** Throws a `Refusal` if the cart would exceed its size limit. */
-  applyChanges: (changes: readonly CartItem[]) => void;
+  /** Also caches `products`. Throws a `Refusal` if the cart would exceed its size limit. */
+  applyChanges: (changes: readonly CartItem[], products?: ProductsById) => void;
   cacheProducts: (products: ProductsById) => void;
   renewCheckoutKey: () => void;
   setDiscountCode: (discountCode: string | undefined) => void;
@@ -37,13 +38,19 @@ export async function loadCartStore(storage: AsyncStorage, storageKey: string): 
         products: {},
         checkoutKey: nanoid(),
         discountCode: undefined,
-        applyChanges(changes) {
+        applyChanges(changes, products) {
           const nextCart = recordCartChanges(get(), changes);
           checkCartSize(get().items, nextCart.items);
-          set(nextCart);
+          set({
+            ...nextCart,
+            products: pickItemProducts({ ...get().products, ...products }, nextCart.items),
+          });
         },
-        cacheProducts: (products) =>
-          set((cart) => ({ products: pickItemProducts({ ...cart.products, ...products }, cart.items) })),
+        cacheProducts(products) {
+          const nextProducts = pickItemProducts({ ...get().products, ...products }, get().items);
+          // Every `set` writes the whole cart to storage.
+          if (!shallow(nextProducts, get().products)) set({ products: nextProducts });
+        },
         renewCheckoutKey: () => set({ checkoutKey: nanoid() }),
         setDiscountCode: (discountCode) => set({ discountCode }),
       }),

@@ -22,7 +22,9 @@ export function useAddToCart(): (additions: CartAddition[]) => void {
       changesByProductId.set(product.id, { productId: product.id, name: product.name, qty });
     }
 
-    cart.applyChanges([...changesByProductId.values()]);
-    cart.cacheProducts(Object.fromEntries(additions.map(({ product }) => [product.id, product])));
+    cart.applyChanges(
+      [...changesByProductId.values()],
+      Object.fromEntries(additions.map(({ product }) => [product.id, product])),
+    );
   };
 }

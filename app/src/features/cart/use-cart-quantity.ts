@@ -11,12 +11,11 @@ export function useCartQuantity(product: ShopProduct): [Quantity, (quantity: Qua
   const quantity = useCart((cart) => getCartQuantity(cart, product.id));
 
   const [setQuantity] = useTask((requestedQuantity: Quantity) => {
-    const { applyChanges, cacheProducts } = cartStore.getState();
+    const { applyChanges } = cartStore.getState();
     const qty = Math.min(requestedQuantity, Math.max(quantity, product.stock));
     if (qty < requestedQuantity)
       showNotice(describeShortage({ line: product, left: Math.max(0, product.stock) }));
-    applyChanges([{ productId: product.id, name: product.name, qty }]);
-    cacheProducts({ [product.id]: product });
+    applyChanges([{ productId: product.id, name: product.name, qty }], { [product.id]: product });
   });
   return [quantity, setQuantity];
 }

@@ -1,6 +1,6 @@
 import type { CategoryIcon } from '@grocer/core/catalog/category';
 import type { ImageSize } from '@grocer/core/images/image-url';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePorts } from '../../ports/ports';
 import { useTheme } from '../../ui/theme';
@@ -15,7 +15,7 @@ interface ProductPictureProps {
 }
 
 /** A square photo, or a tile with the category's icon when there is none or it cannot load. */
-export function ProductPicture({
+export const ProductPicture = memo(function ProductPicture({
   image,
   categoryIcon,
   width = 48,
@@ -39,7 +39,7 @@ export function ProductPicture({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

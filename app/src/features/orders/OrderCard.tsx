@@ -4,7 +4,7 @@ import { plural } from '@grocer/core/words';
 import Bike from 'lucide-react-native/icons/bike';
 import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
@@ -30,8 +30,6 @@ interface OrderCardProps {
 
 export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactElement {
   const styles = useStyles();
-  const format = useFormat();
-  const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
 
   return (
     <Card
@@ -42,32 +40,7 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
       style={selected && styles.selected}
     >
       <Touchable onPress={onOpen} style={styles.summary}>
-        <SplitRow
-          trailing={
-            <Text bold figures>
-              {format.money(order.total)}
-            </Text>
-          }
-        >
-          <Text bold numberOfLines={1}>
-            #{order.number} · {order.contactName}
-          </Text>
-        </SplitRow>
-        <Text size="small" muted>
-          {format.slot(order)} · {plural(order.items.length, 'item')}
-        </Text>
-        <Text size="small" muted numberOfLines={1}>
-          {order.cancelReason ?? order.address ?? branch?.name}
-        </Text>
-        <Row wrap gap="xs" style={styles.badges}>
-          <FailedAttemptBadge order={order} />
-          <ArrivalBadge order={order} />
-          {order.fulfilment === 'collection' && <CollectionBadge order={order} />}
-          {order.customerId === null && <Badge label="By phone" icon={Phone} />}
-          <PaymentBadge order={order} />
-          <PickingBadge order={order} />
-          {order.riderName !== null && <Badge label={order.riderName} icon={Bike} />}
-        </Row>
+        <OrderSummary order={order} />
       </Touchable>
       {isOpen(order.status) && (
         <View style={styles.action}>
@@ -77,6 +50,42 @@ export function OrderCard({ order, selected, onOpen }: OrderCardProps): ReactEle
     </Card>
   );
 }
+
+const OrderSummary = memo(function OrderSummary({ order }: { order: ListedOrder }): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const branch = useStore().store.branches.find(({ id }) => id === order.branchId);
+  return (
+    <>
+      <SplitRow
+        trailing={
+          <Text bold figures>
+            {format.money(order.total)}
+          </Text>
+        }
+      >
+        <Text bold numberOfLines={1}>
+          #{order.number} · {order.contactName}
+        </Text>
+      </SplitRow>
+      <Text size="small" muted>
+        {format.slot(order)} · {plural(order.items.length, 'item')}
+      </Text>
+      <Text size="small" muted numberOfLines={1}>
+        {order.cancelReason ?? order.address ?? branch?.name}
+      </Text>
+      <Row wrap gap="xs" style={styles.badges}>
+        <FailedAttemptBadge order={order} />
+        <ArrivalBadge order={order} />
+        {order.fulfilment === 'collection' && <CollectionBadge order={order} />}
+        {order.customerId === null && <Badge label="By phone" icon={Phone} />}
+        <PaymentBadge order={order} />
+        <PickingBadge order={order} />
+        {order.riderName !== null && <Badge label={order.riderName} icon={Bike} />}
+      </Row>
+    </>
+  );
+});
 
 /** The board's tabs are named for deliveries, so the badge names a status whose label differs. */
 function CollectionBadge({ order }: { order: ListedOrder }): ReactElement {

@@ -2,6 +2,7 @@ import type { Order } from '@grocer/core/orders/order';
 import { isCancellable, isOpen } from '@grocer/core/orders/status';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
+import { Deferred } from '../../ui/Deferred';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stack';
@@ -59,14 +60,16 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <DeliveryDetails order={order} />
       <DeliveryProof orderId={order.id} />
       <PickingSection order={order} />
-      <OrderChanges order={order} />
-      <OrderItems order={order} />
-      <AmendmentActions order={order} />
-      <PaymentSection order={order}>
-        <PaymentActions order={order} />
-      </PaymentSection>
-      <Timeline order={order} />
-      {isCancellable(order.status) && <CancelOrderButton order={order} />}
+      <Deferred>
+        <OrderChanges order={order} />
+        <OrderItems order={order} />
+        <AmendmentActions order={order} />
+        <PaymentSection order={order}>
+          <PaymentActions order={order} />
+        </PaymentSection>
+        <Timeline order={order} />
+        {isCancellable(order.status) && <CancelOrderButton order={order} />}
+      </Deferred>
     </>
   );
 }

@@ -52,8 +52,7 @@ export function BrowseScreen({ categoryId, section, sort, offer }: BrowseParams)
       scroll={false}
     >
       <ProductList
-        // A new key scrolls the list back to the top.
-        key={`${categoryId}:${sort}:${offer}`}
+        scrollResetKey={`${categoryId}:${sort}:${offer}`}
         query={query}
         header={
           <ProductFilterBar

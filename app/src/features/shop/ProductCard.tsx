@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
-import { useGo } from '../../navigation/use-go';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
@@ -15,13 +14,14 @@ import { OfferBadges } from '../offers/OfferBadges';
 import { useProductOffers } from '../offers/RunningOffersProvider';
 import { describeSize } from './describe-size';
 import { Price } from './Price';
+import { useOpenProduct } from './use-open-product';
 
 const PICTURE_WIDTHS = { grid: '100%', list: 72 } as const;
 const SOLD_OUT_STYLE = { opacity: 0.4 };
 
 /** A tile or a row, as the store's layout says. */
 export const ProductCard = memo(function ProductCard({ product }: { product: ShopProduct }): ReactElement {
-  const go = useGo();
+  const openProduct = useOpenProduct();
   const format = useFormat();
   const { productView } = useStore().store.layout;
   const styles = productView === 'grid' ? gridStyles : listStyles;
@@ -31,11 +31,7 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Sho
 
   return (
     <Card role="article" aria-label={product.name} pad="none" gap="none" style={styles.card}>
-      <Touchable
-        role="link"
-        onPress={() => go.to('ShopProduct', { productId: product.id })}
-        style={styles.link}
-      >
+      <Touchable role="link" onPress={() => openProduct(product)} style={styles.link}>
         <View style={isSoldOut && SOLD_OUT_STYLE}>
           <ProductPicture
             image={product.images[0]}

@@ -12,6 +12,7 @@ import { ShopSection } from './ShopSection';
 import { useProductColumnCount } from './use-shop-layout';
 
 const MAX_SCROLLING_CARDS = 12;
+const CARDS_PER_BATCH = 3;
 const ROW_COUNTS = { grid: 1, list: 3 };
 
 interface ProductCarouselProps {
@@ -40,7 +41,8 @@ export function ProductCarousel({ title, query, onSeeAll }: ProductCarouselProps
               <ProductCard product={item} />
             </View>
           )}
-          initialNumToRender={3}
+          initialNumToRender={CARDS_PER_BATCH}
+          maxToRenderPerBatch={CARDS_PER_BATCH}
           showsHorizontalScrollIndicator={false}
           style={styles.fullBleed}
           contentContainerStyle={styles.content}

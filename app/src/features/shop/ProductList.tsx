@@ -9,6 +9,7 @@ interface ProductListProps {
   query: PagedQuery<ShopProduct>;
   header: ReactElement;
   empty: ReactElement;
+  scrollResetKey?: string;
 }
 
 export function ProductList(props: ProductListProps): ReactElement {

@@ -4,9 +4,11 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from '../../data/current-store';
+import type { ScreenParams } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { usePorts } from '../../ports/ports';
 import { Button } from '../../ui/Button';
+import { Deferred } from '../../ui/Deferred';
 import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
@@ -22,7 +24,7 @@ import { useShareLink } from './use-share-link';
 /** Keeps the price and the Add button in view on a short phone. */
 const MAX_GALLERY_HEIGHT_RATIO = 0.44;
 
-export function ProductScreen({ productId }: { productId: string }): ReactElement {
+export function ProductScreen({ productId, store: urlStoreCode }: ScreenParams['ShopProduct']): ReactElement {
   const isTablet = useIsTablet();
   const { height } = useWindowDimensions();
   const { store, userId } = useStore();
@@ -32,7 +34,9 @@ export function ProductScreen({ productId }: { productId: string }): ReactElemen
   // People also share a product by copying the browser's address, so that must name the store too.
   const go = useGo();
   const addStoreCodeToUrl = useEffectEvent(() => go.setParams({ store: store.code }));
-  useEffect(() => addStoreCodeToUrl(), [productId]);
+  useEffect(() => {
+    if (urlStoreCode !== store.code) addStoreCodeToUrl();
+  }, [urlStoreCode, store.code]);
 
   return (
     <ShopScreen
@@ -66,7 +70,7 @@ export function ProductScreen({ productId }: { productId: string }): ReactElemen
           </Stack>
         )}
       </Loaded>
-      {category && <RelatedProducts category={category} productId={productId} />}
+      <Deferred>{category && <RelatedProducts category={category} productId={productId} />}</Deferred>
     </ShopScreen>
   );
 }

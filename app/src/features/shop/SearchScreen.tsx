@@ -45,8 +45,7 @@ export function SearchScreen({ q, sort, offer }: SearchParams): ReactElement {
 function SearchResults({ q, sort, offer }: SearchParams): ReactElement {
   return (
     <ProductList
-      // A new key scrolls the list back to the top.
-      key={`${q}:${sort}:${offer}`}
+      scrollResetKey={`${q}:${sort}:${offer}`}
       query={useShopProducts({ q, sort, offer })}
       header={<ProductFilterBar sort={sort} isOffersOnly={Boolean(offer)} />}
       empty={

@@ -6,6 +6,7 @@ import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 import { useSaved } from '../../data/use-saved';
 import { useCurrentDeliveryArea } from '../cart/use-delivery-area';
+import { useOpenedProduct } from './use-open-product';
 
 export type ProductFilters = Pick<
   Args<typeof shopApi.listProducts>,
@@ -45,7 +46,10 @@ export function useShopProducts(filters: ProductFilters): PagedQuery<ShopProduct
 
 export function useShopProduct(productId: string): Query<ShopProduct> {
   const { branchArgs } = useCurrentDeliveryArea();
-  return useQuery(shopApi.getProduct, branchArgs && { ...branchArgs, productId }, LIVE_CATALOG);
+  return useQuery(shopApi.getProduct, branchArgs && { ...branchArgs, productId }, {
+    ...LIVE_CATALOG,
+    fallbackData: useOpenedProduct(productId),
+  });
 }
 
 export function useCollectionIds(name: CollectionName): Query<string[]> {

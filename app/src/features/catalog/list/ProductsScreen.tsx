@@ -84,8 +84,7 @@ export function ProductsScreen({
           }
         >
           <PagedList
-            // A new key resets the scroll position.
-            key={JSON.stringify(filters)}
+            scrollResetKey={JSON.stringify(filters)}
             grouped
             query={query}
             renderItem={(product) => (
