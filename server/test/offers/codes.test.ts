@@ -149,9 +149,9 @@ describe('guessing', () => {
     },
   );
 
-  test('checking a real code is not a guess', async () => {
+  test('checking a real code is not a guess, even many times at once', async () => {
     const shop = await openCodeShop();
-    for (let count = 0; count < 10; count++) await shop.checkCode('SAVE10');
+    await Promise.all(Array.from({ length: 32 }, () => shop.checkCode('SAVE10')));
     expect(await shop.checkCode('SAVE10')).toEqual({
       code: 'SAVE10',
       deal: shop.code.deal,

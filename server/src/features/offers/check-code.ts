@@ -4,7 +4,7 @@ import type { CodeTerms } from '@grocer/core/offers/discount-code';
 import { getPeriodStatus } from '@grocer/core/offers/period';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, lte } from 'drizzle-orm';
-import { type RateLimit, refundTry, spendTry } from '../../access/rate-limit';
+import { checkTriesLeft, type RateLimit, spendTry } from '../../access/rate-limit';
 import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
@@ -28,12 +28,12 @@ export async function checkCode(
  * It takes connections from the pool, so call it before the transaction opens.
  */
 export async function limitCodeGuesses(ctx: MemberContext, enteredCode: string): Promise<void> {
+  await checkTriesLeft(ctx, GUESSES_PER_USER, ctx.userId);
+  await checkTriesLeft(ctx, GUESSES_PER_CLIENT, ctx.clientAddress);
+  // Counting first would refuse concurrent uses of a real code. The concurrency limit bounds concurrent guesses.
+  if (await findStartedCode(ctx.db, ctx, enteredCode)) return;
   await spendTry(ctx, GUESSES_PER_USER, ctx.userId);
   await spendTry(ctx, GUESSES_PER_CLIENT, ctx.clientAddress);
-  if (await findStartedCode(ctx.db, ctx, enteredCode)) {
-    await refundTry(ctx, GUESSES_PER_USER, ctx.userId);
-    await refundTry(ctx, GUESSES_PER_CLIENT, ctx.clientAddress);
-  }
 }
 
 export async function getRunningCode(
