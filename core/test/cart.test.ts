@@ -90,3 +90,10 @@ describe('cart sync', () => {
     return fc.assert(property, { seed: 1 });
   });
 });
+
+test('a fraction of a product that is no longer weighed is a problem, and is not charged for', () => {
+  expect(priceEntries(createEntry('melon', 0.5))).toMatchObject({
+    subtotal: 0,
+    problems: [{ message: 'No longer sold by weight', change: createItem('melon', 0) }],
+  });
+});

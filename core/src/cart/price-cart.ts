@@ -43,9 +43,15 @@ export function priceCart(
   context: QuoteContext,
 ): PricedCart {
   const lines = entries.flatMap(({ product, ...item }) =>
-    product ? [{ ...item, ...product, components: product.bundleItems }] : [],
+    product && !isFractionOfCountedProduct({ ...item, product })
+      ? [{ ...item, ...product, components: product.bundleItems }]
+      : [],
   );
-  const problems = [...findWithdrawnItems(entries), ...findStockProblems(lines)];
+  const problems = [
+    ...findWithdrawnItems(entries),
+    ...findFractionalItems(entries),
+    ...findStockProblems(lines),
+  ];
   const unavailableIds = new Set(
     problems.filter(({ change }) => change.qty === 0).map(({ change }) => change.productId),
   );
@@ -75,6 +81,20 @@ function findWithdrawnItems(entries: readonly CartEntry[]): CartProblem[] {
   return entries
     .filter((entry) => entry.product === null)
     .map(({ productId, name }) => ({ message: 'No longer sold', change: { productId, name, qty: 0 } }));
+}
+
+/** A product's type can change from weighed to counted while it is in a cart. */
+function findFractionalItems(entries: readonly CartEntry[]): CartProblem[] {
+  return entries
+    .filter(isFractionOfCountedProduct)
+    .map(({ productId, name }) => ({
+      message: 'No longer sold by weight',
+      change: { productId, name, qty: 0 },
+    }));
+}
+
+function isFractionOfCountedProduct({ product, qty }: CartEntry): boolean {
+  return product?.sellByWeight === false && !Number.isInteger(qty);
 }
 
 function findStockProblems(lines: readonly CartLine[]): CartProblem[] {
