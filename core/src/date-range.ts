@@ -23,6 +23,11 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY).toISOString().slice(0, 10);
 }
 
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
 export function listDates(range: DateRange): string[] {
   return Array.from({ length: countDays(range) }, (_, index) => addDays(range.from, index));
 }

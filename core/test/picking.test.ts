@@ -42,6 +42,8 @@ describe('scale labels', () => {
   test.each([
     ['grams', 1080, 'kg', 1.08],
     ['grams', 250, '100 g', 2.5],
+    ['grams', 250, 'Kilo', 0.25],
+    ['grams', 250, 'litre', undefined],
     ['hundredthsOfPound', 125, 'lbs', 1.25],
     ['price', 162, 'kg', 0.27],
     ['grams', 250, 'bunch', undefined],

@@ -1,20 +1,13 @@
 import { z } from 'zod';
 import { isGtin } from '../catalog/barcode';
+import { GRAMS_PER_POUND, parseSellingUnit } from '../catalog/measure';
 import { scaleHalfUp } from '../decimal';
 import type { Money } from '../money';
 import { type Quantity, toThousandths } from '../quantity';
 
 /** The digits of an EAN-13 before its check digit. */
 const MAX_DATA_LENGTH = 12;
-const GRAMS_PER_POUND = 453.59237;
 const GRAMS_PER_VALUE = { grams: 1, hundredthsOfPound: GRAMS_PER_POUND / 100 };
-const GRAMS_PER_UNIT = new Map([
-  ['g', 1],
-  ['100g', 100],
-  ['kg', 1000],
-  ['oz', GRAMS_PER_POUND / 16],
-  ['lb', GRAMS_PER_POUND],
-]);
 
 const digitCount = z
   .int('Enter a number from 3 to 6.')
@@ -79,6 +72,7 @@ export function getLabelWeight(
   product: { price: Money; unit: string },
 ): Quantity | undefined {
   if (valueKind === 'price') return scaleHalfUp(value, 1000, product.price) / 1000;
-  const gramsPerUnit = GRAMS_PER_UNIT.get(product.unit.toLowerCase().replaceAll(/\s|s$/g, ''));
-  return gramsPerUnit && toThousandths((value * GRAMS_PER_VALUE[valueKind]) / gramsPerUnit) / 1000;
+  const measure = parseSellingUnit(product.unit);
+  if (measure?.unit !== 'g') return undefined;
+  return toThousandths((value * GRAMS_PER_VALUE[valueKind]) / measure.amount) / 1000;
 }

@@ -1,4 +1,5 @@
 import { isSelected, type SelectableProduct } from '../catalog/product-selection';
+import { getWeekday } from '../date-range';
 import type { Money } from '../money';
 import type { Quantity } from '../quantity';
 import type { Condition } from './rule';
@@ -40,7 +41,7 @@ export function matchesCondition(condition: Condition, order: RuleOrder): boolea
     case 'payment_method':
       return condition.ids.some((id) => id === order.paymentMethodId);
     case 'day':
-      return slot !== undefined && condition.weekdays.includes(new Date(slot.date).getUTCDay());
+      return slot !== undefined && condition.weekdays.includes(getWeekday(slot.date));
     case 'time':
       return slot !== undefined && isInTimeRange(slot.start, condition);
     case 'subtotal':

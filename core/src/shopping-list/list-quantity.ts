@@ -1,6 +1,6 @@
+import { parseSellingUnit, toMeasure } from '../catalog/measure';
 import { multiplyQuantities, type Quantity } from '../quantity';
 import type { ShopProduct } from '../shop/shop-product';
-import { toMeasure } from './amount-patterns';
 import type { ListEntry } from './parse-entry';
 
 type SizedProduct = Pick<ShopProduct, 'name' | 'unit' | 'step' | 'sellByWeight' | 'packSize'>;
@@ -34,8 +34,9 @@ function getRequestedQuantity(
   // The number is part of the name, as in "5 spice".
   if (!product.sellByWeight && ` ${product.name}`.toLowerCase().includes(` ${text}`.toLowerCase())) return 1;
 
-  const size = product.sellByWeight ? { amount: 1, unit: product.unit } : product.packSize;
-  const productMeasure = size && toMeasure(size);
+  const productMeasure = product.sellByWeight
+    ? parseSellingUnit(product.unit)
+    : product.packSize && toMeasure(product.packSize);
   const multiplier = packCount ?? count;
   if (measure) {
     return measure.unit === productMeasure?.unit

@@ -1,4 +1,5 @@
-import { type Measure, NUMBER, parseMeasure, parseNumber, UNIT, WORD_END } from './amount-patterns';
+import type { Measure } from '../catalog/measure';
+import { NUMBER, parseMeasure, parseNumber, UNIT, WORD_END } from './amount-patterns';
 
 export interface ListEntry {
   /** As written, without its bullet. */

@@ -1,5 +1,5 @@
 import { after, MINUTE } from '@grocer/core/clock';
-import { addDays, listDates } from '@grocer/core/date-range';
+import { addDays, getWeekday, listDates } from '@grocer/core/date-range';
 import { type ClosurePeriod, overlapsClosure } from '@grocer/core/delivery/closure';
 import type { BookingRules } from '@grocer/core/delivery/slot';
 import { LRUCache } from 'lru-cache';
@@ -31,11 +31,6 @@ const instantCache = new LRUCache<string, Date, { localTime: string; zone: strin
 
 function resolveLocalTime(localTime: string, zone: string): Date {
   return instantCache.memo(`${localTime} ${zone}`, { context: { localTime, zone } });
-}
-
-/** 0 is Sunday. */
-export function getWeekday(date: string): number {
-  return new Date(date).getUTCDay();
 }
 
 /** The store's local date and the `bookingDaysAhead` dates after it. */

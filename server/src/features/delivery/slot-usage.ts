@@ -1,3 +1,4 @@
+import { getWeekday } from '@grocer/core/date-range';
 import type { deliveryApi } from '@grocer/core/delivery/api';
 import type { SlotUsage } from '@grocer/core/delivery/slot';
 import type { Input } from '@grocer/core/endpoint';
@@ -11,7 +12,6 @@ import { slotBookings, type SlotRow, slots } from '../../db/tables/delivery';
 import type { BranchRow } from '../../db/tables/stores';
 import { branchToShow } from '../stores/branches';
 import { changeDeliverySetup } from './change-delivery-setup';
-import { getWeekday } from './slot-calendar';
 import { matchSlots, selectWeeklySlots } from './slot-storage';
 
 /** The branch's slots on each of `dates`, in the order of `dates` and then by time. */
