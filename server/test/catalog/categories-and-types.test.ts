@@ -1,4 +1,5 @@
 import { api } from '@grocer/core/api';
+import { createRule } from '@grocer/dev/fixtures/offers';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { describe, expect, test } from 'vitest';
 import { site } from '../support/site';
@@ -29,6 +30,13 @@ describe('categories', () => {
     const { id: productId } = await shop.addProduct({ categoryId });
     await call(api.catalog.deleteCategory, { categoryId });
     expect(await call(api.catalog.getProduct, { productId })).toMatchObject({ categoryId: null });
+  });
+
+  test('a category that an active rule uses cannot be deleted', async () => {
+    const { id: categoryId } = await createCategory('Wine');
+    const selection = { productIds: [], categoryIds: [categoryId] };
+    await createRule(shop, [{ kind: 'products', selection }], { kind: 'age_check', minimumAge: 18 });
+    await expect(call(api.catalog.deleteCategory, { categoryId })).rejects.toMatchObject({ code: 'in_use' });
   });
 });
 

@@ -1,4 +1,5 @@
 import { api } from '@grocer/core/api';
+import { MAX_TILL_KEYS } from '@grocer/core/tills/api';
 import { caller } from '@grocer/dev/fixtures/person';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { expect, test } from 'vitest';
@@ -96,4 +97,12 @@ test('the secret is not stored', async () => {
   const rows = await query('select * from till_keys where id = $1', till.key.id);
   expect(rows).toHaveLength(1);
   expect(JSON.stringify(rows)).not.toContain(till.key.secret.slice(-20));
+});
+
+test('concurrent requests cannot exceed the limit of keys', async () => {
+  const { owner } = await openShop(site);
+  await Promise.allSettled(
+    Array.from({ length: MAX_TILL_KEYS + 10 }, () => owner.call(api.tills.createKey, { name: 'Till' })),
+  );
+  expect((await owner.call(api.tills.listKeys, {})).items).toHaveLength(MAX_TILL_KEYS);
 });

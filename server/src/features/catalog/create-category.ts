@@ -8,6 +8,7 @@ import { one } from '../../db/rows';
 import { categories } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { lockStore } from '../stores/lock-store';
 import { refuseDuplicateCategoryName } from './refuse-duplicates';
 import { getNextSort } from './sort-order';
 
@@ -17,6 +18,7 @@ export function createCategory(
 ): Promise<Category> {
   const storeId = ctx.store.id;
   return transact(ctx, async (tx) => {
+    await lockStore(tx, storeId);
     if ((await tx.$count(categories, eq(categories.storeId, storeId))) >= MAX_CATEGORIES) {
       throw new Refusal('limit_reached', `A store can have at most ${MAX_CATEGORIES} categories.`);
     }

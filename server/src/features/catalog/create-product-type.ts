@@ -8,6 +8,7 @@ import { one } from '../../db/rows';
 import { productTypes } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { lockStore } from '../stores/lock-store';
 import { getNextSort } from './sort-order';
 
 export function createProductType(
@@ -16,6 +17,7 @@ export function createProductType(
 ): Promise<ProductType> {
   const storeId = ctx.store.id;
   return transact(ctx, async (tx) => {
+    await lockStore(tx, storeId);
     const typeCount = await tx.$count(
       productTypes,
       and(eq(productTypes.storeId, storeId), not(productTypes.archived)),

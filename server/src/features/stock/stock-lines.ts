@@ -4,8 +4,8 @@ import { refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import { sumByProduct } from '@grocer/core/stock/demand';
 import { and, eq, inArray, not } from 'drizzle-orm';
-import type { Db } from '../../db/connect';
 import { products, productTypes } from '../../db/tables/catalog';
+import type { Tx } from '../../db/transact';
 
 export interface StockLine extends ProductQuantity {
   name: string;
@@ -18,29 +18,13 @@ export interface StockLine extends ProductQuantity {
  * of counted goods; `getField` gives the input path to report for the item at an index.
  */
 export async function resolveStockLines(
-  db: Db,
+  tx: Tx,
   storeId: string,
   items: readonly ProductQuantity[],
   getField = (index: number): string => `items.${index}.qty`,
 ): Promise<StockLine[]> {
   const quantities = sumByProduct(items);
-  const rows = await db
-    .select({
-      productId: products.id,
-      name: products.name,
-      unit: products.unit,
-      baseKind: productTypes.baseKind,
-      sellByWeight: productTypes.sellByWeight,
-    })
-    .from(products)
-    .innerJoin(productTypes, and(eq(productTypes.storeId, storeId), eq(productTypes.id, products.typeId)))
-    .where(
-      and(
-        eq(products.storeId, storeId),
-        inArray(products.id, [...quantities.keys()]),
-        not(products.archived),
-      ),
-    );
+  const rows = await lockStockProducts(tx, storeId, [...quantities.keys()]);
   const productsById = new Map(rows.map((row) => [row.productId, row]));
 
   for (const [index, { productId, qty }] of items.entries()) {
@@ -50,6 +34,27 @@ export async function resolveStockLines(
     refuseFraction(qty, product, getField(index));
   }
   return rows.map((row) => ({ ...row, qty: quantities.get(row.productId) ?? 0 }));
+}
+
+/** Share-locks the products that are not archived, so that none is deleted or retyped before the commit. */
+export function lockStockProducts(
+  tx: Tx,
+  storeId: string,
+  productIds: string[],
+): Promise<(Omit<StockLine, 'qty'> & { baseKind: BaseKind })[]> {
+  return tx
+    .select({
+      productId: products.id,
+      name: products.name,
+      unit: products.unit,
+      baseKind: productTypes.baseKind,
+      sellByWeight: productTypes.sellByWeight,
+    })
+    .from(products)
+    .innerJoin(productTypes, and(eq(productTypes.storeId, storeId), eq(productTypes.id, products.typeId)))
+    .where(and(eq(products.storeId, storeId), inArray(products.id, productIds), not(products.archived)))
+    .orderBy(products.id)
+    .for('share', { of: products });
 }
 
 export function refuseBundle(product: { baseKind: BaseKind }, field: string): void {
