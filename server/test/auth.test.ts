@@ -1,7 +1,11 @@
 import { api } from '@grocer/core/api';
 import { DAY, MINUTE } from '@grocer/core/clock';
 import { caller, newEmail, signIn } from '@grocer/dev/fixtures/person';
+import { SHOP } from '@grocer/dev/fixtures/places';
+import { createReadyOrder } from '@grocer/dev/fixtures/runs';
+import { openShop } from '@grocer/dev/fixtures/shop';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { listen } from './support/listen';
 import { overrideSettings, query, site } from './support/site';
 
 const { call } = caller(site);
@@ -9,7 +13,10 @@ const PASSWORD = 'plums in the icebox';
 const whoIs = (token: string) => call(api.auth.getAccount, {}, { token });
 
 async function mailedCode(email: string) {
-  const mailTo = () => site.mailbox.received.filter((mail) => mail.to === email.trim().toLowerCase());
+  const mailTo = () =>
+    site.mailbox.received.filter(
+      ({ to, subject }) => to === email.trim().toLowerCase() && subject.endsWith('sign-in code'),
+    );
   const earlier = mailTo().length;
   const { challengeId } = await call(api.auth.requestCode, { email });
   await expect.poll(() => mailTo().length).toBe(earlier + 1);
@@ -86,6 +93,18 @@ test('a password reset by code replaces the password and ends other sessions', a
   ).rejects.toThrow("don't match");
   const { user } = await call(api.auth.signInWithPassword, { email, password: PASSWORD });
   expect(user).toEqual({ id: earlier.user.id, email, name: 'person' });
+});
+
+test("a password reset takes the rider's position off the staff's map", async () => {
+  const shop = await openShop(site);
+  await createReadyOrder(shop);
+  await shop.rider.call(api.riders.startRun, {});
+  await shop.rider.call(api.tracking.reportLocation, SHOP);
+  const staff = await listen(site, shop.store.id, shop.staff);
+
+  await call(api.auth.signInWithCode, { ...(await mailedCode(shop.rider.email)), newPassword: PASSWORD });
+
+  await expect.poll(() => staff.from('rider_locations').at(-1)).toMatchObject({ eventType: 'DELETE' });
 });
 
 test('a common password is refused, and the code still works', async () => {

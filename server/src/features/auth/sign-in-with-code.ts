@@ -4,10 +4,10 @@ import { Refusal } from '@grocer/core/refusal';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { refundTry } from '../../access/rate-limit';
 import type { PublicContext } from '../../context';
-import { sessions, signInChallenges, users } from '../../db/tables/auth';
+import { signInChallenges, users } from '../../db/tables/auth';
 import { transact, type Tx } from '../../db/transact';
-import { disconnect } from '../../live/publish';
 import { hashCode } from './codes';
+import { endSessions } from './end-sessions';
 import { GUESSES_PER_CODE, UNUSED_SHORT_CODES } from './limits';
 import { hashPassword, refuseCommonPassword } from './passwords';
 import { startSession, userWithEmail } from './start-session';
@@ -57,8 +57,7 @@ async function verifyCode(ctx: PublicContext, challengeId: string, code: string)
 /** Whoever knew the old password is signed out. */
 async function replacePassword(tx: Tx, userId: string, passwordHash: string): Promise<void> {
   await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
-  await tx.delete(sessions).where(eq(sessions.userId, userId));
-  disconnect(tx, { userId });
+  await endSessions(tx, userId);
 }
 
 function codeSpent(): Refusal {

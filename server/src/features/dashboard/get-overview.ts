@@ -1,12 +1,13 @@
 import type { dashboardApi, Overview } from '@grocer/core/dashboard/api';
 import type { Input } from '@grocer/core/endpoint';
 import type { Money } from '@grocer/core/money';
-import { isOpen, OPEN_STATUSES, type OrderStatus } from '@grocer/core/orders/status';
-import { and, between, count, eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { isOpen, type OrderStatus } from '@grocer/core/orders/status';
+import { and, between, count, eq, lt, type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
+import { isOpenOrder } from '../../db/order-conditions';
 import { refusedItems } from '../../db/tables/doorstep';
 import { isUnsettled, orders } from '../../db/tables/orders';
 import { getBranchScope, isInBranches } from '../analytics/report-scope';
@@ -58,7 +59,7 @@ function isLateAt(now: DateTime): SQL | undefined {
   const isAwaitingCollection = and(eq(orders.fulfilment, 'collection'), eq(orders.status, 'ready'));
   const deadline = sql`case when ${orders.status} = 'out' or ${isAwaitingCollection}
     then ${orders.slotEndsAt} else ${orders.slotStartsAt} end`;
-  return and(inArray(orders.status, OPEN_STATUSES), lt(deadline, now.toJSDate()));
+  return and(isOpenOrder, lt(deadline, now.toJSDate()));
 }
 
 function isDeliveredSinceMidnight(end: DateTime): SQL {

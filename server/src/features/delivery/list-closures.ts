@@ -1,10 +1,10 @@
 import { type Closure, overlapsClosure } from '@grocer/core/delivery/closure';
-import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { type Page, PAGE_SIZE, wholeList } from '@grocer/core/page';
-import { and, between, eq, gte, inArray, or } from 'drizzle-orm';
+import { and, between, eq, gte, or } from 'drizzle-orm';
 import { getLocalTime } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { isOpenOrder } from '../../db/order-conditions';
 import { type ClosureRow, closures } from '../../db/tables/delivery';
 import { orders } from '../../db/tables/orders';
 import type { StoreRow } from '../../db/tables/stores';
@@ -32,7 +32,7 @@ export async function attachBookedOrders(db: Db, storeId: string, rows: ClosureR
     .where(
       and(
         eq(orders.storeId, storeId),
-        inArray(orders.status, OPEN_STATUSES),
+        isOpenOrder,
         or(...rows.map(({ startDate, endDate }) => between(slotDate, startDate, endDate))),
       ),
     )

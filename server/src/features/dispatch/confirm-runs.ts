@@ -10,7 +10,8 @@ import { type OrderRow, orders } from '../../db/tables/orders';
 import { stops } from '../../db/tables/runs';
 import { transact, type Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
-import { changeOrder } from '../orders/record-change';
+import { lockOrders } from '../orders/find-order';
+import { setRider } from '../orders/set-rider';
 import { lockTeamMember } from '../stores/lock-team-member';
 
 export function confirmRuns(
@@ -44,12 +45,11 @@ export function confirmRuns(
 }
 
 async function lockWaitingOrders(tx: Tx, storeId: string, orderIds: string[]): Promise<OrderRow[]> {
-  const rows = await tx
-    .select()
-    .from(orders)
-    .where(and(eq(orders.storeId, storeId), eq(orders.fulfilment, 'delivery'), inArray(orders.id, orderIds)))
-    .orderBy(orders.id)
-    .for('no key update');
+  const rows = await lockOrders(
+    tx,
+    storeId,
+    and(eq(orders.fulfilment, 'delivery'), inArray(orders.id, orderIds)),
+  );
   if (rows.length < orderIds.length) throw notFound('order');
 
   const staleOrder = rows.find(({ status }) => status === 'out' || !isOpen(status));
@@ -61,16 +61,4 @@ async function lockWaitingOrders(tx: Tx, storeId: string, orderIds: string[]): P
     );
   }
   return rows;
-}
-
-async function setRider(
-  tx: Tx,
-  ctx: MemberContext,
-  order: OrderRow,
-  rider: TeamMember | undefined,
-): Promise<void> {
-  const set = { riderId: rider?.userId ?? null, riderName: rider?.name ?? null };
-  if (order.riderId === set.riderId) return;
-  const note = rider?.name ?? order.riderName ?? '';
-  await changeOrder(tx, ctx, order, { kind: rider ? 'assigned' : 'unassigned', note, set });
 }

@@ -1,11 +1,11 @@
 import type { DispatchSlot } from '@grocer/core/dispatch/api';
-import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { type Page, PAGE_SIZE, wholeList } from '@grocer/core/page';
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
+import { isOpenOrder } from '../../db/order-conditions';
 import { orders } from '../../db/tables/orders';
 
-export const isOpenDelivery = and(eq(orders.fulfilment, 'delivery'), inArray(orders.status, OPEN_STATUSES));
+export const isOpenDelivery = and(eq(orders.fulfilment, 'delivery'), isOpenOrder);
 
 export async function listSlots({ db, store }: MemberContext): Promise<Page<DispatchSlot>> {
   const { branchId, slotId, slotDate, slotStart, slotStartsAt } = orders;

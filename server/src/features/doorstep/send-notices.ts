@@ -1,16 +1,13 @@
 import type { Notice } from '@grocer/core/live/messages';
-import { getOrderLinkPath } from '@grocer/core/notices/notice';
 import { STAFF } from '@grocer/core/team/roles';
-import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { one } from '../../db/rows';
-import { users } from '../../db/tables/auth';
 import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
 import type { Audience } from '../../live/audience';
 import { publish } from '../../live/publish';
-import { composeMail, getMailBrand } from '../../mail/compose-mail';
+import { composeMail } from '../../mail/compose-mail';
 import type { MailBlock, MailContent } from '../../mail/mail-content';
+import { findOrderRecipient } from '../../mail/order-recipient';
 import { sendMail } from '../../mail/send-mail';
 import { pushNotice } from '../notices/push-notice';
 
@@ -55,13 +52,13 @@ async function sendNotice(tx: Tx, ctx: MemberContext, audience: Audience, notice
 
 async function mailCustomer(
   tx: Tx,
-  { store, settings, jobs }: MemberContext,
-  { id: orderId, customerId }: OrderRow,
+  { settings, jobs }: MemberContext,
+  { storeId, id: orderId }: OrderRow,
   content: MailContent,
 ): Promise<void> {
-  if (customerId === null) return;
-  const { email } = one(await tx.select({ email: users.email }).from(users).where(eq(users.id, customerId)));
-  const url = new URL(getOrderLinkPath(store.id, orderId), settings.publicUrl).href;
+  const recipient = await findOrderRecipient(tx, settings, { storeId, orderId });
+  if (!recipient) return;
+  const { email, brand, url } = recipient;
   const blocks: MailBlock[] = [...content.blocks, { type: 'button', label: 'View your order', url }];
-  await jobs.enqueue(tx, sendMail, composeMail(email, { ...content, blocks }, getMailBrand(store, settings)));
+  await jobs.enqueue(tx, sendMail, composeMail(email, { ...content, blocks }, brand));
 }

@@ -1,10 +1,10 @@
 import type { TimelineEntry } from '@grocer/core/orders/order';
 import type { OrderStatus } from '@grocer/core/orders/status';
 import { and, eq, inArray, not } from 'drizzle-orm';
+import { isAwaitingCard } from '../../db/order-conditions';
 import { orderEvents } from '../../db/tables/order-events';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
-import { isAwaitingCard } from './awaiting-card';
 
 export interface OrderEvent {
   storeId: string;

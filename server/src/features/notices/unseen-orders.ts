@@ -4,13 +4,13 @@ import { STAFF } from '@grocer/core/team/roles';
 import { and, count, eq, isNotNull, lte, max, not, notExists, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { isAwaitingCard } from '../../db/order-conditions';
 import { one } from '../../db/rows';
 import { seenOrders } from '../../db/tables/notices';
 import { orders } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
 import { publish } from '../../live/publish';
 import { lockStore } from '../stores/lock-store';
-import { isAwaitingCard } from './awaiting-card';
 
 const isSameOrder = and(eq(seenOrders.storeId, orders.storeId), eq(seenOrders.orderId, orders.id));
 const isNew = eq(orders.status, 'new');

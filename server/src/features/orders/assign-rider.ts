@@ -8,7 +8,7 @@ import { transact } from '../../db/transact';
 import { lockTeamMember } from '../stores/lock-team-member';
 import { lockOrder } from './find-order';
 import { presentOrder } from './present-order';
-import { changeOrder } from './record-change';
+import { setRider } from './set-rider';
 
 export function assignRider(
   ctx: MemberContext,
@@ -21,13 +21,6 @@ export function assignRider(
       throw new Refusal('wrong_state', 'This order is finished, so it needs no rider.');
     if (order.fulfilment === 'collection')
       throw new Refusal('wrong_state', 'This order is for collection, so it needs no rider.');
-    if (order.riderId === riderId) return presentOrder(tx, ctx, order);
-
-    const set = { riderId, riderName: rider.name, failedAttemptReason: null };
-    return presentOrder(
-      tx,
-      ctx,
-      await changeOrder(tx, ctx, order, { kind: 'assigned', note: rider.name, set }),
-    );
+    return presentOrder(tx, ctx, await setRider(tx, ctx, order, rider));
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import { found, one } from '../../db/rows';
 import { type OrderRow, orders } from '../../db/tables/orders';
@@ -29,11 +29,15 @@ export async function lockOrder(tx: Tx, ctx: MemberContext, orderId: string): Pr
 
 /** For jobs and sweeps, which have no caller whose access could be checked. */
 export async function lockOrderById(tx: Tx, storeId: string, orderId: string): Promise<OrderRow> {
-  return one(
-    await tx
-      .select()
-      .from(orders)
-      .where(and(eq(orders.storeId, storeId), eq(orders.id, orderId)))
-      .for('no key update'),
-  );
+  return one(await lockOrders(tx, storeId, eq(orders.id, orderId)));
+}
+
+/** Locks the store's orders that match `condition`, in id order. It checks no caller's access. */
+export function lockOrders(tx: Tx, storeId: string, condition: SQL | undefined): Promise<OrderRow[]> {
+  return tx
+    .select()
+    .from(orders)
+    .where(and(eq(orders.storeId, storeId), condition))
+    .orderBy(orders.id)
+    .for('no key update');
 }

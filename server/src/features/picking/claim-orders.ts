@@ -5,8 +5,9 @@ import { type Page, wholeList } from '@grocer/core/page';
 import type { pickingApi } from '@grocer/core/picking/api';
 import { isClaimed, MAX_WALK_ORDERS } from '@grocer/core/picking/walk';
 import { Refusal } from '@grocer/core/refusal';
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
+import { isClaimedBy } from '../../db/order-conditions';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { advanceLockedOrder } from '../orders/advance-order';
@@ -51,14 +52,9 @@ export function refuseOtherPickersOrder({ userId }: MemberContext, order: OrderR
   }
 }
 
-/** Matches the orders that the caller has claimed, by the predicate of the `orders_crate` index. */
+/** Matches the orders that the caller has claimed. */
 export function isInWalk({ store, userId }: MemberContext): SQL | undefined {
-  return and(
-    eq(orders.storeId, store.id),
-    eq(orders.pickerId, userId),
-    eq(orders.status, 'preparing'),
-    isNotNull(orders.crateNumber),
-  );
+  return and(eq(orders.storeId, store.id), isClaimedBy(userId));
 }
 
 /** Serializes one picker's claims, so that no two get the same crate number. Returns the picker's name. */

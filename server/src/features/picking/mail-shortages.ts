@@ -1,4 +1,3 @@
-import { getOrderLinkPath } from '@grocer/core/notices/notice';
 import { isOpen } from '@grocer/core/orders/status';
 import { getShortageRows } from '@grocer/core/picking/item-changes';
 import { isDeclinable } from '@grocer/core/picking/substitutes';
@@ -6,10 +5,10 @@ import type { Services } from '../../context';
 import { listOrderItems } from '../../db/order-items';
 import type { OrderItemRow, OrderRow } from '../../db/tables/orders';
 import type { Job } from '../../jobs/job';
-import { composeMail, getMailBrand } from '../../mail/compose-mail';
+import { composeMail } from '../../mail/compose-mail';
 import type { MailContent } from '../../mail/mail-content';
+import { findOrderRecipient } from '../../mail/order-recipient';
 import { MAIL_CONCURRENCY, sendMail } from '../../mail/send-mail';
-import { selectOrderRecipient } from '../notices/mail-order-update';
 import { type OrderKey, shortageMailQueue } from '../orders/enqueue-shortage-mail';
 
 export const mailShortages: Job<OrderKey> = {
@@ -19,14 +18,14 @@ export const mailShortages: Job<OrderKey> = {
   run: sendShortageMail,
 };
 
-async function sendShortageMail(services: Services, { storeId, orderId }: OrderKey): Promise<void> {
+async function sendShortageMail(services: Services, orderKey: OrderKey): Promise<void> {
   const { db, settings } = services;
-  const [row] = await selectOrderRecipient(db, { storeId, orderId });
-  if (!row || !isOpen(row.order.status)) return;
+  const recipient = await findOrderRecipient(db, settings, orderKey);
+  if (!recipient || !isOpen(recipient.order.status)) return;
 
-  const url = new URL(getOrderLinkPath(storeId, orderId), settings.publicUrl).href;
-  const content = getMailContent(row.order, await listOrderItems(db, row.order), url);
-  await sendMail.run(services, composeMail(row.email, content, getMailBrand(row.store, settings)));
+  const { email, order, brand, url } = recipient;
+  const content = getMailContent(order, await listOrderItems(db, order), url);
+  await sendMail.run(services, composeMail(email, content, brand));
 }
 
 function getMailContent(order: OrderRow, items: OrderItemRow[], url: string): MailContent {

@@ -3,8 +3,10 @@ import type { Order } from '@grocer/core/orders/order';
 import type { pickingApi } from '@grocer/core/picking/api';
 import { isClaimed } from '@grocer/core/picking/walk';
 import type { MemberContext } from '../../context';
-import { transact } from '../../db/transact';
-import { lockOrder } from '../orders/find-order';
+import { isClaimedBy } from '../../db/order-conditions';
+import type { OrderRow } from '../../db/tables/orders';
+import { transact, type Tx } from '../../db/transact';
+import { lockOrder, lockOrders } from '../orders/find-order';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';
 
@@ -14,13 +16,20 @@ export function releaseOrder(
 ): Promise<Order> {
   return transact(ctx, async (tx) => {
     const order = await lockOrder(tx, ctx, orderId);
-    if (!isClaimed(order)) return presentOrder(tx, ctx, order);
+    return presentOrder(tx, ctx, isClaimed(order) ? await releaseClaim(tx, ctx, order) : order);
+  });
+}
 
-    const set = { pickerId: null, pickerName: null, crateNumber: null };
-    return presentOrder(
-      tx,
-      ctx,
-      await changeOrder(tx, ctx, order, { kind: 'picking', note: 'Released for another picker', set }),
-    );
+/** Returns a picker's claimed orders to the queue, for when they can no longer pick. */
+export async function releaseAllClaims(tx: Tx, ctx: MemberContext, pickerId: string): Promise<void> {
+  for (const order of await lockOrders(tx, ctx.store.id, isClaimedBy(pickerId)))
+    await releaseClaim(tx, ctx, order);
+}
+
+function releaseClaim(tx: Tx, ctx: MemberContext, order: OrderRow): Promise<OrderRow> {
+  return changeOrder(tx, ctx, order, {
+    kind: 'picking',
+    note: 'Released for another picker',
+    set: { pickerId: null, pickerName: null, crateNumber: null },
   });
 }

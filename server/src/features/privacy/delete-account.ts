@@ -6,12 +6,13 @@ import { eq, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context';
 import { one } from '../../db/rows';
 import { auditEvents } from '../../db/tables/audit';
-import { sessions, signInChallenges, users } from '../../db/tables/auth';
+import { signInChallenges, users } from '../../db/tables/auth';
 import { invitations, memberships } from '../../db/tables/team';
 import { transact, type Tx } from '../../db/transact';
-import { disconnect, publish } from '../../live/publish';
+import { publish } from '../../live/publish';
 import { sendMail } from '../../mail/send-mail';
 import { recordAuditEvent } from '../audit/record-audit-event';
+import { endSessions } from '../auth/end-sessions';
 import { closeShift } from '../runs/close-shift';
 import { lockStore } from '../stores/lock-store';
 import { DELETED_NAME } from './erase-store-data';
@@ -44,8 +45,7 @@ export function deleteAccount(
       await recordAuditEvent(tx, { ...ctx, store }, { type: 'member_left', role });
     }
     await tx.delete(invitations).where(eq(invitations.invitedBy, userId));
-    await tx.delete(sessions).where(eq(sessions.userId, userId));
-    disconnect(tx, { userId });
+    await endSessions(tx, userId);
 
     await eraseEmail(tx, ctx, email);
     await tx

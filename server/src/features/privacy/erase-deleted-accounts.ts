@@ -2,13 +2,14 @@ import { after, MINUTE } from '@grocer/core/clock';
 import { and, eq, isNull, like, lt, sql } from 'drizzle-orm';
 import type { Services } from '../../context';
 import { eraseStoredResponses } from '../../db/idempotency';
+import { isOpenOrder } from '../../db/order-conditions';
 import { users } from '../../db/tables/auth';
 import { orders } from '../../db/tables/orders';
 import { liveEvents } from '../../db/tables/system';
 import { containing } from '../../db/text-match';
 import { transact, type Tx } from '../../db/transact';
 import { eraseStoreData } from './erase-store-data';
-import { isOpenOrder, isPlacedBy, listMemberships } from './memberships';
+import { isPlacedBy, listMemberships } from './memberships';
 
 /** Requests that were in flight at the deletion finish within this time, so what they write is erased too. */
 const ERASURE_DELAY_MS = MINUTE;

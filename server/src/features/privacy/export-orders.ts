@@ -1,4 +1,5 @@
 import { order as orderSchema } from '@grocer/core/orders/order';
+import { groupBy } from 'es-toolkit';
 import type { Db } from '../../db/connect';
 import { attachItems } from '../../db/order-items';
 import { orderEvents } from '../../db/tables/order-events';
@@ -55,7 +56,6 @@ export async function exportOrders(db: Db, member: Membership): Promise<object[]
 }
 
 function indexByOrder<Row extends { orderId: string }>(rows: Row[]): (orderId: string) => Row[] {
-  const rowsByOrderId = new Map<string, Row[]>();
-  for (const row of rows) rowsByOrderId.set(row.orderId, [...(rowsByOrderId.get(row.orderId) ?? []), row]);
-  return (orderId) => rowsByOrderId.get(orderId) ?? [];
+  const rowsByOrderId = groupBy(rows, (row) => row.orderId);
+  return (orderId) => rowsByOrderId[orderId] ?? [];
 }

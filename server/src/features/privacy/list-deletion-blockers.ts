@@ -4,13 +4,14 @@ import type { DeletionBlocker } from '@grocer/core/privacy/api';
 import { plural } from '@grocer/core/words';
 import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
+import { isClaimedBy, isOpenOrder } from '../../db/order-conditions';
 import { isOwnedBy } from '../../db/ownership';
 import { cardCharges } from '../../db/tables/cards';
 import { cashCollections, riderFloats } from '../../db/tables/cash';
 import { isUnsettled, orders } from '../../db/tables/orders';
 import { wallets } from '../../db/tables/wallets';
 import { countOwners } from '../team/update-membership';
-import { hasRider, isOpenOrder, isPlacedBy, listMemberships, type Membership } from './memberships';
+import { hasRider, isPlacedBy, listMemberships, type Membership } from './memberships';
 
 export async function listDeletionBlockers({
   db,
@@ -69,10 +70,7 @@ async function runCustomerChecks(db: Db, member: Membership): Promise<Check[]> {
 
 async function runTeamChecks(db: Db, member: Membership): Promise<Check[]> {
   const { store, userId, role, active } = member;
-  const isAssigned = or(
-    eq(orders.riderId, userId),
-    and(eq(orders.pickerId, userId), eq(orders.status, 'preparing')),
-  );
+  const isAssigned = or(eq(orders.riderId, userId), isClaimedBy(userId));
   const assignedOrderCount = await db.$count(
     orders,
     and(eq(orders.storeId, store.id), isOpenOrder, isAssigned),

@@ -1,4 +1,3 @@
-import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Member } from '../../context';
@@ -12,8 +11,6 @@ export interface Membership extends Member {
   active: boolean;
   blocked: boolean;
 }
-
-export const isOpenOrder = inArray(orders.status, OPEN_STATUSES);
 
 /** Includes inactive memberships, because those stores still hold the user's data. */
 export function listMemberships(db: Db, userId: string): Promise<Membership[]> {

@@ -1,16 +1,24 @@
 import { STAFF } from '@grocer/core/team/roles';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { runs } from '../../db/tables/runs';
 import type { Tx } from '../../db/transact';
 import { publish } from '../../live/publish';
-import { matchRun, type RunKey } from './find-run';
 import { publishRunChange } from './publish-run-change';
 
-/** Deletes one rider's run, or a session's runs in every store, together with the stored position. */
-export async function endRuns(tx: Tx, key: RunKey | { sessionId: string }): Promise<void> {
+/** Deletes a rider's runs, or only those of one store or one session, together with their stored positions. */
+export async function endRuns(
+  tx: Tx,
+  { riderId, storeId, sessionId }: { riderId: string; storeId?: string; sessionId?: string },
+): Promise<void> {
   const endedRuns = await tx
     .delete(runs)
-    .where('riderId' in key ? matchRun(key) : eq(runs.sessionId, key.sessionId))
+    .where(
+      and(
+        eq(runs.riderId, riderId),
+        storeId ? eq(runs.storeId, storeId) : undefined,
+        sessionId ? eq(runs.sessionId, sessionId) : undefined,
+      ),
+    )
     .returning();
 
   for (const run of endedRuns) {

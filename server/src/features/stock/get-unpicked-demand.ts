@@ -2,6 +2,7 @@ import { getSuppliedDemand } from '@grocer/core/orders/supply';
 import type { Quantity } from '@grocer/core/quantity';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
+import { isAwaitingPacking } from '../../db/order-conditions';
 import { orderItems, orders } from '../../db/tables/orders';
 import type { BranchKey } from './move-stock';
 
@@ -23,9 +24,7 @@ export async function getUnpickedDemand(
       and(
         eq(orders.storeId, storeId),
         eq(orders.branchId, branchId),
-        inArray(orders.status, ['new', 'preparing']),
-        // Where `ready` is skipped, a packed order is still `preparing`.
-        isNull(orders.bagCount),
+        isAwaitingPacking,
         isNull(orderItems.pickedQty),
         or(inArray(orderItems.productId, productIds), sql`${orderItems.components} <> '[]'`),
       ),

@@ -1,10 +1,10 @@
-import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { ClosureBlocker } from '@grocer/core/store-closure/api';
 import { plural } from '@grocer/core/words';
-import { and, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/connect';
+import { isOpenOrder } from '../../db/order-conditions';
 import { cardCharges } from '../../db/tables/cards';
 import { cashCollections, riderFloats } from '../../db/tables/cash';
 import { isUnsettled, orders } from '../../db/tables/orders';
@@ -22,7 +22,7 @@ export async function listClosureBlockers({
   const countRows = (table: PgTable & { storeId: AnyPgColumn }, condition?: SQL): Promise<number> =>
     db.$count(table, and(eq(table.storeId, store.id), condition));
 
-  const openOrderCount = await countRows(orders, inArray(orders.status, OPEN_STATUSES));
+  const openOrderCount = await countRows(orders, isOpenOrder);
   const unsettledOrderCount = await countRows(orders, isUnsettled(orders));
   const pendingChargeCount = await countRows(cardCharges, isNotNull(cardCharges.nextSyncAt));
   const floatCount = await countRows(riderFloats);

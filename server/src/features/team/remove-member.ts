@@ -1,17 +1,19 @@
 import type { Input, Output } from '@grocer/core/endpoint';
-import { OPEN_STATUSES } from '@grocer/core/orders/status';
 import type { teamApi } from '@grocer/core/team/api';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
+import { isClaimedBy, isOpenOrder } from '../../db/order-conditions';
 import { deviceTokens } from '../../db/tables/notices';
-import { type OrderRow, orders } from '../../db/tables/orders';
-import { transact, type Tx } from '../../db/transact';
+import { orders } from '../../db/tables/orders';
+import { transact } from '../../db/transact';
 import { recordAuditEvent } from '../audit/record-audit-event';
-import { changeOrder } from '../orders/record-change';
+import { lockOrders } from '../orders/find-order';
+import { setRider } from '../orders/set-rider';
+import { releaseAllClaims } from '../picking/release-order';
 import { closeShift } from '../runs/close-shift';
 import { updateMembership } from './update-membership';
 
-/** Ends the member's shift. Their open orders keep their status and lose their rider, which also ends an active run. */
+/** Ends the member's shift. Their open orders keep their status and lose them as rider or picker, which also ends a run. */
 export function removeMember(
   ctx: MemberContext,
   { userId }: Input<typeof teamApi.removeMember>,
@@ -24,26 +26,13 @@ export function removeMember(
       .delete(deviceTokens)
       .where(and(eq(deviceTokens.storeId, storeId), eq(deviceTokens.userId, userId)));
 
-    const assignedOrders = await lockOpenOrders(tx, storeId, userId);
-    for (const order of assignedOrders) {
-      await changeOrder(tx, ctx, order, {
-        kind: 'unassigned',
-        note: member.name,
-        set: { riderId: null, riderName: null },
-      });
-    }
+    // One statement locks both kinds, so that they are locked in id order.
+    const isAssigned = and(isOpenOrder, eq(orders.riderId, userId));
+    const lockedOrders = await lockOrders(tx, storeId, or(isAssigned, isClaimedBy(userId)));
+    const assignedOrders = lockedOrders.filter(({ riderId }) => riderId === userId);
+    for (const order of assignedOrders) await setRider(tx, ctx, order, undefined);
+    await releaseAllClaims(tx, ctx, userId);
     await closeShift(tx, ctx, userId);
     return { ...member, unassignedOrderCount: assignedOrders.length };
   });
-}
-
-function lockOpenOrders(tx: Tx, storeId: string, riderId: string): Promise<OrderRow[]> {
-  return tx
-    .select()
-    .from(orders)
-    .where(
-      and(eq(orders.storeId, storeId), eq(orders.riderId, riderId), inArray(orders.status, OPEN_STATUSES)),
-    )
-    .orderBy(orders.id)
-    .for('no key update');
 }
