@@ -87,6 +87,7 @@ describe('getListQuantity', () => {
     ['apples', apples, 0.25, false],
     ['apples 750 g', apples, 0.75, false],
     ['6 apples', apples, 0.25, true],
+    ['apples 500g', { ...apples, unit: '100 g' }, 5, false],
   ])('converts "%s"', ([text, product, qty, isApproximate]) => {
     expect(getListQuantity(parseEntry(text), product)).toEqual({ qty, isApproximate });
   });

@@ -1,7 +1,8 @@
 import type { PackSize } from './pack-size';
 
 export const GRAMS_PER_POUND = 453.59237;
-const MILLILITRES_PER_PINT = 568;
+const MILLILITRES_PER_IMPERIAL_PINT = 568;
+const MILLILITRES_PER_US_FLUID_OUNCE = 29.57;
 
 /** An amount in grams, millilitres or items to a pack. */
 export interface Measure {
@@ -17,7 +18,10 @@ const UNITS: [spellings: string, measure: Measure][] = [
   ['l|ltrs?|litres?|liters?', { amount: 1000, unit: 'ml' }],
   ['cl', { amount: 10, unit: 'ml' }],
   ['ml', { amount: 1, unit: 'ml' }],
-  ['pts?|pints?', { amount: MILLILITRES_PER_PINT, unit: 'ml' }],
+  ['pts?|pints?', { amount: MILLILITRES_PER_IMPERIAL_PINT, unit: 'ml' }],
+  ['fl ?oz', { amount: MILLILITRES_PER_US_FLUID_OUNCE, unit: 'ml' }],
+  ['qts?|quarts?', { amount: 32 * MILLILITRES_PER_US_FLUID_OUNCE, unit: 'ml' }],
+  ['gal|gallons?', { amount: 128 * MILLILITRES_PER_US_FLUID_OUNCE, unit: 'ml' }],
   ['pack|pk', { amount: 1, unit: 'pack' }],
   ['dozen|doz', { amount: 12, unit: 'pack' }],
 ];
@@ -33,6 +37,6 @@ export function toMeasure({ amount, unit }: { amount: number; unit: string }): M
 
 /** Reads the unit that a weighed product is priced by, such as "kg" or "100 g". */
 export function parseSellingUnit(text: string): Measure | undefined {
-  const [, amount = '1', unit = ''] = /^([1-9]\d*)?\s*(\S+)$/.exec(text) ?? [];
+  const [, amount = '1', unit = ''] = /^([1-9]\d*)?\s*(.+)$/.exec(text) ?? [];
   return toMeasure({ amount: Number(amount), unit });
 }

@@ -1,7 +1,7 @@
 import { getRequiredProof } from '@grocer/core/orders/handover';
 import { isAwaitingCollection, isOpen } from '@grocer/core/orders/status';
 import { listOrderItems } from '../../db/order-items';
-import { type OrderRow } from '../../db/tables/orders';
+import type { OrderRow } from '../../db/tables/orders';
 import type { Job } from '../../jobs/job';
 import { composeMail } from '../../mail/compose-mail';
 import { findOrderRecipient } from '../../mail/order-recipient';
