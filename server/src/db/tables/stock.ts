@@ -47,6 +47,11 @@ export function isManualMove(t: Record<'userId' | 'reason', AnyPgColumn>): SQL {
   return sql`(${t.userId} is not null and ${t.reason} not in ('sale', 'cancel'))`;
 }
 
+/** An order's goods that came back, with a note. The predicate of `stock_moves_return_notes`. */
+export function hasReturnNote(t: Record<'orderId' | 'reason' | 'note', AnyPgColumn>): SQL {
+  return sql`(${t.note} <> '' and ${t.orderId} is not null and ${t.reason} in ('cancel', 'waste'))`;
+}
+
 /** Written only by the statement that changes the level, whose foreign keys vouch for both. */
 export const stockMoves = pgTable(
   'stock_moves',
@@ -72,6 +77,7 @@ export const stockMoves = pgTable(
       .on(t.storeId, t.at)
       .where(sql`${t.reason} = 'waste'`),
     index('stock_moves_manual').on(t.storeId, t.at).where(isManualMove(t)),
+    index('stock_moves_return_notes').on(t.storeId, t.orderId).where(hasReturnNote(t)),
     check('stock_moves_reason', isOneOf(t.reason, MOVE_REASONS)),
   ],
 );

@@ -3,10 +3,10 @@ import { isOwnedBy } from '../../db/ownership';
 import { cashUps } from '../../db/tables/cash';
 import { proofPhotos, refusedItems } from '../../db/tables/doorstep';
 import { orderEvents } from '../../db/tables/order-events';
-import { orderItems, orders } from '../../db/tables/orders';
+import { isClosedOrOpen, orderItems, orders } from '../../db/tables/orders';
 import { receipts } from '../../db/tables/receipts';
 import { carts, favourites, savedAddresses } from '../../db/tables/shoppers';
-import { stockMoves } from '../../db/tables/stock';
+import { hasReturnNote, stockMoves } from '../../db/tables/stock';
 import { isManualEntry, walletEntries } from '../../db/tables/wallets';
 import type { Tx } from '../../db/transact';
 import { hasRider, isOnOrderOf, isPlacedBy, type Membership } from './memberships';
@@ -80,16 +80,10 @@ async function eraseOrderNotes(tx: Tx, member: Membership): Promise<void> {
 
 /** Goods that come back from a door carry the rider's reason into their stock movements. */
 async function eraseReturnNotes(tx: Tx, member: Membership): Promise<void> {
-  // Movements have no index by order, because checkout would have to maintain it. This avoids most scans.
-  const doorstepEventCount = await tx.$count(
-    orderEvents,
-    and(isOnOrderOf(tx, orderEvents, member), eq(orderEvents.kind, 'doorstep')),
-  );
-  if (doorstepEventCount === 0) return;
   await tx
     .update(stockMoves)
     .set({ note: ERASED_TEXT })
-    .where(and(isOnOrderOf(tx, stockMoves, member), ne(stockMoves.note, '')));
+    .where(and(isOnOrderOf(tx, stockMoves, member), hasReturnNote(stockMoves)));
 }
 
 async function eraseTeamRecords(tx: Tx, member: Membership): Promise<void> {
@@ -97,7 +91,7 @@ async function eraseTeamRecords(tx: Tx, member: Membership): Promise<void> {
   await tx
     .update(orders)
     .set({ pickerName: DELETED_NAME })
-    .where(and(eq(orders.storeId, member.store.id), eq(orders.pickerId, member.userId)));
+    .where(and(eq(orders.storeId, member.store.id), eq(orders.pickerId, member.userId), isClosedOrOpen));
   await tx.update(orderEvents).set({ note: DELETED_NAME }).where(hasRider(orderEvents, member));
   await tx
     .update(cashUps)
