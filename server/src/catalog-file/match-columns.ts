@@ -54,6 +54,8 @@ function findColumns(headers: string[], pattern: string): number[] {
 
 function isComplete(mapping: ColumnMapping, headers: string[]): boolean {
   if (mapping.includes('name') && mapping.includes('price')) return true;
+  // Without a price column, "Sale price" may mean the regular selling price.
+  if (mapping.includes('salePrice') && !mapping.includes('price')) return false;
   // Wholesalers call the name "Description".
   if (mapping.includes('description') && !mapping.includes('name')) return false;
   return hasIdentifyingField(mapping) && headers.every((header, index) => header === '' || mapping[index]);

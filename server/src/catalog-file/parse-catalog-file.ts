@@ -13,7 +13,7 @@ import { encodeBatches } from './row-batches';
 import { splitHeader, type Table } from './split-header';
 
 const SAMPLE_COUNT = 3;
-const MONEY_FIELDS: ImportField[] = ['price', 'pricePerKg', 'cost'];
+const MONEY_FIELDS: ImportField[] = ['price', 'pricePerKg', 'salePrice', 'cost'];
 const QUANTITY_FIELDS: ImportField[] = ['stock', 'lowStock', 'step'];
 const TOO_MANY_CELLS = {
   reason: 'Cells in the wrong columns',

@@ -19,6 +19,7 @@ import {
   parseQuantityCell,
   parseTaxRateCell,
 } from './parse-cells';
+import { parseSale } from './parse-sale';
 import type { ProductValues } from './parsed-file';
 import { type Problem, quoteCell, RowError, truncateText } from './problem';
 import { toPlainText } from './to-plain-text';
@@ -79,6 +80,7 @@ export function parseProduct(
     allergens: parseField('allergens', parseAllergensCell),
     imageUrls: parseField('imageUrls', parseImageUrlsCell),
     bundleItems: parseField('bundleItems', parseBundleItemsCell),
+    sale: parseSale(fields, format, warnings),
     ...parsePricing(fields, format, warnings),
   };
 

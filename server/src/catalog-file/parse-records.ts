@@ -52,7 +52,7 @@ function parseRecord(record: SourceRecord, format: CellFormat, isNameUnique: boo
     values: { ...values, sku: values.sku ?? generateSku(record, values) },
     isSkuGenerated: values.sku === undefined,
     isNameUnique,
-    warnings: record.warning ? [record.warning, ...warnings] : warnings,
+    warnings,
   };
 }
 

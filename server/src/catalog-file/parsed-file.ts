@@ -1,6 +1,7 @@
 import type { ProductFields } from '@grocer/core/catalog/product';
 import type { FileLayout, ImportSettings } from '@grocer/core/imports/catalog-import';
 import type { Cell } from '@grocer/core/imports/numbers';
+import type { Money } from '@grocer/core/money';
 import type { Quantity } from '@grocer/core/quantity';
 import type { Problem } from './problem';
 
@@ -21,6 +22,12 @@ export interface SheetRow {
   cells: Cell[];
 }
 
+export interface Sale {
+  price: Money;
+  startDate?: string;
+  endDate?: string;
+}
+
 /** A property is undefined if its column is absent or its cell is empty. */
 export interface ProductValues extends Partial<
   Omit<ProductFields, 'typeId' | 'categoryId' | 'images' | 'bundleItems'>
@@ -29,6 +36,8 @@ export interface ProductValues extends Partial<
   typeName?: string;
   sellByWeight?: boolean;
   stock?: Quantity;
+  /** Null if the row states that the product is not on sale. */
+  sale?: Sale | null;
   imageUrls?: string[];
   bundleItems?: { sku: string; qty: Quantity }[];
 }

@@ -44,6 +44,18 @@ describe.for([
   });
 });
 
+test.for([
+  ['2.00', { price: 200, sale: { price: 150 } }],
+  ['1.50', { price: 150, sale: null }],
+  ['', { price: 150, sale: null }],
+] as const)('Shopify with a price of 1.50 and a compare-at price of "%s"', async ([cell, expectedValues]) => {
+  const { products } = await parseLines(
+    'Handle,Title,Variant Price,Variant Compare At Price',
+    `tea,Tea,1.50,${cell}`,
+  );
+  expect(products).toMatchObject([expectedValues]);
+});
+
 describe('WooCommerce', async () => {
   const { rows } = await parseLines(
     'ID,Type,SKU,Name,Published,Description,Stock,Sale price,Regular price,Categories,Parent,Attribute 1 value(s)',
@@ -67,8 +79,8 @@ describe('WooCommerce', async () => {
     expect(rows[2].values.active).toBe(false);
   });
 
-  test('a sale price is reported, and the regular price is used', () => {
-    expect(rows[2]).toMatchObject({ values: { price: 200 }, warnings: [{ reason: 'Sale price left out' }] });
+  test('a sale price is kept beside the regular price', () => {
+    expect(rows[2].values).toMatchObject({ price: 200, sale: { price: 150 } });
   });
 
   test('a grouped product is skipped', () => {

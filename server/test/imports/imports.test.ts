@@ -236,3 +236,9 @@ test('only the files of the ten latest imports are stored', async () => {
   for (let uploadCount = 0; uploadCount < 11; uploadCount++) await uploadCsv(shop, 'name,price', 'Milk,1');
   expect(await listRows('import_files')).toHaveLength(10);
 });
+
+test("a weighed product with no unit gets the store's unit of weight", async () => {
+  await shop.owner.call(api.stores.update, { units: { ...shop.store.units, weight: 'lb' } });
+  await importCsv(shop, 'sku,name,price,sold by weight', 'B,Bananas,0.69,Y');
+  expect((await findProduct(shop, 'B')).unit).toBe('lb');
+});

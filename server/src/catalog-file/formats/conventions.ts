@@ -1,10 +1,12 @@
 import { sum } from '@grocer/core/decimal';
 import type { ImportField } from '@grocer/core/imports/fields';
 import type { Cell } from '@grocer/core/imports/numbers';
-import { type Problem, quoteCell } from '../problem';
 import type { FieldCells, SourceRecord } from './format';
 
 type RecordGroup = [SourceRecord, ...SourceRecord[]];
+
+/** A `salePrice` cell. An export lists every current sale, so a row without one ends an earlier import's sale. */
+export const NOT_ON_SALE = 0;
 
 /** Groups the rows of each product. A record with an empty key is a group of its own. */
 export function groupRecords(
@@ -52,13 +54,5 @@ export function createTaxRateReader(headers: string[]): (record: SourceRecord) =
     if (!taxes.some(({ index }) => cells[index])) return fields.taxRate;
     const appliedTaxes = taxes.filter(({ index }) => /^y/i.test(String(cells[index])));
     return `${sum(appliedTaxes.map(({ rate }) => rate)).toFixed(3)}%`;
-  };
-}
-
-export function getSalePriceWarning(salePrice: string): Problem | undefined {
-  if (!salePrice) return undefined;
-  return {
-    reason: 'Sale price left out',
-    message: `The regular price is used, not the sale price ${quoteCell(salePrice)}.`,
   };
 }

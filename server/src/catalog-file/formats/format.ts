@@ -17,7 +17,6 @@ export interface SourceRecord extends SheetRow {
   /** The row holds part of another row's product. */
   isMerged?: boolean;
   error?: Problem;
-  warning?: Problem;
 }
 
 /** Reads columns that map to no field. */

@@ -2,9 +2,9 @@ import { parseWeightUnit } from '@grocer/core/imports/units';
 import {
   createTaxRateReader,
   getLeafCategory,
-  getSalePriceWarning,
   getVariantName,
   groupRecords,
+  NOT_ON_SALE,
 } from './conventions';
 import type { FileFormat } from './format';
 
@@ -17,6 +17,7 @@ export const square: FileFormat = {
   headers: {
     name: ['item name'],
     price: ['price', 'price *'],
+    salePrice: ['online sale price'],
     sku: ['sku'],
     stock: ['current quantity *'],
     lowStock: ['stock alert count *'],
@@ -37,6 +38,7 @@ export const square: FileFormat = {
         const [unitName = ''] = getText(record, 'unit and precision').split(' ');
         const fields = {
           unit: parseWeightUnit(unitName),
+          salePrice: NOT_ON_SALE,
           ...record.fields,
           name: getVariantName(
             getText(record, 'customer facing name') || name,
@@ -49,8 +51,7 @@ export const square: FileFormat = {
           stock: /^(?:yes|no)$/i.test(String(stock)) ? undefined : stock,
           taxRate: getTaxRate(record),
         };
-        const warning = getSalePriceWarning(getText(record, 'online sale price'));
-        return { ...record, fields, warning, sourceId: getText(record, 'token') };
+        return { ...record, fields, sourceId: getText(record, 'token') };
       }),
     );
   },

@@ -1,4 +1,4 @@
-import { getLeafCategory, getSalePriceWarning, getVariantName } from './conventions';
+import { getLeafCategory, getVariantName, NOT_ON_SALE } from './conventions';
 import type { ColumnReader, FieldCells, FileFormat, SourceRecord } from './format';
 
 const ATTRIBUTE_HEADERS = ['attribute 1 value s', 'attribute 2 value s', 'attribute 3 value s'];
@@ -14,6 +14,9 @@ export const wooCommerce: FileFormat = {
   headers: {
     name: ['name'],
     price: ['regular price'],
+    salePrice: ['sale price'],
+    saleStartDate: ['date sale price starts'],
+    saleEndDate: ['date sale price ends'],
     sku: ['sku'],
     stock: ['stock'],
     lowStock: ['low stock amount'],
@@ -42,7 +45,6 @@ export const wooCommerce: FileFormat = {
         ...record,
         fields: parent ? getVariationFields(record, parent, reader) : getFields(record, reader),
         sourceId: getText(record, 'id'),
-        warning: getSalePriceWarning(getText(record, 'sale price')),
       };
     });
   },
@@ -55,6 +57,7 @@ function getFields(record: SourceRecord, { getText }: ColumnReader): FieldCells 
     .split(/(?<!\\),/)[0]
     ?.replaceAll('\\,', ',');
   return {
+    salePrice: NOT_ON_SALE,
     ...record.fields,
     description:
       String(description ?? getText(record, 'short description')).replaceAll('\\n', '\n') || undefined,

@@ -19,6 +19,7 @@ import { loadCatalogSlice } from './load-catalog';
 import { isProductPlan, planRows } from './plan-rows';
 import { addToCounts, saveProblems } from './record-plans';
 import { createPendingCatalog } from './resolve-values';
+import { writeSaleOffers } from './sale-offers';
 import { insertCategories, writeProducts } from './write-products';
 
 /** After this many batches the job enqueues its successor, so that other stores' imports get a turn. */
@@ -83,11 +84,11 @@ async function applyRows(
 ): Promise<void> {
   const { storeId, settings, userId, fileName, fetchImages, startedAt } = catalogImport;
   const key = { storeId, importId: catalogImport.id };
-  await lockStore(tx, storeId);
+  const store = await lockStore(tx, storeId);
   const pending = createPendingCatalog();
   const plans = planRows(
     rows,
-    await loadCatalogSlice(tx, rows, { storeId, settings, shouldLock: true }),
+    await loadCatalogSlice(tx, rows, { store, clock: services.clock, settings, shouldLock: true }),
     pending,
   );
   const productPlans = plans.filter(isProductPlan);
@@ -101,6 +102,7 @@ async function applyRows(
     at: services.clock.now(),
   };
   await writeProducts(tx, source, productPlans);
+  await writeSaleOffers(tx, storeId, productPlans);
   // One timestamp for every batch makes the import a single entry in the audit log.
   await recordPriceChanges(
     tx,

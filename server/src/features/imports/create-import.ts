@@ -39,6 +39,6 @@ export async function createImport(
     });
     await tx.insert(importFiles).values({ ...key, gzippedBytes });
     await deleteUnlistedImports(tx, key.storeId);
-    return stageImport(tx, key, settings, parsedFile);
+    return stageImport(tx, ctx, key, settings, parsedFile);
   });
 }

@@ -1,15 +1,21 @@
 import { normalizeBarcode } from '@grocer/core/catalog/barcode';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { ImportSettings } from '@grocer/core/imports/catalog-import';
+import type { Offer } from '@grocer/core/offers/offer';
 import type { Quantity } from '@grocer/core/quantity';
+import type { StoreUnits } from '@grocer/core/stores/units';
 import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { getStoreDate } from '../../calendar';
 import { getCaseKey } from '../../catalog-file/case-key';
 import type { ParsedProduct, ParsedRow } from '../../catalog-file/parsed-file';
+import type { MemberContext } from '../../context';
 import { productBarcodes } from '../../db/tables/barcodes';
 import { categories, type ProductRow, products, productTypes } from '../../db/tables/catalog';
+import { offers } from '../../db/tables/offers';
 import { fold } from '../../db/text-match';
 import type { Tx } from '../../db/transact';
 import { type BundleItemSku, getShelfQuantities, listBundleItemSkus } from '../data-exports/product-details';
+import { countRemainingOffers } from '../offers/offer-limits';
 
 /** The part of a store's catalog that one batch of rows can refer to. */
 export interface CatalogSlice {
@@ -24,10 +30,14 @@ export interface CatalogSlice {
   bundleItems: BundleItemSku[];
   /** By product id. Undefined unless the file is a count. */
   shelfQuantities: Map<string, Quantity> | undefined;
+  /** The offers that earlier imports created, by product id. */
+  saleOffers: Map<string, Offer>;
+  remainingOfferCount: number;
+  units: StoreUnits;
+  today: string;
 }
 
-interface SliceOptions {
-  storeId: string;
+interface SliceOptions extends Pick<MemberContext, 'store' | 'clock'> {
   settings: ImportSettings;
   /** Locks the rows that are read, so that they can be written back whole. */
   shouldLock: boolean;
@@ -36,8 +46,10 @@ interface SliceOptions {
 export async function loadCatalogSlice(
   tx: Tx,
   rows: ParsedRow[],
-  { storeId, settings, shouldLock }: SliceOptions,
+  { store, clock, settings, shouldLock }: SliceOptions,
 ): Promise<CatalogSlice> {
+  const storeId = store.id;
+  const today = getStoreDate({ store, clock });
   const productIds = await findCandidateIds(
     tx,
     storeId,
@@ -64,6 +76,10 @@ export async function loadCatalogSlice(
     .select({ id: categories.id, name: categories.name })
     .from(categories)
     .where(eq(categories.storeId, storeId));
+  const saleOffers = await tx
+    .select()
+    .from(offers)
+    .where(and(eq(offers.storeId, storeId), sql`${offers.id} = any(${sql.param(productIds)})`));
 
   return {
     types: await (shouldLock ? typeQuery.for('share') : typeQuery),
@@ -79,6 +95,10 @@ export async function loadCatalogSlice(
     shelfQuantities: settings.isCount
       ? await getShelfQuantities(tx, { storeId, branchId: settings.branchId }, productIds)
       : undefined,
+    saleOffers: new Map(saleOffers.map((offer) => [offer.id, offer])),
+    remainingOfferCount: await countRemainingOffers(tx, storeId, today),
+    units: store.units,
+    today,
   };
 }
 

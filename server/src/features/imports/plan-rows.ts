@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { getDefaultUnit } from '@grocer/core/catalog/default-unit';
 import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { ImportField } from '@grocer/core/imports/fields';
@@ -21,6 +22,7 @@ import {
   resolveType,
   type RowContext,
 } from './resolve-values';
+import { resolveSaleOffer, type SaleOfferChange } from './sale-offers';
 
 /** The product columns that an import can update, with the field that each one comes from. */
 const FIELDS_BY_COLUMN = {
@@ -55,6 +57,7 @@ export interface ProductPlan extends SheetRow {
   type: ProductType;
   stock: Quantity | undefined;
   bundleItems: ProductQuantity[] | undefined;
+  saleOffer: SaleOfferChange;
   /** Empty if the product already has a picture. */
   imageUrls: string[];
   /** Empty for a new product. */
@@ -122,13 +125,25 @@ function planProduct({ row, cells, values }: ParsedProduct, id: string, context:
     active,
     price,
     typeId: type.id,
-    unit: values.unit ?? getDefaultUnit(context, type),
+    unit: values.unit ?? inferUnit(context, type),
     categoryId: resolveCategoryId(context),
     barcodes: resolveBarcodes(context),
     allergens: hasSameAllergens ? undefined : values.allergens,
   };
   const imageUrls = existing?.images.length ? [] : (values.imageUrls ?? []);
-  const plan = { row, cells, problems: warnings, existing, product, type, stock, bundleItems, imageUrls };
+  const saleOffer = resolveSaleOffer(context, product);
+  const plan = {
+    row,
+    cells,
+    problems: warnings,
+    existing,
+    product,
+    type,
+    stock,
+    bundleItems,
+    saleOffer,
+    imageUrls,
+  };
 
   if (!existing) {
     pending.products.set(getCaseKey(product.sku), { id: product.id, typeId: type.id });
@@ -139,12 +154,13 @@ function planProduct({ row, cells, values }: ParsedProduct, id: string, context:
   ).map((column) => FIELDS_BY_COLUMN[column]);
   if (stock !== undefined) changedFields.push('stock');
   if (bundleItems) changedFields.push('bundleItems');
+  if (saleOffer !== undefined) changedFields.push('salePrice');
   return { ...plan, outcome: changedFields.length > 0 ? 'updated' : 'unchanged', changedFields };
 }
 
 /** Keeps the current unit, unless the product changes between counted and weighed. */
-function getDefaultUnit({ existing, catalog }: RowContext, type: ProductType): string {
+function inferUnit({ existing, catalog }: RowContext, type: ProductType): string {
   const currentType = catalog.types.find(({ id }) => id === existing?.typeId);
   if (existing && currentType?.sellByWeight === type.sellByWeight) return existing.unit;
-  return type.sellByWeight ? 'kg' : 'each';
+  return getDefaultUnit(type.sellByWeight, catalog.units);
 }

@@ -17,6 +17,7 @@ import type { CatalogSlice } from './load-catalog';
 export interface PendingCatalog {
   categories: Map<string, { id: string; name: string }>;
   products: Map<string, Pick<ProductRow, 'id' | 'typeId'>>;
+  offerCount: number;
 }
 
 export interface RowContext {
@@ -29,7 +30,7 @@ export interface RowContext {
 }
 
 export function createPendingCatalog(): PendingCatalog {
-  return { categories: new Map(), products: new Map() };
+  return { categories: new Map(), products: new Map(), offerCount: 0 };
 }
 
 /**

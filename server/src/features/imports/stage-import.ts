@@ -32,6 +32,7 @@ export async function parseUpload(
 /** Replaces the import's batches and its preview. It reads the catalog without locking it. */
 export async function stageImport(
   tx: Tx,
+  { store, clock }: MemberContext,
   key: ImportKey,
   settings: ImportSettings,
   { layout, batches }: ParsedFile,
@@ -44,7 +45,7 @@ export async function stageImport(
   let counts = ZERO_COUNTS;
   for (const [batchIndex, batch] of batches.entries()) {
     const rows = decodeBatch(batch);
-    const catalog = await loadCatalogSlice(tx, rows, { storeId: key.storeId, settings, shouldLock: false });
+    const catalog = await loadCatalogSlice(tx, rows, { store, clock, settings, shouldLock: false });
     const plans = planRows(rows, catalog, pending);
     await tx.insert(importBatches).values({ ...key, batchIndex, gzippedRows: Buffer.from(batch) });
     await saveProblems(tx, key, plans);

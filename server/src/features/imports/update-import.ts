@@ -26,7 +26,7 @@ export async function updateImport(
   const parsedFile = await parseUpload(ctx, await promisify(gunzip)(file.gzippedBytes), settings);
   return transact(ctx, async (tx) => {
     checkNotStarted(await lockImport(tx, key));
-    return stageImport(tx, key, settings, parsedFile);
+    return stageImport(tx, ctx, key, settings, parsedFile);
   });
 }
 

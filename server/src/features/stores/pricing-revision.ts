@@ -14,8 +14,12 @@ export function changePricing<Result>(
   write: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   return transact(ctx, async (tx) => {
-    await tx.update(stores).set({ pricingRevision: randomUUID() }).where(eq(stores.id, ctx.store.id));
-    announceChange(tx, ctx.store.id, 'pricing');
+    await renewPricingRevision(tx, ctx.store.id);
     return write(tx);
   });
+}
+
+export async function renewPricingRevision(tx: Tx, storeId: string): Promise<void> {
+  await tx.update(stores).set({ pricingRevision: randomUUID() }).where(eq(stores.id, storeId));
+  announceChange(tx, storeId, 'pricing');
 }
