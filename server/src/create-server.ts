@@ -1,4 +1,3 @@
-import { API_BASE } from '@grocer/core/endpoint';
 import { createSessionTokens } from './access/session-tokens';
 import type { Services } from './context';
 import { connect } from './db/connect';
@@ -49,16 +48,9 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     (err) => ports.log.warn({ err }, 'Could not analyze a table'),
   );
   const sockets = createLiveSockets(services);
-  const app = createHttpApp(
-    services,
-    features.flatMap((feature) => feature.routes),
-  );
-  for (const { createWebhookRoutes } of features) {
-    if (createWebhookRoutes) app.route(API_BASE, createWebhookRoutes(services));
-  }
 
   return {
-    app,
+    app: createHttpApp(services, features),
     services,
     upgrade: sockets.upgrade,
     async catchUp() {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { api } from '@grocer/core/api';
@@ -13,6 +14,7 @@ import {
   runRequest,
 } from '../../src/access/concurrency-limit';
 import { limitPublicRequests, PUBLIC_REQUESTS_PER_MINUTE } from '../../src/access/public-rate-limit';
+import { getWebhookUrl } from '../../src/features/cards/webhook';
 import { createImageFile } from '../support/images';
 import { site } from '../support/site';
 
@@ -61,6 +63,14 @@ test('a request without a session token counts for its client address', async ()
   expect((await send(api.stores.getPolicies, {})).status).toBe(429);
   expect((await send(api.tills.applyBatch, {})).status).toBe(429);
   expect((await customer.send(api.wallet.get, {})).status).toBe(200);
+});
+
+test('the webhook and the health check count for their client address', async () => {
+  startBlockedTasks(runRequest, '127.0.0.1', MAX_TASKS_PER_CALLER);
+  const webhookUrl = getWebhookUrl(site.url, { storeId: shop.store.id, id: randomUUID() });
+
+  expect((await fetch(webhookUrl, { method: 'POST', body: '{}' })).status).toBe(429);
+  expect((await fetch(`${site.url}/healthz`)).status).toBe(429);
 });
 
 test('expensive requests have a queue of their own', async () => {
