@@ -4,37 +4,27 @@ import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { TextField } from '../../ui/form/TextField';
-import { type Form, useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { useCartItemCount } from '../cart/cart-store';
 import { EmptyCart } from '../cart/EmptyCart';
 import { SummaryScreen } from '../cart/SummaryScreen';
-import { usePricedCart } from '../cart/use-priced-cart';
 import { PaymentMethodField } from '../payments/PaymentMethodField';
-import { type CheckoutValues, checkoutValues } from './checkout-values';
+import type { CheckoutValues } from './checkout-values';
 import { CheckoutLeaveGuard } from './CheckoutLeaveGuard';
 import { DestinationSection } from './DestinationSection';
 import { OrderReview } from './OrderReview';
 import { PlaceOrderAction } from './PlaceOrderAction';
 import { SavedAddressField } from './SavedAddressField';
 import { SlotSection } from './SlotSection';
-import { useCheckoutFacts } from './use-checkout-facts';
-import { useFormDeliveryArea } from './use-form-delivery-area';
+import { useCheckoutForm } from './use-checkout-form';
 import { usePlaceOrder } from './use-place-order';
 
 export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutValues> }): ReactElement {
   const go = useGo();
   const placeOrder = usePlaceOrder();
-  const form: Form<CheckoutValues> = useForm({
-    schema: checkoutValues,
-    defaults,
-    onSubmit: async (values) => cart && placeOrder(values, cart),
-  });
-  const area = useFormDeliveryArea(form);
-  const [facts, setSlot] = useCheckoutFacts(form);
+  const { form, area, cartQuery, slot, setSlot } = useCheckoutForm(defaults, placeOrder);
   const itemCount = useCartItemCount();
-  const cartQuery = usePricedCart(area, facts);
   const cart = cartQuery.data;
 
   if (!cart || itemCount === 0) {
@@ -74,7 +64,7 @@ export function CheckoutForm({ defaults }: { defaults: DefaultValues<CheckoutVal
         form={form}
         name="paymentMethodId"
         total={cart.total}
-        slotEndsAt={facts.slot?.endsAt}
+        slotEndsAt={slot?.endsAt}
         hiddenMethodIds={cart.hiddenPaymentMethodIds}
         fulfilment={area.fulfilment}
         hasAccount

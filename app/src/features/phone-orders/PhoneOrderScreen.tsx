@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card, Section } from '../../ui/Card';
 import { TextField } from '../../ui/form/TextField';
-import { type Form, useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -11,14 +10,12 @@ import { CartTotals } from '../cart/CartTotals';
 import { DraftCart } from '../cart/DraftCart';
 import { EmptyCartButton } from '../cart/EmptyCartButton';
 import { SummaryScreen } from '../cart/SummaryScreen';
-import { usePricedCart } from '../cart/use-priced-cart';
-import { BLANK_CHECKOUT_VALUES, type CheckoutValues, checkoutValues } from '../checkout/checkout-values';
+import { BLANK_CHECKOUT_VALUES } from '../checkout/checkout-values';
 import { CheckoutLeaveGuard } from '../checkout/CheckoutLeaveGuard';
 import { DestinationSection } from '../checkout/DestinationSection';
 import { PlaceOrderAction } from '../checkout/PlaceOrderAction';
 import { SlotSection } from '../checkout/SlotSection';
-import { useCheckoutFacts } from '../checkout/use-checkout-facts';
-import { useFormDeliveryArea } from '../checkout/use-form-delivery-area';
+import { useCheckoutForm } from '../checkout/use-checkout-form';
 import { PaymentMethodField } from '../payments/PaymentMethodField';
 import { QuickEntry } from '../shopping-list/QuickEntry';
 import { usePlacePhoneOrder } from './use-place-phone-order';
@@ -33,14 +30,7 @@ export function PhoneOrderScreen(): ReactElement {
 
 function PhoneOrderForm(): ReactElement {
   const placePhoneOrder = usePlacePhoneOrder();
-  const form: Form<CheckoutValues> = useForm({
-    schema: checkoutValues,
-    defaults: BLANK_CHECKOUT_VALUES,
-    onSubmit: async (values) => cart && placePhoneOrder(values, cart),
-  });
-  const area = useFormDeliveryArea(form);
-  const [facts, setSlot] = useCheckoutFacts(form);
-  const cartQuery = usePricedCart(area, facts);
+  const { form, area, cartQuery, slot, setSlot } = useCheckoutForm(BLANK_CHECKOUT_VALUES, placePhoneOrder);
   const cart = cartQuery.data;
 
   if (!cart) {
@@ -86,7 +76,7 @@ function PhoneOrderForm(): ReactElement {
         form={form}
         name="paymentMethodId"
         total={cart.total}
-        slotEndsAt={facts.slot?.endsAt}
+        slotEndsAt={slot?.endsAt}
         hiddenMethodIds={cart.hiddenPaymentMethodIds}
         fulfilment={area.fulfilment}
         hasAccount={false}
