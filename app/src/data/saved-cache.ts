@@ -5,8 +5,11 @@ import type { Cache, State } from 'swr';
 const MAX_ENTRIES_PER_ENDPOINT = 30;
 // A list is rewritten whole on every change, and Android cannot read a row larger than 2 MB.
 const MAX_PAGES_PER_ENTRY = 4;
+// Increment it when a response gains a required field. Screens would otherwise render older entries that lack it.
+const CACHE_VERSION = 1;
 
 interface CacheEntry {
+  version: number;
   key: string;
   data: unknown;
   savedAt: number;
@@ -25,8 +28,9 @@ export async function openSavedCache(storage: AsyncStorage, userId: string): Pro
     .flatMap((json): CacheEntry[] => (json ? [JSON.parse(json)] : []))
     .sort((a, b) => a.savedAt - b.savedAt);
 
-  const states = new Map<string, State>(entries.map(({ key, data }) => [key, { data }]));
-  const keysOldestFirst = new Set(states.keys());
+  const usableEntries = entries.filter(({ version }) => version === CACHE_VERSION);
+  const states = new Map<string, State>(usableEntries.map(({ key, data }) => [key, { data }]));
+  const keysOldestFirst = new Set(entries.map(({ key }) => key));
   // SWR keeps the same object when a refetch returns equal data, so that need not be written again.
   const writtenData = new Map<string, unknown>();
   let isOpen = true;
@@ -46,7 +50,7 @@ export async function openSavedCache(storage: AsyncStorage, userId: string): Pro
 
     // A response is always an object, so an array holds the pages of a paged query.
     const persistedData = Array.isArray(data) ? data.slice(0, MAX_PAGES_PER_ENTRY) : data;
-    const entry: CacheEntry = { key, data: persistedData, savedAt: Date.now() };
+    const entry: CacheEntry = { version: CACHE_VERSION, key, data: persistedData, savedAt: Date.now() };
     await storage.setItem(prefix + key, JSON.stringify(entry));
     if (evictedKeys.length > 0)
       await storage.removeMany(evictedKeys.map((evictedKey) => prefix + evictedKey));
