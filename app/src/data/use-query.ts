@@ -1,7 +1,13 @@
 import type { Args, Endpoint, Output } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import { use, useLayoutEffect } from 'react';
-import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
+import useSWR, {
+  type MutatorCallback,
+  type MutatorOptions,
+  type SWRConfiguration,
+  type SWRResponse,
+  useSWRConfig,
+} from 'swr';
 import { useThrottledCallback } from 'use-debounce';
 import { StoreIdContext } from './current-store';
 import { markStale, type Subject, useWhenStale } from './live';
@@ -47,6 +53,19 @@ export function useQuery<E extends Endpoint>(
     fallbackData: options?.fallbackData,
   });
   return useFreshQuery(response, options);
+}
+
+/** Returns a function that replaces the cached response of `useQuery(endpoint, args)`, without subscribing to it. */
+export function useQueryMutator<E extends Endpoint>(
+  endpoint: E,
+  args: Args<E>,
+): (
+  update: Promise<Output<E>> | MutatorCallback<Output<E>>,
+  options?: MutatorOptions<Output<E>>,
+) => Promise<unknown> {
+  const { mutate } = useSWRConfig();
+  const key: QueryKey = [endpoint.path, use(StoreIdContext), args];
+  return (update, options) => mutate<Output<E>>(key, update, options);
 }
 
 /** Sends each request in a task of its own, so that a screen's queries do not delay its first frame. */

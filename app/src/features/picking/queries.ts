@@ -5,11 +5,9 @@ import type { Page } from '@grocer/core/page';
 import { pickingApi, type QueuedOrder } from '@grocer/core/picking/api';
 import type { ScaleLabelLayout } from '@grocer/core/picking/scale-label';
 import { isClaimed, type Walk } from '@grocer/core/picking/walk';
-import { useSWRConfig } from 'swr';
-import { useStore } from '../../data/current-store';
 import { type Action, useAction } from '../../data/use-action';
 import { useApi } from '../../data/use-api';
-import { type Query, type QueryKey, useQuery } from '../../data/use-query';
+import { type Query, useQuery, useQueryMutator } from '../../data/use-query';
 import { useGo } from '../../navigation/use-go';
 
 export function usePickingQueue(branchId: string | undefined): Query<Page<QueuedOrder>> {
@@ -31,11 +29,10 @@ export function useStartPicking(): (args: Args<typeof pickingApi.claim>) => Prom
   const go = useGo();
   const call = useApi();
   const claimOrders = useAction(pickingApi.claim, ['orders']);
-  const { mutate } = useSWRConfig();
-  const walkKey = useWalkKey();
+  const mutateWalk = useQueryMutator(pickingApi.getWalk, {});
   return async (args) => {
     await claimOrders(args);
-    await mutate(walkKey, call(pickingApi.getWalk, {}), { revalidate: false });
+    await mutateWalk(call(pickingApi.getWalk, {}), { revalidate: false });
     go.to('Walk');
   };
 }
@@ -45,11 +42,10 @@ export function usePickingAction<E extends Endpoint & { output: typeof order }>(
   endpoint: E,
 ): (args: Args<E>) => Promise<void> {
   const action = useAction(endpoint, ['orders']);
-  const { mutate } = useSWRConfig();
-  const walkKey = useWalkKey();
+  const mutateWalk = useQueryMutator(pickingApi.getWalk, {});
   return async (args) => {
     const changedOrder = await action(args);
-    await mutate<Walk>(walkKey, (walk) => walk && replaceOrder(walk, changedOrder));
+    await mutateWalk((walk) => walk && replaceOrder(walk, changedOrder));
   };
 }
 
@@ -59,10 +55,6 @@ export function useScaleLabelLayout(): Query<ScaleLabelLayout> {
 
 export function useSetScaleLabelLayout(): Action<typeof pickingApi.setScaleLabelLayout> {
   return useAction(pickingApi.setScaleLabelLayout, ['store']);
-}
-
-function useWalkKey(): QueryKey {
-  return [pickingApi.getWalk.path, useStore().store.id, {}];
 }
 
 function replaceOrder(walk: Walk, changedOrder: Order): Walk {
