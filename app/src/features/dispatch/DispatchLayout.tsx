@@ -36,7 +36,7 @@ export function DispatchLayout({ map, footer, children, ...screenProps }: Dispat
         <View style={styles.map}>
           <DispatchMap {...map} />
         </View>
-        <ScrollView style={styles.list}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.list}>
           <Stack pad="lg">{children}</Stack>
         </ScrollView>
       </View>

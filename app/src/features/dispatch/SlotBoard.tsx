@@ -33,11 +33,13 @@ export function SlotBoard({ slot, slots, onDraft }: SlotBoardProps): ReactElemen
   const [isShiftsSheetOpen, setIsShiftsSheetOpen] = useState(false);
   const riders = getBranchRiders(ridersQuery.data?.items ?? [], slot);
   const orders = ordersQuery.data?.items ?? [];
-  const unassigned = orders.filter(({ riderId }) => riderId === null);
   const runs = riders.map((rider) => ({
     ...rider,
     orders: getVisibleStops(rider, slot).map(({ order }) => order),
   }));
+  // The two queries refetch separately, so a run can already hold an order that `orders` lists as unassigned.
+  const runOrderIds = new Set(runs.flatMap((run) => run.orders.map(({ id }) => id)));
+  const unassigned = orders.filter(({ id, riderId }) => riderId === null && !runOrderIds.has(id));
   const hasRiderOnShift = riders.some(({ shift }) => shift?.branchId === slot.branchId);
   const hasWaitingOrders = orders.some(({ status }) => status !== 'out');
   const nextAction = hasRiderOnShift ? (
