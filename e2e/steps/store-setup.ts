@@ -26,7 +26,7 @@ export async function addBranch(page: Page, name: string, address: string) {
 
 export async function addRadiusZone(page: Page, checklistTitle: string, fee: string) {
   await openChecklistStep(page, checklistTitle, 'Draw a delivery zone');
-  await button(page, '1 mile').click();
+  await button(page, '1 mi').click();
   await field(page, 'Delivery fee').fill(fee);
   await button(page, 'Save zone').click();
   await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();

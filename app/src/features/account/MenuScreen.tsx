@@ -1,8 +1,10 @@
 import { isStaff, ROLE_LABELS } from '@grocer/core/team/roles';
 import { useRoute } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { useStore } from '../../data/current-store';
 import { useDestinations } from '../../navigation/destinations';
+import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SearchBox } from '../../ui/SearchBox';
 import { Row, Stack } from '../../ui/Stack';
@@ -11,8 +13,8 @@ import { PushToggle } from '../notices/PushToggle';
 import { Invitations } from '../stores/Invitations';
 import { StoreList } from '../stores/StoreList';
 import { StoreLogo } from '../stores/StoreLogo';
-import { MenuSections } from './MenuSections';
-import { OtherWorkspaces } from './OtherWorkspaces';
+import { listMenuGroups, MenuSections } from './MenuSections';
+import { OtherWorkspaces, useWorkspaceLinks } from './OtherWorkspaces';
 import { ProfileRow } from './ProfileRow';
 import { SignOutButton } from './SignOutButton';
 
@@ -31,12 +33,19 @@ export function MenuScreen(): ReactElement {
   const isTwoColumn = isTablet && menuScreens.length > 0;
   const membership = `${ROLE_LABELS[role]} at ${store.name}`;
 
-  const menuSections = <MenuSections screens={menuScreens} searchText={searchText} isCompact={isLongMenu} />;
+  const menuGroups = listMenuGroups(menuScreens, searchText);
+  const workspaceLinks = useWorkspaceLinks(workspace, searchText);
+  const menuSections =
+    searchText && menuGroups.length === 0 && workspaceLinks.length === 0 ? (
+      <EmptyState icon={SearchX} title="Nothing matches" detail="Try another word." />
+    ) : (
+      <MenuSections groups={menuGroups} isCompact={isLongMenu && !searchText} />
+    );
   const leadingSections = (
     <>
       <Invitations />
       {workspace !== 'manage' && <ProfileRow />}
-      <OtherWorkspaces current={workspace} />
+      <OtherWorkspaces links={workspaceLinks} />
     </>
   );
   const sessionSections = (
@@ -70,7 +79,7 @@ export function MenuScreen(): ReactElement {
         </Row>
       ) : (
         <>
-          {!searchText && leadingSections}
+          {searchText ? <OtherWorkspaces links={workspaceLinks} /> : leadingSections}
           {menuSections}
           {!searchText && sessionSections}
         </>

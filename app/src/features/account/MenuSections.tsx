@@ -1,11 +1,9 @@
 import { type NavigationProp, type ParamListBase, useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { MENU_SECTIONS, type MenuEntry, type ScreenDefinition } from '../../navigation/routes';
 import { RowGroup, Section } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme';
@@ -19,20 +17,13 @@ interface MenuGroup {
 }
 
 interface MenuSectionsProps {
-  screens: ScreenDefinition[];
-  searchText: string;
-  /** Collapses every section except "Daily work". Search results are never collapsed. */
+  groups: MenuGroup[];
+  /** Collapses every section except "Daily work". */
   isCompact: boolean;
 }
 
-export function MenuSections({ screens, searchText, isCompact }: MenuSectionsProps): ReactElement {
-  const groups = listMenuGroups(screens, searchText);
-  if (searchText && groups.length === 0) {
-    return <EmptyState icon={SearchX} title="Nothing matches" detail="Try another word." />;
-  }
-
-  const isCollapsible = ({ section }: MenuGroup): boolean =>
-    isCompact && !searchText && section !== 'Daily work';
+export function MenuSections({ groups, isCompact }: MenuSectionsProps): ReactElement {
+  const isCollapsible = ({ section }: MenuGroup): boolean => isCompact && section !== 'Daily work';
   const listedGroups = groups.filter((group) => !isCollapsible(group));
   const collapsibleGroups = groups.filter(isCollapsible);
   return (
@@ -89,7 +80,7 @@ function MenuRow({ name, title, hint, icon }: MenuLink): ReactElement {
 }
 
 /** Returns the non-empty sections, each with its links that match `searchText`, sorted by title. */
-function listMenuGroups(screens: ScreenDefinition[], searchText: string): MenuGroup[] {
+export function listMenuGroups(screens: ScreenDefinition[], searchText: string): MenuGroup[] {
   const matchingLinks = screens
     .flatMap(({ name, title, menu }) => (menu ? [{ name, title, ...menu }] : []))
     .filter(({ title, hint, section }) => matchMenuSearch(`${title} ${hint} ${section}`, searchText))

@@ -3,13 +3,14 @@ import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactElement } from 'react';
 import { useDestinations } from '../../navigation/destinations';
-import type { Workspace } from '../../navigation/routes';
+import type { TabDefinition, Workspace } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { RowGroup, Section } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { matchMenuSearch } from './match-menu-search';
 
-const DOORS = [
+const WORKSPACE_LINKS = [
   {
     workspace: 'manage',
     icon: LayoutDashboard,
@@ -20,27 +21,35 @@ const DOORS = [
   { workspace: 'shop', icon: ShoppingBasket, title: 'Go shopping', subtitle: 'The shop as customers see it' },
 ] as const;
 
-export function OtherWorkspaces({ current }: { current: Workspace | undefined }): ReactElement | null {
-  const go = useGo();
-  const { tabs } = useDestinations();
-  const rows = DOORS.flatMap(({ workspace, icon, ...words }) => {
-    const home = workspace !== current && tabs.find((tab) => tab.workspace === workspace);
-    return home ? (
-      <ListRow
-        key={workspace}
-        {...words}
-        leading={<IconTile icon={icon} />}
-        onPress={() => go.toTab(home.name)}
-      />
-    ) : (
-      []
-    );
-  });
+type WorkspaceLink = (typeof WORKSPACE_LINKS)[number] & { firstTab: TabDefinition };
 
-  if (rows.length === 0) return null;
+/** The links to the user's workspaces other than `current` that match `searchText`. */
+export function useWorkspaceLinks(current: Workspace | undefined, searchText: string): WorkspaceLink[] {
+  const { tabs } = useDestinations();
+  return WORKSPACE_LINKS.flatMap((link) => {
+    const firstTab = link.workspace !== current && tabs.find((tab) => tab.workspace === link.workspace);
+    return firstTab && matchMenuSearch(`${link.title} ${link.subtitle}`, searchText)
+      ? { ...link, firstTab }
+      : [];
+  });
+}
+
+export function OtherWorkspaces({ links }: { links: WorkspaceLink[] }): ReactElement | null {
+  const go = useGo();
+  if (links.length === 0) return null;
   return (
     <Section title="Switch to">
-      <RowGroup>{rows}</RowGroup>
+      <RowGroup>
+        {links.map(({ title, subtitle, icon, firstTab }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={subtitle}
+            leading={<IconTile icon={icon} />}
+            onPress={() => go.toTab(firstTab.name)}
+          />
+        ))}
+      </RowGroup>
     </Section>
   );
 }

@@ -1,5 +1,4 @@
 import { KILOMETRES_PER_UNIT } from '@grocer/core/stores/units';
-import { plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { useStore } from '../../../data/current-store';
 import { Button } from '../../../ui/Button';
@@ -23,7 +22,7 @@ export function RadiusButtons({ branchName, onSelect }: RadiusButtonsProps): Rea
         {RADII.map((radius) => (
           <Button
             key={radius}
-            label={distance === 'mi' ? plural(radius, 'mile') : `${radius} km`}
+            label={`${radius} ${distance}`}
             kind="soft"
             onPress={() => onSelect(radius * KILOMETRES_PER_UNIT[distance])}
           />
