@@ -1,5 +1,6 @@
 import { getPercentage } from '@grocer/core/analytics/percentages';
 import { sum } from '@grocer/core/decimal';
+import { formatNumber } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../ui/Card';
@@ -32,7 +33,7 @@ export function Breakdown({ segments, note }: BreakdownProps): ReactElement {
             <View style={[styles.swatch, { backgroundColor: color }]} />
             <Text style={styles.label}>{label}</Text>
             <Text bold figures>
-              {count.toLocaleString('en')}
+              {formatNumber(count)}
             </Text>
             <Text
               size="small"

@@ -1,4 +1,4 @@
-import { plural } from '@grocer/core/words';
+import { formatNumber, plural } from '@grocer/core/words';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
@@ -17,9 +17,7 @@ export function ChangeBadge({ change, isInPoints, isLowerBetter }: ChangeBadgePr
   if (change === 0) return <Badge label="No change" />;
   const isIncrease = change > 0;
   const isImprovement = isLowerBetter ? !isIncrease : isIncrease;
-  const magnitude = isInPoints
-    ? plural(Math.abs(change), 'point')
-    : `${Math.abs(change).toLocaleString('en')}%`;
+  const magnitude = isInPoints ? plural(Math.abs(change), 'point') : `${formatNumber(Math.abs(change))}%`;
   return (
     <Badge
       label={`${isIncrease ? 'Up' : 'Down'} ${magnitude}`}

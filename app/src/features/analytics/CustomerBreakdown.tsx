@@ -1,5 +1,5 @@
 import type { PeriodTotals } from '@grocer/core/analytics/api';
-import { plural } from '@grocer/core/words';
+import { formatNumber, plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { Section } from '../../ui/Card';
 import { useTheme } from '../../ui/theme';
@@ -15,7 +15,7 @@ export function CustomerBreakdown({ totals }: { totals: PeriodTotals }): ReactEl
           { label: 'Returning', count: customerCount - newCustomerCount, color: theme.accent },
           { label: 'New', count: newCustomerCount, color: theme.outline },
         ]}
-        note={`${repeatCustomerCount.toLocaleString('en')} of ${plural(customerCount, 'customer')} had two or more orders delivered on these dates.`}
+        note={`${formatNumber(repeatCustomerCount)} of ${plural(customerCount, 'customer')} had two or more orders delivered on these dates.`}
       />
     </Section>
   );

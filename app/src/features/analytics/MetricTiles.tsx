@@ -1,5 +1,6 @@
 import type { PeriodTotals, Report } from '@grocer/core/analytics/api';
 import { getPercentage, getPercentChange } from '@grocer/core/analytics/percentages';
+import { formatNumber } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../data/use-format';
@@ -48,7 +49,7 @@ export function MetricTiles({ report: { current, previous } }: { report: Report 
         <MetricTile label="Revenue" {...getMoneyProps('revenue')} />
         <MetricTile
           label="Orders delivered"
-          value={current.deliveredCount.toLocaleString('en')}
+          value={formatNumber(current.deliveredCount)}
           change={getPercentChange(current.deliveredCount, previous.deliveredCount)}
         />
         <MetricTile label="Average basket" {...getMoneyProps('averageBasket')} />

@@ -1,5 +1,6 @@
 import type { RiderDeliveries } from '@grocer/core/analytics/api';
 import { getPercentage } from '@grocer/core/analytics/percentages';
+import { formatNumber } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Section } from '../../ui/Card';
@@ -24,7 +25,7 @@ export function RiderBreakdown({ riders }: { riders: RiderDeliveries[] }): React
                 figures
               >{`${getPercentage(onTimeCount, deliveryCount)}% on time`}</Text>
               <Text bold figures>
-                {deliveryCount.toLocaleString('en')}
+                {formatNumber(deliveryCount)}
               </Text>
             </Row>
             <ProgressBar fraction={deliveryCount / maxCount} tone="teal" />

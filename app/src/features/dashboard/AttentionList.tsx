@@ -1,7 +1,7 @@
 import type { StockAlert } from '@grocer/core/dashboard/api';
 import { ORDER_STATUSES, STATUS_LABELS } from '@grocer/core/orders/status';
 import { PAGE_SIZE } from '@grocer/core/page';
-import { plural } from '@grocer/core/words';
+import { formatNumber, plural } from '@grocer/core/words';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -133,7 +133,7 @@ function listStockItems(
   if (lowCount > 0) {
     items.push({
       title: `${plural(lowCount, 'product')} low on stock`,
-      subtitle: outCount > 0 ? `${branchName} · ${outCount.toLocaleString('en')} sold out` : branchName,
+      subtitle: outCount > 0 ? `${branchName} · ${formatNumber(outCount)} sold out` : branchName,
       icon: PackageMinus,
       tone: 'amber',
       onPress: () => go.toTab('Products', { stockStatus: 'low', state: 'active', branchId }),

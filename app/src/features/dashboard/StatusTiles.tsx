@@ -1,7 +1,7 @@
 import { sum } from '@grocer/core/decimal';
 import { BOARD_STATUSES, getListedCount } from '@grocer/core/orders/board';
 import { STATUS_LABELS } from '@grocer/core/orders/status';
-import { plural } from '@grocer/core/words';
+import { formatNumber, plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGo } from '../../navigation/use-go';
@@ -40,7 +40,7 @@ export function StatusTiles({ overview: { todayByStatus, date }, branchId }: Ove
                 <Row wrap>
                   <IconTile {...STATUS_LOOKS[status]} size={32} />
                   <Text size="title" figures muted={orderCount === 0}>
-                    {orderCount.toLocaleString('en')}
+                    {formatNumber(orderCount)}
                   </Text>
                 </Row>
                 <Text size="caption" muted>

@@ -1,5 +1,5 @@
 import type { ImportCounts } from '@grocer/core/imports/catalog-import';
-import { plural } from '@grocer/core/words';
+import { formatNumber, plural } from '@grocer/core/words';
 import type { ReactElement } from 'react';
 import { Card } from '../../ui/Card';
 import { Grid, useTileColumnCount } from '../../ui/Grid';
@@ -30,7 +30,7 @@ export function OutcomeCounts({ counts }: { counts: ImportCounts }): ReactElemen
             aria-label={`${label}: ${counts[outcome]}`}
           >
             <Text size="display" figures color={counts[outcome] > 0 ? theme.tones[tone].ink : theme.muted}>
-              {counts[outcome].toLocaleString('en')}
+              {formatNumber(counts[outcome])}
             </Text>
             <Text size="small" muted>
               {label}

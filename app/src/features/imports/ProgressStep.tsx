@@ -1,6 +1,6 @@
 import { sum } from '@grocer/core/decimal';
 import { ROW_OUTCOMES } from '@grocer/core/imports/catalog-import';
-import { plural } from '@grocer/core/words';
+import { formatNumber, plural } from '@grocer/core/words';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ImageDown from 'lucide-react-native/icons/image-down';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -54,10 +54,7 @@ export function ProgressStep({ catalogImport, actions }: ImportStepProps): React
         />
       ) : (
         <Card>
-          <Text
-            bold
-            figures
-          >{`${processedCount.toLocaleString('en')} of ${plural(layout.rowCount, 'row')}`}</Text>
+          <Text bold figures>{`${formatNumber(processedCount)} of ${plural(layout.rowCount, 'row')}`}</Text>
           <ProgressBar fraction={processedCount / layout.rowCount} tone="blue" />
           {state === 'running' && (
             <Text size="small" muted>
