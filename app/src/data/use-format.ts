@@ -9,6 +9,8 @@ import { requiredContext } from '../required-context';
 /** Money in the store's currency, and times on the store's clock, wherever the device is. */
 export interface Format {
   money: (amount: Money) => string;
+  /** "£1.20", or "£3.50/kg" for a product that is sold by weight. */
+  unitPrice: (product: { price: Money; unit: string; sellByWeight: boolean }) => string;
   /** The store's date now, as YYYY-MM-DD. */
   today: () => string;
   /** "Today", "Tomorrow" or "Sat 9 Jan", from YYYY-MM-DD. */
@@ -41,13 +43,15 @@ export function useFormatFor({ currency, timeZone, units }: PublicStore): Format
       day: '2-digit',
     });
     const times = new Intl.DateTimeFormat('sv-SE', { timeZone, hour: '2-digit', minute: '2-digit' });
+    const money = moneyFormatter(currency);
     const today = (): string => dates.format(clock.now());
     const time = (instant: string): string => formatTimeOfDay(times.format(new Date(instant)), units);
     const day = (date: string): string =>
       NEAR_DAYS[dayjs(date).diff(today(), 'day') + 1] ??
       dayjs(date).format(dayjs(date).isSame(today(), 'year') ? 'ddd D MMM' : 'D MMM YYYY');
     return {
-      money: moneyFormatter(currency),
+      money,
+      unitPrice: ({ price, unit, sellByWeight }) => (sellByWeight ? `${money(price)}/${unit}` : money(price)),
       today,
       day,
       timeOfDay: (timeOfDay) => formatTimeOfDay(timeOfDay, units),

@@ -45,7 +45,7 @@ function CartLineRow({
   const format = useFormat();
   const productStyle = [styles.product, { flexBasis: MIN_PRODUCT_WIDTH * useWindowDimensions().fontScale }];
   const offerDiscounts = line.discounts.filter((discount) => !discount.isCode);
-  const unitPrice = `${format.money(line.currentPrice)}${line.sellByWeight ? `/${line.unit}` : ' each'}`;
+  const unitPrice = format.unitPrice({ ...line, price: line.currentPrice });
 
   const summary = (
     <>
@@ -57,7 +57,7 @@ function CartLineRow({
         <OfferPrice price={getNetAmount(line.amount, offerDiscounts)} regularPrice={line.amount} />
         {line.qty !== 1 && (
           <Text size="caption" muted>
-            {unitPrice}
+            {line.sellByWeight ? unitPrice : `${unitPrice} each`}
           </Text>
         )}
         {line.multibuy && <MultibuyProgress multibuy={line.multibuy} cart={cart} />}

@@ -36,7 +36,7 @@ export function SelectionList({ selection, categories, onRemove }: SelectionList
       field: 'productIds' as const,
       title:
         product?.name ?? (unavailableIds.includes(id) ? "A product that isn't in the shop now" : 'Loading…'),
-      subtitle: product && `${format.money(product.price)}${product.sellByWeight ? `/${product.unit}` : ''}`,
+      subtitle: product && format.unitPrice(product),
       picture: { image: product?.images[0], categoryIcon: product?.categoryIcon ?? null },
     };
   });

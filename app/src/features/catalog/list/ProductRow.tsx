@@ -40,14 +40,7 @@ export function ProductRow({ product, isOpen, isChecked, onPress }: ProductRowPr
         )}
         <ProductPicture image={product.images[0]} categoryIcon={product.categoryIcon} />
         <Stack fill gap="xs">
-          <SplitRow
-            trailing={
-              <Text figures>
-                {format.money(product.price)}
-                {product.sellByWeight && `/${product.unit}`}
-              </Text>
-            }
-          >
+          <SplitRow trailing={<Text figures>{format.unitPrice(product)}</Text>}>
             <Text bold numberOfLines={2}>
               {product.name}
             </Text>

@@ -124,9 +124,7 @@ function SuggestionRow({
       leading={<ProductPicture image={product.images[0]} categoryIcon={product.categoryIcon} />}
       trailing={
         <Stack gap="xs" align="flex-end">
-          <Text
-            figures
-          >{`${format.money(product.price)}${product.sellByWeight ? `/${product.unit}` : ''}`}</Text>
+          <Text figures>{format.unitPrice(product)}</Text>
           {newAllergens.length > 0 && <Badge label="Allergen" tone="red" icon={TriangleAlert} />}
         </Stack>
       }
