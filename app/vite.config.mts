@@ -1,11 +1,19 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Rolldown } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 // React Native's libraries ship `.web` files of their own, and JSX in `.js` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
+
+// Libraries change less often than the app, so a browser keeps their chunks across releases.
+const initialChunks: Rolldown.CodeSplittingGroup[] = [
+  { name: 'react', test: /node_modules[\\/](react|react-dom|react-native-web)[\\/]/, tags: ['$initial'] },
+  { name: 'libraries', test: /node_modules/, tags: ['$initial'] },
+  // Without this group, each module that the screens share would become a small chunk.
+  { name: 'app', tags: ['$initial'] },
+];
 
 // Absolute, because the dev entry reuses this configuration with another root.
 const webDirectory = fileURLToPath(new URL('web', import.meta.url));
@@ -47,5 +55,11 @@ export default defineConfig({
     entries: ['index.html', `${webDirectory}/service-worker.ts`],
     rolldownOptions: { resolve: { extensions }, moduleTypes },
   },
-  build: { outDir: '../dist', emptyOutDir: true, rolldownOptions: { moduleTypes } },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    // Only MapLibre exceeds the default of 500 kB. It is one module, and loads with the first map.
+    chunkSizeWarningLimit: 1100,
+    rolldownOptions: { moduleTypes, output: { codeSplitting: { groups: initialChunks } } },
+  },
 });

@@ -17,8 +17,7 @@ export async function buildWebApp(outputDirectory: string): Promise<string[]> {
   const result = await build({
     configFile: join(APP_DIRECTORY, 'vite.config.mts'),
     root: join(APP_DIRECTORY, 'web'),
-    // The largest chunk is MapLibre, which loads on demand.
-    build: { outDir, chunkSizeWarningLimit: 1500 },
+    build: { outDir },
     logLevel: 'warn',
   });
   assert('output' in result, 'Expected Vite to return a single build output');
