@@ -1,6 +1,7 @@
 import { api } from '@grocer/core/api';
 import { newEmail, signIn } from '@grocer/dev/fixtures/person';
-import { openShop } from '@grocer/dev/fixtures/shop';
+import { openShop, type Shop } from '@grocer/dev/fixtures/shop';
+import type { Locator, Page } from '@playwright/test';
 import { enterAddress, fillCheckoutForm, getPlaceOrderButton, getSlotOption } from './support/checkout';
 import { getLatestOrder } from './support/orders';
 import { button, openTab, signInByCode, text } from './support/screen';
@@ -68,21 +69,50 @@ test("a product's address opens for a guest, who can check delivery before signi
   await expect(page.getByRole('region', { name: 'Deliver to' })).toContainText('12 Orchard Road');
 });
 
-test('the product list keeps its scroll position while a product is open', async ({ shop, open }) => {
+async function addTeas(shop: Shop): Promise<void> {
   await Promise.all(Array.from({ length: 40 }, (_, index) => shop.addProduct({ name: `Tea ${index + 10}` })));
-  const page = await open(shop.customer, '/shop/products');
+}
+
+async function scrollToLastTea(page: Page): Promise<Locator> {
   const card = page.getByRole('article', { name: 'Tea 49' });
   await page.getByRole('article', { name: 'Tea 10' }).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 10_000);
     await expect(card).toBeInViewport({ timeout: 500 });
   }).toPass();
+  return card;
+}
+
+test('the product list keeps its scroll position while a product is open', async ({ shop, open }) => {
+  await addTeas(shop);
+  const page = await open(shop.customer, '/shop/products');
+  const card = await scrollToLastTea(page);
 
   await card.getByText('Tea 49').click();
   await expect(button(page, 'Add to cart')).toBeVisible();
   await page.goBack();
 
   await expect(card).toBeInViewport();
+});
+
+test('a new search scrolls its results to the top', async ({ shop, open }) => {
+  await addTeas(shop);
+  const page = await open(shop.customer, '/shop/search?q=te&sort=name');
+  await scrollToLastTea(page);
+
+  await page.getByRole('searchbox').fill('tea');
+
+  await expect(page.getByRole('article', { name: 'Tea 10' })).toBeInViewport();
+});
+
+test("a product's page shows the list's copy before its own request returns", async ({ shop, open }) => {
+  const product = await shop.addProduct({ name: 'Honey' });
+  const page = await open(shop.customer, '/shop/products');
+  await page.route(`**/api/**/shop/products/${product.id}*`, () => undefined);
+
+  await page.getByRole('link', { name: 'Honey' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Honey' })).toBeVisible();
 });
 
 test("the heart on a product's page saves it as a favourite", async ({ shop, open }) => {

@@ -33,6 +33,18 @@ test("many responses of one endpoint do not evict another endpoint's", async () 
   expect(cache.get(PRODUCTS_KEY + 0)).toBeUndefined();
 });
 
+test('a refetch that returns the same data is not written again', async () => {
+  const setItem = jest.spyOn(storage, 'setItem');
+  const data = { items: [] };
+
+  await saveResponses('anna', [
+    [ORDERS_KEY, data],
+    [ORDERS_KEY, data],
+  ]);
+
+  expect(setItem).toHaveBeenCalledTimes(1);
+});
+
 test("one user cannot read another user's responses", async () => {
   await saveResponses('anna', [[ORDERS_KEY, { items: [] }]]);
 

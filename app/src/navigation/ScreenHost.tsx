@@ -36,7 +36,7 @@ export function ScreenHost({
     data = loaded.get(definition),
     error,
     mutate,
-  } = useSWRImmutable(`screen:${name}`, () => loadScreen(definition));
+  } = useSWRImmutable(loaded.has(definition) ? null : `screen:${name}`, () => loadScreen(definition));
 
   return (
     <SurroundingsContext value={'workspace' in definition ? { aboveTabBar: !isTablet } : { goBack: go.back }}>

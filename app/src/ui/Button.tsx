@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useConnection } from '../data/connection';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { type Theme, useTheme } from './theme';
 import { radius, size, space } from './tokens';
@@ -29,7 +30,7 @@ export function Button({
   label,
   onPress,
   kind = 'primary',
-  icon: Icon,
+  icon,
   iconOnly,
   large,
   opensSheet,
@@ -49,7 +50,11 @@ export function Button({
       onPress={() => press()}
       style={[styles.button, large && styles.large, iconOnly && styles.iconOnly, surface]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon size={20} color={color} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon icon={icon} size={20} color={color} />
+      )}
       {!iconOnly && (
         <Text bold align="center" color={color} size={large ? 'title' : 'body'}>
           {label}

@@ -2,7 +2,8 @@ import type { OrderFilters } from '@grocer/core/orders/api';
 import { BOARD_STATUSES, type BoardStatus, getListedCount } from '@grocer/core/orders/board';
 import { STATUS_LABELS } from '@grocer/core/orders/status';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useMemberStore } from '../../data/current-store';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
@@ -21,30 +22,19 @@ interface StatusTabsProps {
 }
 
 export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement {
-  const theme = useTheme();
   const styles = useStyles();
   const counts = useOrderCounts(filters).data ?? {};
   // Orders that were ready before the store began to skip the step keep the tab until they leave.
   const isReadyHidden = useMemberStore().workflowSkipReady && !counts.ready;
   const statuses = BOARD_STATUSES.filter((status) => status !== 'ready' || !isReadyHidden);
 
-  function renderLabel(status: BoardStatus, focused: boolean): ReactElement {
-    const count = getListedCount(counts, status);
-    return (
-      <Row>
-        <Text size="small" bold numberOfLines={1} color={focused ? theme.accent : theme.muted}>
-          {TAB_LABELS[status]}
-        </Text>
-        {count ? <Badge label={count.toLocaleString('en')} tone={STATUS_LOOKS[status].tone} /> : null}
-      </Row>
-    );
-  }
-
   return (
     <Tab.Navigator
       backBehavior="none"
       screenOptions={{
         lazy: true,
+        // On the web the slide runs in JavaScript, and re-renders the tab bar on each frame for half a second.
+        animationEnabled: Platform.OS !== 'web',
         sceneStyle: styles.scene,
         tabBarScrollEnabled: true,
         tabBarStyle: styles.bar,
@@ -59,7 +49,9 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
           options={{
             title: 'Orders',
             tabBarAccessibilityLabel: `${TAB_LABELS[status]}, ${getListedCount(counts, status)}`,
-            tabBarLabel: ({ focused }) => renderLabel(status, focused),
+            tabBarLabel: ({ focused }) => (
+              <StatusLabel status={status} count={getListedCount(counts, status)} focused={focused} />
+            ),
           }}
         >
           {() => children(status)}
@@ -68,6 +60,25 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
     </Tab.Navigator>
   );
 }
+
+interface StatusLabelProps {
+  status: BoardStatus;
+  count: number;
+  focused: boolean;
+}
+
+/** Memoized, because the tab bar renders every label twice on each navigation. */
+const StatusLabel = memo(function StatusLabel({ status, count, focused }: StatusLabelProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Row>
+      <Text size="small" bold numberOfLines={1} color={focused ? theme.accent : theme.muted}>
+        {TAB_LABELS[status]}
+      </Text>
+      {count ? <Badge label={count.toLocaleString('en')} tone={STATUS_LOOKS[status].tone} /> : null}
+    </Row>
+  );
+});
 
 const useStyles = themedStyles((theme) => ({
   scene: { paddingTop: space.sm },
