@@ -85,12 +85,10 @@ function findWithdrawnItems(entries: readonly CartEntry[]): CartProblem[] {
 
 /** A product's type can change from weighed to counted while it is in a cart. */
 function findFractionalItems(entries: readonly CartEntry[]): CartProblem[] {
-  return entries
-    .filter(isFractionOfCountedProduct)
-    .map(({ productId, name }) => ({
-      message: 'No longer sold by weight',
-      change: { productId, name, qty: 0 },
-    }));
+  return entries.filter(isFractionOfCountedProduct).map(({ productId, name }) => ({
+    message: 'No longer sold by weight',
+    change: { productId, name, qty: 0 },
+  }));
 }
 
 function isFractionOfCountedProduct({ product, qty }: CartEntry): boolean {
