@@ -49,15 +49,21 @@ test("a card order is paid on the gateway's page", async ({ shop, open }) => {
   await expect(text(page, 'Held on the card')).toBeVisible();
 });
 
-test('staff refund one item and open its credit note', async ({ shop, open }) => {
-  await creditWallet(shop.owner, shop.customer, 1000);
-  const order = await shop.placeOrder([[await shop.addProduct(), 3]], {
-    paymentMethodId: shop.methods.wallet,
-  });
-  const page = await open(shop.staff, `/orders/${order.id}`);
+test('staff refund one item in cash, which gets a credit note and leaves the drawer', async ({
+  shop,
+  open,
+}) => {
+  const { id: orderId } = await shop.placeOrder([[await shop.addProduct(), 3]]);
+  for (const status of ['preparing', 'ready', 'out'] as const)
+    await shop.staff.call(api.orders.advance, { orderId, status });
+  await shop.staff.call(api.orders.advance, { orderId, status: 'delivered', cashCollected: 660 });
+  const page = await open(shop.staff, `/orders/${orderId}`);
 
-  await refundOneUnit(page, 'Milk', '£1.20');
+  await refundOneUnit(page, 'Milk', '£1.20', { isRepaidInCash: true });
+
   await button(page, /^Credit note C-000001/).click();
-
   await expect(page.getByRole('group', { name: 'Items' })).toHaveText(/1 × Milk.*Total refunded£1.20/);
+  await page.goto('/cash-up');
+  await button(page, /^High Street/).click();
+  await expect(page.getByRole('group', { name: 'Added to the drawer: £5.40' })).toBeVisible();
 });

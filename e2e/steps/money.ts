@@ -15,10 +15,16 @@ export async function countCash(page: Page, riderName: string, amount: string) {
 }
 
 /** Requires the order's screen. */
-export async function refundOneUnit(page: Page, productName: string, expectedAmount: string) {
+export async function refundOneUnit(
+  page: Page,
+  productName: string,
+  expectedAmount: string,
+  { isRepaidInCash = false } = {},
+) {
   await button(page, 'Refund').click();
   await button(sheet(page), `Add ${productName}`).click();
   await field(page, 'Reason').fill('Leaking');
+  if (isRepaidInCash) await page.getByRole('switch', { name: 'Hand over the cash now' }).click();
   await button(sheet(page), `Refund ${expectedAmount}`).click();
   await expect(sheet(page)).toBeHidden();
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dateRange } from '../date-range';
 import { endpoint, nothing } from '../endpoint';
 import { id, instant, text } from '../fields';
 import { money } from '../money';
@@ -42,6 +43,24 @@ const cashUp = cashTotals.extend({
 export type CashUp = z.output<typeof cashUp>;
 
 const collections = z.array(cashCollection);
+
+const counterCash = z.object({
+  takenIn: z.int(),
+  paidOut: z.int(),
+  entries: z.array(
+    z.object({
+      id,
+      /** Null, like `orderNumber`, for cash that was paid into or out of a wallet. */
+      orderId: id.nullable(),
+      orderNumber: z.int().nullable(),
+      /** Negative for cash that was paid out. */
+      amount: z.int(),
+      userName: z.string(),
+      at: instant,
+    }),
+  ),
+});
+export type CounterCash = z.output<typeof counterCash>;
 
 export const cashUpApi = {
   listRiderCash: endpoint({
@@ -98,5 +117,13 @@ export const cashUpApi = {
     access: STAFF,
     input: nothing,
     output: cashUp.extend({ collections }),
+  }),
+  getCounterCash: endpoint({
+    summary: 'Get the cash that staff took in and paid out at a branch, with its latest entries',
+    method: 'GET',
+    path: '/stores/:storeId/branches/:branchId/counter-cash',
+    access: STAFF,
+    input: dateRange,
+    output: counterCash,
   }),
 };

@@ -40,6 +40,12 @@ const ledgerEntry = z.object({
 });
 export type LedgerEntry = z.output<typeof ledgerEntry>;
 
+const manualEntry = z.object({
+  amount: positiveMoney,
+  /** Whether it was cash at the counter of the order's branch. Defaults to true only for a cash order. */
+  isCash: z.boolean().optional(),
+});
+
 export const paymentsApi = {
   listMethods: endpoint({
     summary: 'List payment methods. Only staff see those that are switched off',
@@ -88,7 +94,7 @@ export const paymentsApi = {
     path: '/stores/:storeId/orders/:orderId/payments',
     access: STAFF,
     idempotent: true,
-    input: z.object({ amount: positiveMoney }),
+    input: manualEntry,
     output: order,
   }),
   recordRepayment: endpoint({
@@ -97,7 +103,7 @@ export const paymentsApi = {
     path: '/stores/:storeId/orders/:orderId/repayments',
     access: STAFF,
     idempotent: true,
-    input: z.object({ amount: positiveMoney }),
+    input: manualEntry,
     output: order,
   }),
   listRefundableLines: endpoint({
@@ -125,7 +131,8 @@ export const paymentsApi = {
     output: refundLimit,
   }),
   refund: endpoint({
-    summary: 'Refund either an amount or some lines, with a credit note. Nothing is restocked',
+    summary:
+      'Refund either an amount or some lines, restocking nothing. An open order gets the credit note when it closes',
     method: 'POST',
     path: '/stores/:storeId/orders/:orderId/refunds',
     access: STAFF,
@@ -144,6 +151,8 @@ export const paymentsApi = {
           )
           .optional(),
         reason: requiredText(300, 'Give a reason.'),
+        /** Also records the refund as repaid from the counter. Not for a card or wallet order. */
+        isRepaidInCash: z.boolean().optional(),
       })
       .refine(({ amount, lines }) => (amount === undefined) !== (lines === undefined), {
         error: 'Enter either an amount or the items to refund.',

@@ -6,6 +6,11 @@ export function isAccountRequired(kind: PaymentKind): boolean {
   return kind === 'card' || kind === 'wallet';
 }
 
+/** Staff repay the refunds of any other kind by hand. */
+export function isRefundedAutomatically(kind: PaymentKind): boolean {
+  return kind === 'card' || kind === 'wallet';
+}
+
 export function getPaymentLabel(
   { kind, label }: { kind: PaymentKind; label: string },
   fulfilment: Fulfilment,

@@ -41,6 +41,9 @@ export const walletAdjustment = z.object({
   userId: id,
   amount: positiveMoney,
   note: requiredText(200, 'Say what this is for.'),
+  /** Whether it was cash at the counter of `branchId`, which a store with one branch may leave out. */
+  isCash: z.boolean().optional(),
+  branchId: id.optional(),
 });
 
 export const walletApi = {

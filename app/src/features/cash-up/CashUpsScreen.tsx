@@ -1,7 +1,9 @@
 import type { CashUp } from '@grocer/core/cash-up/api';
 import Bike from 'lucide-react-native/icons/bike';
 import Coins from 'lucide-react-native/icons/coins';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
+import { useStore } from '../../data/current-store';
 import { useFormat } from '../../data/use-format';
 import { useGo } from '../../navigation/use-go';
 import { RowGroup, Section } from '../../ui/Card';
@@ -17,23 +19,29 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsTablet } from '../../ui/theme';
 import { CashUpScreen } from './CashUpScreen';
+import { CounterCashScreen } from './CounterCashScreen';
 import { DifferenceBadge } from './DifferenceBadge';
-import { useCashUps, useRiderCashList } from './queries';
+import { useCashUps, useCounterCash, useRiderCashList } from './queries';
 import { RiderCashScreen } from './RiderCashScreen';
 
 /** What a tablet shows beside the list. */
 export interface CashUpSelection {
   riderId?: string;
   cashUpId?: string;
+  branchId?: string;
 }
+
+const NO_SELECTION = { riderId: undefined, cashUpId: undefined, branchId: undefined };
 
 export function CashUpsScreen(selection: CashUpSelection): ReactElement {
   const go = useGo();
   const isTablet = useIsTablet();
   const openRider = (riderId: string): void =>
-    isTablet ? go.setParams({ riderId, cashUpId: undefined }) : go.to('RiderCash', { riderId });
+    isTablet ? go.setParams({ ...NO_SELECTION, riderId }) : go.to('RiderCash', { riderId });
   const openCashUp = (cashUpId: string): void =>
-    isTablet ? go.setParams({ riderId: undefined, cashUpId }) : go.to('CashUp', { cashUpId });
+    isTablet ? go.setParams({ ...NO_SELECTION, cashUpId }) : go.to('CashUp', { cashUpId });
+  const openCounter = (branchId: string): void =>
+    isTablet ? go.setParams({ ...NO_SELECTION, branchId }) : go.to('CounterCash', { branchId });
 
   return (
     <SplitView
@@ -45,6 +53,7 @@ export function CashUpsScreen(selection: CashUpSelection): ReactElement {
             header={
               <Stack gap="xl">
                 <RiderList selectedId={selection.riderId} onOpen={openRider} />
+                <CounterList selectedId={selection.branchId} onOpen={openCounter} />
                 <Text bold role="heading" aria-level={2}>
                   Past counts
                 </Text>
@@ -69,10 +78,17 @@ export function CashUpsScreen(selection: CashUpSelection): ReactElement {
   );
 }
 
-function DetailPane({ riderId, cashUpId }: CashUpSelection): ReactElement {
+function DetailPane({ riderId, cashUpId, branchId }: CashUpSelection): ReactElement {
   if (riderId) return <RiderCashScreen key={riderId} riderId={riderId} />;
   if (cashUpId) return <CashUpScreen key={cashUpId} cashUpId={cashUpId} />;
-  return <EmptyState icon={Coins} title="Choose a rider" detail="Their float and cash orders appear here." />;
+  if (branchId) return <CounterCashScreen key={branchId} branchId={branchId} />;
+  return (
+    <EmptyState
+      icon={Coins}
+      title="Choose a rider or a counter"
+      detail="The cash that each took appears here."
+    />
+  );
 }
 
 interface SelectableProps {
@@ -112,6 +128,45 @@ function RiderList({ selectedId, onOpen }: SelectableProps): ReactElement {
         )}
       </Loaded>
     </Section>
+  );
+}
+
+function CounterList(props: SelectableProps): ReactElement {
+  const { branches } = useStore().store;
+  return (
+    <Section title="Cash at the counter today">
+      <RowGroup>
+        {branches.map(({ id, name }) => (
+          <CounterRow key={id} branchId={id} branchName={name} {...props} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function CounterRow({
+  branchId,
+  branchName,
+  selectedId,
+  onOpen,
+}: SelectableProps & Record<'branchId' | 'branchName', string>): ReactElement {
+  const format = useFormat();
+  const today = format.today();
+  const cash = useCounterCash(branchId, { from: today, to: today }).data;
+  return (
+    <ListRow
+      title={branchName}
+      leading={<IconTile icon={Store} />}
+      trailing={
+        cash && (
+          <Text bold figures muted={cash.entries.length === 0}>
+            {format.money(cash.takenIn - cash.paidOut)}
+          </Text>
+        )
+      }
+      selected={branchId === selectedId}
+      onPress={() => onOpen(branchId)}
+    />
   );
 }
 

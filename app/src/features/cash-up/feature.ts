@@ -8,6 +8,7 @@ declare module '../../navigation/routes' {
     CashUps: CashUpSelection | undefined;
     CashUp: { cashUpId: string };
     RiderCash: { riderId: string };
+    CounterCash: { branchId: string };
     OwnCash: undefined;
   }
 }
@@ -23,7 +24,7 @@ export const cashUp: Feature = {
         workspace: 'manage',
         section: 'Daily work',
         icon: Coins,
-        hint: "Give floats and count riders' cash",
+        hint: "Check the counter and count riders' cash",
       },
       load: async () => (await import('./CashUpsScreen')).CashUpsScreen,
     },
@@ -40,6 +41,13 @@ export const cashUp: Feature = {
       path: 'cash-up/riders/:riderId',
       roles: STAFF,
       load: async () => (await import('./RiderCashScreen')).RiderCashScreen,
+    },
+    {
+      name: 'CounterCash',
+      title: 'Cash at the counter',
+      path: 'cash-up/counters/:branchId',
+      roles: STAFF,
+      load: async () => (await import('./CounterCashScreen')).CounterCashScreen,
     },
     {
       name: 'OwnCash',

@@ -1,4 +1,5 @@
-import { type CashUp, cashUpApi, type RiderCash } from '@grocer/core/cash-up/api';
+import { type CashUp, cashUpApi, type CounterCash, type RiderCash } from '@grocer/core/cash-up/api';
+import type { DateRange } from '@grocer/core/date-range';
 import type { Output } from '@grocer/core/endpoint';
 import type { Page } from '@grocer/core/page';
 import { type Action, useAction } from '../../data/use-action';
@@ -13,6 +14,10 @@ export function useRiderCashList(): Query<Page<RiderCash>> {
 
 export function useRiderCash(riderId: string | null): Query<Output<typeof cashUpApi.getRiderCash>> {
   return useQuery(cashUpApi.getRiderCash, riderId ? { riderId } : null, CASH_QUERY_OPTIONS);
+}
+
+export function useCounterCash(branchId: string, range: DateRange): Query<CounterCash> {
+  return useQuery(cashUpApi.getCounterCash, { branchId, ...range }, { refetchOn: ['orders', 'wallet'] });
 }
 
 export function useCashUps(): PagedQuery<CashUp> {

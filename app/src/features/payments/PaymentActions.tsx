@@ -15,6 +15,7 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
   const [sheet, setSheet] = useState<'payment' | 'repayment' | 'refund'>();
   const closeSheet = (): void => setSheet(undefined);
   const { due, toRepay } = getManualSettlement(order);
+  const isCash = order.paymentKind === 'cod';
 
   return (
     <>
@@ -38,8 +39,8 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
         <SettlementSheet
           title="Mark paid"
           label="Amount received"
-          amount={due}
-          onSubmit={(amount) => recordPayment({ orderId: order.id, amount })}
+          defaults={{ amount: due, isCash }}
+          onSubmit={(values) => recordPayment({ ...values, orderId: order.id })}
           onClose={closeSheet}
         />
       )}
@@ -47,8 +48,8 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
         <SettlementSheet
           title="Mark repaid"
           label="Amount paid back"
-          amount={toRepay}
-          onSubmit={(amount) => recordRepayment({ orderId: order.id, amount })}
+          defaults={{ amount: toRepay, isCash }}
+          onSubmit={(values) => recordRepayment({ ...values, orderId: order.id })}
           onClose={closeSheet}
         />
       )}

@@ -2,7 +2,8 @@ import { sumLineTotals } from '@grocer/core/billing/bill-line';
 import { creditQuantity } from '@grocer/core/billing/credit-lines';
 import type { Order } from '@grocer/core/orders/order';
 import { paymentsApi } from '@grocer/core/payments/api';
-import { getRefundableAmount, type PaymentKind } from '@grocer/core/payments/payment-state';
+import { isRefundedAutomatically } from '@grocer/core/payments/method-rules';
+import { getRefundableAmount } from '@grocer/core/payments/payment-state';
 import { getRefundAllowance } from '@grocer/core/payments/refund-limit';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,6 +16,7 @@ import { Chips } from '../../ui/Chips';
 import { FormSheet } from '../../ui/form/FormSheet';
 import { MoneyField } from '../../ui/form/NumberField';
 import { TextField } from '../../ui/form/TextField';
+import { ToggleField } from '../../ui/form/ToggleField';
 import { useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
@@ -26,14 +28,6 @@ const MODES = [
   { value: 'lines', label: 'Items' },
   { value: 'amount', label: 'An amount' },
 ] as const;
-
-const MANUAL_REPAYMENT = 'You pay it back yourself, then mark it repaid.';
-const DESTINATIONS: Record<PaymentKind, string> = {
-  card: "It goes back to the customer's card.",
-  wallet: "It goes back to the customer's wallet.",
-  cod: MANUAL_REPAYMENT,
-  custom: MANUAL_REPAYMENT,
-};
 
 export function RefundSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const format = useFormat();
@@ -49,21 +43,31 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
     // The form keeps both `lines` and `amount`, and submits only the field of the selected mode.
     schema: z
       .custom<RefundValues>()
-      .transform((values): RefundValues => ({ reason: values.reason, [mode]: values[mode] }))
+      .transform((values): RefundValues => ({
+        ...values,
+        lines: undefined,
+        amount: undefined,
+        [mode]: values[mode],
+      }))
       .pipe(paymentsApi.refund.input),
-    defaults: { lines: [], amount: maxAmount, reason: '' },
+    defaults: { lines: [], amount: maxAmount, reason: '', isRepaidInCash: false },
     async onSubmit(values) {
       await refundOrder({ ...values, orderId: order.id });
       onClose();
       showDone('Refund recorded');
     },
   });
-  const [selections, enteredAmount] = useWatch({ control: form.control, name: ['lines', 'amount'] });
+  const [selections, enteredAmount, isRepaidInCash] = useWatch({
+    control: form.control,
+    name: ['lines', 'amount', 'isRepaidInCash'],
+  });
   const selectedLines = (linesQuery.data?.items ?? []).flatMap((line) => {
     const selection = selections?.find(({ itemId }) => itemId === line.itemId);
     return selection ? [creditQuantity(line, selection.qty)] : [];
   });
   const amount = mode === 'lines' ? sumLineTotals(selectedLines) : enteredAmount;
+  // A refund first cancels what the customer still owes.
+  const cashAmount = Math.max((amount || 0) - order.due, 0);
 
   return (
     <FormSheet
@@ -89,10 +93,21 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
         <MoneyField form={form} name="amount" label="Amount" hint={`Up to ${format.money(maxAmount)}.`} />
       )}
       <TextField form={form} name="reason" label="Reason" hint="The customer sees it on the credit note." />
+      {!isRefundedAutomatically(order.paymentKind) && (
+        <ToggleField form={form} name="isRepaidInCash" label="Hand over the cash now" />
+      )}
       <Text size="small" muted>
-        {order.held > 0 ? 'The card will be charged that much less.' : DESTINATIONS[order.paymentKind]}{' '}
+        {isRepaidInCash
+          ? `Give the customer ${format.money(cashAmount)} from the drawer.`
+          : describeRepayment(order)}{' '}
         Nothing is restocked.
       </Text>
     </FormSheet>
   );
+}
+
+function describeRepayment({ held, paymentKind }: Order): string {
+  if (held > 0) return 'The card will be charged that much less.';
+  if (isRefundedAutomatically(paymentKind)) return `It goes back to the customer's ${paymentKind}.`;
+  return 'You pay it back later, then mark it repaid.';
 }

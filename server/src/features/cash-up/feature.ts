@@ -1,6 +1,7 @@
 import { cashUpApi } from '@grocer/core/cash-up/api';
 import type { Feature } from '../../feature';
 import { route } from '../../http/route';
+import { getCounterCash } from '../counter-cash/get-counter-cash';
 import { createCashUp } from './create-cash-up';
 import { getCashUp, listCashUps } from './list-cash-ups';
 import { getRiderCash, listRiderCash } from './rider-cash';
@@ -14,5 +15,6 @@ export const cashUp: Feature = {
     route(cashUpApi.create, createCashUp),
     route(cashUpApi.list, listCashUps),
     route(cashUpApi.get, getCashUp),
+    route(cashUpApi.getCounterCash, getCounterCash),
   ],
 };

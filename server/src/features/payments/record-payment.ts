@@ -6,6 +6,7 @@ import { getManualSettlement } from '@grocer/core/payments/manual-settlement';
 import { Refusal } from '@grocer/core/refusal';
 import type { MemberContext } from '../../context';
 import { transact } from '../../db/transact';
+import { recordCounterEntry } from '../billing/collect-cash';
 import { type EntryMethod, recordEntry } from '../billing/ledger';
 import { lockOrderForPayment } from '../orders/lock-order-for-payment';
 import { presentOrder } from '../orders/present-order';
@@ -13,7 +14,7 @@ import { changeOrder } from '../orders/record-change';
 
 type ManualEntry = Input<typeof paymentsApi.recordPayment>;
 
-/** Recorded for a card or wallet order, because the money did not move through the gateway or the wallet. */
+/** For money that moved neither in cash nor by the order's own method. */
 const OTHER_METHOD: EntryMethod = { paymentKind: 'custom', paymentLabel: 'Other' };
 
 const DIRECTIONS = {
@@ -32,7 +33,7 @@ export function recordRepayment(ctx: MemberContext, input: ManualEntry): Promise
 function recordManualEntry(
   ctx: MemberContext,
   direction: keyof typeof DIRECTIONS,
-  { orderId, amount }: ManualEntry,
+  { orderId, amount, isCash }: ManualEntry,
 ): Promise<Order> {
   const { kind, limit, limitLabel, note } = DIRECTIONS[direction];
   const formatMoney = moneyFormatter(ctx.store.currency, 'en');
@@ -45,8 +46,11 @@ function recordManualEntry(
       throw new Refusal('wrong_state', `There is ${remainder} ${limitLabel}.`, 'amount');
     }
 
-    const method = order.paymentKind === 'card' || order.paymentKind === 'wallet' ? OTHER_METHOD : order;
-    const set = await recordEntry(tx, ctx, order, { kind, amount, method });
+    const method = order.paymentKind === 'custom' ? order : OTHER_METHOD;
+    const isAtCounter = isCash ?? order.paymentKind === 'cod';
+    const set = isAtCounter
+      ? await recordCounterEntry(tx, ctx, order, { kind, amount })
+      : await recordEntry(tx, ctx, order, { kind, amount, method });
     const saved = await changeOrder(tx, ctx, order, {
       kind: 'payment',
       note: `${formatMoney(amount)} ${note}`,

@@ -6,6 +6,7 @@ import type { Order } from '@grocer/core/orders/order';
 import { isOpen } from '@grocer/core/orders/status';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { paymentsApi } from '@grocer/core/payments/api';
+import { isRefundedAutomatically } from '@grocer/core/payments/method-rules';
 import { getRefundableAmount } from '@grocer/core/payments/payment-state';
 import { addQuantities, formatQuantity, refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
@@ -14,6 +15,7 @@ import type { OrderRow } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
 import { recordAuditEvent } from '../audit/record-audit-event';
 import { listUnrefundedLines } from '../billing/bill-lines';
+import { recordCounterEntry } from '../billing/collect-cash';
 import { payRefund, recordRefund } from '../billing/refunds';
 import { findOrder } from '../orders/find-order';
 import { lockOrderForPayment } from '../orders/lock-order-for-payment';
@@ -22,10 +24,17 @@ import { changeOrder } from '../orders/record-change';
 import { checkRefundLimit } from './refund-limit';
 
 export function refundOrder(ctx: MemberContext, input: Input<typeof paymentsApi.refund>): Promise<Order> {
-  const { orderId, lines = [], reason } = input;
+  const { orderId, lines = [], reason, isRepaidInCash } = input;
 
   return transact(ctx, async (tx) => {
     const order = await lockOrderForPayment(tx, ctx, orderId);
+    if (isRepaidInCash && isRefundedAutomatically(order.paymentKind)) {
+      throw new Refusal(
+        'invalid_input',
+        `This refund goes back to the customer's ${order.paymentKind}.`,
+        'isRepaidInCash',
+      );
+    }
     const refundableLines = await listUnrefundedLines(tx, order);
     const refund: Refund = input.amount
       ? { amount: input.amount, reason }
@@ -33,7 +42,10 @@ export function refundOrder(ctx: MemberContext, input: Input<typeof paymentsApi.
     const amount = input.amount ?? sumLineTotals(priceRefund(refundableLines, refund));
     checkRefundAmount(ctx, order, amount);
 
-    const set = await payRefund(tx, ctx, order, await recordRefund(tx, ctx, order, refund));
+    let set = await recordRefund(tx, ctx, order, refund);
+    set = isRepaidInCash
+      ? await recordCounterEntry(tx, ctx, set, { kind: 'refunded', amount: set.toRepay - order.toRepay })
+      : await payRefund(tx, ctx, order, set);
     if (isOpen(order.status))
       await recordAuditEvent(tx, ctx, {
         type: 'open_order_refunded',

@@ -6,12 +6,15 @@ const getCustomerArgs = (shop) => ({ userId: shop.customer.id });
 export const samples: Samples = {
   get: { who: members },
   listEntries: { who: members },
-  credit: { who: owners, args: (shop) => ({ userId: shop.customer.id, amount: 500, note: 'Cash' }) },
+  credit: {
+    who: owners,
+    args: (shop) => ({ userId: shop.customer.id, amount: 500, note: 'Cash', isCash: true }),
+  },
   withdraw: {
     who: owners,
     async args({ owner, customer }) {
       await creditWallet(owner, customer, 500);
-      return { userId: customer.id, amount: 500, note: 'Paid out' };
+      return { userId: customer.id, amount: 500, note: 'Paid out', isCash: true };
     },
   },
   listMemberWallets: { who: owners },
