@@ -33,6 +33,8 @@ export const orderSummary = z.object({
   due: z.int(),
   /** What the store still owes the customer. */
   toRepay: z.int(),
+  /** What the cardholder's bank has taken back in a dispute, and not returned. */
+  chargedBack: z.int(),
   slotId: id,
   slotDate: calendarDate,
   slotStart: timeOfDay,
@@ -109,8 +111,6 @@ export const order = orderSummary.extend({
   paid: z.int(),
   /** All money given back, according to the ledger. */
   repaid: z.int(),
-  /** What the cardholder's bank has taken back in a dispute, and not returned. */
-  chargedBack: z.int(),
   receiptNumber: z.int().nullable(),
   /** The age that the recipient must prove at the handover. Null if no rule asked for an age check. */
   minimumAge: z.int().nullable(),

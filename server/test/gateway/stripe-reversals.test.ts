@@ -148,6 +148,16 @@ describe('a dispute', () => {
     ]);
   });
 
+  test('is found to be won within a day if those events are lost', async () => {
+    const shop = await openShopWithOrder();
+    await shop.chargeBack();
+    stripe.faults.notificationCount = 0;
+    await shop.winDispute();
+    site.clock.advance(DAY + MINUTE);
+    await processEvents();
+    expect(await shop.getOrder()).toMatchObject({ chargedBack: 0 });
+  });
+
   test('stays won when an older state of it is recorded later', async () => {
     const shop = await openShopWithOrder();
     await shop.chargeBack();

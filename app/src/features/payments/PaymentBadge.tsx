@@ -21,6 +21,7 @@ export function PaymentBadge({ order }: { order: OrderSummary }): ReactElement {
   return (
     <>
       {!(order.paymentState === 'refunded' && toRepay > 0) && <Badge {...STATE_BADGES[order.paymentState]} />}
+      {order.chargedBack > 0 && <Badge label="Disputed" tone="red" />}
       {toRepay > 0 && <Badge label={`${format.money(toRepay)} to repay`} tone="red" />}
       {due > 0 && order.paymentState !== 'pending' && (
         <Badge label={`${format.money(due)} owed`} tone="red" />

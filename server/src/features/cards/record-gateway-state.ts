@@ -52,11 +52,7 @@ export function recordGatewayState(
       await recordDisputes(tx, actor, charge, state.payment.disputes);
 
     const { status, holdExpiresAt, gatewayPaymentId } = charge;
-    const nextSyncAt = getNextSyncTime(
-      { ...charge, disputes: state.payment?.disputes ?? [] },
-      refunds,
-      services.clock.now(),
-    );
+    const nextSyncAt = getNextSyncTime(charge, refunds, services.clock.now());
     await tx
       .update(cardCharges)
       .set({ status, holdExpiresAt, gatewayPaymentId, nextSyncAt })

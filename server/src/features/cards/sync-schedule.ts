@@ -6,9 +6,6 @@ const PENDING_REFUND_POLL_INTERVAL_MS = HOUR;
 const SUCCEEDED_REFUND_POLL_INTERVAL_MS = DAY;
 /** How long after it was made a refund can still fail. */
 const REFUND_FAILURE_WINDOW_MS = 30 * DAY;
-const DISPUTE_POLL_INTERVAL_MS = DAY;
-/** How long after a payment its dispute is polled. Opening one can take 4 months, and deciding it 3 more. */
-const DISPUTE_WINDOW_MS = 365 * DAY;
 const HOLD_EXPIRY_MARGIN_MS = 12 * HOUR;
 
 /** Returns the time at which a hold is captured even if its order is still in the shop. */
@@ -26,7 +23,7 @@ export function getNextSyncTime(charge: ChargeRow, refunds: CardRefundRow[], now
       return charge.cancelRequested || charge.captureAmount > 0 ? nextPoll : getCaptureDeadline(charge);
     case 'captured':
     case 'cancelled':
-      return getNextRefundPoll(refunds, now) ?? getNextDisputePoll(charge, now);
+      return getNextRefundPoll(refunds, now);
   }
 }
 
@@ -37,9 +34,4 @@ function getNextRefundPoll(refunds: CardRefundRow[], now: Date): Date | null {
     ({ status, requestedAt }) => status === 'succeeded' && now < after(requestedAt, REFUND_FAILURE_WINDOW_MS),
   );
   return canStillFail ? after(now, SUCCEEDED_REFUND_POLL_INTERVAL_MS) : null;
-}
-
-function getNextDisputePoll({ disputes, payBy }: ChargeRow, now: Date): Date | null {
-  const canStillChange = disputes.length > 0 && now < after(payBy, DISPUTE_WINDOW_MS);
-  return canStillChange ? after(now, DISPUTE_POLL_INTERVAL_MS) : null;
 }

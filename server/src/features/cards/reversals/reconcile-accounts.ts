@@ -10,7 +10,8 @@ import { requireGateway } from '../gateway-health';
 import { requestPaymentSync } from '../request-sync';
 
 const RECONCILE_INTERVAL_MS = DAY;
-const LOOKBACK_MS = 30 * DAY;
+/** Long enough to see the outcome of a dispute, which can take 3 months. */
+const LOOKBACK_MS = 120 * DAY;
 
 export const reconcileAccount: Job<AccountKey> = { name: 'reconcile-account', run: syncReversedPayments };
 
@@ -33,7 +34,16 @@ async function syncReversedPayments(services: Services, accountKey: AccountKey):
   const credentials = decryptCredentials(services, await getAccount(services.db, accountKey));
   if (!credentials) return;
   const since = after(services.clock.now(), -LOOKBACK_MS);
-  const paymentIds = await requireGateway(services).listReversedPayments(credentials.apiKey, since);
+  // A failure is not retried: the owner may have revoked the key, and the next run covers the same period.
+  const paymentIds = await requireGateway(services)
+    .listReversedPayments(credentials.apiKey, since)
+    .catch((error: unknown) => {
+      services.log.warn(
+        { err: error, storeId: accountKey.storeId },
+        'PaymentGateway.listReversedPayments failed',
+      );
+      return [];
+    });
   for (const paymentId of new Set(paymentIds))
     await requestPaymentSync(services, accountKey.storeId, paymentId);
 }
