@@ -109,6 +109,19 @@ describe('deletion', () => {
     expect(await shop.getOrder(orderId)).toMatchObject({ refunded: 100 });
   });
 
+  test("erases the reason of an open order's refund from the audit log", async () => {
+    const shop = await openPaymentShop();
+    const orderId = await shop.placePaidOrder('card');
+    await shop.refundAmount(orderId, 100);
+    await shop.cancelOrder(orderId);
+    await site.server.catchUp();
+
+    await deleteAndErase(shop.customer);
+
+    const { items } = await shop.owner.call(api.audit.list, { category: 'refunds' });
+    expect(items).toMatchObject([{ note: 'Details removed' }]);
+  });
+
   test('stops mail about later refunds', async () => {
     const shop = await openPaymentShop();
     const orderId = await shop.placePaidOrder('cod');

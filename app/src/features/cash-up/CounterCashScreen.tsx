@@ -14,8 +14,9 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useCounterCash } from './queries';
 
-export function CounterCashScreen({ branchId }: { branchId: string }): ReactElement {
-  const branch = useStore().store.branches.find(({ id }) => id === branchId);
+export function CounterCashScreen({ branchId }: { branchId?: string }): ReactElement {
+  const { branches } = useStore().store;
+  const branch = branches.find(({ id }) => id === branchId) ?? branches[0];
   const today = useFormat().today();
   const yesterday = addDays(today, -1);
   const presets = [
@@ -30,7 +31,7 @@ export function CounterCashScreen({ branchId }: { branchId: string }): ReactElem
       subtitle={branch?.name}
       toolbar={<DateRangePicker presets={presets} value={range} max={today} onChange={setRange} />}
     >
-      <Loaded query={useCounterCash(branchId, range)}>
+      <Loaded query={useCounterCash(branch?.id, range)}>
         {({ takenIn, paidOut, entries }) => (
           <>
             <Card>

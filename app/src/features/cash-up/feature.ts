@@ -8,7 +8,7 @@ declare module '../../navigation/routes' {
     CashUps: CashUpSelection | undefined;
     CashUp: { cashUpId: string };
     RiderCash: { riderId: string };
-    CounterCash: { branchId: string };
+    CounterCash: { branchId?: string } | undefined;
     OwnCash: undefined;
   }
 }
@@ -45,7 +45,7 @@ export const cashUp: Feature = {
     {
       name: 'CounterCash',
       title: 'Cash at the counter',
-      path: 'cash-up/counters/:branchId',
+      path: 'cash-up/counter',
       roles: STAFF,
       load: async () => (await import('./CounterCashScreen')).CounterCashScreen,
     },

@@ -16,8 +16,10 @@ export function useRiderCash(riderId: string | null): Query<Output<typeof cashUp
   return useQuery(cashUpApi.getRiderCash, riderId ? { riderId } : null, CASH_QUERY_OPTIONS);
 }
 
-export function useCounterCash(branchId: string, range: DateRange): Query<CounterCash> {
-  return useQuery(cashUpApi.getCounterCash, { branchId, ...range }, { refetchOn: ['orders', 'wallet'] });
+export function useCounterCash(branchId: string | undefined, range: DateRange): Query<CounterCash> {
+  return useQuery(cashUpApi.getCounterCash, branchId ? { branchId, ...range } : null, {
+    refetchOn: ['orders', 'wallet'],
+  });
 }
 
 export function useCashUps(): PagedQuery<CashUp> {

@@ -36,7 +36,7 @@ export type AuditEvent =
   | { type: 'role_changed'; memberId: string; oldRole: Role; newRole: Role }
   | { type: 'member_removed'; memberId: string }
   | { type: 'customer_blocked' | 'customer_unblocked'; memberId: string }
-  | { type: 'open_order_refunded'; orderId: string; orderNumber: number; amount: Money }
+  | { type: 'open_order_refunded'; orderId: string; orderNumber: number; amount: Money; reason: string }
   | { type: 'refund_limit_changed'; limit: Money | null }
   | { type: 'store_closed' }
   | { type: 'card_account'; action: 'connected' | 'disconnected' };

@@ -52,6 +52,7 @@ export function refundOrder(ctx: MemberContext, input: Input<typeof paymentsApi.
         orderId,
         orderNumber: order.number,
         amount,
+        reason,
       });
     const note = `${moneyFormatter(ctx.store.currency, 'en')(amount)} refunded: ${reason}`;
     return presentOrder(tx, ctx, await changeOrder(tx, ctx, order, { kind: 'payment', note, set }));

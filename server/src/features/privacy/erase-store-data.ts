@@ -1,5 +1,6 @@
-import { and, eq, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
 import { isOwnedBy } from '../../db/ownership';
+import { auditEvents } from '../../db/tables/audit';
 import { cashUps } from '../../db/tables/cash';
 import { proofPhotos, refusedItems } from '../../db/tables/doorstep';
 import { orderEvents } from '../../db/tables/order-events';
@@ -19,6 +20,7 @@ const ERASED_TEXT = 'Details removed';
 export async function eraseStoreData(tx: Tx, member: Membership): Promise<void> {
   await eraseOrders(tx, member);
   await eraseOrderNotes(tx, member);
+  await eraseAuditedRefundReasons(tx, member);
   await eraseReturnNotes(tx, member);
   await eraseTeamRecords(tx, member);
   for (const table of [carts, favourites, savedAddresses])
@@ -76,6 +78,15 @@ async function eraseOrderNotes(tx: Tx, member: Membership): Promise<void> {
         notInArray(orderEvents.kind, ['assigned', 'unassigned', 'picking']),
       ),
     );
+}
+
+async function eraseAuditedRefundReasons(tx: Tx, member: Membership): Promise<void> {
+  const { storeId, event } = auditEvents;
+  const orderIds = tx.select({ id: orders.id }).from(orders).where(isPlacedBy(member));
+  await tx
+    .update(auditEvents)
+    .set({ event: sql`${event} || ${JSON.stringify({ reason: ERASED_TEXT })}::jsonb` })
+    .where(and(eq(storeId, member.store.id), inArray(sql`(${event} ->> 'orderId')::uuid`, orderIds)));
 }
 
 /** Goods that come back from a door carry the rider's reason into their stock movements. */

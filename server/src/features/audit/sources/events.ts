@@ -48,7 +48,7 @@ async function listRecords(scope: AuditScope): Promise<AuditRecord[]> {
     ...row,
     category: CATEGORIES_BY_TYPE[event.type],
     action: describeEvent(event, memberName, scope),
-    orderId: 'orderId' in event ? event.orderId : null,
+    ...(event.type === 'open_order_refunded' && { orderId: event.orderId, note: event.reason }),
   }));
 }
 
