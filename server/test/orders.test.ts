@@ -109,3 +109,24 @@ test('orders are found by number or by name, and wildcards are only text', async
   expect([await search(`#${number}`), await search('nine'), await search('%')]).toEqual([[id], [id], []]);
   expect(await staff.call(api.orders.count, { q: 'nine' })).toEqual({ new: 1 });
 });
+
+test('a name search finds a closed order', async () => {
+  const { staff, milk, placeOrder } = await shopWithOrder();
+  const { id: orderId } = await placeOrder([[milk, 1]], { contactName: 'Flat Nine' });
+  await staff.call(api.orders.cancel, { orderId, reason: 'Away' });
+
+  expect(await staff.call(api.orders.count, { q: 'nine' })).toEqual({ cancelled: 1 });
+});
+
+test.for([
+  ['zo', 'Zoe Li-Wu', 1],
+  ['li', 'Zoe Li-Wu', 1],
+  ['wu', 'Zoe Li-Wu', 1],
+  ['oe', 'Zoe Li-Wu', 0],
+  ['太郎', '山田太郎', 1],
+])('a search for the two characters %s in %s has %i results', async ([q, contactName, expectedCount]) => {
+  const { staff, milk, placeOrder } = await shopWithOrder();
+  await placeOrder([[milk, 1]], { contactName });
+
+  expect((await staff.call(api.orders.list, { q })).items).toHaveLength(expectedCount);
+});

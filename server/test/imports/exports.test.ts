@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { downloadCsv, findProduct } from '../support/imports';
 import { importCsv } from '../support/run-import';
 import { query, site } from '../support/site';
-import { getFutureDate } from '../support/stock';
+import { getFutureDate, receiveProduct } from '../support/stock';
 
 const exportProducts = (shop: Shop) => downloadCsv(shop, api.dataExports.products);
 
@@ -89,6 +89,18 @@ test('exports longer than a page have every row once', async () => {
   ]) {
     expect(records.map(({ SKU }) => SKU)).toEqual(skus);
   }
+});
+
+test('a movement outside the range is omitted, even between two that are in it', async () => {
+  const shop = await openShop(site);
+  const product = await shop.addProduct({ stock: 1 });
+  await receiveProduct(shop, product, 2);
+  await receiveProduct(shop, product, 3);
+  await query("update stock_moves set at = '2020-01-01' where product_id = $1 and delta = 2", product.id);
+
+  const range = { from: getFutureDate(-1), to: getFutureDate(1) };
+  const { records } = await downloadCsv(shop, api.dataExports.stockMoves, range);
+  expect(records.map(({ Change }) => Change)).toEqual(['1', '3']);
 });
 
 describe('history exports of a London sale at 2027-07-04T23:30Z', async () => {

@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { productRollups } from '../../db/tables/analytics';
 import { categories, products, productTypes } from '../../db/tables/catalog';
-import { isInBranches, type ReportScope } from './report-scope';
-import { isInPeriods, splitIntoPeriods } from './rollup-periods';
+import type { ReportScope } from './report-scope';
+import { splitIntoPeriods } from './rollup-periods';
 
 type RankedProduct = TopProduct & { isRankCertain: boolean };
 
@@ -27,10 +27,13 @@ async function rankCandidates(db: Db, scope: ReportScope, depth: number): Promis
   const buckets = splitIntoPeriods(scope).flatMap((period) =>
     scope.branches.map(({ id }) => ({ ...period, branch_id: id })),
   );
+  // `limit 1` keeps each bucket a lookup by key. A join would read a candidate's whole history.
   const { rows } = await db.execute<RankedProduct>(sql`
-    with best_seller as (
+    with bucket as (
+      select * from json_to_recordset(${JSON.stringify(buckets)}) as bucket (period text, date date, branch_id uuid)
+    ), best_seller as (
       select best.*
-      from json_to_recordset(${JSON.stringify(buckets)}) as bucket (period text, date date, branch_id uuid),
+      from bucket,
       lateral (
         select product_id, amount, row_number() over (order by amount desc) as position
         from ${productRollups}
@@ -40,14 +43,16 @@ async function rankCandidates(db: Db, scope: ReportScope, depth: number): Promis
     ), threshold as (
       select sum(amount) as amount from best_seller where position = ${depth}
     ), ranking as (
-      select product_id, sales.*
-      from (select distinct product_id from best_seller) candidate,
+      select product_id, sum(sales.qty) as qty, sum(sales.amount) as amount
+      from (select distinct product_id from best_seller) candidate, bucket,
       lateral (
-        select sum(qty) as qty, sum(amount) as amount
+        select qty, amount
         from ${productRollups}
-        where product_id = candidate.product_id
-          and ${isInBranches(productRollups, scope)} and ${isInPeriods(productRollups, scope)}
+        where (store_id, product_id, period, date, branch_id)
+          = (${scope.storeId}, candidate.product_id, bucket.period, bucket.date, bucket.branch_id)
+        limit 1
       ) sales
+      group by product_id
       order by amount desc, product_id limit ${TOP_PRODUCT_COUNT}
     )
     select product.id as "productId", product.name, product.unit, product.images[1] as image, product.archived,

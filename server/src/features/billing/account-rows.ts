@@ -3,7 +3,8 @@ import type { DateRange } from '@grocer/core/date-range';
 import type { Money } from '@grocer/core/money';
 import { LEDGER_EFFECTS } from '@grocer/core/payments/ledger';
 import type { WalletEntry } from '@grocer/core/wallet/api';
-import { and, desc, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { orderBy, sortBy } from 'es-toolkit';
 import { isWithinDates, selectLocalDate } from '../../calendar';
 import type { Db } from '../../db/connect';
 import { ledgerEntries } from '../../db/tables/payments';
@@ -55,9 +56,8 @@ export async function listReceiptRows(db: Db, period: AccountPeriod): Promise<Ac
     .where(
       and(eq(receipts.storeId, period.storeId), isWithinDates(receipts.issuedAt, period, period.timeZone)),
     )
-    .groupBy(DATE_ALIAS, receipts.paymentLabel, receipts.kind, taxRate)
-    .orderBy(desc(receipts.kind), taxRate);
-  return groups.map(({ kind, ...row }) =>
+    .groupBy(DATE_ALIAS, receipts.paymentLabel, receipts.kind, taxRate);
+  return orderBy(groups, ['kind', 'taxRate'], ['desc', 'asc']).map(({ kind, ...row }) =>
     kind === 'receipt'
       ? { ...row, entry: 'Sales' }
       : { ...row, entry: 'Credit notes', tax: -row.tax, gross: -row.gross },
@@ -80,9 +80,8 @@ export async function listLedgerRows(db: Db, period: AccountPeriod): Promise<Acc
         notInArray(ledgerEntries.kind, ['held', 'released']),
       ),
     )
-    .groupBy(DATE_ALIAS, ledgerEntries.paymentLabel, ledgerEntries.kind)
-    .orderBy(ledgerEntries.kind);
-  return groups.map(({ date, method, kind, amount }) => {
+    .groupBy(DATE_ALIAS, ledgerEntries.paymentLabel, ledgerEntries.kind);
+  return sortBy(groups, ['kind']).map(({ date, method, kind, amount }) => {
     const { column, sign } = LEDGER_EFFECTS[kind];
     if (column === 'chargedBack') {
       const money = -sign * amount;
@@ -113,9 +112,8 @@ export async function listWalletRows(db: Db, period: AccountPeriod): Promise<Acc
         isNull(walletEntries.orderId),
       ),
     )
-    .groupBy(DATE_ALIAS, walletEntries.kind, isByCard)
-    .orderBy(walletEntries.kind);
-  return groups.map((group) => ({
+    .groupBy(DATE_ALIAS, walletEntries.kind, isByCard);
+  return sortBy(groups, ['kind']).map((group) => ({
     date: group.date,
     method: group.isByCard ? 'Card' : 'Other',
     entry: WALLET_ENTRY_NAMES[group.kind],

@@ -90,7 +90,16 @@ function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: Query
     stockStatus && STOCK_FILTERS[stockStatus],
     hasCursor ? sql`${sortColumns} ${comparison} ${lastKey}` : undefined,
   ]);
-  return sort ? query.orderBy(...sortColumns.map(isDescending ? desc : asc)).limit(INLINE_PAGE_LIMIT) : query;
+  if (!sort) return query;
+
+  // Few products are low or out, so filtering and then sorting is faster than a lookup for each product in
+  // index order. No index has this order of nulls, and the columns have none.
+  const nullOrder =
+    stockStatus === 'low' || stockStatus === 'out'
+      ? sql.raw(isDescending ? 'nulls last' : 'nulls first')
+      : undefined;
+  const sortTerms = sortColumns.map(isDescending ? desc : asc).map((term) => sql`${term} ${nullOrder}`);
+  return query.orderBy(...sortTerms).limit(INLINE_PAGE_LIMIT);
 }
 
 const getStatement = memoize(

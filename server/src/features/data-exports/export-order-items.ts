@@ -4,23 +4,36 @@ import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { createTimestampFormat, isWithinDates } from '../../calendar';
+import { pick } from 'es-toolkit';
+import { createTimestampFormat } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { products } from '../../db/tables/catalog';
 import { type OrderItemRow, orderItems, type OrderRow, orders } from '../../db/tables/orders';
+import { matchPlacedOrders } from './match-placed-orders';
 import { streamCsv } from './stream-csv';
 
 const ORDERS_PER_PAGE = 100;
+const ITEM_COLUMNS = [
+  'name',
+  'substituteForId',
+  'qty',
+  'suppliedQty',
+  'unit',
+  'price',
+  'savings',
+  'taxRate',
+  'tax',
+  'total',
+] as const;
 
-interface ExportedItem extends OrderItemRow, Pick<OrderRow, 'number' | 'status' | 'fulfilment'> {
-  createdAt: Date;
-  sku: string;
-}
+type ExportedItem = Pick<OrderItemRow, (typeof ITEM_COLUMNS)[number]> &
+  Pick<OrderRow, 'number' | 'status' | 'fulfilment' | 'createdAt'> & { sku: string };
 
 export async function exportOrderItems(ctx: MemberContext, range: DateRange): Promise<Download> {
   const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
   const timestampFormat = createTimestampFormat(timeZone);
+  const isExported = await matchPlacedOrders(ctx, range);
   return streamCsv<ExportedItem>(ctx, {
     fileName: `order-items-${range.from}-to-${range.to}.csv`,
     columns: [
@@ -46,19 +59,13 @@ export async function exportOrderItems(ctx: MemberContext, range: DateRange): Pr
       const page = db
         .select({ id, number, status, fulfilment, createdAt })
         .from(orders)
-        .where(
-          and(
-            eq(orders.storeId, storeId),
-            isWithinDates(createdAt, range, timeZone),
-            last && gt(number, last.number),
-          ),
-        )
+        .where(and(isExported, last && gt(number, last.number)))
         .orderBy(number)
         .limit(ORDERS_PER_PAGE)
         .as('page');
       return db
         .select({
-          ...getTableColumns(orderItems),
+          ...pick(getTableColumns(orderItems), ITEM_COLUMNS),
           number: page.number,
           status: page.status,
           fulfilment: page.fulfilment,
