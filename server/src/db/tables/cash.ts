@@ -69,7 +69,7 @@ export const cashCollections = pgTable(
       columns: [t.storeId, t.cashUpId],
       foreignColumns: [cashUps.storeId, cashUps.id],
     }),
-    index('cash_collections_by_rider').on(t.storeId, t.riderId, t.cashUpId, t.collectedAt),
+    index('cash_collections_by_cash_up').on(t.storeId, t.cashUpId, t.riderId, t.collectedAt),
   ],
 );
 
