@@ -4,6 +4,7 @@ import { createWorkerCatalogParser } from '@grocer/server/adapters/worker-catalo
 import { createWorkerRouteSolver } from '@grocer/server/adapters/worker-route-solver';
 import { createServer, type Server } from '@grocer/server/create-server';
 import { requestChargeSync } from '@grocer/server/features/cards/request-sync';
+import { KEEP_ALIVE_TIMEOUT_MS } from '@grocer/server/http/http-server';
 import { listen } from '@grocer/server/http/listen';
 import { createLog } from '@grocer/server/log';
 import type { PaymentGateway } from '@grocer/server/payment-gateway';
@@ -49,7 +50,9 @@ export async function startSite({
   pushSender,
   web,
 }: SiteOptions): Promise<Site> {
-  const http = createHttpServer((_request, response) => response.writeHead(503).end('Starting'));
+  const http = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (_request, response) =>
+    response.writeHead(503).end('Starting'),
+  );
   const url = `http://127.0.0.1:${await listen(http, port, '127.0.0.1')}`;
   const clock = movableClock();
   const mailbox = await openMailbox();

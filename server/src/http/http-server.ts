@@ -5,7 +5,7 @@ import type { Server } from '../create-server';
 
 const API_PATHS = /^\/(api\/|(healthz|livez)\b)/;
 // Longer than a proxy's idle timeout (Caddy's is 120 s), so that it never reuses a connection as it closes.
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+export const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const DRAIN_INTERVAL_MS = 100;
 
 /** The two apps have separate routers, so that API requests run none of the web app's middleware. */
