@@ -43,3 +43,9 @@ test('a fixed disc is not moved', () => {
 
   expect(separateSymbols([createDisc(0, 0), pin], ZOOM)[1]).toMatchObject(pin);
 });
+
+test('a disc is not moved off the top of a fitted view', () => {
+  const discs = [-36, 0, 36, 0].map((x) => createDisc(x, 0));
+
+  expect(separateSymbols(discs, ZOOM)[3].lat).toBeLessThan(0);
+});

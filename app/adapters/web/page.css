@@ -16,6 +16,11 @@ html {
   flex-direction: column;
 }
 
+/* As on a phone, long text beside an icon does not shrink it. */
+svg {
+  flex-shrink: 0;
+}
+
 :focus-visible {
   outline: 2px solid light-dark(#1d4ed8, #93c5fd);
   outline-offset: -2px;

@@ -168,9 +168,10 @@ export const chipStyles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     minHeight: size.target,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     borderRadius: size.target / 2,
     borderWidth: 1,
   },
-  large: { minHeight: size.largeTarget, paddingHorizontal: space.md },
+  large: { minHeight: size.largeTarget, borderRadius: size.largeTarget / 2 },
 });

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { chipStyles, type ChoiceProps } from './Chips';
 import { OptionSheet } from './OptionSheet';
 import { Text } from './Text';
@@ -34,11 +34,9 @@ export function FilterChip<Value>(props: ChoiceProps<Value>): ReactElement {
         <Text size="small" bold color={color} numberOfLines={1}>
           {chosen?.label}
         </Text>
-        <View>
-          <ChevronDown size={16} color={color} />
-        </View>
+        <ChevronDown size={16} color={color} />
       </Touchable>
-      {open && <OptionSheet {...props} onClose={() => setOpen(false)} />}
+      {open && <OptionSheet {...props} value={chosen?.value} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -20,13 +20,24 @@ export function OptionSheet<Value>({
 }: ChoiceProps<Value> & { onClose: () => void }): ReactElement {
   const theme = useTheme();
   const [search, setSearch] = useState('');
-  const matches = options.filter((option) =>
+  const isSearchable = options.length >= SEARCH_FROM;
+  // In a long list the selected option comes first, because it would otherwise be out of view.
+  const sortedOptions = isSearchable
+    ? [
+        ...options.filter((option) => option.value === value),
+        ...options.filter((option) => option.value !== value),
+      ]
+    : options;
+  const matches = sortedOptions.filter((option) =>
     `${option.label} ${option.detail ?? ''}`.toLowerCase().includes(search.toLowerCase()),
   );
 
   return (
-    <Sheet title={label} onClose={onClose}>
-      {options.length >= SEARCH_FROM && <SearchBox label="Search" onSearch={setSearch} delayMs={0} />}
+    <Sheet
+      title={label}
+      onClose={onClose}
+      searchBox={isSearchable && <SearchBox label="Search" onSearch={setSearch} delayMs={0} />}
+    >
       <RowGroup>
         {matches.slice(0, MAX_SHOWN).map((option) => (
           <ListRow

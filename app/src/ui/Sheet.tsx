@@ -10,18 +10,21 @@ import { themedStyles, useIsTablet } from './theme';
 import { Toasts } from './Toasts';
 import { radius, space } from './tokens';
 
+const MAX_HEIGHT = '88%';
 const IOS_PRESENTATION_DELAY_MS = 50;
 
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Stays under the title. It also fixes the sheet's height, so that it does not move as the results change. */
+  searchBox?: ReactNode;
   /** The main action, which stays in view. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered: from the bottom edge on a phone, in the middle on a tablet. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, searchBox, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { top, bottom } = useSafeAreaInsets();
@@ -42,13 +45,20 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         style={[styles.scrim, { paddingTop: top }, isTablet && styles.centred]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.sheet, isTablet ? styles.dialog : { paddingBottom: bottom }]}>
+        <View
+          style={[
+            styles.sheet,
+            isTablet ? styles.dialog : { paddingBottom: bottom },
+            Boolean(searchBox) && styles.fullHeight,
+          ]}
+        >
           <Row justify="space-between" style={styles.header}>
-            <Text size="title" role="heading" aria-level={2}>
+            <Text size="title" role="heading" aria-level={2} numberOfLines={2}>
               {title}
             </Text>
             <Button label="Close" kind="plain" icon={X} iconOnly onPress={onClose} />
           </Row>
+          {searchBox ? <View style={styles.searchBox}>{searchBox}</View> : null}
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
@@ -90,13 +100,15 @@ const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: theme.scrim },
   centred: { justifyContent: 'center', alignItems: 'center' },
   sheet: {
-    maxHeight: '88%',
+    maxHeight: MAX_HEIGHT,
     backgroundColor: theme.surface,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
+  fullHeight: { height: MAX_HEIGHT },
   dialog: { width: 500, borderRadius: radius.card },
   header: { paddingStart: space.lg, paddingEnd: space.sm, paddingTop: space.md },
+  searchBox: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
-  footer: { padding: space.lg, paddingTop: space.xs },
+  footer: { padding: space.lg, paddingTop: space.md, borderTopWidth: 1, borderColor: theme.border },
 }));

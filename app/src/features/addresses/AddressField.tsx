@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { Field } from '../../ui/form/Field';
 import type { FieldProps } from '../../ui/form/use-field';
 import { Input } from '../../ui/Input';
+import { SplitRow } from '../../ui/SplitRow';
 import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -55,12 +56,16 @@ export function AddressField<Values extends FieldValues>({
       {point ? (
         <Row>
           <MapPinCheck size={20} color={theme.tones.green.ink} />
-          <Stack fill>
+          <SplitRow
+            fill
+            trailing={
+              <Button label="Move the pin" kind="plain" opensSheet onPress={() => setIsPinSheetOpen(true)} />
+            }
+          >
             <Text size="small" muted>
               Pinned on the map
             </Text>
-          </Stack>
-          <Button label="Move the pin" kind="plain" opensSheet onPress={() => setIsPinSheetOpen(true)} />
+          </SplitRow>
         </Row>
       ) : (
         <Button

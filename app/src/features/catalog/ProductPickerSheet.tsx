@@ -32,13 +32,18 @@ export function ProductPickerSheet({
   const selectableProducts = query.data?.filter((product) => includesBundles || !isBundle(product));
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <SearchBox
-        label="Search by name or SKU"
-        initialText={initialSearchText}
-        onSearch={setSearchText}
-        autoFocus
-      />
+    <Sheet
+      title={title}
+      onClose={onClose}
+      searchBox={
+        <SearchBox
+          label="Search by name or SKU"
+          initialText={initialSearchText}
+          onSearch={setSearchText}
+          autoFocus
+        />
+      }
+    >
       <Loaded query={{ ...query, data: selectableProducts }}>
         {(products) => (
           <RowGroup>

@@ -1,7 +1,8 @@
 import type { OrderItem } from '@grocer/core/orders/order';
 import { formatQuantity, type Quantity } from '@grocer/core/quantity';
 import type { ReactElement, ReactNode } from 'react';
-import { Row, Stack } from '../../ui/Stack';
+import { SplitRow } from '../../ui/SplitRow';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { ProductPicture } from '../catalog/ProductPicture';
 
@@ -17,7 +18,7 @@ export function GoodsRow({ goods, qty, detail, children }: GoodsRowProps): React
   return (
     <Row gap="md">
       <ProductPicture image={goods.image} categoryIcon={goods.categoryIcon} />
-      <Stack fill gap="none">
+      <SplitRow fill trailing={children}>
         <Text>
           {formatQuantity(qty, goods)} × {goods.name}
         </Text>
@@ -26,8 +27,7 @@ export function GoodsRow({ goods, qty, detail, children }: GoodsRowProps): React
             {detail}
           </Text>
         )}
-      </Stack>
-      {children}
+      </SplitRow>
     </Row>
   );
 }

@@ -2,10 +2,12 @@ import type { DispatchRider } from '@grocer/core/dispatch/api';
 import type { OrderSummary } from '@grocer/core/orders/order';
 import { ROLE_LABELS } from '@grocer/core/team/roles';
 import { plural } from '@grocer/core/words';
+import Bike from 'lucide-react-native/icons/bike';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Sheet } from '../../ui/Sheet';
@@ -43,6 +45,7 @@ export function RiderSheet({ order, onClose }: RiderSheetProps): ReactElement {
                 key={rider.riderId}
                 title={rider.name}
                 subtitle={describeAvailability(rider)}
+                leading={<IconTile icon={Bike} tone={rider.shift && !rider.run ? 'green' : 'neutral'} />}
                 selected={rider.riderId === order.riderId}
                 trailing={rider.riderId === order.riderId && <Check size={20} color={theme.accent} />}
                 onPress={() => selectRider(rider.riderId)}

@@ -51,7 +51,7 @@ function ListReview({ matches }: { matches: ListMatch[] }): ReactElement {
     selection?.qty ? [{ product: selection.option.product, qty: selection.qty }] : [],
   );
   const missingTexts = matches.filter(({ options }) => options.length === 0).map(({ text }) => text);
-  const foundCount = matches.length - missingTexts.length;
+  const foundCount = matches.filter(({ options: [best] }) => best?.isLiteralMatch).length;
 
   async function addSelections(): Promise<void> {
     addToCart(additions);
@@ -81,7 +81,7 @@ function ListReview({ matches }: { matches: ListMatch[] }): ReactElement {
             action={<Button label="Edit list" kind="secondary" onPress={go.back} />}
           />
         )}
-        {foundCount > 0 && (
+        {missingTexts.length < matches.length && (
           <RowGroup>
             {rows.map(
               ({ match, selection }, index) =>

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { ConfirmButton } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
@@ -55,9 +56,11 @@ function TillKeyRow({ tillKey }: { tillKey: TillKey }): ReactElement {
     <ListRow
       title={tillKey.name}
       subtitle={[branch?.name, usage].filter(Boolean).join('\n')}
+      leading={<IconTile icon={KeyRound} />}
       trailing={
         <ConfirmButton
           label="Revoke"
+          kind="secondary"
           question={`Revoke the key for ${tillKey.name}?`}
           consequence="It stops working at once, and this till's sales no longer change your stock."
           onPress={() => revokeKey({ keyId: tillKey.id })}

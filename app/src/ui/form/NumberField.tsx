@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useStore } from '../../data/current-store';
 import { Text } from '../Text';
+import { space } from '../tokens';
 import { TextField } from './TextField';
 import { type FieldProps, useField } from './use-field';
 
@@ -42,7 +43,7 @@ export function NumberField<Values extends FieldValues>({
       }}
       trailing={
         unit && (
-          <Text size="small" muted>
+          <Text size="small" muted style={{ paddingHorizontal: space.sm }}>
             {unit}
           </Text>
         )

@@ -41,4 +41,4 @@ export const SHAPE_LAYERS = [
 ];
 
 /** The space in points around fitted bounds, which keeps markers and their captions in view. */
-export const CAMERA_PADDING = { top: 36, right: 56, bottom: 52, left: 56 };
+export const CAMERA_PADDING = { top: 40, right: 56, bottom: 52, left: 56 };

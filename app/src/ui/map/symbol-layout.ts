@@ -1,4 +1,5 @@
 import type { Point } from '@grocer/core/addresses/point';
+import { CAMERA_PADDING } from './shape-layers';
 
 export const DISC_SIZE = 34;
 export const CAPTION_HEIGHT = 22;
@@ -9,7 +10,7 @@ const CHARACTER_WIDTH = 7;
 const CAPTION_PADDING = 18;
 /** The width of MapLibre's world at zoom 0, in pixels. */
 const WORLD_SIZE = 512;
-const SHIFT_DISTANCES = [12, 24, 36, 48, 60];
+const SHIFT_DISTANCES = [9, 18, 27, 36, 45];
 const SHIFT_ANGLES = [0, 180, 270, 90, 315, 225, 45, 135].map(toRadians);
 
 export type CaptionSide = 'below' | 'above';
@@ -35,11 +36,12 @@ interface Placement extends Pixel {
 interface Box extends Pixel {
   width: number;
   height: number;
+  isRound?: boolean;
 }
 
 /**
- * Moves each symbol to the nearest position at which it overlaps no earlier one at `zoom`. A symbol with no
- * free position within `SHIFT_DISTANCES` stays where it is.
+ * Moves each symbol to the nearest position at which it overlaps no earlier one at `zoom`. If there is none
+ * within `SHIFT_DISTANCES`, it takes the nearest with the fewest overlaps.
  */
 export function separateSymbols<Item extends MapSymbol>(
   symbols: readonly Item[],
@@ -47,12 +49,19 @@ export function separateSymbols<Item extends MapSymbol>(
 ): (Item & { captionSide: CaptionSide })[] {
   const worldSize = WORLD_SIZE * 2 ** zoom;
   const occupiedBoxes: Box[] = [];
-  const isFree = (box: Box): boolean => !occupiedBoxes.some((other) => areOverlapping(box, other));
+  // A fitted camera shows at least this far north. Its other sides have more padding.
+  const viewTop = Math.min(...symbols.map((symbol) => toPixel(symbol, worldSize).y)) - CAMERA_PADDING.top;
+
+  function countOverlaps(boxes: Box[]): number {
+    if (boxes.some(({ y, height }) => y - height / 2 < viewTop)) return Infinity;
+    return occupiedBoxes.filter((other) => boxes.some((box) => areOverlapping(box, other))).length;
+  }
 
   return symbols.map((symbol) => {
     const origin: Placement = { ...toPixel(symbol, worldSize), captionSide: 'below' };
     const candidates = symbol.isFixed ? [] : listPlacements(origin);
-    const placement = candidates.find((candidate) => getBoxes(symbol, candidate).every(isFree)) ?? origin;
+    const overlapCounts = candidates.map((candidate) => countOverlaps(getBoxes(symbol, candidate)));
+    const placement = candidates[overlapCounts.indexOf(Math.min(...overlapCounts))] ?? origin;
     occupiedBoxes.push(...getBoxes(symbol, placement));
     const isMoved = placement.x !== origin.x || placement.y !== origin.y;
     return { ...symbol, ...(isMoved && toPoint(placement, worldSize)), captionSide: placement.captionSide };
@@ -71,7 +80,7 @@ function listPlacements({ x, y }: Pixel): Placement[] {
 }
 
 function getBoxes({ hasDisc, caption }: MapSymbol, { x, y, captionSide }: Placement): Box[] {
-  const discBox = { x, y, width: DISC_SIZE, height: DISC_SIZE };
+  const discBox = { x, y, width: DISC_SIZE, height: DISC_SIZE, isRound: true };
   if (caption === undefined) return [discBox];
 
   const width = Math.min(caption.length * CHARACTER_WIDTH + CAPTION_PADDING, MAX_CAPTION_WIDTH);
@@ -83,6 +92,7 @@ function getBoxes({ hasDisc, caption }: MapSymbol, { x, y, captionSide }: Placem
 }
 
 function areOverlapping(a: Box, b: Box): boolean {
+  if (a.isRound && b.isRound) return Math.hypot(a.x - b.x, a.y - b.y) < DISC_SIZE;
   return Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 }
 

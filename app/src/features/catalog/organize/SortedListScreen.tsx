@@ -80,6 +80,7 @@ export function SortedListScreen<Item extends { id: string; name: string }>({
                       />
                     )
                   }
+                  opensSheet
                   onPress={draftOrder ? undefined : () => setSheet({ item })}
                 />
               ))}
