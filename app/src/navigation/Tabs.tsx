@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useIsTablet } from '../ui/theme';
 import { useDestinations } from './destinations';
+import { MountOnFocus } from './MountOnFocus';
 import { NavBar } from './NavBar';
 import { ScreenHost } from './ScreenHost';
 
@@ -25,7 +26,11 @@ export function Tabs(): ReactElement {
     >
       {useDestinations().tabs.map((tab) => (
         <Tab.Screen key={tab.name} name={tab.name} options={{ title: tab.title }}>
-          {({ route }) => <ScreenHost definition={tab} params={route.params} />}
+          {({ route }) => (
+            <MountOnFocus>
+              <ScreenHost definition={tab} params={route.params} />
+            </MountOnFocus>
+          )}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

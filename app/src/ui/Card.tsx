@@ -1,10 +1,11 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SplitRow } from './SplitRow';
 import { Stack, type StackProps } from './Stack';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { radius } from './tokens';
+import { radius, size } from './tokens';
+import { useDeferredItems } from './use-deferred-items';
 
 export function Card({ style, ...props }: StackProps): ReactElement {
   return <Stack pad="lg" {...props} style={[useStyles().card, style]} />;
@@ -16,16 +17,16 @@ export function Divider(): ReactElement {
 
 /** A card of rows, with a hairline between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  const rowsPerScreen = Math.ceil(useWindowDimensions().height / size.largeTarget);
+  const rows = useDeferredItems(Children.toArray(children).filter(isValidElement), rowsPerScreen);
   return (
     <Card pad="none" gap="none">
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Divider />}
-            {row}
-          </Fragment>
-        ))}
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
     </Card>
   );
 }

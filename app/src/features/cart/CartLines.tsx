@@ -1,6 +1,9 @@
 import type { PricedCart } from '@grocer/core/cart/price-cart';
 import { getNetAmount } from '@grocer/core/checkout/discounts';
-import type { ReactElement } from 'react';
+import { sum } from '@grocer/core/decimal';
+import type { Multibuy } from '@grocer/core/offers/offer-index';
+import type { Quantity } from '@grocer/core/quantity';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useFormat } from '../../data/use-format';
 import { RowGroup } from '../../ui/Card';
@@ -9,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { ProductPicture } from '../catalog/ProductPicture';
+import { useOpenProduct } from '../catalog/use-open-product';
 import { OfferPrice } from '../offers/OfferPrice';
 import { CartStepper } from './CartStepper';
 import { ItemPreferencesButton } from './ItemPreferencesButton';
@@ -19,29 +23,42 @@ const MIN_PRODUCT_WIDTH = 150;
 
 interface CartLinesProps {
   cart: PricedCart;
-  /** Without it, the products are not links. */
-  onOpenProduct?: ((productId: string) => void) | undefined;
+  hasProductLinks?: boolean;
 }
 
-export function CartLines({ cart, onOpenProduct }: CartLinesProps): ReactElement | null {
-  if (cart.lines.length === 0) return null;
+export function CartLines({ cart: { lines }, hasProductLinks = false }: CartLinesProps): ReactElement | null {
+  if (lines.length === 0) return null;
+  const getMultibuyQty = (multibuy: Multibuy): Quantity =>
+    sum(lines.filter((line) => line.multibuy === multibuy).map((line) => line.qty));
   return (
     <RowGroup>
-      {cart.lines.map((line) => (
-        <View key={line.id} role="group" aria-label={line.name}>
-          <CartLineRow line={line} cart={cart} onOpenProduct={onOpenProduct} />
-          <ItemPreferencesButton item={line} />
-        </View>
+      {lines.map((line) => (
+        <MemoizedCartLineRow
+          key={line.id}
+          line={line}
+          multibuyQty={line.multibuy ? getMultibuyQty(line.multibuy) : 0}
+          isLink={hasProductLinks}
+        />
       ))}
     </RowGroup>
   );
 }
 
-function CartLineRow({
-  line,
-  cart,
-  onOpenProduct,
-}: CartLinesProps & { line: PricedCart['lines'][number] }): ReactElement {
+interface CartLineRowProps {
+  line: PricedCart['lines'][number];
+  /** The cart's total quantity of the products in `line.multibuy`. */
+  multibuyQty: Quantity;
+  isLink: boolean;
+}
+
+// Props are compared by value, because pricing the cart creates a new object for every line.
+const MemoizedCartLineRow = memo(
+  CartLineRow,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
+function CartLineRow({ line, multibuyQty, isLink }: CartLineRowProps): ReactElement {
+  const openProduct = useOpenProduct();
   const format = useFormat();
   const productStyle = [styles.product, { flexBasis: MIN_PRODUCT_WIDTH * useWindowDimensions().fontScale }];
   const offerDiscounts = line.discounts.filter((discount) => !discount.isCode);
@@ -60,22 +77,25 @@ function CartLineRow({
             {line.sellByWeight ? unitPrice : `${unitPrice} each`}
           </Text>
         )}
-        {line.multibuy && <MultibuyProgress multibuy={line.multibuy} cart={cart} />}
+        {line.multibuy && <MultibuyProgress multibuy={line.multibuy} cartQty={multibuyQty} />}
       </Stack>
     </>
   );
 
   return (
-    <Row pad="md" wrap justify="flex-end">
-      {onOpenProduct ? (
-        <Touchable role="link" onPress={() => onOpenProduct(line.id)} style={productStyle}>
-          {summary}
-        </Touchable>
-      ) : (
-        <View style={productStyle}>{summary}</View>
-      )}
-      <CartStepper product={line} variant="line" />
-    </Row>
+    <View role="group" aria-label={line.name}>
+      <Row pad="md" wrap justify="flex-end">
+        {isLink ? (
+          <Touchable role="link" onPress={() => openProduct(line)} style={productStyle}>
+            {summary}
+          </Touchable>
+        ) : (
+          <View style={productStyle}>{summary}</View>
+        )}
+        <CartStepper product={line} variant="line" />
+      </Row>
+      <ItemPreferencesButton item={line} />
+    </View>
   );
 }
 

@@ -22,7 +22,6 @@ import { useCurrentDeliveryArea } from './use-delivery-area';
 import { usePricedCart } from './use-priced-cart';
 
 export function CartScreen(): ReactElement {
-  const go = useGo();
   const isSignedIn = useStore().userId !== null;
   const area = useCurrentDeliveryArea();
   const query = usePricedCart(area);
@@ -53,7 +52,7 @@ export function CartScreen(): ReactElement {
         <CartProblems problems={cart.problems} />
         {isSignedIn && <AddToOrderBanner />}
         <DeliveryProgress cart={cart} />
-        <CartLines cart={cart} onOpenProduct={(productId) => go.to('ShopProduct', { productId })} />
+        <CartLines cart={cart} hasProductLinks />
       </Stack>
     </SummaryScreen>
   );

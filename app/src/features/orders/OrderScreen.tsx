@@ -59,8 +59,8 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       <OrderMap order={order} />
       <DeliveryDetails order={order} />
       <DeliveryProof orderId={order.id} />
-      <PickingSection order={order} />
       <Deferred>
+        <PickingSection order={order} />
         <OrderChanges order={order} />
         <OrderItems order={order} />
         <AmendmentActions order={order} />

@@ -1,12 +1,13 @@
 import type { ShopCategory } from '@grocer/core/shop/api';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/use-go';
 import { Grid } from '../../ui/Grid';
 import { Text } from '../../ui/Text';
 import { useIsTablet } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useDeferredItems } from '../../ui/use-deferred-items';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { useColumnCount } from './use-shop-layout';
 
@@ -23,7 +24,11 @@ export function CategoryTiles({ categories, maxRows }: CategoryTilesProps): Reac
   const isCompact = !useIsTablet() && maxRows !== undefined;
   const columnCount = useColumnCount(isCompact ? COMPACT_TILE_WIDTH : TILE_WIDTH);
 
-  const visibleCategories = maxRows ? categories.slice(0, columnCount * maxRows) : categories;
+  const rowsPerScreen = Math.ceil(useWindowDimensions().height / TILE_WIDTH);
+  const visibleCategories = useDeferredItems(
+    maxRows ? categories.slice(0, columnCount * maxRows) : categories,
+    columnCount * rowsPerScreen,
+  );
   return (
     <Grid columnCount={columnCount} gap="sm">
       {visibleCategories.map(({ id, name, image, icon }) => (

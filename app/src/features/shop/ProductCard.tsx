@@ -10,11 +10,11 @@ import { Touchable } from '../../ui/Touchable';
 import { CartStepper } from '../cart/CartStepper';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { useLiveStock } from '../catalog/use-live-stock';
+import { useOpenProduct } from '../catalog/use-open-product';
 import { OfferBadges } from '../offers/OfferBadges';
 import { useProductOffers } from '../offers/RunningOffersProvider';
 import { describeSize } from './describe-size';
 import { Price } from './Price';
-import { useOpenProduct } from './use-open-product';
 
 const PICTURE_WIDTHS = { grid: '100%', list: 72 } as const;
 const SOLD_OUT_STYLE = { opacity: 0.4 };

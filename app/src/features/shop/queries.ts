@@ -6,7 +6,7 @@ import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 import { useSaved } from '../../data/use-saved';
 import { useCurrentDeliveryArea } from '../cart/use-delivery-area';
-import { useOpenedProduct } from './use-open-product';
+import { useOpenedProduct } from '../catalog/use-open-product';
 
 export type ProductFilters = Pick<
   Args<typeof shopApi.listProducts>,
