@@ -6,6 +6,10 @@ import { Text } from './Text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
 import { Touchable } from './Touchable';
+import { useDeferredItems } from './use-deferred-items';
+
+/** More than fit across the widest page. */
+const CHIPS_PER_SCREEN = 20;
 
 export interface Option<Value> {
   value: Value;
@@ -93,6 +97,7 @@ interface RadioScrollerProps {
 function RadioScroller({ label, chips, selectedIndex }: RadioScrollerProps): ReactElement {
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [initialIndex] = useState(selectedIndex);
+  const mountedChips = useDeferredItems(chips, initialIndex + CHIPS_PER_SCREEN);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [{ x, width }, setChipLayout] = useState({ x: 0, width: 0 });
 
@@ -113,7 +118,7 @@ function RadioScroller({ label, chips, selectedIndex }: RadioScrollerProps): Rea
       aria-label={label}
       onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
     >
-      {chips.map((chip, index) =>
+      {mountedChips.map((chip, index) =>
         index === initialIndex ? (
           <View key={chip.key} onLayout={measureChip}>
             {chip}
