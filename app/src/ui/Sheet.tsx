@@ -106,7 +106,7 @@ const useStyles = themedStyles((theme) => ({
     borderTopRightRadius: radius.card,
   },
   fullHeight: { height: MAX_HEIGHT },
-  dialog: { width: 500, borderRadius: radius.card },
+  dialog: { width: 512, borderRadius: radius.card },
   header: { paddingStart: space.lg, paddingEnd: space.sm, paddingTop: space.md },
   searchBox: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   content: { padding: space.lg, paddingTop: space.sm, gap: space.lg },

@@ -87,7 +87,7 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
       <Chips label="What to refund" options={MODES} value={mode} onChange={setMode} />
       {mode === 'lines' ? (
         <Loaded query={linesQuery} skeleton={<Skeleton rows={3} height={44} />}>
-          {({ items }) => <RefundLinesField form={form} refundableLines={items} />}
+          {({ items }) => <RefundLinesField form={form} refundableLines={items} orderItems={order.items} />}
         </Loaded>
       ) : (
         <MoneyField form={form} name="amount" label="Amount" hint={`Up to ${format.money(maxAmount)}.`} />
