@@ -4,6 +4,7 @@ import { HOME } from '@grocer/dev/fixtures/places';
 import type { Locator, Page } from '@playwright/test';
 import { createSampleData } from './screens/create-sample-data';
 import { getEntryPoint, listVisits, VIEWERS } from './screens/list-visits';
+import { openSheets } from './screens/open-sheets';
 import { createScreenDriver } from './screens/screen-driver';
 import { getPlaceOrderButton, getSlotOption } from './support/checkout';
 import { button, field } from './support/screen';
@@ -11,19 +12,29 @@ import { expect, test } from './support/test';
 
 const MAX_TAB_PRESSES = 60;
 
-async function listSeriousViolations(page: Page) {
+function createAxe(page: Page) {
   // Legacy mode runs in the page itself, and differs only for cross-origin frames, which the app has none of.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
+  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+}
+
+async function expectNothingSerious(axe: AxeBuilder, name: string) {
+  const { violations } = await axe.analyze();
+  const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  expect.soft(findings, name).toEqual([]);
+}
+
+/** Resolves once the app has rendered in `colorScheme`. */
+async function switchColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const heading = page.getByRole('heading').first();
+  const previousColor = await heading.evaluate((element) => getComputedStyle(element).color);
+  await page.emulateMedia({ colorScheme });
+  await expect(heading).not.toHaveCSS('color', previousColor);
 }
 
 for (const viewer of VIEWERS) {
-  test(`axe reports nothing serious on the ${viewer} screens`, async ({ site, shop, open }) => {
+  test(`axe reports nothing serious on the ${viewer} screens and sheets`, async ({ site, shop, open }) => {
     test.slow();
     await createSampleData(shop);
     const { person, path } = await getEntryPoint(site, shop, viewer);
@@ -33,9 +44,18 @@ for (const viewer of VIEWERS) {
     const visits = await listVisits(page, shop, viewer);
     expect(visits).not.toEqual([]);
 
+    const seenTitles = new Set<string>();
     for (const visit of visits) {
       await driver.openScreen(visit);
-      expect.soft(await listSeriousViolations(page), visit.name).toEqual([]);
+      await expectNothingSerious(createAxe(page), visit.name);
+
+      await switchColorScheme(page, 'dark');
+      await expectNothingSerious(createAxe(page).withRules('color-contrast'), `${visit.name}, dark`);
+      await switchColorScheme(page, 'light');
+
+      for await (const title of openSheets(page, driver, seenTitles)) {
+        await expectNothingSerious(createAxe(page).include('[role=dialog]'), `${visit.name}: ${title}`);
+      }
     }
   });
 }

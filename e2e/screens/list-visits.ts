@@ -12,10 +12,14 @@ export interface ScreenVisit {
   path: string;
 }
 
-/** The screens that the app renders itself, outside the feature registry. */
-const UNREGISTERED_SCREENS = [
+/** The screens outside the feature registry, and further states of those in it. */
+const EXTRA_SCREENS = [
   { name: 'SignIn', path: '', viewer: 'signed-out' },
   { name: 'Welcome', path: 'welcome', viewer: 'newcomer' },
+  { name: 'NewOrder', path: 'orders/:orderId', viewer: 'staff' },
+  { name: 'DeliveredOrder', path: 'orders/:orderId', viewer: 'staff' },
+  { name: 'AddItemsByStaff', path: 'orders/:orderId/add', viewer: 'staff' },
+  { name: 'BulkEdit', path: 'products', viewer: 'staff' },
 ];
 
 /** Returns who to open the app as, and at which path, to become `viewer`. */
@@ -41,7 +45,7 @@ export async function listVisits(
 ): Promise<ScreenVisit[]> {
   const registeredScreens = await page.evaluate<RegisteredScreen[]>('listScreens()');
   const visits: ScreenVisit[] = [];
-  for (const screen of [...registeredScreens, ...UNREGISTERED_SCREENS]) {
+  for (const screen of [...registeredScreens, ...EXTRA_SCREENS]) {
     if (screen.viewer === viewer && namePattern.test(screen.name)) {
       visits.push({ name: screen.name, path: await fillPath(shop, screen) });
     }

@@ -17,7 +17,7 @@ const PICKED_LINE_COUNT = 3;
 
 /** Puts the demo in the middle of a working day, and returns the query string of each screen that needs one. */
 export async function prepareDemo(shop: SampleShop): Promise<Record<string, string>> {
-  await Promise.all([dismissOrderAlert(shop), fillCart(shop), startWalk(shop)]);
+  await Promise.all([dismissOrderAlert(shop), fillCart(shop), startWalk(shop), connectTills(shop)]);
   const [product] = (await shop.owner.call(api.catalog.listProducts, { q: 'croissants' })).items;
   const [order] = (await shop.owner.call(api.orders.list, { status: 'new' })).items;
   return {
@@ -25,6 +25,7 @@ export async function prepareDemo(shop: SampleShop): Promise<Record<string, stri
     Dispatch: await getBusiestSlotQuery(shop),
     Products: `?selected=${product.id}`,
     Orders: `?selected=${order.id}`,
+    CashUps: `?riderId=${shop.rider.id}`,
     Customers: `?selected=${shop.customer.id}`,
     MemberWallets: `?selected=${shop.customer.id}`,
   };
@@ -42,6 +43,11 @@ async function fillCart({ customer }: SampleShop): Promise<void> {
     assert(product, `The demo has no product named ${name}`);
     await customer.call(api.cart.update, { items: [{ productId: product.id, qty }] });
   }
+}
+
+async function connectTills({ owner, store }: SampleShop): Promise<void> {
+  await owner.call(api.tills.createKey, { name: 'Front till', branchId: store.branches[0].id });
+  await owner.call(api.tills.createKey, { name: 'Deli counter', branchId: store.branches[1].id });
 }
 
 async function startWalk({ staff, store }: SampleShop): Promise<void> {

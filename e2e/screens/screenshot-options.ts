@@ -9,11 +9,13 @@ export const VIEWPORTS = {
 type Size = keyof typeof VIEWPORTS;
 
 const SCHEMES = ['light', 'dark'] as const;
+const SUBJECTS = ['screens', 'sheets'] as const;
 
 export interface ScreenshotOptions {
   namePattern: RegExp;
   sizes: Size[];
   schemes: (typeof SCHEMES)[number][];
+  subjects: (typeof SUBJECTS)[number][];
   isStress: boolean;
   /** Replaces the viewport's height, to show what would otherwise need scrolling. */
   height: number | undefined;
@@ -26,6 +28,7 @@ export function parseScreenshotOptions(): ScreenshotOptions {
       name: { type: 'string', default: '.' },
       size: { type: 'string' },
       scheme: { type: 'string' },
+      only: { type: 'string' },
       stress: { type: 'boolean', default: false },
       height: { type: 'string' },
       out: { type: 'string', default: 'screenshots' },
@@ -40,6 +43,7 @@ export function parseScreenshotOptions(): ScreenshotOptions {
     namePattern: new RegExp(values.name, 'i'),
     sizes: parseList('--size', values.size, Object.keys(VIEWPORTS) as Size[]),
     schemes: parseList('--scheme', values.scheme, [...SCHEMES]),
+    subjects: parseList('--only', values.only, [...SUBJECTS]),
     isStress: values.stress,
     height,
     outputDirectory: values.out,

@@ -14,6 +14,7 @@ import { launchOptions } from '../support/chromium';
 import { getSessionOptions } from '../support/session';
 import { applyStressData, doubleTextSize, simulateFontScale } from './apply-stress';
 import { getEntryPoint, listVisits, type ScreenVisit, VIEWERS } from './list-visits';
+import { openSheets } from './open-sheets';
 import { prepareDemo } from './prepare-demo';
 import type { SampleShop } from './sample-params';
 import { createScreenDriver } from './screen-driver';
@@ -21,6 +22,7 @@ import { parseScreenshotOptions, VIEWPORTS } from './screenshot-options';
 
 /** MapLibre draws on a canvas, so the page gives no signal that it has finished. */
 const MAP_RENDER_MS = 2000;
+const MAX_TITLE_WORD_COUNT = 4;
 
 const options = parseScreenshotOptions();
 const variants = options.sizes.flatMap((size) =>
@@ -28,10 +30,11 @@ const variants = options.sizes.flatMap((size) =>
 );
 const database = await createScratchDatabase();
 try {
-  await Promise.all([buildWeb(), loadDemo(database.url)]);
+  await buildWeb();
+  await loadDemo(database.url);
   const demoSite = await startSite({ databaseUrl: database.url, web: builtWeb });
   const fileCount = await captureDemo(demoSite).finally(demoSite.close);
-  assert(fileCount > 0, `No screen's name matches ${options.namePattern}`);
+  assert(fileCount > 0, `Nothing to capture on the screens whose names match ${options.namePattern}`);
   console.log(`Saved ${fileCount} screenshots in ${options.outputDirectory}`);
 } finally {
   await database.drop();
@@ -64,9 +67,12 @@ async function captureDemo(site: Site): Promise<number> {
           name: visit.name,
           path: visit.path + (queryStrings[visit.name] ?? ''),
         }));
-        await captureScreens(page, visits, `${size}-${colorScheme}${options.isStress ? '-stress' : ''}`);
+        fileCount += await captureScreens(
+          page,
+          visits,
+          `${size}-${colorScheme}${options.isStress ? '-stress' : ''}`,
+        );
         await page.close();
-        fileCount += visits.length;
         if (visits.length === 0) break;
       }
     }
@@ -76,18 +82,33 @@ async function captureDemo(site: Site): Promise<number> {
   return fileCount;
 }
 
-async function captureScreens(page: Page, visits: ScreenVisit[], fileSuffix: string): Promise<void> {
+/** Returns the number of files saved. */
+async function captureScreens(page: Page, visits: ScreenVisit[], fileSuffix: string): Promise<number> {
   const driver = createScreenDriver(page);
-  await driver.waitUntilLoaded();
-  for (const visit of visits) {
-    await driver.openScreen(visit);
+  const seenTitles = new Set<string>();
+  let fileCount = 0;
+
+  async function saveScreenshot(name: string): Promise<void> {
     if (options.isStress) {
       await doubleTextSize(page);
       await driver.waitUntilLoaded();
     }
     if (await page.locator('canvas:visible').count()) await page.waitForTimeout(MAP_RENDER_MS);
-    await page.screenshot({ path: join(options.outputDirectory, `${visit.name}-${fileSuffix}.png`) });
+    await page.screenshot({ path: join(options.outputDirectory, `${name}-${fileSuffix}.png`) });
+    fileCount++;
   }
+
+  await driver.waitUntilLoaded();
+  for (const visit of visits) {
+    await driver.openScreen(visit);
+    if (options.subjects.includes('screens')) await saveScreenshot(visit.name);
+    if (!options.subjects.includes('sheets')) continue;
+    for await (const title of openSheets(page, driver, seenTitles)) {
+      const titleWords = title.match(/[a-z]+/gi)?.slice(0, MAX_TITLE_WORD_COUNT) ?? [];
+      await saveScreenshot([visit.name, ...titleWords].join('_'));
+    }
+  }
+  return fileCount;
 }
 
 async function signInToDemo(site: Site): Promise<SampleShop> {
