@@ -77,7 +77,6 @@ export const orders = pgTable(
     repaid: moneyColumn().notNull().default(0),
     chargedBack: moneyColumn().notNull().default(0),
     refunded: moneyColumn().notNull().default(0),
-    /** The refunds of an open order. `refunded` includes them, and they become credit notes when it closes. */
     pendingRefunds: jsonb().$type<Refund[]>().notNull().default([]),
     due: moneyColumn().notNull(),
     toRepay: moneyColumn().notNull().default(0),
