@@ -109,27 +109,15 @@ export const productRollups = pgTable(
   ],
 );
 
-/** Delivered orders per customer, with the same periods as `productRollups`. */
-export const customerRollups = pgTable(
-  'customer_rollups',
+/** One row for each customer and branch, so that a report of any length reads each customer once. */
+export const customerDeliveries = pgTable(
+  'customer_deliveries',
   {
     storeId: uuid().notNull(),
-    period: text({ enum: ROLLUP_PERIODS }).notNull(),
-    date: date().notNull(),
-    branchId: uuid().notNull(),
     customerId: uuid().notNull(),
-    orderCount: integer().notNull(),
+    branchId: uuid().notNull(),
+    /** The date of each delivered order, in ascending order. */
+    dates: date().array().notNull(),
   },
-  (t) => [
-    primaryKey({
-      name: 'customer_rollups_pk',
-      columns: [t.storeId, t.period, t.date, t.branchId, t.customerId],
-    }),
-  ],
-);
-
-export const firstDeliveries = pgTable(
-  'first_deliveries',
-  { storeId: uuid().notNull(), customerId: uuid().notNull(), date: date().notNull() },
-  (t) => [primaryKey({ columns: [t.storeId, t.customerId] })],
+  (t) => [primaryKey({ columns: [t.storeId, t.customerId, t.branchId] })],
 );

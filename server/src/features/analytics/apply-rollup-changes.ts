@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { getLocalTime } from '../../calendar';
 import {
-  customerRollups,
-  firstDeliveries,
+  customerDeliveries,
   fulfilmentRollups,
   placementRollups,
   productRollups,
@@ -87,14 +86,10 @@ export async function applyRollupChanges(
       where item.supplied_qty > 0 group by 1, 2, 3, 4, 5
       on conflict (store_id, product_id, period, date, branch_id) do update
       set qty = existing.qty + excluded.qty, amount = existing.amount + excluded.amount
-    ), customer_orders as (
-      insert into ${customerRollups} as existing (store_id, period, date, branch_id, customer_id, order_count)
-      select "storeId", period, start, "branchId", "customerId", count(*)
-      from delivery_period where "customerId" is not null group by 1, 2, 3, 4, 5
-      on conflict (store_id, period, date, branch_id, customer_id) do update
-      set order_count = existing.order_count + excluded.order_count
     )
-    insert into ${firstDeliveries} as existing (store_id, customer_id, date)
-    select "storeId", "customerId", min("deliveredDate") from delivery where "customerId" is not null group by 1, 2
-    on conflict (store_id, customer_id) do update set date = excluded.date where excluded.date < existing.date`);
+    insert into ${customerDeliveries} as existing (store_id, customer_id, branch_id, dates)
+    select "storeId", "customerId", "branchId", array_agg("deliveredDate" order by "deliveredDate")
+    from delivery where "customerId" is not null group by 1, 2, 3
+    on conflict (store_id, customer_id, branch_id) do update
+    set dates = array(select unnest(existing.dates || excluded.dates) order by 1)`);
 }

@@ -4,8 +4,7 @@ import { groupBy } from 'es-toolkit';
 import type { Database } from '../../db/connect';
 import { one } from '../../db/rows';
 import {
-  customerRollups,
-  firstDeliveries,
+  customerDeliveries,
   fulfilmentRollups,
   placementRollups,
   productRollups,
@@ -19,14 +18,7 @@ import { transact, type Tx } from '../../db/transact';
 import { applyRollupChanges, type RollupChange } from './apply-rollup-changes';
 
 const BATCH_SIZE = 1000;
-const ROLLUP_TABLES = [
-  placementRollups,
-  salesRollups,
-  fulfilmentRollups,
-  productRollups,
-  customerRollups,
-  firstDeliveries,
-];
+const ROLLUP_TABLES = [placementRollups, salesRollups, fulfilmentRollups, productRollups, customerDeliveries];
 
 /** The sweep that keeps the queue short, so that a report has little left to apply. */
 export async function refreshAllRollups({ db }: { db: Database }): Promise<void> {

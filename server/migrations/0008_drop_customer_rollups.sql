@@ -1,0 +1,2 @@
+DROP TABLE "customer_rollups" CASCADE;--> statement-breakpoint
+DROP TABLE "first_deliveries" CASCADE;
