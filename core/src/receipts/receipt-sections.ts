@@ -25,7 +25,6 @@ export function getReceiptSections(
     { label: 'Payment', value: receipt.paymentLabel },
     { label: 'Reason', value: receipt.reason },
   ];
-  const items = receipt.lines.map((line) => ({ label: getLineLabel(line), value: formatMoney(line.total) }));
   const total = {
     label: isCreditNote ? 'Total refunded' : 'Total',
     value: formatMoney(receipt.total),
@@ -33,20 +32,38 @@ export function getReceiptSections(
   };
   const sections: ReceiptSection[] = [
     { name: 'Details', rows: details.filter((row) => row.value !== '') },
-    { name: 'Items', rows: [...items, total] },
+    { name: 'Items', rows: [...getItemRows(receipt, formatMoney), total] },
   ];
   const savingRows = mergeSavings(receipt.lines.flatMap((line) => line.savings ?? [])).map((saving) => ({
     label: `Saved with ${saving.name}`,
     value: formatMoney(saving.amount),
   }));
   if (savingRows.length > 0 && !isCreditNote) sections.push({ name: 'Savings', rows: savingRows });
-  if (receipt.lines.every((line) => line.taxRate === 0)) return sections;
+  if (!receipt.pricesIncludeTax || receipt.lines.every((line) => line.taxRate === 0)) return sections;
 
   const taxRows = sumByTaxRate(receipt.lines).map((rate) => ({
     label: `Includes ${rate.taxRate}% tax on ${formatMoney(rate.total - rate.tax)}`,
     value: formatMoney(rate.tax),
   }));
   return [...sections, { name: 'Tax', rows: taxRows }];
+}
+
+/** Shows each line as it was priced in the shop, so tax that was added has rows of its own. */
+function getItemRows(
+  { lines, pricesIncludeTax }: Receipt,
+  formatMoney: (amount: Money) => string,
+): ReceiptSection['rows'] {
+  const lineRows = lines.map((line) => ({
+    label: getLineLabel(line),
+    value: formatMoney(pricesIncludeTax ? line.total : line.total - line.tax),
+  }));
+  if (pricesIncludeTax) return lineRows;
+
+  const taxRows = sumByTaxRate(lines.filter(({ taxRate }) => taxRate > 0)).map(({ taxRate, tax, total }) => ({
+    label: `${taxRate}% tax on ${formatMoney(total - tax)}`,
+    value: formatMoney(tax),
+  }));
+  return [...lineRows, ...taxRows];
 }
 
 function getLineLabel({ isFee, name, qty, unit, sellByWeight, taxRate }: BillLine): string {

@@ -17,6 +17,8 @@ export const receipt = z.object({
   sellerDetails: z.string(),
   lines: z.array(billLine),
   total: z.int(),
+  /** The order's setting. It selects the layout only: the totals of `lines` always include tax. */
+  pricesIncludeTax: z.boolean(),
   issuedAt: instant,
   /** `issuedAt` in the store's time zone. */
   issuedAtLabel: z.string(),

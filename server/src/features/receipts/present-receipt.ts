@@ -12,6 +12,7 @@ export function presentReceipt(store: StoreRow, order: OrderRow, receipt: Receip
     ...receipt,
     issuedAt: receipt.issuedAt.toISOString(),
     issuedAtLabel: `${issuedAt.toFormat('d LLL yyyy')}, ${issuedTime}`,
+    pricesIncludeTax: order.pricesIncludeTax,
     orderNumber: order.number,
     orderReceiptNumber: order.receiptNumber ?? receipt.number,
     customerName: order.contactName,
