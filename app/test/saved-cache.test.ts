@@ -52,3 +52,12 @@ test("one user cannot read another user's responses", async () => {
 
   expect(cache.get(ORDERS_KEY)).toBeUndefined();
 });
+
+test('a response saved by an older version of the app is not restored', async () => {
+  const entry = { version: 0, key: ORDERS_KEY, data: { items: [] }, savedAt: 1 };
+  await storage.setItem(`cache:anna:${ORDERS_KEY}`, JSON.stringify(entry));
+
+  const cache = await openSavedCache(storage, 'anna');
+
+  expect(cache.get(ORDERS_KEY)).toBeUndefined();
+});

@@ -1,6 +1,7 @@
 import type { OrderFilters } from '@grocer/core/orders/api';
 import { BOARD_STATUSES, type BoardStatus, getListedCount } from '@grocer/core/orders/board';
 import { STATUS_LABELS } from '@grocer/core/orders/status';
+import { formatNumber } from '@grocer/core/words';
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { memo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
@@ -75,7 +76,7 @@ const StatusLabel = memo(function StatusLabel({ status, count, focused }: Status
       <Text size="small" bold numberOfLines={1} color={focused ? theme.accent : theme.muted}>
         {TAB_LABELS[status]}
       </Text>
-      {count ? <Badge label={count.toLocaleString('en')} tone={STATUS_LOOKS[status].tone} /> : null}
+      {count ? <Badge label={formatNumber(count)} tone={STATUS_LOOKS[status].tone} /> : null}
     </Row>
   );
 });
