@@ -1,5 +1,5 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import { themedStyles, useTheme } from './theme';
 import { fontFamily, radius, size, space, textSizes } from './tokens';
 
@@ -14,7 +14,6 @@ export interface InputProps extends TextInputProps {
 
 export function Input({ invalid, leading, trailing, style, ...props }: InputProps): ReactElement {
   const styles = useInputStyles();
-  const { fontScale } = useWindowDimensions();
   return (
     <View>
       <TextInput
@@ -27,7 +26,7 @@ export function Input({ invalid, leading, trailing, style, ...props }: InputProp
           props.multiline && styles.multiline,
           invalid && styles.invalid,
           Boolean(leading) && styles.afterLeading,
-          Boolean(trailing) && { paddingEnd: size.largeTarget * Math.max(fontScale, 1) },
+          Boolean(trailing) && styles.beforeTrailing,
           style,
         ]}
       />
@@ -51,6 +50,7 @@ export const useInputStyles = themedStyles((theme) => ({
   multiline: { minHeight: 2 * size.target, textAlignVertical: 'top' },
   invalid: { borderColor: theme.tones.red.ink },
   afterLeading: { paddingStart: size.target },
+  beforeTrailing: { paddingEnd: size.largeTarget },
   inset: {
     position: 'absolute',
     top: 0,

@@ -14,10 +14,13 @@ import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { useIsTablet, useTheme } from '../../ui/theme';
 import { size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAvailableSlots } from './queries';
+
+/** A tablet shows up to this many days without scrolling: today and a week ahead. */
+const MAX_WRAPPED_DAY_COUNT = 8;
 
 interface SlotSelection {
   value: { slotId?: string | undefined; slotDate?: string | undefined } | undefined;
@@ -44,6 +47,7 @@ export function SlotPicker({ branchId, error, ...selection }: SlotPickerProps): 
 
 function SlotsByDay({ slots, value, onChange }: SlotSelection & { slots: AvailableSlot[] }): ReactElement {
   const format = useFormat();
+  const isTablet = useIsTablet();
   const [browsedDate, setBrowsedDate] = useState<string>();
   const dates = [...new Set(slots.map(({ date }) => date))];
   const preferredDates = [browsedDate, value?.slotDate, slots.find(({ full }) => !full)?.date];
@@ -57,7 +61,7 @@ function SlotsByDay({ slots, value, onChange }: SlotSelection & { slots: Availab
   return (
     <>
       <Chips
-        scroll
+        scroll={!isTablet || dates.length > MAX_WRAPPED_DAY_COUNT}
         label="Day"
         options={dates.map((date) => ({ value: date, label: format.day(date) }))}
         value={visibleDate}

@@ -51,16 +51,20 @@ export function MatchRow({ match, selection: { option, qty }, onChange }: MatchR
         )}
       </Row>
       <Row style={styles.product}>
-        <ProductSummary product={product} />
-        <Stepper
-          collapsible
-          label={product.name}
-          value={qty}
-          step={product.step}
-          max={product.stock}
-          formatValue={(value) => formatQuantity(value, product)}
-          onChange={(nextQty) =>
-            onChange({ option, qty: qty === 0 ? getAvailableQuantity(option) : nextQty })
+        <ProductSummary
+          product={product}
+          trailing={
+            <Stepper
+              collapsible
+              label={product.name}
+              value={qty}
+              step={product.step}
+              max={product.stock}
+              formatValue={(value) => formatQuantity(value, product)}
+              onChange={(nextQty) =>
+                onChange({ option, qty: qty === 0 ? getAvailableQuantity(option) : nextQty })
+              }
+            />
           }
         />
       </Row>

@@ -2,10 +2,11 @@ import { formatQuantity } from '@grocer/core/quantity';
 import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import type { ListOption } from '@grocer/core/shopping-list/api';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormat } from '../../data/use-format';
 import { Badge } from '../../ui/Badge';
-import { Row, Stack } from '../../ui/Stack';
+import { SplitRow } from '../../ui/SplitRow';
+import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { ProductPicture } from '../catalog/ProductPicture';
@@ -24,20 +25,34 @@ export function OptionRow({
   return (
     <Touchable disabled={isSoldOut} onPress={onPress}>
       <Row pad="md">
-        <ProductSummary product={product} />
-        {isSoldOut ? <Badge label="Sold out" /> : <Badge label={formatQuantity(qty, product)} icon={Plus} />}
+        <ProductSummary
+          product={product}
+          trailing={
+            isSoldOut ? (
+              <Badge label="Sold out" />
+            ) : (
+              <Badge label={formatQuantity(qty, product)} icon={Plus} />
+            )
+          }
+        />
       </Row>
     </Touchable>
   );
 }
 
-export function ProductSummary({ product }: { product: ShopProduct }): ReactElement {
+export function ProductSummary({
+  product,
+  trailing,
+}: {
+  product: ShopProduct;
+  trailing: ReactNode;
+}): ReactElement {
   const format = useFormat();
   const { currentPrice } = useProductOffers(product);
   return (
     <Row fill gap="md">
       <ProductPicture image={product.images[0]} categoryIcon={product.categoryIcon} width={56} />
-      <Stack fill gap="none">
+      <SplitRow fill trailing={trailing}>
         <Text size="small" numberOfLines={2}>
           {product.name}
         </Text>
@@ -45,7 +60,7 @@ export function ProductSummary({ product }: { product: ShopProduct }): ReactElem
         <Text size="caption" muted numberOfLines={1}>
           {describeSize({ ...product, price: currentPrice }, format)}
         </Text>
-      </Stack>
+      </SplitRow>
     </Row>
   );
 }

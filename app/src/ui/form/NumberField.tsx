@@ -2,9 +2,10 @@ import { moneyFigure, parseMoney } from '@grocer/core/money';
 import { parseQuantity } from '@grocer/core/quantity';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from '../../data/current-store';
 import { Text } from '../Text';
-import { space } from '../tokens';
+import { size, space } from '../tokens';
 import { TextField } from './TextField';
 import { type FieldProps, useField } from './use-field';
 
@@ -26,6 +27,7 @@ export function NumberField<Values extends FieldValues>({
   ...field
 }: NumberFieldProps<Values>): ReactElement {
   const { value, onChange } = useField(field.form, field.name);
+  const unitWidth = size.largeTarget * useWindowDimensions().fontScale;
   const [typed, setTyped] = useState('');
   const read = (text: string): number | null => (text.trim() === '' ? null : parse(text));
   const held: number | null = value ?? null;
@@ -36,6 +38,7 @@ export function NumberField<Values extends FieldValues>({
       {...field}
       inputMode="decimal"
       selectTextOnFocus
+      style={unit ? { paddingEnd: unitWidth } : undefined}
       value={Object.is(read(typed), held) ? typed : fromForm}
       onChangeText={(text) => {
         setTyped(text);

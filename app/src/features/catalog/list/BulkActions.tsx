@@ -48,7 +48,7 @@ export function BulkActions({ productIds, filters, onSelect, onDone }: BulkActio
       </Row>
       <Row wrap>
         {ACTIONS.map((action) => (
-          <Stack key={action.label} style={{ flexGrow: 1, flexBasis: '40%' }}>
+          <Stack key={action.label} style={{ flexGrow: 1, minWidth: '48%' }}>
             <Button
               label={action.label}
               kind="soft"
