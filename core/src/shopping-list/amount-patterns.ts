@@ -1,4 +1,5 @@
-import { type Measure, toMeasure, UNIT_SPELLINGS } from '../catalog/measure';
+import { type Measure, toMeasure } from '../catalog/measure';
+import { UNIT_SPELLINGS } from '../catalog/unit-names';
 
 // Regular expression sources. They avoid `\b`, which treats an accented letter as the end of a word.
 export const WORD_END = String.raw`(?![\p{L}\p{N}%'’-])`;

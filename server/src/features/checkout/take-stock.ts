@@ -5,20 +5,15 @@ import { describeShortage, findShortages } from '@grocer/core/stock/shortages';
 import type { Actor } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
-import { moveStock } from '../stock/move-stock';
+import { moveOrderStock } from '../orders/move-order-stock';
 import type { FrozenLine } from './freeze-lines';
 
 /** Decrements before it checks, so that one statement takes all the locks. A refusal rolls it back. */
 export async function takeStock(tx: Tx, actor: Actor, order: OrderRow, lines: FrozenLine[]): Promise<void> {
   const demand = stockDemand(lines);
-  const remaining = await moveStock(tx, {
-    storeId: order.storeId,
-    branchId: order.branchId,
+  const remaining = await moveOrderStock(tx, actor, order, {
     deltas: new Map([...demand].map(([productId, qty]) => [productId, -qty])),
     reason: 'sale',
-    orderId: order.id,
-    userId: actor.userId,
-    at: actor.clock.now(),
   });
   if ([...remaining.values()].every((stock) => stock >= 0)) return;
 
