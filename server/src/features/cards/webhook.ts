@@ -1,5 +1,5 @@
 import { API_BASE } from '@grocer/core/endpoint';
-import { id } from '@grocer/core/fields';
+import { id, text } from '@grocer/core/fields';
 import { notFound, Refusal } from '@grocer/core/refusal';
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
@@ -12,6 +12,7 @@ import { requireGateway } from './gateway-health';
 import { requestChargeSync, requestPaymentSync } from './request-sync';
 
 const MAX_BODY_BYTES = 250_000;
+const gatewayId = text(255);
 
 const limitBody = bodyLimit({
   maxSize: MAX_BODY_BYTES,
@@ -33,8 +34,9 @@ export function createWebhookRoutes(services: Services): Hono {
     const notification = { body: await c.req.text(), headers: c.req.raw.headers };
     const subject = readSubject(services, notification, credentials.webhookSecret);
     const chargeId = id.safeParse(subject.chargeId).data;
+    const paymentId = gatewayId.safeParse(subject.paymentId).data;
     if (chargeId) await requestChargeSync(services, { storeId: accountKey.storeId, chargeId });
-    else if (subject.paymentId) await requestPaymentSync(services, accountKey.storeId, subject.paymentId);
+    else if (paymentId) await requestPaymentSync(services, accountKey.storeId, paymentId);
     return c.json({});
   });
 }
