@@ -178,5 +178,5 @@ export const chipStyles = StyleSheet.create({
     borderRadius: size.target / 2,
     borderWidth: 1,
   },
-  large: { minHeight: size.largeTarget, borderRadius: size.largeTarget / 2 },
+  large: { minHeight: size.largeTarget, paddingHorizontal: space.md, borderRadius: size.largeTarget / 2 },
 });

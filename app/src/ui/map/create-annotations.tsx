@@ -33,7 +33,14 @@ export function createAnnotations(
       : [],
   );
 
-  return separateSymbols([...markerSymbols, ...zoneSymbols], zoom).map((symbol) => ({
+  // Markers with captions are placed first, because they need the most room.
+  const symbols = [
+    ...markerSymbols.filter(({ hideLabel }) => !hideLabel),
+    ...markerSymbols.filter(({ hideLabel }) => hideLabel),
+    ...zoneSymbols,
+  ];
+
+  return separateSymbols(symbols, zoom).map((symbol) => ({
     ...symbol,
     content: symbol.hasDisc ? (
       <MarkerSymbol marker={symbol} captionSide={symbol.captionSide} />

@@ -10,8 +10,8 @@ const CHARACTER_WIDTH = 7;
 const CAPTION_PADDING = 18;
 /** The width of MapLibre's world at zoom 0, in pixels. */
 const WORLD_SIZE = 512;
-const SHIFT_DISTANCES = [9, 18, 27, 36, 45];
-const SHIFT_ANGLES = [0, 180, 270, 90, 315, 225, 45, 135].map(toRadians);
+const SHIFT_DISTANCES = [9, 18, 27, 36, 45, 54, 63, 72];
+const SHIFT_ANGLES = [0, 180, 270, 90, 330, 210, 30, 150, 300, 240, 60, 120].map(toRadians);
 
 export type CaptionSide = 'below' | 'above';
 
@@ -41,7 +41,7 @@ interface Box extends Pixel {
 
 /**
  * Moves each symbol to the nearest position at which it overlaps no earlier one at `zoom`. If there is none
- * within `SHIFT_DISTANCES`, it takes the nearest with the fewest overlaps.
+ * within `SHIFT_DISTANCES`, it stays where it is.
  */
 export function separateSymbols<Item extends MapSymbol>(
   symbols: readonly Item[],
@@ -51,17 +51,13 @@ export function separateSymbols<Item extends MapSymbol>(
   const occupiedBoxes: Box[] = [];
   // A fitted camera shows at least this far north. Its other sides have more padding.
   const viewTop = Math.min(...symbols.map((symbol) => toPixel(symbol, worldSize).y)) - CAMERA_PADDING.top;
-
-  function countOverlaps(boxes: Box[]): number {
-    if (boxes.some(({ y, height }) => y - height / 2 < viewTop)) return Infinity;
-    return occupiedBoxes.filter((other) => boxes.some((box) => areOverlapping(box, other))).length;
-  }
+  const isFree = (box: Box): boolean =>
+    box.y - box.height / 2 >= viewTop && !occupiedBoxes.some((other) => areOverlapping(box, other));
 
   return symbols.map((symbol) => {
     const origin: Placement = { ...toPixel(symbol, worldSize), captionSide: 'below' };
     const candidates = symbol.isFixed ? [] : listPlacements(origin);
-    const overlapCounts = candidates.map((candidate) => countOverlaps(getBoxes(symbol, candidate)));
-    const placement = candidates[overlapCounts.indexOf(Math.min(...overlapCounts))] ?? origin;
+    const placement = candidates.find((candidate) => getBoxes(symbol, candidate).every(isFree)) ?? origin;
     occupiedBoxes.push(...getBoxes(symbol, placement));
     const isMoved = placement.x !== origin.x || placement.y !== origin.y;
     return { ...symbol, ...(isMoved && toPoint(placement, worldSize)), captionSide: placement.captionSide };
