@@ -5,7 +5,7 @@ import type { ScaleLabelLayout } from '@grocer/core/picking/scale-label';
 import type { WalkLine } from '@grocer/core/picking/walk';
 import { isAboveChargeableWeight, isUnlikelyWeight } from '@grocer/core/picking/weight';
 import type { Quantity } from '@grocer/core/quantity';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { showDone } from '../../../data/toast';
 import { usePickingAction } from '../queries';
 import type { OpenSheet } from './sheet-types';
@@ -28,9 +28,12 @@ export interface WalkScanner {
 export function useWalkScanner({ lines, layout, onSelect, onOpenSheet }: ScannerOptions): WalkScanner {
   const pickItem = usePickingAction(pickingApi.pick);
   const [scansByItem, setScansByItem] = useState<ScansByItem>({});
+  // The next scan can arrive before the last one has rendered.
+  const latestScans = useRef(scansByItem);
 
   function setScans({ item }: WalkLine, scans: string[]): void {
-    setScansByItem((previous) => ({ ...previous, [item.id]: scans }));
+    latestScans.current = { ...latestScans.current, [item.id]: scans };
+    setScansByItem(latestScans.current);
   }
 
   /** Keeps `scans` while the request is pending, so that a further scan of the product goes to the next crate. */
@@ -49,7 +52,7 @@ export function useWalkScanner({ lines, layout, onSelect, onOpenSheet }: Scanner
   }
 
   async function submitScan(barcode: string): Promise<void> {
-    const { line, scans, weight } = matchScan(lines, scansByItem, { barcode, layout });
+    const { line, scans, weight } = matchScan(lines, latestScans.current, { barcode, layout });
     const { item } = line;
     onSelect(item.id);
     if (scans.length < getRequiredScanCount(line)) setScans(line, scans);
