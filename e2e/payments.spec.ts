@@ -67,3 +67,18 @@ test('staff refund one item in cash, which gets a credit note and leaves the dra
   await button(page, /^High Street/).click();
   await expect(page.getByRole('group', { name: 'Added to the drawer: £5.40' })).toBeVisible();
 });
+
+test('staff write off the cash that was short at the door', async ({ shop, open }) => {
+  const { id: orderId } = await shop.placeOrder([[await shop.addProduct(), 3]]);
+  for (const status of ['preparing', 'ready', 'out'] as const)
+    await shop.staff.call(api.orders.advance, { orderId, status });
+  await shop.staff.call(api.orders.advance, { orderId, status: 'delivered', cashCollected: 640 });
+  const page = await open(shop.staff, `/orders/${orderId}`);
+
+  await button(page, 'Write off').click();
+  await page.getByLabel('Reason').fill('No change');
+  await button(page, 'Write off £0.20').click();
+
+  await button(page, /^Credit note C-000001/).click();
+  await expect(page.getByRole('group', { name: 'Items' })).toHaveText(/Total no longer owed£0.20/);
+});

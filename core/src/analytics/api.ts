@@ -11,7 +11,7 @@ export const TOP_PRODUCT_COUNT = 10;
 const periodTotals = z.object({
   from: z.iso.date(),
   to: z.iso.date(),
-  /** The totals of the orders delivered in the period, less `refunded`. */
+  /** The totals of the orders delivered in the period, less `refunded` and write-offs. */
   revenue: z.int(),
   /** The refunds on those orders, whenever they were made. */
   refunded: z.int(),

@@ -16,6 +16,7 @@ export interface RefundedLine {
 export interface Credit {
   lines: BillLine[];
   reason: string;
+  isWriteOff?: boolean;
 }
 
 /** Prices each refund against what the previous ones left of `billLines`. */

@@ -7,6 +7,11 @@ export const PAYMENT_TIMEOUT_MINUTES = 15;
 /** A hold expires after 7 days. The remaining day allows for a late delivery. */
 export const MAX_CARD_LEAD_DAYS = 6;
 
+/** How long after it was made a refund can still fail. */
+export const REFUND_FAILURE_WINDOW_DAYS = 30;
+
+export const CHARGE_IN_PROGRESS_MESSAGE = `A card payment or refund is still going through. A refund can take up to ${REFUND_FAILURE_WINDOW_DAYS} days to be final. Try again once it has finished.`;
+
 export const CARD_UNAVAILABLE_MESSAGE = "Card payments aren't working right now.";
 
 export const CHARGE_STATUSES = ['pending', 'held', 'captured', 'cancelled'] as const;

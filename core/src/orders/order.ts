@@ -27,8 +27,10 @@ export const orderSummary = z.object({
   subtotal: z.int(),
   fee: z.int(),
   total: z.int(),
-  /** The sum of the refunds, including any part that is still in `toRepay`. */
+  /** What was taken off `total`: the refunds, including any part that is still in `toRepay`, and `writtenOff`. */
   refunded: z.int(),
+  /** The part of `refunded` that was never paid, and that the store no longer asks for. */
+  writtenOff: z.int(),
   /** What the customer still owes. In the state `cod_due`, this is the cash to collect. */
   due: z.int(),
   /** What the store still owes the customer. */

@@ -76,6 +76,7 @@ export function isOpen(status: OrderStatus): boolean {
 }
 
 export const OPEN_STATUSES = ORDER_STATUSES.filter(isOpen);
+export const CLOSED_STATUSES = ORDER_STATUSES.filter((status) => !isOpen(status));
 
 /** Whether the order is past the statuses in which its quantities are still being picked. */
 export function isPicked(status: OrderStatus): boolean {

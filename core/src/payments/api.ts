@@ -46,6 +46,8 @@ const manualEntry = z.object({
   isCash: z.boolean().optional(),
 });
 
+const creditNoteReason = requiredText(300, 'Give a reason.');
+
 export const paymentsApi = {
   listMethods: endpoint({
     summary: 'List payment methods. Only staff see those that are switched off',
@@ -106,6 +108,16 @@ export const paymentsApi = {
     input: manualEntry,
     output: order,
   }),
+  writeOff: endpoint({
+    summary:
+      'Write off all that is still due on a delivered order. It issues a credit note and moves no money',
+    method: 'POST',
+    path: '/stores/:storeId/orders/:orderId/write-offs',
+    access: STAFF,
+    idempotent: true,
+    input: z.object({ reason: creditNoteReason }),
+    output: order,
+  }),
   listRefundableLines: endpoint({
     summary: 'List what remains to be refunded of each line and of the delivery fee',
     method: 'GET',
@@ -150,7 +162,7 @@ export const paymentsApi = {
             'List each item only once.',
           )
           .optional(),
-        reason: requiredText(300, 'Give a reason.'),
+        reason: creditNoteReason,
         /** Also records the refund as repaid from the counter. Not for a card or wallet order. */
         isRepaidInCash: z.boolean().optional(),
       })

@@ -18,6 +18,7 @@ interface PayableOrder {
   repaid: Money;
   chargedBack: Money;
   refunded: Money;
+  writtenOff: Money;
 }
 
 interface PaymentSummary {
@@ -43,6 +44,7 @@ export function summarizePayment(order: PayableOrder): PaymentSummary {
 }
 
 function getPaymentState(order: PayableOrder, hasAmountDue: boolean): PaymentState {
+  if (order.writtenOff > 0 && order.paid === 0) return 'failed';
   if (isFullyRefunded(order)) return 'refunded';
   if (isUnfulfilled(order)) return ['paid', 'refunded'].includes(order.paymentState) ? 'refunded' : 'failed';
 
@@ -84,6 +86,16 @@ export function getRefundableAmount(
 ): Money {
   if (order.chargedBack > 0) return 0;
   return Math.max(Math.min(order.total - order.refunded, order.held + order.paid - order.repaid), 0);
+}
+
+/** Returns the sum of the refunds alone, because `refunded` includes `writtenOff`. */
+export function getRefundTotal(order: Pick<PayableOrder, 'refunded' | 'writtenOff'>): Money {
+  return order.refunded - order.writtenOff;
+}
+
+/** Returns 0 before delivery, when `due` can still change and the order can be cancelled instead. */
+export function getWriteOffAmount(order: { status: OrderStatus; due: Money }): Money {
+  return order.status === 'delivered' ? order.due : 0;
 }
 
 /** A bill is final once its receipt is issued or its card is captured. Later reductions are refunds. */

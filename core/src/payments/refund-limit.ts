@@ -8,7 +8,7 @@ export const refundLimit = z.object({
 });
 export type RefundLimit = z.output<typeof refundLimit>;
 
-/** Returns how much more `role` may refund on `order`. Every earlier refund counts, whoever made it. */
+/** Returns how much more `role` may refund or write off on `order`. All of `refunded` counts, whoever added to it. */
 export function getRefundAllowance(
   role: Role,
   { staffRefundLimit }: RefundLimit,

@@ -25,11 +25,7 @@ export function getReceiptSections(
     { label: 'Payment', value: receipt.paymentLabel },
     { label: 'Reason', value: receipt.reason },
   ];
-  const total = {
-    label: isCreditNote ? 'Total refunded' : 'Total',
-    value: formatMoney(receipt.total),
-    bold: true,
-  };
+  const total = { label: getTotalLabel(receipt), value: formatMoney(receipt.total), bold: true };
   const sections: ReceiptSection[] = [
     { name: 'Details', rows: details.filter((row) => row.value !== '') },
     { name: 'Items', rows: [...getItemRows(receipt, formatMoney), total] },
@@ -46,6 +42,11 @@ export function getReceiptSections(
     value: formatMoney(rate.tax),
   }));
   return [...sections, { name: 'Tax', rows: taxRows }];
+}
+
+function getTotalLabel({ kind, isWriteOff }: Receipt): string {
+  if (kind === 'receipt') return 'Total';
+  return isWriteOff ? 'Total no longer owed' : 'Total refunded';
 }
 
 /** Shows each line as it was priced in the shop, so tax that was added has rows of its own. */

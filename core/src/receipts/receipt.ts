@@ -14,6 +14,8 @@ export const receipt = z.object({
   number: z.int(),
   /** Why a credit note was issued. Empty on a receipt. */
   reason: z.string(),
+  /** True for a credit note that cancels an unpaid amount, so that no money goes back. */
+  isWriteOff: z.boolean(),
   sellerDetails: z.string(),
   lines: z.array(billLine),
   total: z.int(),

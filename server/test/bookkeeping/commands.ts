@@ -117,6 +117,10 @@ export const COMMANDS: Record<string, Command> = {
     run: ({ staff }, order) =>
       staff.call(api.payments.recordRepayment, { orderId: order.id, amount: order.toRepay }),
   },
+  writeOff: {
+    weight: 4,
+    run: ({ staff }, order) => staff.call(api.payments.writeOff, { orderId: order.id, reason: 'Never paid' }),
+  },
   creditWallet: {
     weight: 1,
     args: { amount: fc.integer({ min: 1, max: 300 }) },

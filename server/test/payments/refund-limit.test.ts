@@ -46,7 +46,7 @@ test('the limit applies to a refund by line', async () => {
 test('a limit of 0 leaves every refund to an owner', async () => {
   await setLimit(0);
 
-  await expect(shop.refundAmount(orderId, 1)).rejects.toThrow('Only an owner can refund this.');
+  await expect(shop.refundAmount(orderId, 1)).rejects.toThrow('Only an owner can refund this order.');
 });
 
 test('an owner is not limited', async () => {

@@ -2,7 +2,7 @@ import type { OrderTotals as Totals } from '@grocer/core/checkout/price-order';
 import { getTotalRows } from '@grocer/core/checkout/total-rows';
 import type { Order } from '@grocer/core/orders/order';
 import { isPicked } from '@grocer/core/orders/status';
-import { isBillFinal } from '@grocer/core/payments/payment-state';
+import { getRefundTotal, isBillFinal } from '@grocer/core/payments/payment-state';
 import type { ReactElement } from 'react';
 import { useFormat } from '../../data/use-format';
 import { AmountRow } from '../../ui/AmountRow';
@@ -22,7 +22,8 @@ export function OrderTotals({ totals }: { totals: Totals | Order }): ReactElemen
       {order && order.estimatedTotal !== order.total && (
         <AmountRow label="Estimate at checkout" amount={order.estimatedTotal} />
       )}
-      {order && order.refunded > 0 && <AmountRow label="Refunded" amount={-order.refunded} />}
+      {order && getRefundTotal(order) > 0 && <AmountRow label="Refunded" amount={-getRefundTotal(order)} />}
+      {order && order.writtenOff > 0 && <AmountRow label="Written off" amount={-order.writtenOff} />}
       {canChange && totals.maxTotal > totals.total && (
         <Text size="small" muted>
           This is an estimate until everything is weighed. It will be {format.money(totals.maxTotal)} at most.

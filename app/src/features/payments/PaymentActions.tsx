@@ -1,18 +1,19 @@
 import type { Order } from '@grocer/core/orders/order';
 import { getManualSettlement } from '@grocer/core/payments/manual-settlement';
-import { getRefundableAmount } from '@grocer/core/payments/payment-state';
+import { getRefundableAmount, getWriteOffAmount } from '@grocer/core/payments/payment-state';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../../ui/Button';
 import { useRecordPayment, useRecordRepayment } from './queries';
 import { RefundSheet } from './RefundSheet';
 import { SettlementSheet } from './SettlementSheet';
+import { WriteOffSheet } from './WriteOffSheet';
 
 /** What staff can do with an order's money. */
 export function PaymentActions({ order }: { order: Order }): ReactElement {
   const recordPayment = useRecordPayment();
   const recordRepayment = useRecordRepayment();
-  const [sheet, setSheet] = useState<'payment' | 'repayment' | 'refund'>();
+  const [sheet, setSheet] = useState<'payment' | 'writeOff' | 'repayment' | 'refund'>();
   const closeSheet = (): void => setSheet(undefined);
   const { due, toRepay } = getManualSettlement(order);
   const isCash = order.paymentKind === 'cod';
@@ -21,6 +22,9 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
     <>
       {due > 0 && (
         <Button label="Mark paid" kind="soft" writes opensSheet onPress={() => setSheet('payment')} />
+      )}
+      {getWriteOffAmount(order) > 0 && (
+        <Button label="Write off" kind="secondary" writes opensSheet onPress={() => setSheet('writeOff')} />
       )}
       {toRepay > 0 && (
         <Button label="Mark repaid" kind="soft" writes opensSheet onPress={() => setSheet('repayment')} />
@@ -44,6 +48,7 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
           onClose={closeSheet}
         />
       )}
+      {sheet === 'writeOff' && <WriteOffSheet order={order} onClose={closeSheet} />}
       {sheet === 'repayment' && (
         <SettlementSheet
           title="Mark repaid"

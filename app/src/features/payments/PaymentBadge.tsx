@@ -22,6 +22,9 @@ export function PaymentBadge({ order }: { order: OrderSummary }): ReactElement {
     <>
       {!(order.paymentState === 'refunded' && toRepay > 0) && <Badge {...STATE_BADGES[order.paymentState]} />}
       {order.chargedBack > 0 && <Badge label="Disputed" tone="red" />}
+      {order.writtenOff > 0 && (
+        <Badge label={`${format.money(order.writtenOff)} written off`} tone="neutral" />
+      )}
       {toRepay > 0 && <Badge label={`${format.money(toRepay)} to repay`} tone="red" />}
       {due > 0 && order.paymentState !== 'pending' && (
         <Badge label={`${format.money(due)} owed`} tone="red" />

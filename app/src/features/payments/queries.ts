@@ -30,6 +30,10 @@ export function useRecordRepayment(): Action<typeof paymentsApi.recordRepayment>
   return useAction(paymentsApi.recordRepayment, ['orders']);
 }
 
+export function useWriteOffOrder(): Action<typeof paymentsApi.writeOff> {
+  return useAction(paymentsApi.writeOff, ['orders']);
+}
+
 export function useRefundLimit(): Query<RefundLimit> {
   return useQuery(paymentsApi.getRefundLimit, {}, { refetchOn: ['store'] });
 }

@@ -6,7 +6,7 @@ import type { Surcharge } from '@grocer/core/checkout/surcharge';
 import { FULFILMENTS } from '@grocer/core/orders/fulfilment';
 import { DEFAULT_ITEM_PREFERENCES } from '@grocer/core/orders/item-preferences';
 import type { OrderItem } from '@grocer/core/orders/order';
-import { isOpen, OPEN_STATUSES, ORDER_STATUSES } from '@grocer/core/orders/status';
+import { CLOSED_STATUSES, OPEN_STATUSES, ORDER_STATUSES } from '@grocer/core/orders/status';
 import { PAYMENT_KINDS, PAYMENT_STATES } from '@grocer/core/payments/payment-state';
 import type { WriteOff } from '@grocer/core/picking/pick-stock';
 import { type SQL, sql } from 'drizzle-orm';
@@ -33,8 +33,6 @@ import { slots, zones } from './delivery';
 import { paymentMethods } from './payment-methods';
 import { branches } from './stores';
 import { memberships } from './team';
-
-const CLOSED_STATUSES = ORDER_STATUSES.filter((status) => !isOpen(status));
 
 /** The predicate of the `orders_unsettled` index. A query must repeat it to use that index. */
 export function isUnsettled(t: Record<'status' | 'paymentKind' | 'due' | 'toRepay', AnyPgColumn>): SQL {
@@ -77,6 +75,7 @@ export const orders = pgTable(
     repaid: moneyColumn().notNull().default(0),
     chargedBack: moneyColumn().notNull().default(0),
     refunded: moneyColumn().notNull().default(0),
+    writtenOff: moneyColumn().notNull().default(0),
     pendingRefunds: jsonb().$type<Refund[]>().notNull().default([]),
     due: moneyColumn().notNull(),
     toRepay: moneyColumn().notNull().default(0),

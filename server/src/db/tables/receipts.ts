@@ -43,6 +43,7 @@ export const receipts = pgTable(
     kind: text({ enum: RECEIPT_KINDS }).notNull(),
     number: integer().notNull(),
     reason: text().notNull(),
+    isWriteOff: boolean().notNull().default(false),
     sellerDetails: text().notNull(),
     paymentLabel: text().notNull(),
     total: moneyColumn().notNull(),

@@ -1,4 +1,5 @@
 import { isOpen } from '@grocer/core/orders/status';
+import { getRefundTotal } from '@grocer/core/payments/payment-state';
 import { rollupQueue } from '../../db/tables/analytics';
 import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
@@ -7,9 +8,9 @@ import type { Tx } from '../../db/transact';
 export async function queueRollupChange(tx: Tx, before: OrderRow, order: OrderRow): Promise<void> {
   if (isOpen(order.status)) return;
   const isClosing = isOpen(before.status);
-  const recorded = isClosing ? { total: 0, refunded: 0 } : before;
-  const refundedDelta = order.refunded - recorded.refunded;
-  const revenueDelta = order.total - recorded.total - refundedDelta;
+  const recorded = isClosing ? { total: 0, refunded: 0, writtenOff: 0 } : before;
+  const refundedDelta = getRefundTotal(order) - getRefundTotal(recorded);
+  const revenueDelta = order.total - order.refunded - (recorded.total - recorded.refunded);
   await tx
     .insert(rollupQueue)
     .values({ storeId: order.storeId, orderId: order.id, isClosing, revenueDelta, refundedDelta });

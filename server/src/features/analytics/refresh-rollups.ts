@@ -64,7 +64,7 @@ async function resetRollups(tx: Tx, storeId: string): Promise<void> {
   await tx.execute(sql`
     with discarded as (delete from ${rollupQueue} where store_id = ${storeId})
     insert into ${rollupQueue} (store_id, order_id, is_closing, revenue_delta, refunded_delta)
-    select store_id, id, true, total - refunded, refunded
+    select store_id, id, true, total - refunded, refunded - written_off
     from ${orders}
     where store_id = ${storeId} and ${notInArray(orders.status, OPEN_STATUSES)}
     order by number`);

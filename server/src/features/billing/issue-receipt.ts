@@ -53,7 +53,7 @@ async function insertReceipt(
   tx: Tx,
   actor: Actor,
   { storeId, id: orderId, paymentLabel }: OrderRow,
-  content: Pick<ReceiptRow, 'kind' | 'lines' | 'reason'>,
+  content: Pick<typeof receipts.$inferInsert, 'kind' | 'lines' | 'reason' | 'isWriteOff'>,
 ): Promise<ReceiptRow> {
   const { billing } = one(
     await tx.select({ billing: stores.billing }).from(stores).where(eq(stores.id, storeId)),

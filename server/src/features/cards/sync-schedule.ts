@@ -1,11 +1,11 @@
+import { REFUND_FAILURE_WINDOW_DAYS } from '@grocer/core/cards/charge';
 import { after, DAY, HOUR, MINUTE } from '@grocer/core/clock';
 import type { CardRefundRow, ChargeRow } from '../../db/tables/cards';
 
 export const POLL_INTERVAL_MS = MINUTE;
 const PENDING_REFUND_POLL_INTERVAL_MS = HOUR;
 const SUCCEEDED_REFUND_POLL_INTERVAL_MS = DAY;
-/** How long after it was made a refund can still fail. */
-const REFUND_FAILURE_WINDOW_MS = 30 * DAY;
+const REFUND_FAILURE_WINDOW_MS = REFUND_FAILURE_WINDOW_DAYS * DAY;
 const HOLD_EXPIRY_MARGIN_MS = 12 * HOUR;
 
 /** Returns the time at which a hold is captured even if its order is still in the shop. */

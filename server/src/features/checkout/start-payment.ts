@@ -31,6 +31,7 @@ export function getInitialPaymentColumns(
     repaid: 0,
     chargedBack: 0,
     refunded: 0,
+    writtenOff: 0,
   });
   return { ...summary, paymentKind: kind, paymentLabel: getPaymentLabel(method, fulfilment), paid };
 }

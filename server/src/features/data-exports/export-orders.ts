@@ -3,6 +3,7 @@ import { sum } from '@grocer/core/decimal';
 import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
+import { getRefundTotal } from '@grocer/core/payments/payment-state';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { createTimestampFormat } from '../../calendar';
 import type { MemberContext } from '../../context';
@@ -41,7 +42,8 @@ export async function exportOrders(ctx: MemberContext, range: DateRange): Promis
       ['Fees', ({ fee }) => moneyFigure(fee, currency)],
       ['Tax', ({ tax }) => moneyFigure(tax, currency)],
       ['Total', ({ total }) => moneyFigure(total, currency)],
-      ['Refunded', ({ refunded }) => moneyFigure(refunded, currency)],
+      ['Refunded', (order) => moneyFigure(getRefundTotal(order), currency)],
+      ['Written off', ({ writtenOff }) => moneyFigure(writtenOff, currency)],
       ['Still to pay', ({ due }) => moneyFigure(due, currency)],
       ['Savings', ({ savings }) => moneyFigure(sum(savings.map(({ amount }) => amount)), currency)],
       ['Discount code', ({ discountCode }) => discountCode],

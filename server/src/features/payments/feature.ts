@@ -7,6 +7,7 @@ import { listPaymentMethods } from './list-payment-methods';
 import { recordPayment, recordRepayment } from './record-payment';
 import { getRefundLimit, setRefundLimit } from './refund-limit';
 import { listRefundableLines, refundOrder } from './refund-order';
+import { writeOffOrder } from './write-off-order';
 
 export const payments: Feature = {
   routes: [
@@ -17,6 +18,7 @@ export const payments: Feature = {
     route(paymentsApi.listLedger, listLedger),
     route(paymentsApi.recordPayment, recordPayment),
     route(paymentsApi.recordRepayment, recordRepayment),
+    route(paymentsApi.writeOff, writeOffOrder),
     route(paymentsApi.listRefundableLines, listRefundableLines),
     route(paymentsApi.getRefundLimit, getRefundLimit),
     route(paymentsApi.setRefundLimit, setRefundLimit),

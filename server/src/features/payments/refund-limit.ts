@@ -32,12 +32,17 @@ export function setRefundLimit(
 }
 
 /** `order` must be locked, so that concurrent refunds are checked one after the other. */
-export function checkRefundLimit({ role, store }: MemberContext, order: OrderRow, amount: Money): void {
+export function checkRefundLimit(
+  { role, store }: MemberContext,
+  order: OrderRow,
+  amount: Money,
+  verb: 'refund' | 'write off',
+): void {
   const allowance = getRefundAllowance(role, store, order);
   if (amount <= allowance) return;
   const message =
     allowance === 0
-      ? 'Only an owner can refund this.'
-      : `You can refund up to ${moneyFormatter(store.currency, 'en')(allowance)} on this order. Ask an owner for more.`;
+      ? `Only an owner can ${verb} this order.`
+      : `You can ${verb} up to ${moneyFormatter(store.currency, 'en')(allowance)} on this order. Ask an owner for more.`;
   throw new Refusal('forbidden', message, 'amount');
 }

@@ -74,7 +74,7 @@ function checkRefundAmount(ctx: MemberContext, order: OrderRow, amount: Money): 
     throw new Refusal('refund_too_large', `There is ${remainder} to refund.`, 'amount');
   }
   if (amount === 0) throw new Refusal('invalid_input', 'That is too little to refund.', 'lines');
-  checkRefundLimit(ctx, order, amount);
+  checkRefundLimit(ctx, order, amount, 'refund');
 }
 
 function toRefundedLine(

@@ -1,3 +1,4 @@
+import { CHARGE_IN_PROGRESS_MESSAGE } from '@grocer/core/cards/charge';
 import { moneyFormatter } from '@grocer/core/money';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { DeletionBlocker } from '@grocer/core/privacy/api';
@@ -63,7 +64,7 @@ async function runCustomerChecks(db: Db, member: Membership): Promise<Check[]> {
     {
       kind: 'pending_card_payment',
       isBlocking: pendingChargeCount > 0 && openOrderCount === 0,
-      message: 'A card payment or refund is still going through. Try again once it has finished.',
+      message: CHARGE_IN_PROGRESS_MESSAGE,
     },
   ];
 }

@@ -1,3 +1,4 @@
+import { CHARGE_IN_PROGRESS_MESSAGE } from '@grocer/core/cards/charge';
 import { type Page, wholeList } from '@grocer/core/page';
 import type { ClosureBlocker } from '@grocer/core/store-closure/api';
 import { plural } from '@grocer/core/words';
@@ -39,12 +40,12 @@ export async function listClosureBlockers({
     {
       kind: 'unsettled_orders',
       isBlocking: unsettledOrderCount > 0,
-      message: `Record what is still to be paid or repaid on ${plural(unsettledOrderCount, 'order')}.`,
+      message: `Record what is still to be paid or repaid on ${plural(unsettledOrderCount, 'order')}, or write off what won't be paid.`,
     },
     {
       kind: 'pending_card_payment',
       isBlocking: pendingChargeCount > 0 && openOrderCount === 0,
-      message: 'A card payment or refund is still going through. Try again once it has finished.',
+      message: CHARGE_IN_PROGRESS_MESSAGE,
     },
     {
       kind: 'uncounted_cash',

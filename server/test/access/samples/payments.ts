@@ -47,6 +47,16 @@ export const samples: Samples = {
     who: staff,
     args: async (shop) => ({ orderId: (await placeRefundedOrder(shop)).id, amount: 100 }),
   },
+  writeOff: {
+    who: staff,
+    async args(shop) {
+      const customer = await joinAsCustomer(shop.store, await signIn(site));
+      const { id: orderId } = await placeUnpaidOrder(shop, customer);
+      for (const status of ['preparing', 'ready', 'out', 'delivered'] as const)
+        await shop.owner.call(api.orders.advance, { orderId, status });
+      return { orderId, reason: 'Never paid' };
+    },
+  },
   listRefundableLines: { who: staff, args: async (shop) => ({ orderId: (await placePaidOrder(shop)).id }) },
   getRefundLimit: { who: staff },
   setRefundLimit: { who: owners, args: () => ({ staffRefundLimit: 1000 }) },

@@ -6,7 +6,7 @@ import { isManualRepayment, ledgerEntries } from '../../../db/tables/payments';
 import { isCreditNote, receipts } from '../../../db/tables/receipts';
 import { type AuditRecord, type AuditScope, type AuditSource, buildKey, matchScope } from '../audit-source';
 
-/** Who decided on a refund. One of an open order has no credit note yet, so `eventSource` lists it. */
+/** Who decided on a refund or a write-off. An open order's refund has no credit note yet, so `eventSource` lists it. */
 export const refundSource: AuditSource = { categories: ['refunds'], listRecords: listRefunds };
 
 /** Who then paid the money back by hand. */
@@ -23,6 +23,7 @@ async function listRefunds(scope: AuditScope): Promise<AuditRecord[]> {
       userName: users.name,
       note: receipts.reason,
       amount: receipts.total,
+      isWriteOff: receipts.isWriteOff,
       orderId: orders.id,
       orderNumber: orders.number,
     })
@@ -32,10 +33,10 @@ async function listRefunds(scope: AuditScope): Promise<AuditRecord[]> {
     .where(and(isCreditNote(receipts), matchScope(scope, columns, key)))
     .orderBy(desc(receipts.issuedAt), desc(key))
     .limit(PAGE_LIMIT);
-  return rows.map(({ amount, orderNumber, ...row }) => ({
+  return rows.map(({ amount, isWriteOff, orderNumber, ...row }) => ({
     ...row,
     category: 'refunds',
-    action: `refunded ${scope.formatMoney(amount)} on order #${orderNumber}.`,
+    action: `${isWriteOff ? 'wrote off' : 'refunded'} ${scope.formatMoney(amount)} on order #${orderNumber}.`,
   }));
 }
 
