@@ -17,12 +17,19 @@ async function placeUnpaidOrder(shop, person = shop.customer) {
   );
 }
 
+export async function deliverUnpaidOrder(shop, person = shop.customer) {
+  const { id: orderId } = await placeUnpaidOrder(shop, person);
+  for (const status of ['preparing', 'ready', 'out', 'delivered'])
+    await shop.owner.call(api.orders.advance, { orderId, status });
+  return { orderId };
+}
+
 async function placePaidOrder(shop, person = shop.customer) {
   const order = await placeUnpaidOrder(shop, person);
   return shop.owner.call(api.payments.recordPayment, { orderId: order.id, amount: order.due });
 }
 
-export async function placeRefundedOrder(shop, person = shop.customer) {
+async function placeRefundedOrder(shop, person = shop.customer) {
   const order = await placePaidOrder(shop, person);
   return shop.owner.call(api.payments.refund, { orderId: order.id, amount: 100, reason: 'Late' });
 }
@@ -49,13 +56,7 @@ export const samples: Samples = {
   },
   writeOff: {
     who: staff,
-    async args(shop) {
-      const customer = await joinAsCustomer(shop.store, await signIn(site));
-      const { id: orderId } = await placeUnpaidOrder(shop, customer);
-      for (const status of ['preparing', 'ready', 'out', 'delivered'] as const)
-        await shop.owner.call(api.orders.advance, { orderId, status });
-      return { orderId, reason: 'Never paid' };
-    },
+    args: async (shop) => ({ ...(await deliverUnpaidOrder(shop)), reason: 'Never paid' }),
   },
   listRefundableLines: { who: staff, args: async (shop) => ({ orderId: (await placePaidOrder(shop)).id }) },
   getRefundLimit: { who: staff },

@@ -1,16 +1,13 @@
 import { api } from '@grocer/core/api';
 import { members, type Samples } from '../sample';
-import { placeRefundedOrder } from './payments';
+import { deliverUnpaidOrder } from './payments';
 
 export const samples: Samples = {
-  list: {
-    who: members,
-    args: async (shop, person) => ({ orderId: (await placeRefundedOrder(shop, person)).id }),
-  },
+  list: { who: members, args: deliverUnpaidOrder },
   print: {
     who: members,
     async args(shop, person) {
-      const { id: orderId } = await placeRefundedOrder(shop, person);
+      const { orderId } = await deliverUnpaidOrder(shop, person);
       return { orderId, receiptId: (await person.call(api.receipts.list, { orderId })).items[0].id };
     },
   },
