@@ -117,9 +117,15 @@ export const COMMANDS: Record<string, Command> = {
     run: ({ staff }, order) =>
       staff.call(api.payments.recordRepayment, { orderId: order.id, amount: order.toRepay }),
   },
+  // It delivers the order first, because random commands rarely leave a delivered order with `due` above 0.
   writeOff: {
-    weight: 4,
-    run: ({ staff }, order) => staff.call(api.payments.writeOff, { orderId: order.id, reason: 'Never paid' }),
+    weight: 2,
+    args: { cashPercent: fc.nat(99) },
+    async run({ staff, advanceTo }, order, { cashPercent }) {
+      const cashCollected = order.paymentState === 'cod_due' ? getShare(order.due, cashPercent) : undefined;
+      await advanceTo(order.id, 'delivered', cashCollected);
+      await staff.call(api.payments.writeOff, { orderId: order.id, reason: 'Never paid' });
+    },
   },
   creditWallet: {
     weight: 1,
