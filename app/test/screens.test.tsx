@@ -30,6 +30,14 @@ beforeAll(async () => {
   };
 });
 
+// The app preloads and keeps every screen, so all the spies must exist before the first render.
+beforeAll(async () => {
+  for (const definition of definitions) {
+    const Screen = jest.fn(await definition.load());
+    jest.spyOn(definition, 'load').mockResolvedValue(Screen);
+  }
+});
+
 /** Opens the screen as the least privileged role that may see it, or else as a guest. */
 async function openScreen(definition) {
   const allowedRole = ROLES_BY_PRIVILEGE.find((role) => {
@@ -46,8 +54,7 @@ async function openScreen(definition) {
 }
 
 test.each(definitions)('$name renders without errors', async (definition) => {
-  const Screen = jest.fn(await definition.load());
-  jest.spyOn(definition, 'load').mockResolvedValue(Screen);
+  const Screen = jest.mocked(await definition.load()).mockClear();
 
   await openScreen(definition);
 
