@@ -1,20 +1,11 @@
 CREATE SCHEMA "order_numbers";
 --> statement-breakpoint
-CREATE TABLE "customer_rollups" (
+CREATE TABLE "customer_deliveries" (
 	"store_id" uuid NOT NULL,
-	"period" text NOT NULL,
-	"date" date NOT NULL,
+	"customer_id" uuid NOT NULL,
 	"branch_id" uuid NOT NULL,
-	"customer_id" uuid NOT NULL,
-	"order_count" integer NOT NULL,
-	CONSTRAINT "customer_rollups_pk" PRIMARY KEY("store_id","period","date","branch_id","customer_id")
-);
---> statement-breakpoint
-CREATE TABLE "first_deliveries" (
-	"store_id" uuid NOT NULL,
-	"customer_id" uuid NOT NULL,
-	"date" date NOT NULL,
-	CONSTRAINT "first_deliveries_store_id_customer_id_pk" PRIMARY KEY("store_id","customer_id")
+	"dates" date[] NOT NULL,
+	CONSTRAINT "customer_deliveries_store_id_customer_id_branch_id_pk" PRIMARY KEY("store_id","customer_id","branch_id")
 );
 --> statement-breakpoint
 CREATE TABLE "fulfilment_rollups" (
@@ -144,6 +135,9 @@ CREATE TABLE "card_charges" (
 	"capture_amount" bigint DEFAULT 0 NOT NULL,
 	"cancel_requested" boolean DEFAULT false NOT NULL,
 	"gateway_charge_id" text,
+	"gateway_payment_id" text,
+	"disputes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"wallet_shortfall" bigint DEFAULT 0 NOT NULL,
 	"payment_url" text,
 	"pay_by" timestamp (3) with time zone NOT NULL,
 	"hold_expires_at" timestamp (3) with time zone,
@@ -157,6 +151,7 @@ CREATE TABLE "card_refunds" (
 	"store_id" uuid NOT NULL,
 	"charge_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"external_id" text,
 	"amount" bigint NOT NULL,
 	"status" text DEFAULT 'requested' NOT NULL,
 	"requested_at" timestamp (3) with time zone NOT NULL,
@@ -173,6 +168,7 @@ CREATE TABLE "gateway_accounts" (
 	"encrypted_credentials" text,
 	"connected_at" timestamp (3) with time zone NOT NULL,
 	"disconnected_at" timestamp (3) with time zone,
+	"reconciled_at" timestamp (3) with time zone,
 	CONSTRAINT "gateway_accounts_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
@@ -198,6 +194,17 @@ CREATE TABLE "cash_ups" (
 	"counted_by_id" uuid NOT NULL,
 	"counted_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "cash_ups_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "counter_cash_entries" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"branch_id" uuid NOT NULL,
+	"order_id" uuid,
+	"amount" bigint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "counter_cash_entries_store_id_at_id_pk" PRIMARY KEY("store_id","at","id")
 );
 --> statement-breakpoint
 CREATE TABLE "rider_floats" (
@@ -533,7 +540,10 @@ CREATE TABLE "orders" (
 	"held" bigint DEFAULT 0 NOT NULL,
 	"paid" bigint DEFAULT 0 NOT NULL,
 	"repaid" bigint DEFAULT 0 NOT NULL,
+	"charged_back" bigint DEFAULT 0 NOT NULL,
 	"refunded" bigint DEFAULT 0 NOT NULL,
+	"written_off" bigint DEFAULT 0 NOT NULL,
+	"pending_refunds" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"due" bigint NOT NULL,
 	"to_repay" bigint DEFAULT 0 NOT NULL,
 	"receipt_number" integer,
@@ -598,7 +608,7 @@ CREATE TABLE "ledger_entries" (
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "ledger_entries_store_id_order_id_id_pk" PRIMARY KEY("store_id","order_id","id"),
-	CONSTRAINT "ledger_entries_kind" CHECK ("ledger_entries"."kind" in ('held', 'released', 'captured', 'collected', 'refunded', 'capture_failed', 'refund_failed')),
+	CONSTRAINT "ledger_entries_kind" CHECK ("ledger_entries"."kind" in ('held', 'released', 'captured', 'collected', 'refunded', 'capture_failed', 'refund_failed', 'charged_back', 'chargeback_reversed')),
 	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" > 0)
 );
 --> statement-breakpoint
@@ -620,6 +630,7 @@ CREATE TABLE "receipts" (
 	"kind" text NOT NULL,
 	"number" integer NOT NULL,
 	"reason" text NOT NULL,
+	"is_write_off" boolean DEFAULT false NOT NULL,
 	"seller_details" text NOT NULL,
 	"payment_label" text NOT NULL,
 	"total" bigint NOT NULL,
@@ -778,11 +789,14 @@ CREATE TABLE "stores" (
 	"code" text NOT NULL,
 	"currency" text NOT NULL,
 	"time_zone" text NOT NULL,
+	"units" jsonb DEFAULT '{"distance":"km","weight":"kg","clock":"24h"}'::jsonb NOT NULL,
 	"logo_url" text,
 	"primary_color" text NOT NULL,
 	"layout" jsonb NOT NULL,
 	"billing" jsonb DEFAULT '{"pricesIncludeTax":true,"defaultTaxRate":0,"feeTaxRate":0,"weightMargin":15,"sellerDetails":""}'::jsonb NOT NULL,
+	"billing_confirmed" boolean DEFAULT false NOT NULL,
 	"pricing_revision" uuid,
+	"catalog_revision" integer DEFAULT 0 NOT NULL,
 	"staff_refund_limit" bigint,
 	"workflow_skip_ready" boolean DEFAULT false NOT NULL,
 	"delivery_proof" text DEFAULT 'none' NOT NULL,
@@ -866,7 +880,7 @@ CREATE TABLE "wallet_entries" (
 	"created_by" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "wallet_entries_store_id_user_id_id_pk" PRIMARY KEY("store_id","user_id","id"),
-	CONSTRAINT "wallet_entries_kind" CHECK ("wallet_entries"."kind" in ('topup', 'spend', 'refund', 'withdrawal'))
+	CONSTRAINT "wallet_entries_kind" CHECK ("wallet_entries"."kind" in ('topup', 'spend', 'refund', 'withdrawal', 'reversal', 'shortfall'))
 );
 --> statement-breakpoint
 CREATE TABLE "wallets" (
@@ -889,6 +903,8 @@ ALTER TABLE "gateway_accounts" ADD CONSTRAINT "gateway_accounts_store_id_stores_
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_cash_up" FOREIGN KEY ("store_id","cash_up_id") REFERENCES "public"."cash_ups"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_ups" ADD CONSTRAINT "cash_ups_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counter_cash_entries" ADD CONSTRAINT "counter_cash_entries_branch" FOREIGN KEY ("store_id","branch_id") REFERENCES "public"."branches"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counter_cash_entries" ADD CONSTRAINT "counter_cash_entries_order" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rider_floats" ADD CONSTRAINT "rider_floats_rider" FOREIGN KEY ("store_id","rider_id") REFERENCES "public"."memberships"("store_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_bundle" FOREIGN KEY ("store_id","bundle_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bundle_items" ADD CONSTRAINT "bundle_items_product" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -963,10 +979,11 @@ CREATE INDEX "users_to_erase" ON "users" USING btree ("deleted_at") WHERE "users
 CREATE INDEX "product_barcodes_store_id_product_id_index" ON "product_barcodes" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_charges_one_per_order" ON "card_charges" USING btree ("store_id","order_id") WHERE "card_charges"."is_current";--> statement-breakpoint
 CREATE INDEX "card_charges_by_account" ON "card_charges" USING btree ("store_id","account_id","id");--> statement-breakpoint
+CREATE INDEX "card_charges_by_payment" ON "card_charges" USING btree ("store_id","gateway_payment_id") WHERE "card_charges"."gateway_payment_id" is not null;--> statement-breakpoint
 CREATE INDEX "card_charges_to_sync" ON "card_charges" USING btree ("next_sync_at") WHERE "card_charges"."next_sync_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "gateway_accounts_one_connected" ON "gateway_accounts" USING btree ("store_id") WHERE "gateway_accounts"."disconnected_at" is null;--> statement-breakpoint
 CREATE INDEX "gateway_accounts_to_erase" ON "gateway_accounts" USING btree ("disconnected_at") WHERE "gateway_accounts"."encrypted_credentials" is not null;--> statement-breakpoint
-CREATE INDEX "cash_collections_by_rider" ON "cash_collections" USING btree ("store_id","rider_id","cash_up_id","collected_at");--> statement-breakpoint
+CREATE INDEX "cash_collections_by_cash_up" ON "cash_collections" USING btree ("store_id","cash_up_id","rider_id","collected_at");--> statement-breakpoint
 CREATE INDEX "bundle_items_store_id_product_id_index" ON "bundle_items" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name" ON "categories" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "categories_by_writer" ON "categories" USING btree ("store_id","writer");--> statement-breakpoint
@@ -994,7 +1011,9 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("store_id","status","nu
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_rider" ON "orders" USING btree ("store_id","rider_id","number") WHERE "orders"."rider_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_crate" ON "orders" USING btree ("store_id","picker_id","crate_number") WHERE "orders"."status" = 'preparing' and "orders"."crate_number" is not null;--> statement-breakpoint
-CREATE INDEX "orders_by_contact_name" ON "orders" USING gin ("contact_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "orders_closed_by_contact_name" ON "orders" USING gin ("contact_name" gin_trgm_ops) WHERE "orders"."status" in ('delivered', 'cancelled', 'returned');--> statement-breakpoint
+CREATE INDEX "orders_closed_by_placement" ON "orders" USING btree ("store_id","created_at") WHERE "orders"."status" in ('delivered', 'cancelled', 'returned');--> statement-breakpoint
+CREATE INDEX "orders_closed_by_picker" ON "orders" USING btree ("store_id","picker_id") WHERE "orders"."status" in ('delivered', 'cancelled', 'returned');--> statement-breakpoint
 CREATE INDEX "orders_by_day" ON "orders" USING btree ("store_id","slot_date");--> statement-breakpoint
 CREATE INDEX "orders_by_delivery" ON "orders" USING btree ("store_id","delivered_at") WHERE "orders"."delivered_at" is not null;--> statement-breakpoint
 CREATE INDEX "orders_unsettled" ON "orders" USING btree ("store_id","number") WHERE ("orders"."to_repay" > 0 and "orders"."payment_kind" <> 'wallet' or "orders"."due" > 0 and "orders"."status" = 'delivered');--> statement-breakpoint
@@ -1014,6 +1033,7 @@ CREATE INDEX "favourites_by_product" ON "favourites" USING btree ("store_id","pr
 CREATE INDEX "stock_lots_by_date" ON "stock_lots" USING btree ("store_id","branch_id","use_by","id");--> statement-breakpoint
 CREATE INDEX "stock_moves_waste" ON "stock_moves" USING btree ("store_id","at") WHERE "stock_moves"."reason" = 'waste';--> statement-breakpoint
 CREATE INDEX "stock_moves_manual" ON "stock_moves" USING btree ("store_id","at") WHERE ("stock_moves"."user_id" is not null and "stock_moves"."reason" not in ('sale', 'cancel'));--> statement-breakpoint
+CREATE INDEX "stock_moves_return_notes" ON "stock_moves" USING btree ("store_id","order_id") WHERE ("stock_moves"."note" <> '' and "stock_moves"."order_id" is not null and "stock_moves"."reason" in ('cancel', 'waste'));--> statement-breakpoint
 CREATE UNIQUE INDEX "branches_name" ON "branches" USING btree ("store_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint

@@ -1,7 +1,7 @@
 /* oxlint-disable typescript/explicit-function-return-type -- Drizzle's column types exist only by inference. */
 import { type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, bigint, customType, numeric, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { v7 as newId } from 'uuid';
+import { uuidv7 as newId } from 'uuidv7';
 
 /** Time-ordered, so that new rows land together in an index and sort as they were made. */
 export const idColumn = () =>

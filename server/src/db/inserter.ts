@@ -22,7 +22,7 @@ export function inserter<Table extends PgTable>(
   const insertRows = prepared((db) =>
     db.insert<PgTable>(table).select(
       sql`select ${sql.join(selectList, sql`, `)}
-        from json_to_recordset(${sql.placeholder('rows')}) as input (${sql.raw(recordType)})`,
+        from jsonb_to_recordset(${sql.placeholder('rows')}) as input (${sql.raw(recordType)})`,
     ),
   );
 

@@ -3,47 +3,50 @@ import { LRUCache } from 'lru-cache';
 export interface RowVersion {
   id: string;
   /** Changes whenever the row does. Null for a row that must not be cached. */
-  version: string | number | null;
+  version: string | null;
 }
 
-interface RowSource<Row> {
+interface RowSource<Value> {
   /** Called with the ids that are absent from the cache or outdated. */
-  loadRows: (ids: string[]) => Promise<Row[]>;
-  /** Separates the entries of sources that load different rows for one id. */
+  loadRows: (ids: string[]) => Promise<(RowVersion & { value: Value })[]>;
+  /** Separates the entries of sources that load different values for one id. */
   keyPrefix?: string;
 }
 
-interface RowCache<Row> {
-  /** Maps each id in `versions` to its row. */
-  getRows: (versions: RowVersion[], source: RowSource<Row>) => Promise<Map<string, Row>>;
+interface RowCache<Value> {
+  /** Returns one element for each of `versions`, which is undefined if that row no longer exists. */
+  getValues: (versions: RowVersion[], source: RowSource<Value>) => Promise<(Value | undefined)[]>;
 }
+
+const ENTRY_OVERHEAD_BYTES = 160;
 
 /**
  * Lets a list query select only ids and versions, since decoding wide rows costs more than finding them.
- * The database is still read on every request, so a stale row is never returned. Rows must not be mutated.
+ * The database is still read on every request, so a stale row is never returned. Values must not be mutated.
  */
-export function createRowCache<Row extends RowVersion>(limit: {
+export function createRowCache<Value extends object | string>(limit: {
   maxBytes: number;
-  estimateBytes: (row: Row) => number;
-}): RowCache<Row> {
-  const cache = new LRUCache<string, Row>({ maxSize: limit.maxBytes, sizeCalculation: limit.estimateBytes });
+  estimateBytes: (value: Value) => number;
+}): RowCache<Value> {
+  const cache = new LRUCache<string, Value>({
+    maxSize: limit.maxBytes,
+    sizeCalculation: (value) => ENTRY_OVERHEAD_BYTES + limit.estimateBytes(value),
+  });
 
   return {
-    async getRows(versions, { loadRows, keyPrefix = '' }) {
-      const rowsById = new Map<string, Row>();
-      const missingIds: string[] = [];
-      for (const { id, version } of versions) {
-        const row = cache.get(keyPrefix + id);
-        if (row?.version === version) rowsById.set(id, row);
-        else missingIds.push(id);
-      }
-      if (missingIds.length === 0) return rowsById;
+    async getValues(versions, { loadRows, keyPrefix = '' }) {
+      const getKey = ({ id, version }: RowVersion): string => [keyPrefix, id, version].join();
+      // Recording each use would take longer than loading a popular row again after its eviction.
+      const values = versions.map((row) => cache.peek(getKey(row)));
+      const missingIds = versions.filter((_, index) => values[index] === undefined).map(({ id }) => id);
+      if (missingIds.length === 0) return values;
 
+      const loadedValues = new Map<string, Value>();
       for (const row of await loadRows(missingIds)) {
-        rowsById.set(row.id, row);
-        if (row.version !== null) cache.set(keyPrefix + row.id, row);
+        loadedValues.set(row.id, row.value);
+        if (row.version !== null) cache.set(getKey(row), row.value);
       }
-      return rowsById;
+      return versions.map(({ id }, index) => values[index] ?? loadedValues.get(id));
     },
   };
 }

@@ -1,51 +1,32 @@
 import type { Page } from '@grocer/core/page';
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { Json } from '../json';
 
-type Serializer = (output: unknown) => string | Buffer<ArrayBuffer>;
-
-const ITEM_SEPARATOR = Buffer.from(',');
+/** An action may return a page whose items are already JSON. */
+export type SerializedPage<Output> =
+  Output extends Page<infer Item extends object> ? Page<Json<Item>> : never;
 
 /** The serializer validates a value against `schema`, and returns the JSON of its declared fields. */
-export function createSerializer(schema: z.ZodType): Serializer {
-  const stringify = createStringifier(schema);
-  const itemSchema = getPageItemSchema(schema);
-  if (!itemSchema) return stringify;
-
-  const encodeCachedPage = createCachedPageEncoder(createStringifier(itemSchema));
-  return (output) => {
-    const page = output as Page<object>;
-    return page.items.every(Object.isFrozen) ? encodeCachedPage(page) : stringify(page);
-  };
-}
-
-function createStringifier(schema: z.ZodType): (value: unknown) => string {
+export function createSerializer(schema: z.ZodType): (output: unknown) => string | Buffer<ArrayBuffer> {
   const compiledSchema = z.compile(schema);
-  return (value) => JSON.stringify(compiledSchema.parse(value));
+  return (output) =>
+    isSerializedPage(output) ? encodePage(output) : JSON.stringify(compiledSchema.parse(output));
 }
 
-/** A frozen item comes from a cache and cannot change, so it is validated and encoded only once. */
-function createCachedPageEncoder(
-  stringifyItem: (item: object) => string,
-): (page: Page<object>) => Buffer<ArrayBuffer> {
-  const bytesByItem = new WeakMap<object, Buffer>();
-
-  function encodeItem(item: object): Buffer {
-    const bytes = bytesByItem.get(item) ?? Buffer.from(stringifyItem(item));
-    bytesByItem.set(item, bytes);
-    return bytes;
-  }
-
-  return ({ items, nextCursor }) =>
-    Buffer.concat([
-      Buffer.from('{"items":['),
-      ...items.flatMap((item) => [ITEM_SEPARATOR, encodeItem(item)]).slice(1),
-      Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`),
-    ]);
+function isSerializedPage(output: unknown): output is Page<Json<object>> {
+  const { items, nextCursor } = output as Partial<Page<unknown>>;
+  return nextCursor !== undefined && typeof items?.[0] === 'string';
 }
 
-function getPageItemSchema(schema: z.ZodType): z.ZodObject | undefined {
-  if (!(schema instanceof z.ZodObject) || Object.keys(schema.shape).join() !== 'items,nextCursor')
-    return undefined;
-  const { element } = schema.shape.items as z.ZodArray;
-  return element instanceof z.ZodObject ? element : undefined;
+/** Writes the parts one by one, because joining them first would copy a large string twice more. */
+function encodePage({ items, nextCursor }: Page<Json<object>>): Buffer<ArrayBuffer> {
+  const parts = ['{"items":['];
+  for (const [index, item] of items.entries()) parts.push(index === 0 ? '' : ',', item);
+  parts.push(`],"nextCursor":${JSON.stringify(nextCursor)}}`);
+
+  const buffer = Buffer.allocUnsafe(sumBy(parts, (part) => part.length));
+  let offset = 0;
+  for (const part of parts) offset += buffer.write(part, offset, 'latin1');
+  return buffer;
 }

@@ -32,6 +32,8 @@ export const stores = pgTable('stores', {
   billingConfirmed: boolean().notNull().default(false),
   /** Replaced whenever an offer or a rule changes, which invalidates every server's cache of them. */
   pricingRevision: uuid(),
+  /** Rises whenever a category or a product type is edited, which invalidates every server's cache of products. */
+  catalogRevision: integer().notNull().default(0),
   /** Null means no limit. */
   staffRefundLimit: moneyColumn(),
   workflowSkipReady: boolean().notNull().default(false),

@@ -9,10 +9,11 @@ import type { Db } from '../../db/connect';
 import { INLINE_PAGE_LIMIT } from '../../db/paging';
 import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
 import { products, productTypes } from '../../db/tables/catalog';
-import { loadProducts, type ProductVersion } from './load-products';
+import { parseJson } from '../../json';
+import { loadProducts, PRODUCT_VIEWS, type ProductVersion } from './load-products';
 import {
   containedAllergens,
-  joinProductTables,
+  joinStockLevels,
   PRODUCT_VERSION_FIELDS,
   sellableStock,
 } from './select-products';
@@ -85,7 +86,7 @@ function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: Query
     createOpaquePlaceholder('lastId', 'uuid'),
   ];
   const fields = { ...PRODUCT_VERSION_FIELDS, sortValue: column };
-  const query = joinProductTables(db.select(fields).from(products).$dynamic(), [
+  const query = joinStockLevels(db.select(fields).from(products).$dynamic(), [
     ...filterNames.map((name) => FILTERS[name]),
     stockStatus && STOCK_FILTERS[stockStatus],
     hasCursor ? sql`${sortColumns} ${comparison} ${lastKey}` : undefined,
@@ -154,5 +155,6 @@ async function listTypeIds(db: Db, storeId: string, kind: Product['baseKind']): 
 
 /** Every match, unsorted. */
 export async function filterProducts(db: Db, filters: ProductFilters): Promise<Product[]> {
-  return loadProducts(db, filters, await findProductVersions(db, filters));
+  const versions = await findProductVersions(db, filters);
+  return (await loadProducts(db, filters, versions, PRODUCT_VIEWS.staff)).map(parseJson);
 }

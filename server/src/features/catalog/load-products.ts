@@ -1,39 +1,66 @@
-import type { Product } from '@grocer/core/catalog/product';
+import { type Product, product } from '@grocer/core/catalog/product';
+import { shopProduct } from '@grocer/core/shop/shop-product';
 import { sql } from 'drizzle-orm';
-import { compactRows } from '../../db/compact-rows';
 import type { Db } from '../../db/connect';
 import { prepared } from '../../db/prepared';
 import { createRowCache, type RowVersion } from '../../db/row-cache';
 import { products } from '../../db/tables/catalog';
-import { selectProducts } from './select-products';
+import { createStringifier, type Json } from '../../json';
+import { selectProducts, STAFF_ONLY_FIELDS } from './select-products';
 
-export type ProductVersion = RowVersion & Pick<Product, 'stock' | 'stockVersion'>;
+type Stock = Pick<Product, keyof typeof STOCK_FIELDS>;
 
-const productCache = createRowCache<Product & RowVersion>({
-  maxBytes: 50e6,
-  estimateBytes: ({ description, images }) => 800 + description.length + 120 * images.length,
-});
+export type ProductVersion = RowVersion & Omit<Stock, 'branchId'>;
+
+/** The fields of a product, apart from its stock, that one kind of caller is sent. */
+interface ProductView<Fields> {
+  keyPrefix: string;
+  stringify: (product: Product) => Json<Fields>;
+}
+
+const STOCK_FIELDS = { branchId: true, stock: true, stockVersion: true } as const;
+
+export const PRODUCT_VIEWS = {
+  staff: { keyPrefix: 'staff', stringify: createStringifier(product.omit(STOCK_FIELDS)) },
+  member: {
+    keyPrefix: 'member',
+    stringify: createStringifier(product.omit({ ...STOCK_FIELDS, ...STAFF_ONLY_FIELDS })),
+  },
+  shop: { keyPrefix: 'shop', stringify: createStringifier(shopProduct.omit(STOCK_FIELDS)) },
+};
+
+const productCache = createRowCache<string>({ maxBytes: 40e6, estimateBytes: (json) => json.length });
 
 const selectProductsById = prepared((db) =>
   selectProducts(db, sql`${products.id} = any(${sql.placeholder('productIds')})`),
 );
 
 /** Completes `versions` to products, in order. Stock always comes from `versions`, never from the cache. */
-export async function loadProducts(
+export async function loadProducts<Fields extends object>(
   db: Db,
   { storeId, branchId }: { storeId: string; branchId: string },
   versions: ProductVersion[],
-): Promise<Product[]> {
-  const rowsById = await productCache.getRows(versions, {
+  { keyPrefix, stringify }: ProductView<Fields>,
+): Promise<Json<Fields & Stock>[]> {
+  const values = await productCache.getValues(versions, {
+    keyPrefix,
     async loadRows(productIds) {
       const rows = await selectProductsById(db, { storeId, branchId, productIds });
-      return compactRows(rows);
+      return rows.map((row) => ({ id: row.id, version: row.version, value: stringify(row) }));
     },
   });
   return versions
-    .map(({ id, stock, stockVersion }) => {
-      const row = rowsById.get(id);
-      return row && { ...row, branchId, stock, stockVersion };
+    .map(({ stock, stockVersion }, index) => {
+      const json = values[index] as Json<Fields> | undefined;
+      return json && appendStock(json, { branchId, stock, stockVersion });
     })
-    .filter((product) => product !== undefined);
+    .filter((json) => json !== undefined);
+}
+
+function appendStock<Fields>(
+  json: Json<Fields>,
+  { branchId, stock, stockVersion }: Stock,
+): Json<Fields & Stock> {
+  const stockFields = `"branchId":"${branchId}","stock":${stock},"stockVersion":${stockVersion}`;
+  return `${json.slice(0, -1)},${stockFields}}` as Json<Fields & Stock>;
 }

@@ -1,12 +1,12 @@
-import type { Product } from '@grocer/core/catalog/product';
 import { type Page, PAGE_SIZE } from '@grocer/core/page';
 import { z } from 'zod';
 import type { Db } from '../../db/connect';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
-import { filterProducts, type ProductFilters } from './filter-products';
+import { findProductVersions, type ProductFilters } from './filter-products';
+import type { ProductVersion } from './load-products';
 
 interface RankedProduct {
-  product: Product;
+  product: ProductVersion;
   rank: number;
 }
 
@@ -21,14 +21,14 @@ export async function pageByRelevance(
   rankedIds: string[],
   filters: ProductFilters,
   cursor: string | undefined,
-): Promise<Page<Product>> {
+): Promise<Page<ProductVersion>> {
   const matches: RankedProduct[] = [];
   let offset = (readCursor(cursor, rankSchema) ?? -1) + 1;
   let batchSize = PAGE_LIMIT;
 
   while (matches.length <= PAGE_SIZE && offset < rankedIds.length) {
     const productIds = rankedIds.slice(offset, offset + batchSize);
-    const rows = await filterProducts(db, { ...filters, productIds });
+    const rows = await findProductVersions(db, { ...filters, productIds });
     const productsById = new Map(rows.map((row) => [row.id, row]));
     for (const [index, productId] of productIds.entries()) {
       const product = productsById.get(productId);

@@ -1,4 +1,3 @@
-import type { Product } from '@grocer/core/catalog/product';
 import type { ProductSort } from '@grocer/core/catalog/product-query';
 import { id, text } from '@grocer/core/fields';
 import type { Page } from '@grocer/core/page';
@@ -6,7 +5,7 @@ import { z } from 'zod';
 import type { Db } from '../../db/connect';
 import { readCursor, toPage } from '../../db/paging';
 import { findProductVersions, type ProductFilters, type SortKey } from './filter-products';
-import { loadProducts } from './load-products';
+import type { ProductVersion } from './load-products';
 
 const priceKey = z.tuple([z.string().regex(/^\d{1,15}$/), id]);
 
@@ -22,9 +21,8 @@ export async function pageBySort(
   sort: ProductSort,
   filters: ProductFilters,
   cursor: string | undefined,
-): Promise<Page<Product>> {
+): Promise<Page<ProductVersion>> {
   const lastKey = readCursor(cursor, SORT_KEY_SCHEMAS[sort]);
   const versions = await findProductVersions(db, filters, { sort, lastKey });
-  const { items, nextCursor } = toPage(versions, (row): SortKey => [row.sortValue, row.id]);
-  return { items: await loadProducts(db, filters, items), nextCursor };
+  return toPage(versions, (row): SortKey => [row.sortValue, row.id]);
 }

@@ -2,21 +2,23 @@ import type { Product } from '@grocer/core/catalog/product';
 import { isStaff, type Role } from '@grocer/core/team/roles';
 import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
-import { omit } from 'es-toolkit';
+import { mapValues, omit } from 'es-toolkit';
 import type { Db } from '../../db/connect';
 import { bundleItems, categories, products, productTypes } from '../../db/tables/catalog';
 import { stockLevels } from '../../db/tables/stock';
+import { stores } from '../../db/tables/stores';
 
 const storeId = sql.placeholder('storeId');
 const branchId = sql.placeholder('branchId');
 
+const isBundle = sql`${products.typeId} = any(array(
+  select id from ${productTypes} where store_id = ${storeId} and base_kind = 'bundle'))`;
+
 /** An aggregate over a bundle's items, or null for any other product. */
-function overBundleItems(aggregate: SQL): SQL {
-  return sql`case when ${productTypes.baseKind} = 'bundle' then (
+function overBundleItems(aggregate: SQL, joins?: SQL): SQL {
+  return sql`case when ${isBundle} then (
     select ${aggregate}
-    from ${bundleItems} item
-    join ${products} part on (part.store_id, part.id) = (item.store_id, item.product_id)
-    join ${productTypes} part_type on (part_type.store_id, part_type.id) = (part.store_id, part.type_id)
+    from ${bundleItems} item ${joins}
     left join ${stockLevels} level
       on (level.store_id, level.branch_id, level.product_id) = (item.store_id, ${branchId}, item.product_id)
     where (item.store_id, item.bundle_id) = (${products.storeId}, ${products.id})) end`;
@@ -27,14 +29,16 @@ export const sellableStock = sql`coalesce(
   ${overBundleItems(sql`greatest(0, min(floor(coalesce(level.stock, 0) / item.qty)))`)},
   ${stockLevels.stock}, 0)`;
 
-const bundleContents = overBundleItems(sql`json_agg(json_build_object(
+const bundleContents = overBundleItems(
+  sql`json_agg(json_build_object(
   'productId', part.id, 'categoryId', part.category_id, 'qty', item.qty, 'name', part.name, 'unit', part.unit,
   'sellByWeight', part_type.sell_by_weight, 'stock', coalesce(level.stock, 0),
-  'stockVersion', coalesce(level.version, 0)) order by part.name)`);
+  'stockVersion', coalesce(level.version, 0)) order by part.name)`,
+  sql`join ${products} part on (part.store_id, part.id) = (item.store_id, item.product_id)
+    join ${productTypes} part_type on (part_type.store_id, part_type.id) = (part.store_id, part.type_id)`,
+);
 
-export const containedAllergens = sql<
-  Product['allergens']
->`case when ${productTypes.baseKind} = 'bundle' then array(
+export const containedAllergens = sql<Product['allergens']>`case when ${isBundle} then array(
     select unnest(${products.allergens})
     union
     select unnest(part.allergens)
@@ -44,8 +48,8 @@ export const containedAllergens = sql<
     order by 1) else ${products.allergens} end`;
 
 /** `xmin` is the transaction that wrote a row. A bundle also depends on its items, so it has no version. */
-const version = sql<string | null>`case when ${productTypes.baseKind} <> 'bundle'
-  then concat_ws(':', ${products}.xmin, ${productTypes}.xmin, ${categories}.xmin) end`;
+const version = sql<string | null>`case when not ${isBundle}
+  then ${products}.xmin || (select ':' || catalog_revision from ${stores} where id = ${storeId}) end`;
 
 export const PRODUCT_VERSION_FIELDS = {
   id: products.id,
@@ -74,8 +78,7 @@ export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
 
 // oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
 export function joinProductTables<Query extends PgSelect>(query: Query, conditions: (SQL | undefined)[]) {
-  return query
-    .where(and(eq(products.storeId, storeId), not(products.archived), ...conditions))
+  return joinStockLevels(query, conditions)
     .innerJoin(
       productTypes,
       and(eq(productTypes.storeId, products.storeId), eq(productTypes.id, products.typeId)),
@@ -83,7 +86,14 @@ export function joinProductTables<Query extends PgSelect>(query: Query, conditio
     .leftJoin(
       categories,
       and(eq(categories.storeId, products.storeId), eq(categories.id, products.categoryId)),
-    )
+    );
+}
+
+/** Joins only what `PRODUCT_VERSION_FIELDS` needs. */
+// oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
+export function joinStockLevels<Query extends PgSelect>(query: Query, conditions: (SQL | undefined)[]) {
+  return query
+    .where(and(eq(products.storeId, storeId), not(products.archived), ...conditions))
     .leftJoin(
       stockLevels,
       and(
@@ -94,6 +104,8 @@ export function joinProductTables<Query extends PgSelect>(query: Query, conditio
     );
 }
 
+export const STAFF_ONLY_FIELDS = { lowStock: true, cost: true, shelf: true } as const;
+
 export function productAsSeenBy(role: Role, product: Product): Product {
-  return isStaff(role) ? product : { ...product, lowStock: undefined, cost: undefined, shelf: undefined };
+  return isStaff(role) ? product : { ...product, ...mapValues(STAFF_ONLY_FIELDS, () => undefined) };
 }

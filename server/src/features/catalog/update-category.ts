@@ -7,6 +7,7 @@ import { found } from '../../db/rows';
 import { categories } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { incrementCatalogRevision } from './catalog-revision';
 import { refuseDuplicateCategoryName } from './refuse-duplicates';
 
 export function updateCategory(
@@ -15,6 +16,7 @@ export function updateCategory(
 ): Promise<Category> {
   const storeId = ctx.store.id;
   return transact(ctx, async (tx) => {
+    await incrementCatalogRevision(tx, storeId);
     const rows = await tx
       .update(categories)
       .set(fields)

@@ -8,6 +8,7 @@ import type { MemberContext } from '../../context';
 import { productTypes } from '../../db/tables/catalog';
 import { transact } from '../../db/transact';
 import { announceChange } from '../../live/publish';
+import { incrementCatalogRevision } from './catalog-revision';
 import { countProductsOfType, lockProductType } from './lock-product-type';
 
 export function updateProductType(
@@ -16,6 +17,7 @@ export function updateProductType(
 ): Promise<ProductType> {
   const storeId = ctx.store.id;
   return transact(ctx, async (tx) => {
+    await incrementCatalogRevision(tx, storeId);
     const type = await lockProductType(tx, storeId, typeId, 'no key update');
     // Either change would reinterpret the price, unit and stock of every product of this type.
     const changesSaleMode = isBundle(type) !== isBundle(fields) || type.sellByWeight !== fields.sellByWeight;

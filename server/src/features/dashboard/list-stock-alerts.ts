@@ -2,15 +2,15 @@ import type { dashboardApi, StockAlert } from '@grocer/core/dashboard/api';
 import type { Input } from '@grocer/core/endpoint';
 import { type Page, wholeList } from '@grocer/core/page';
 import { DEFAULT_EXPIRY_DAYS } from '@grocer/core/stock/api';
-import { and, count, eq, not, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { one } from '../../db/rows';
-import { products, productTypes } from '../../db/tables/catalog';
-import { stockLevels } from '../../db/tables/stock';
+import { products } from '../../db/tables/catalog';
 import type { BranchRow } from '../../db/tables/stores';
 import { getBranchScope } from '../analytics/report-scope';
 import { STOCK_FILTERS } from '../catalog/filter-products';
+import { joinStockLevels } from '../catalog/select-products';
 import { listExpiringLots } from '../stock/list-expiring-lots';
 
 export async function listStockAlerts(
@@ -33,22 +33,16 @@ async function countLowStock(
   db: Db,
   { storeId, id: branchId }: BranchRow,
 ): Promise<Pick<StockAlert, 'lowCount' | 'outCount'>> {
-  const rows = await db
+  const query = db
     .select({
       lowCount: count(),
       outCount: sql`count(*) filter (where ${STOCK_FILTERS.out})`.mapWith(Number),
     })
     .from(products)
-    .innerJoin(productTypes, and(eq(productTypes.storeId, storeId), eq(productTypes.id, products.typeId)))
-    .leftJoin(
-      stockLevels,
-      and(
-        eq(stockLevels.storeId, storeId),
-        eq(stockLevels.branchId, branchId),
-        eq(stockLevels.productId, products.id),
-      ),
-    )
-    .where(and(eq(products.storeId, storeId), products.active, not(products.archived), STOCK_FILTERS.low))
-    .execute({ branchId });
+    .$dynamic();
+  const rows = await joinStockLevels(query, [eq(products.active, true), STOCK_FILTERS.low]).execute({
+    storeId,
+    branchId,
+  });
   return one(rows);
 }

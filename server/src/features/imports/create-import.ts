@@ -3,7 +3,7 @@ import { constants, gzip } from 'node:zlib';
 import type { Input } from '@grocer/core/endpoint';
 import type { importsApi } from '@grocer/core/imports/api';
 import { type CatalogImport, ZERO_COUNTS } from '@grocer/core/imports/catalog-import';
-import { v7 as createId } from 'uuid';
+import { uuidv7 as createId } from 'uuidv7';
 import { truncateText } from '../../catalog-file/problem';
 import type { MemberContext } from '../../context';
 import { catalogImports, importFiles } from '../../db/tables/imports';

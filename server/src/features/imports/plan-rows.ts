@@ -1,11 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import { getDefaultUnit } from '@grocer/core/catalog/default-unit';
 import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { ImportField } from '@grocer/core/imports/fields';
 import type { Quantity } from '@grocer/core/quantity';
 import { isEqual, xor } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
+import { uuidv7 as createId } from 'uuidv7';
 import { getCaseKey } from '../../catalog-file/case-key';
 import type { ParsedProduct, ParsedRow, SheetRow } from '../../catalog-file/parsed-file';
 import { type Problem, quoteCell, RowError } from '../../catalog-file/problem';
@@ -69,8 +68,6 @@ export type RowPlan = ProductPlan | (SheetRow & { outcome: 'merged' | 'skipped';
 /** Decides what each row does, and writes nothing. The preview and the import both use it, so they agree. */
 export function planRows(rows: ParsedRow[], catalog: CatalogSlice, pending: PendingCatalog): RowPlan[] {
   const rowsByProduct = new Map<ProductRow, number>();
-  // Generating random bytes costs more than planning a row, so a batch's ids share them and differ in `seq`.
-  const random = randomBytes(16);
   return rows.map((parsedRow): RowPlan => {
     const { row, cells } = parsedRow;
     if (parsedRow.kind === 'merged') return { row, cells, outcome: 'merged', problems: [] };
@@ -85,7 +82,7 @@ export function planRows(rows: ParsedRow[], catalog: CatalogSlice, pending: Pend
           `This product is also in row ${firstRow}, which is the one used.`,
         );
       if (existing) rowsByProduct.set(existing, row);
-      const productId = existing?.id ?? createId({ random, seq: row });
+      const productId = existing?.id ?? createId();
       return planProduct(parsedRow, productId, {
         values: parsedRow.values,
         existing,

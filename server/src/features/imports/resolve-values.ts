@@ -6,7 +6,7 @@ import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { Quantity } from '@grocer/core/quantity';
 import { sumByProduct } from '@grocer/core/stock/demand';
 import { isEqual } from 'es-toolkit';
-import { v7 as createId } from 'uuid';
+import { uuidv7 as createId } from 'uuidv7';
 import { getCaseKey } from '../../catalog-file/case-key';
 import type { ProductValues } from '../../catalog-file/parsed-file';
 import { type Problem, quoteCell, RowError } from '../../catalog-file/problem';

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { MemberContext } from '../../context';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { orders } from '../../db/tables/orders';
+import type { Json } from '../../json';
 import { filterOrders } from './filter-orders';
 import { loadListedOrders, orderRowVersion } from './load-listed-orders';
 
@@ -18,7 +19,7 @@ const sortKey = z.object({ slotStartsAt: instant, number: z.int32() });
 export async function listOrders(
   ctx: MemberContext,
   { status, customerId, mine, cursor, ...filters }: Input<typeof ordersApi.list>,
-): Promise<Page<ListedOrder>> {
+): Promise<Page<Json<ListedOrder>>> {
   const last = readCursor(cursor, sortKey);
   const sort =
     status && isOpen(status)

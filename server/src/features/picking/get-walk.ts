@@ -1,7 +1,7 @@
 import { MAX_WALK_ORDERS, type Walk, type WalkProduct } from '@grocer/core/picking/walk';
 import { and, eq, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { categories, products, productTypes } from '../../db/tables/catalog';
+import { categories, products } from '../../db/tables/catalog';
 import { orders } from '../../db/tables/orders';
 import { containedAllergens } from '../catalog/select-products';
 import { presentOrders } from '../orders/present-order';
@@ -34,10 +34,10 @@ async function listInShelfOrder({ db, store }: MemberContext, productIds: string
   const rows = await db
     .select({ id, sku, barcodes, price, brand, packSize, shelf, containedAllergens })
     .from(products)
-    .innerJoin(productTypes, and(eq(productTypes.storeId, store.id), eq(productTypes.id, products.typeId)))
     .leftJoin(categories, and(eq(categories.storeId, store.id), eq(categories.id, products.categoryId)))
     .where(and(eq(products.storeId, store.id), sql`${id} = any(${sql.param(productIds)})`))
-    .orderBy(categories.sort, products.sortName);
+    .orderBy(categories.sort, products.sortName)
+    .execute({ storeId: store.id });
   return rows.toSorted(
     (a, b) => Number(a.shelf === '') - Number(b.shelf === '') || SHELF_COLLATOR.compare(a.shelf, b.shelf),
   );

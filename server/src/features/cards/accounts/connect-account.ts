@@ -3,7 +3,7 @@ import type { cardsApi } from '@grocer/core/cards/api';
 import type { Input } from '@grocer/core/endpoint';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq } from 'drizzle-orm';
-import { v7 as createId } from 'uuid';
+import { uuidv7 as createId } from 'uuidv7';
 import { type RateLimit, spendTry } from '../../../access/rate-limit';
 import type { MemberContext } from '../../../context';
 import { type GatewayAccountRow, gatewayAccounts } from '../../../db/tables/cards';

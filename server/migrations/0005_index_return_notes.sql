@@ -1,1 +1,0 @@
-CREATE INDEX "stock_moves_return_notes" ON "stock_moves" USING btree ("store_id","order_id") WHERE ("stock_moves"."note" <> '' and "stock_moves"."order_id" is not null and "stock_moves"."reason" in ('cancel', 'waste'));

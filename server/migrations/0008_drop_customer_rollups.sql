@@ -1,2 +1,0 @@
-DROP TABLE "customer_rollups" CASCADE;--> statement-breakpoint
-DROP TABLE "first_deliveries" CASCADE;
