@@ -9,7 +9,7 @@ import type { OrderRow } from '../../db/tables/orders';
 import { transact, type Tx } from '../../db/transact';
 import { updatePaymentSummary } from '../billing/ledger';
 import { settleWallet } from '../billing/wallet-payment';
-import { insertLines } from '../checkout/insert-lines';
+import { insertLines } from '../checkout/insert-order';
 import { takeStock } from '../checkout/take-stock';
 import { presentOrder } from '../orders/present-order';
 import { changeOrder } from '../orders/record-change';

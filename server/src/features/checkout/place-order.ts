@@ -4,9 +4,6 @@ import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { MemberContext } from '../../context';
-import { inserter } from '../../db/inserter';
-import { one } from '../../db/rows';
-import { orders } from '../../db/tables/orders';
 import { transact } from '../../db/transact';
 import { createPaymentPage } from '../cards/create-charge';
 import { findOrderCharge } from '../cards/get-charge';
@@ -15,19 +12,16 @@ import { getSlotColumns } from '../delivery/move-slot-booking';
 import { limitCodeGuesses } from '../offers/check-code';
 import { redeemCode } from '../offers/code-uses';
 import { orderAsSeenBy } from '../orders/present-order';
-import { recordPlacement } from '../orders/record-change';
 import { nextOrderNumber } from '../stores/order-numbers';
 import { checkRestrictions } from './check-restrictions';
 import { checkTotals } from './check-totals';
 import { freezeLines } from './freeze-lines';
-import { insertLines } from './insert-lines';
+import { insertOrder } from './insert-order';
 import { loadQuoteContext } from './load-quote-context';
 import { resolveDestination } from './resolve-destination';
 import { selectPaymentMethod } from './select-payment-method';
 import { getInitialPaymentColumns, startPayment } from './start-payment';
 import { takeStock } from './take-stock';
-
-const insertOrders = inserter(orders);
 
 type OrderInput = Input<typeof checkoutApi.placeOrder>;
 
@@ -68,24 +62,19 @@ async function createOrder(ctx: MemberContext, input: OrderInput, customerId: st
       expectedTotal: input.expectedTotal,
     });
 
-    const order = one(
-      await insertOrders(tx, [
-        {
-          ...input,
-          ...destination,
-          ...getSlotColumns(window),
-          ...totals,
-          ...getInitialPaymentColumns(method, totals.total, fulfilment),
-          estimatedTotal: totals.total,
-          storeId,
-          number: await nextOrderNumber(tx, storeId),
-          customerId,
-          createdAt: now,
-        },
-      ]),
-    );
-    const items = await insertLines(tx, order, lines);
-    await recordPlacement(tx, ctx, order);
+    const values = {
+      ...input,
+      ...destination,
+      ...getSlotColumns(window),
+      ...totals,
+      ...getInitialPaymentColumns(method, totals.total, fulfilment),
+      estimatedTotal: totals.total,
+      storeId,
+      number: await nextOrderNumber(tx, storeId),
+      customerId,
+      createdAt: now,
+    };
+    const { order, items } = await insertOrder(tx, ctx, values, lines);
     await startPayment(tx, ctx, order, input.returnTo);
 
     // What other shoppers also want is locked last, so that it is held for the shortest time.

@@ -21,16 +21,6 @@ interface OrderChange {
 
 const insertEvents = inserter(orderEvents);
 
-export async function recordPlacement(tx: Tx, actor: Actor, order: OrderRow): Promise<void> {
-  await addToTimeline(tx, actor, order, { kind: 'status' });
-  publish(tx, orderAudience(order), {
-    table: 'orders',
-    eventType: 'INSERT',
-    new: summarise(order),
-    old: null,
-  });
-}
-
 /** The only writer of a locked order: updates its row, timeline and stop, and publishes the live events. */
 export async function changeOrder(
   tx: Tx,
@@ -48,7 +38,10 @@ export async function changeOrder(
   );
   const isAssignment = change.kind === 'assigned' || change.kind === 'unassigned';
   const riderId = isAssignment ? (order.riderId ?? before.riderId) : null;
-  await addToTimeline(tx, actor, order, { ...change, riderId });
+  if (change.kind !== null) {
+    const event = { storeId, orderId, kind: change.kind, status: order.status, note: change.note, riderId };
+    await insertEvents(tx, [{ ...event, userId: actor.userId, at: actor.clock.now() }]);
+  }
   await syncStop(tx, before, order);
   await queueRollupChange(tx, before, order);
 
@@ -64,14 +57,4 @@ export async function changeOrder(
     publish(tx, { storeId, userIds: [before.riderId] }, { type: 'changed', topic: 'assignments' });
   }
   return order;
-}
-
-async function addToTimeline(
-  tx: Tx,
-  { userId, clock }: Actor,
-  { storeId, id: orderId, status }: OrderRow,
-  { kind, note, riderId }: Omit<OrderChange, 'set'> & { riderId?: string | null },
-): Promise<void> {
-  if (kind === null) return;
-  await insertEvents(tx, [{ storeId, orderId, kind, status, note, riderId, userId, at: clock.now() }]);
 }
