@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@grocer/core/refusal';
 import { hash, verify } from '@node-rs/argon2';
-import { dictionary } from '@zxcvbn-ts/language-common';
 
 // Checked when there is no password, so that the time taken doesn't tell who has an account.
 const decoyHash = hash(randomUUID());
 
-export function refuseCommonPassword(password: string): void {
+export async function refuseCommonPassword(password: string): Promise<void> {
+  // Loaded on first use, because the list takes several megabytes.
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
   if (dictionary['passwords-common'].includes(password.toLowerCase())) {
     throw new Refusal('invalid_input', 'That password is too easy to guess. Choose another.', 'newPassword');
   }

@@ -16,7 +16,7 @@ export async function signInWithCode(
   ctx: PublicContext,
   { challengeId, code, newPassword }: Input<typeof authApi.signInWithCode>,
 ): Promise<Session> {
-  if (newPassword) refuseCommonPassword(newPassword);
+  if (newPassword) await refuseCommonPassword(newPassword);
   await verifyCode(ctx, challengeId, code);
   const passwordHash = newPassword && (await hashPassword(newPassword));
 
