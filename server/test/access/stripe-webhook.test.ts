@@ -71,17 +71,13 @@ test.for(INVALID_JSON_VALUES)('a signed event whose charge id is %s is ignored',
   expect(await getOutcome(status)).toEqual({ status: 200, ...NO_CHANGES });
 });
 
-test.for(INVALID_JSON_VALUES)(
-  'a signed event whose payment id is %s is ignored',
-  async ([label, json], { skip }) => {
-    skip(label === 'a NUL', 'The handler passes paymentId to PostgreSQL unvalidated, and responds with 500');
-    const status = await postSignedEvent(
-      endpoint,
-      `{"object":"event","data":{"object":{"payment_intent":${json}}}}`,
-    );
-    expect(await getOutcome(status)).toEqual({ status: 200, ...NO_CHANGES });
-  },
-);
+test.for(INVALID_JSON_VALUES)('a signed event whose payment id is %s is ignored', async ([, json]) => {
+  const status = await postSignedEvent(
+    endpoint,
+    `{"object":"event","data":{"object":{"payment_intent":${json}}}}`,
+  );
+  expect(await getOutcome(status)).toEqual({ status: 200, ...NO_CHANGES });
+});
 
 test.for([
   ['empty', ''],

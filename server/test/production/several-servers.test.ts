@@ -6,7 +6,7 @@ import { openShop } from '@grocer/dev/fixtures/shop';
 import { joinAsCustomer } from '@grocer/dev/fixtures/team';
 import { Client } from 'pg';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
-import { CODES_PER_EMAIL } from '../../src/features/auth/limits';
+import { CODE_LIMITS } from '../../src/features/auth/limits';
 import { listen } from '../support/listen';
 
 const deployment = await createDeployment();
@@ -49,7 +49,7 @@ describe('two servers on one database', () => {
 
   test('a rate limit counts the requests to both', async () => {
     const email = newEmail();
-    for (let count = 0; count < CODES_PER_EMAIL.tries; count++) {
+    for (let count = 0; count < CODE_LIMITS.perEmailAndClient.tries; count++) {
       await caller(servers[count % 2]).call(api.auth.requestCode, { email });
     }
     for (const server of servers) {

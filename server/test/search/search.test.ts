@@ -1,4 +1,5 @@
 import { api } from '@grocer/core/api';
+import { CATEGORY_ICONS } from '@grocer/core/catalog/category';
 import { MINUTE } from '@grocer/core/clock';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { beforeEach, expect, test } from 'vitest';
@@ -57,6 +58,38 @@ test('a listed product reflects a price change at once', async () => {
   await listNames({});
   await shop.owner.call(api.catalog.updateProduct, { productId, price: 150 });
   expect((await shop.customer.call(api.catalog.listProducts, {})).items).toMatchObject([{ price: 150 }]);
+});
+
+test("a listed product reflects its category's new icon at once", async () => {
+  const { id: categoryId } = await shop.owner.call(api.catalog.createCategory, {
+    name: 'Dairy',
+    icon: 'basket',
+  });
+  await shop.addProduct({ categoryId });
+  await listNames({});
+  await shop.owner.call(api.catalog.updateCategory, { categoryId, name: 'Dairy', icon: CATEGORY_ICONS[1] });
+  const { items } = await shop.customer.call(api.catalog.listProducts, {});
+  expect(items).toMatchObject([{ categoryIcon: CATEGORY_ICONS[1] }]);
+});
+
+test("a listed product reflects its type's new kind at once", async () => {
+  const { typeId } = await shop.addProduct();
+  await listNames({});
+  await shop.owner.call(api.catalog.updateType, {
+    typeId,
+    name: 'Tins',
+    baseKind: 'packaged',
+    sellByWeight: false,
+  });
+  const { items } = await shop.customer.call(api.catalog.listProducts, {});
+  expect(items).toMatchObject([{ baseKind: 'packaged' }]);
+});
+
+test.for(['staff', 'customer'])('a product that is listed for %s equals its own page', async (role) => {
+  const { id: productId } = await shop.addProduct({ name: 'Crème "fraîche" 牛奶 🥛 \\}', cost: 80 });
+  await shop.owner.call(api.catalog.listProducts, {});
+  const { items } = await shop[role].call(api.catalog.listProducts, {});
+  expect(items).toEqual([await shop[role].call(api.catalog.getProduct, { productId })]);
 });
 
 test('a listed product reflects a sale at once', async () => {
