@@ -44,16 +44,12 @@ describe.for([
   });
 });
 
-test.for([
-  ['2.00', { price: 200, sale: { price: 150 } }],
-  ['1.50', { price: 150, sale: null }],
-  ['', { price: 150, sale: null }],
-] as const)('Shopify with a price of 1.50 and a compare-at price of "%s"', async ([cell, expectedValues]) => {
+test("Shopify's compare-at price does not change the price", async () => {
   const { products } = await parseLines(
     'Handle,Title,Variant Price,Variant Compare At Price',
-    `tea,Tea,1.50,${cell}`,
+    'tea,Tea,1.50,2.00',
   );
-  expect(products).toMatchObject([expectedValues]);
+  expect(products).toMatchObject([{ price: 150 }]);
 });
 
 describe('WooCommerce', async () => {

@@ -1,7 +1,6 @@
 import { MAX_PRODUCT_IMAGES } from '@grocer/core/catalog/product';
-import type { Cell } from '@grocer/core/imports/numbers';
-import { getLeafCategory, getVariantName, groupRecords, NOT_ON_SALE } from './conventions';
-import type { ColumnReader, FieldCells, FileFormat, SourceRecord } from './format';
+import { getLeafCategory, getVariantName, groupRecords } from './conventions';
+import type { ColumnReader, FileFormat, SourceRecord } from './format';
 
 const OPTION_HEADERS = ['option1 value', 'option2 value', 'option3 value'];
 
@@ -57,7 +56,6 @@ function normalizeProduct(
     const fields = {
       ...record.fields,
       ...sharedFields,
-      ...getPriceFields(price, getText(record, 'variant compare at price', 'compare at price')),
       name: getVariantName(
         first.fields.name,
         options.filter((option) => !/^default title$/i.test(option)),
@@ -67,13 +65,6 @@ function normalizeProduct(
     };
     return { ...record, fields, sourceId: handle && [handle, ...options].join('\n') };
   });
-}
-
-/** Shopify's price is what customers pay. A higher compare-at price marks it as a sale price. */
-function getPriceFields(price: Cell | undefined, compareAtPrice: string): FieldCells {
-  const toNumber = (cell: Cell | undefined): number => Number(String(cell).replace(',', '.'));
-  const isOnSale = toNumber(price) > 0 && toNumber(compareAtPrice) > toNumber(price);
-  return isOnSale ? { price: compareAtPrice, salePrice: price } : { salePrice: NOT_ON_SALE };
 }
 
 function isFalse(text: string): boolean {
