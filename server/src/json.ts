@@ -6,14 +6,13 @@ export type Json<Value> = string & { readonly parsedValue: Value };
 const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
 
 /** The stringifier validates a value against `schema`, and returns the JSON of its declared fields. */
-export function createStringifier<Schema extends z.ZodType>(
-  schema: Schema,
-): (value: z.output<Schema>) => Json<z.output<Schema>> {
+export function createStringifier<Value>(schema: z.ZodType<Value>): (value: Value) => Json<Value> {
   const compiledSchema = z.compile(schema);
   return (value) =>
-    JSON.stringify(compiledSchema.parse(value)).replaceAll(NON_ASCII_CHARACTERS, escapeCharacter) as Json<
-      z.output<Schema>
-    >;
+    JSON.stringify(compiledSchema.parse(value)).replaceAll(
+      NON_ASCII_CHARACTERS,
+      escapeCharacter,
+    ) as Json<Value>;
 }
 
 export function parseJson<Value>(json: Json<Value>): Value {

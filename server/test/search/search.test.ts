@@ -85,11 +85,15 @@ test("a listed product reflects its type's new kind at once", async () => {
   expect(items).toMatchObject([{ baseKind: 'packaged' }]);
 });
 
-test.for(['staff', 'customer'])('a product that is listed for %s equals its own page', async (role) => {
+test.for([
+  ['staff', api.catalog],
+  ['customer', api.catalog],
+  ['customer', api.shop],
+] as const)('a product that is listed for %s equals its own page (%#)', async ([role, endpoints]) => {
   const { id: productId } = await shop.addProduct({ name: 'Crème "fraîche" 牛奶 🥛 \\}', cost: 80 });
   await shop.owner.call(api.catalog.listProducts, {});
-  const { items } = await shop[role].call(api.catalog.listProducts, {});
-  expect(items).toEqual([await shop[role].call(api.catalog.getProduct, { productId })]);
+  const { items } = await shop[role].call(endpoints.listProducts, {});
+  expect(items).toEqual([await shop[role].call(endpoints.getProduct, { productId })]);
 });
 
 test('a listed product reflects a sale at once', async () => {

@@ -31,9 +31,9 @@ export const sellableStock = sql`coalesce(
 
 const bundleContents = overBundleItems(
   sql`json_agg(json_build_object(
-  'productId', part.id, 'categoryId', part.category_id, 'qty', item.qty, 'name', part.name, 'unit', part.unit,
-  'sellByWeight', part_type.sell_by_weight, 'stock', coalesce(level.stock, 0),
-  'stockVersion', coalesce(level.version, 0)) order by part.name)`,
+    'productId', part.id, 'categoryId', part.category_id, 'qty', item.qty, 'name', part.name, 'unit', part.unit,
+    'sellByWeight', part_type.sell_by_weight, 'stock', coalesce(level.stock, 0),
+    'stockVersion', coalesce(level.version, 0)) order by part.name)`,
   sql`join ${products} part on (part.store_id, part.id) = (item.store_id, item.product_id)
     join ${productTypes} part_type on (part_type.store_id, part_type.id) = (part.store_id, part.type_id)`,
 );
