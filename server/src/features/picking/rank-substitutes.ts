@@ -1,7 +1,7 @@
 import type { Product } from '@grocer/core/catalog/product';
 import { getNewAllergens, isSameMeasure } from '@grocer/core/picking/substitutes';
 import { intersection, orderBy, union } from 'es-toolkit';
-import { findHeadToken } from '../search/document';
+import { findHeadToken } from '../search/head-token';
 import { tokenize } from '../search/tokenize';
 
 export type ReplacedProduct = Pick<

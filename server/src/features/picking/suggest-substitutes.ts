@@ -7,7 +7,7 @@ import type { MemberContext } from '../../context';
 import { getItemById, listOrderItems } from '../../db/order-items';
 import { filterProducts } from '../catalog/filter-products';
 import { findOrder } from '../orders/find-order';
-import { findHeadToken } from '../search/document';
+import { findHeadToken } from '../search/head-token';
 import { loadSearchIndex } from '../search/load-index';
 import { tokenize } from '../search/tokenize';
 import type { BranchKey } from '../stock/move-stock';

@@ -3,31 +3,33 @@ import { Mutex } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../../context';
 import type { Db } from '../../db/connect';
-import {
-  countRecentOrdersByProduct,
-  readCatalogState,
-  readProductBatches,
-  readSynonyms,
-} from './read-catalog';
+import { countRecentOrdersByProduct, readCatalogState, readSynonyms } from './read-catalog';
+import { readProductBatches } from './read-products';
 import { SearchIndex } from './search-index';
 
-interface CachedIndex {
+interface IndexState {
   index: SearchIndex;
-  mutex: Mutex;
   /** Every write visible in this database snapshot is in the index. Null before the first load. */
   snapshot: string | null;
   salesExpireAt: number;
+}
+
+interface CachedIndex extends IndexState {
+  mutex: Mutex;
   callCount: number;
   servedCallCount: number;
 }
 
-const MAX_CACHED_PRODUCTS = 200_000;
+/** In the unit of `SearchIndex.size`: about 100 MB with full result caches, or 200,000 products. */
+const MAX_CACHE_SIZE = 450_000;
+/** The fixed memory of a small index, in the same unit. */
+const INDEX_OVERHEAD = 150;
 const SALES_TTL_MS = 10 * MINUTE;
 
 const indexCache = new LRUCache<string, CachedIndex>({
-  maxSize: MAX_CACHED_PRODUCTS,
+  maxSize: MAX_CACHE_SIZE,
   // The cap keeps one very large store from evicting all others, or being rejected itself.
-  sizeCalculation: ({ index }) => Math.min(index.size + 1, MAX_CACHED_PRODUCTS / 2),
+  sizeCalculation: ({ index }) => Math.min(index.size + INDEX_OVERHEAD, MAX_CACHE_SIZE / 2),
 });
 
 /** The store's index, including every write committed before this call, by any server. */
@@ -49,6 +51,7 @@ export async function loadSearchIndex(services: Services, storeId: string): Prom
 }
 
 async function refreshIndex({ db, clock }: Services, storeId: string, cached: CachedIndex): Promise<void> {
+  if (cached.index.needsRebuild) Object.assign(cached, createEmptyState());
   await applyCatalogChanges(db, storeId, cached);
   const now = clock.now().getTime();
   if (now < cached.salesExpireAt) return;
@@ -58,15 +61,17 @@ async function refreshIndex({ db, clock }: Services, storeId: string, cached: Ca
 
 function getOrCreateCachedIndex(storeId: string): CachedIndex {
   const cached = indexCache.get(storeId) ?? {
-    index: new SearchIndex(),
+    ...createEmptyState(),
     mutex: new Mutex(),
-    snapshot: null,
-    salesExpireAt: 0,
     callCount: 0,
     servedCallCount: 0,
   };
   indexCache.set(storeId, cached);
   return cached;
+}
+
+function createEmptyState(): IndexState {
+  return { index: new SearchIndex(), snapshot: null, salesExpireAt: 0 };
 }
 
 async function applyCatalogChanges(db: Db, storeId: string, cached: CachedIndex): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { createOpaquePlaceholder, prepared } from '../../db/prepared';
 import { one } from '../../db/rows';
@@ -6,14 +6,12 @@ import { currentSnapshot, isWrittenSince } from '../../db/snapshots';
 import { categories, products } from '../../db/tables/catalog';
 import { orderItems, orders } from '../../db/tables/orders';
 import { searchSynonyms } from '../../db/tables/search';
-import type { IndexableProduct } from './search-index';
 
 interface CatalogState {
   snapshot: string;
   hasChanges: boolean;
 }
 
-const BATCH_SIZE = 2000;
 const RECENT_ORDER_COUNT = 2000;
 
 const selectCatalogState = prepared((db) => {
@@ -35,34 +33,6 @@ export async function readCatalogState(
   snapshot: string | null,
 ): Promise<CatalogState> {
   return one(await selectCatalogState(db, { storeId, snapshot }));
-}
-
-/** Yields the products written or recategorized since `snapshot`, or all of them if it is null. */
-export async function* readProductBatches(
-  db: Db,
-  storeId: string,
-  snapshot: string | null,
-): AsyncGenerator<(IndexableProduct & { archived: boolean })[]> {
-  const conditions: (SQL | undefined)[] =
-    snapshot === null
-      ? [undefined]
-      : [products, categories].map(({ writer }) => isWrittenSince(writer, snapshot));
-  const { id, name, sku, brand, barcodes, archived } = products;
-
-  for (const condition of conditions) {
-    let lastId: string | undefined;
-    do {
-      const batch = await db
-        .select({ id, name, sku, brand, barcodes, archived, categoryName: categories.name })
-        .from(products)
-        .leftJoin(categories, and(eq(categories.storeId, storeId), eq(categories.id, products.categoryId)))
-        .where(and(eq(products.storeId, storeId), condition, lastId ? gt(id, lastId) : undefined))
-        .orderBy(id)
-        .limit(BATCH_SIZE);
-      yield batch;
-      lastId = batch[BATCH_SIZE - 1]?.id;
-    } while (lastId);
-  }
 }
 
 export async function readSynonyms(db: Db, storeId: string): Promise<string[][]> {

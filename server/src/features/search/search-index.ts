@@ -1,9 +1,12 @@
 import { uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { listQueryVariants, normalizeSynonyms } from './apply-synonyms';
-import { findHeadToken, type IndexedCategory, type SearchDocument, type Term } from './document';
+import { type CategoryId, DocumentTable, hashSku } from './document-table';
+import { findHeadToken } from './head-token';
 import { type Match, matchDocuments } from './match-documents';
-import { compareByScore, rankMatches } from './rank-matches';
+import { rankMatches } from './rank-matches';
+import { sortByScore } from './sort-by-score';
+import { type TermId, TermTable } from './term-table';
 import { tokenize } from './tokenize';
 import { Vocabulary } from './vocabulary';
 
@@ -17,64 +20,56 @@ export interface IndexableProduct {
 }
 
 const MAX_QUERY_TOKENS = 12;
-const MAX_CACHED_IDS = 500_000;
+/** The result cache is in proportion to the index, so a limit on `size` also limits it. */
+const CACHED_IDS_PER_ENTRY = 4;
+/** The memory of a cached result's key and bookkeeping, in product ids. */
+const CACHED_RESULT_OVERHEAD = 20;
 
 /** One store's inverted index. It holds text only: prices, stock and filters are read from the database. */
 export class SearchIndex {
-  readonly #vocabulary = new Vocabulary();
-  readonly #documents = new Map<string, SearchDocument>();
-  readonly #categories = new Map<string, IndexedCategory>();
-  readonly #staleTerms = new Set<Term>();
-  readonly #results = new LRUCache<string, string[]>({
-    maxSize: MAX_CACHED_IDS,
-    sizeCalculation: (productIds, query) => productIds.length + query.length + 20,
-  });
+  readonly #termTable = new TermTable();
+  readonly #vocabulary = new Vocabulary(this.#termTable);
+  readonly #documents = new DocumentTable(this.#termTable);
+  readonly #categoryIdsByName = new Map<string, CategoryId>();
   #synonyms: string[][] = [];
-  #orderCounts = new Map<string, number>();
+  #results: LRUCache<string, string[]> | undefined;
 
+  /** The number of documents and terms in memory, including those of removed products. */
   get size(): number {
-    return this.#documents.size;
+    return this.#documents.recordCount + this.#vocabulary.size;
+  }
+
+  /** Whether most documents are replaced or removed ones. Only a new index reclaims their memory. */
+  get needsRebuild(): boolean {
+    return this.#documents.removedCount > this.#documents.recordCount / 2;
   }
 
   setProduct({ id, name, sku, brand, barcodes, categoryName }: IndexableProduct): void {
-    this.removeProduct(id);
     const headToken = findHeadToken(name);
-    const document: SearchDocument = {
+    this.#documents.setDocument({
       productId: id,
-      sku: sku.toLowerCase(),
+      sku,
       nameTerms: this.#getTerms(name),
       head: headToken === undefined ? undefined : this.#vocabulary.getOrCreateTerm(headToken),
       attributeTerms: this.#getTerms([brand, sku, ...barcodes].join(' ')),
-      category: this.#getOrCreateCategory(categoryName ?? ''),
-      orderCount: this.#orderCounts.get(id) ?? 0,
-    };
-    this.#documents.set(id, document);
-    for (const term of listTerms(document)) {
-      // Most terms are one product's code, and `push` would reserve space for 16 more documents.
-      if (term.documents.length === 0) term.documents = [document];
-      else term.documents.push(document);
-    }
-    this.#updateStatistics(document, 1);
+      categoryId: this.#getOrCreateCategory(categoryName ?? ''),
+    });
+    this.#results = undefined;
   }
 
   removeProduct(productId: string): void {
-    const document = this.#documents.get(productId);
-    if (!document) return;
-    this.#documents.delete(productId);
-    for (const term of listTerms(document)) this.#staleTerms.add(term);
-    this.#updateStatistics(document, -1);
+    this.#documents.removeDocument(productId);
+    this.#results = undefined;
   }
 
   setSynonyms(groups: string[][]): void {
     this.#synonyms = normalizeSynonyms(groups);
-    this.#results.clear();
+    this.#results = undefined;
   }
 
-  /** `orderCounts` maps a product id to the number of recent orders that contain it. */
   setOrderCounts(orderCounts: Map<string, number>): void {
-    this.#orderCounts = orderCounts;
-    for (const [id, document] of this.#documents) document.orderCount = orderCounts.get(id) ?? 0;
-    this.#results.clear();
+    this.#documents.setOrderCounts(orderCounts);
+    this.#results = undefined;
   }
 
   /** The tokens of `query`, followed by those of each rewrite with a synonym. */
@@ -84,71 +79,51 @@ export class SearchIndex {
 
   /** The ids of all matching products, most relevant first. */
   search(query: string): string[] {
+    this.#results ??= new LRUCache({
+      maxSize: CACHED_IDS_PER_ENTRY * (this.size + 1),
+      sizeCalculation: (productIds, key) => productIds.length + key.length + CACHED_RESULT_OVERHEAD,
+    });
     const lowerCaseQuery = query.toLowerCase();
     const cached = this.#results.get(lowerCaseQuery);
     if (cached) return cached;
 
-    this.#purgeRemovedDocuments();
-    const documents = this.#rankDocuments(query);
-    const skuIndex = documents.findIndex((document) => document.sku === lowerCaseQuery);
-    if (skuIndex > 0) documents.unshift(...documents.splice(skuIndex, 1));
-    const productIds = documents.map((document) => document.productId);
+    const productIds = this.#rankProducts(query);
     this.#results.set(lowerCaseQuery, productIds);
     return productIds;
   }
 
-  #rankDocuments(query: string): SearchDocument[] {
+  #rankProducts(query: string): string[] {
     const [matches = [], ...synonymMatches] = this.expandQuery(query).map((tokens) =>
       this.#matchTokens(tokens),
     );
-    const documents = matches
-      .concat(...synonymMatches)
-      .sort(compareByScore)
-      .map((match) => match.document);
-    return synonymMatches.length > 0 ? uniq(documents) : documents;
+    const rankedMatches = sortByScore(matches.concat(...synonymMatches));
+    const queryHash = hashSku(query);
+    const skuIndex = rankedMatches.findIndex(({ skuHash }) => skuHash === queryHash);
+    if (skuIndex > 0) rankedMatches.unshift(...rankedMatches.splice(skuIndex, 1));
+
+    // `map` would read each string to check its type, at the cost of a CPU cache miss.
+    const productIds: string[] = [];
+    for (const { document } of rankedMatches) productIds.push(this.#documents.getProductId(document));
+    return synonymMatches.length > 0 ? uniq(productIds) : productIds;
   }
 
   #matchTokens(tokens: string[], options = { forceCorrections: false }): Match[] {
     const expansions = tokens.map((token) => this.#vocabulary.expandToken(token, options));
-    const matches = matchDocuments(expansions);
+    const matches = matchDocuments(this.#documents, expansions);
     if (matches.length === 0 && !options.forceCorrections)
       return this.#matchTokens(tokens, { forceCorrections: true });
-    rankMatches(matches, expansions);
+    rankMatches(this.#documents, matches, expansions);
     return matches;
   }
 
-  /** Deferred until a search, so that a bulk change scans each term's documents once. */
-  #purgeRemovedDocuments(): void {
-    for (const term of this.#staleTerms) {
-      term.documents = term.documents.filter(
-        (document) => this.#documents.get(document.productId) === document,
-      );
-    }
-    this.#staleTerms.clear();
-  }
-
-  #getTerms(text: string): Term[] {
+  #getTerms(text: string): TermId[] {
     return tokenize(text).map((token) => this.#vocabulary.getOrCreateTerm(token));
   }
 
-  #getOrCreateCategory(name: string): IndexedCategory {
-    const category = this.#categories.get(name) ?? {
-      terms: this.#getTerms(name),
-      documentCount: 0,
-      nameTermCount: 0,
-    };
-    this.#categories.set(name, category);
-    return category;
+  #getOrCreateCategory(name: string): CategoryId {
+    const categoryId =
+      this.#categoryIdsByName.get(name) ?? this.#documents.createCategory(this.#getTerms(name));
+    this.#categoryIdsByName.set(name, categoryId);
+    return categoryId;
   }
-
-  #updateStatistics({ head, category, nameTerms }: SearchDocument, delta: 1 | -1): void {
-    if (head) head.headCount += delta;
-    category.documentCount += delta;
-    category.nameTermCount += delta * nameTerms.length;
-    if (this.#results.size > 0) this.#results.clear();
-  }
-}
-
-function listTerms({ nameTerms, attributeTerms, category }: SearchDocument): Set<Term> {
-  return new Set([...nameTerms, ...attributeTerms, ...category.terms]);
 }

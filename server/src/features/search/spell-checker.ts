@@ -1,23 +1,23 @@
-import measureDistance from 'damerau-levenshtein';
 import { doubleMetaphone } from 'double-metaphone';
-import type { Term } from './document';
+import { countEdits } from './edit-distance';
+import type { TermId } from './term-table';
 import { isCode } from './tokenize';
 
-export interface Correction {
+interface Word {
   spelling: string;
-  term: Term;
+  singular: string;
+  term: TermId;
+}
+
+export interface Correction {
+  word: Word;
   /** The edit distance, adjusted for how common that kind of typo is. */
   cost: number;
 }
 
-interface Entry {
-  spelling: string;
-  term: Term;
-}
-
-/** The spellings of one length. The masks have an array of their own, which is much faster to scan. */
+/** The words of one length. The masks have an array of their own, which is much faster to scan. */
 interface Bucket {
-  entries: Entry[];
+  words: Word[];
   letterMasks: number[];
 }
 
@@ -36,46 +36,48 @@ const FIRST_LETTER_COST = 0.4;
 export class SpellChecker {
   readonly #bucketsByLength: Bucket[] = [];
 
-  add(spelling: string, term: Term): void {
-    if (!isCorrectable(spelling)) return;
-    const bucket = (this.#bucketsByLength[spelling.length] ??= { entries: [], letterMasks: [] });
-    bucket.entries.push({ spelling, term });
-    bucket.letterMasks.push(getLetterMask(spelling));
+  addWord(word: Word): void {
+    if (!isCorrectable(word.spelling)) return;
+    const bucket = (this.#bucketsByLength[word.spelling.length] ??= { words: [], letterMasks: [] });
+    bucket.words.push(word);
+    bucket.letterMasks.push(getLetterMask(word.spelling));
   }
 
-  findCorrections(token: string, maxEdits: number): Correction[] {
+  findCorrections(token: string, maxEdits: 1 | 2): Correction[] {
     if (!isCorrectable(token)) return [];
     const tokenMask = getLetterMask(token);
     const [tokenSound] = doubleMetaphone(token);
-    const corrections = this.#findCandidates(token, maxEdits).flatMap(({ spelling, term }) => {
-      const editCount = measureDistance(token, spelling).steps;
-      if (editCount === 0 || editCount > maxEdits) return [];
+    const corrections: Correction[] = [];
+    for (const word of this.#findCandidates(token, maxEdits)) {
+      const { spelling } = word;
+      const editCount = countEdits(token, spelling, maxEdits);
+      if (editCount === undefined || editCount === 0) continue;
       const soundsAlike = tokenSound !== '' && doubleMetaphone(spelling).includes(tokenSound);
       const cost =
         editCount * (soundsAlike ? SAME_SOUND_FACTOR : 1) -
         (getLetterMask(spelling) === tokenMask ? SAME_LETTERS_DISCOUNT : 0) +
         (spelling[0] === token[0] ? 0 : FIRST_LETTER_COST);
-      return [{ spelling, term, cost }];
-    });
+      corrections.push({ word, cost });
+    }
     const bestCost = Math.min(...corrections.map(({ cost }) => cost));
     const maxCost = Math.min(token.length * MAX_COST_PER_LETTER, bestCost + MAX_COST_SPREAD);
     return corrections.filter(({ cost }) => cost <= maxCost);
   }
 
   /** A cheap lower bound: each surplus character, and each letter absent from the other word, takes an edit. */
-  #findCandidates(token: string, maxEdits: number): Entry[] {
+  #findCandidates(token: string, maxEdits: 1 | 2): Word[] {
     const tokenMask = getLetterMask(token);
-    const candidates: Entry[] = [];
+    const candidates: Word[] = [];
     for (let lengthDelta = -maxEdits; lengthDelta <= maxEdits; lengthDelta++) {
       const maxRemovedLetters = maxEdits - Math.max(0, lengthDelta);
       const maxAddedLetters = maxEdits - Math.max(0, -lengthDelta);
       const bucket = this.#bucketsByLength[token.length + lengthDelta];
       bucket?.letterMasks.forEach((letterMask, index) => {
-        const isClose =
-          hasAtMostBits(tokenMask & ~letterMask, maxRemovedLetters) &&
-          hasAtMostBits(letterMask & ~tokenMask, maxAddedLetters);
-        const entry = isClose && bucket.entries[index];
-        if (entry) candidates.push(entry);
+        const excessLetters =
+          clearLowestBits(tokenMask & ~letterMask, maxRemovedLetters) |
+          clearLowestBits(letterMask & ~tokenMask, maxAddedLetters);
+        const word = excessLetters === 0 && bucket.words[index];
+        if (word) candidates.push(word);
       });
     }
     return candidates;
@@ -92,8 +94,8 @@ function getLetterMask(token: string): number {
   return mask;
 }
 
-function hasAtMostBits(mask: number, maxBitCount: number): boolean {
-  let remainingBits = mask;
-  for (let bitCount = 0; bitCount < maxBitCount; bitCount++) remainingBits &= remainingBits - 1;
-  return remainingBits === 0;
+/** Has no loop, because it runs for every word. `bitCount` is 0, 1 or 2. */
+function clearLowestBits(mask: number, bitCount: number): number {
+  const remainingBits = bitCount >= 1 ? mask & (mask - 1) : mask;
+  return bitCount === 2 ? remainingBits & (remainingBits - 1) : remainingBits;
 }

@@ -4,7 +4,7 @@ import { getListQuantity } from '@grocer/core/shopping-list/list-quantity';
 import type { ListEntry } from '@grocer/core/shopping-list/parse-entry';
 import { partition, sortBy } from 'es-toolkit';
 import pluralize from 'pluralize';
-import { findHeadToken } from '../search/document';
+import { findHeadToken } from '../search/head-token';
 import { isCode, tokenize } from '../search/tokenize';
 
 const MAX_OPTIONS = 6;

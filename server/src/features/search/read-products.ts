@@ -1,0 +1,82 @@
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../../db/connect';
+import { preparedTuples } from '../../db/prepared';
+import { isWrittenSince } from '../../db/snapshots';
+import { categories, products } from '../../db/tables/catalog';
+import type { IndexableProduct } from './search-index';
+
+type ProductTuple = [
+  id: string,
+  name: string,
+  sku: string,
+  brand: string,
+  barcodes: string[],
+  categoryName: string | null,
+  archived: boolean,
+];
+
+/** Other requests wait while one batch is indexed. */
+const BATCH_SIZE = 1000;
+
+const selectProducts = preparedTuples<ProductTuple>(
+  (db) => {
+    const { storeId, id, name, sku, brand, barcodes, archived } = products;
+    return db
+      .select({ id, name, sku, brand, barcodes, categoryName: categories.name, archived })
+      .from(products)
+      .leftJoin(categories, and(eq(categories.storeId, storeId), eq(categories.id, products.categoryId)))
+      .where(
+        and(eq(storeId, sql.placeholder('storeId')), sql`${id} = any(${sql.placeholder('productIds')})`),
+      );
+  },
+  // A batch can be one product or a thousand.
+  { cachePlan: false },
+);
+
+/** Yields the products written or recategorized since `snapshot`, or all of them if it is null. */
+export async function* readProductBatches(
+  db: Db,
+  storeId: string,
+  snapshot: string | null,
+): AsyncGenerator<(IndexableProduct & { archived: boolean })[]> {
+  for (const productIds of await listIdBatches(db, storeId, snapshot)) {
+    const rows = await selectProducts(db, { storeId, productIds });
+    yield rows.map(([id, name, sku, brand, barcodes, categoryName, archived]) => ({
+      id,
+      name,
+      sku,
+      brand,
+      barcodes,
+      categoryName,
+      archived,
+    }));
+  }
+}
+
+/**
+ * Selects all the ids at once, because paging by id would scan every changed row again for each page.
+ * A batch stays in PostgreSQL's array syntax, so it is never parsed here.
+ */
+async function listIdBatches(db: Db, storeId: string, snapshot: string | null): Promise<string[]> {
+  const { rows } = await db.execute<{ ids: string }>(sql`
+    select array_agg(id)::text as ids
+    from (
+      select id, row_number() over (order by id) / ${BATCH_SIZE} as batch_index
+      from (${buildIdQuery(db, storeId, snapshot)}) as selected
+    ) as numbered
+    group by batch_index order by batch_index`);
+  return rows.map(({ ids }) => ids);
+}
+
+function buildIdQuery(db: Db, storeId: string, snapshot: string | null): SQL {
+  const selectIds = (condition?: SQL): SQL =>
+    sql`select id from ${products} where ${and(eq(products.storeId, storeId), condition)}`;
+  if (snapshot === null) return selectIds();
+
+  const changedCategoryIds = db
+    .select({ id: categories.id })
+    .from(categories)
+    .where(and(eq(categories.storeId, storeId), isWrittenSince(categories.writer, snapshot)));
+  return sql`${selectIds(isWrittenSince(products.writer, snapshot))}
+    union ${selectIds(inArray(products.categoryId, changedCategoryIds))}`;
+}
