@@ -6,6 +6,7 @@ import {
 import type { AppPorts } from '../../src';
 import { BarcodeCamera } from './BarcodeCamera';
 import { phoneLocation } from './location';
+import { phoneNavigators } from './navigators';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { PhoneMap } from './PhoneMap';
 import { pickFile } from './pick-file';
@@ -38,5 +39,6 @@ export function createPhonePorts(serverUrl: string): AppPorts {
     startMonitor: async (settings) => (await import('./datadog')).startDatadog(settings),
     MapSurface: PhoneMap,
     DateTimeInput: PhoneDateTimeInput,
+    navigators: phoneNavigators,
   };
 }

@@ -21,6 +21,12 @@ svg {
   flex-shrink: 0;
 }
 
+/* As on a button, a tap leaves no caret. The browser would search a hidden screen for its position on each frame. */
+[role='link'] {
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 :focus-visible {
   outline: 2px solid light-dark(#1d4ed8, #93c5fd);
   outline-offset: -2px;

@@ -3,6 +3,7 @@ import { lazy } from 'react';
 import type { AppPorts } from '../../src';
 import { BarcodeCamera } from './BarcodeCamera';
 import { webLocation } from './location';
+import { webNavigators } from './navigators';
 import { pickFile } from './pick-file';
 import { pickImage, takePhoto } from './pick-image';
 import { playAlert } from './play-alert';
@@ -43,4 +44,5 @@ export const webPorts: AppPorts = {
   startMonitor: async (settings) => (await import('./datadog')).startDatadog(settings),
   MapSurface: lazy(async () => ({ default: (await import('./WebMap')).WebMap })),
   DateTimeInput: WebDateTimeInput,
+  navigators: webNavigators,
 };

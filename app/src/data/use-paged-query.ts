@@ -14,6 +14,7 @@ import {
 
 export interface PagedQuery<Item> extends Query<Item[]> {
   hasMore: boolean;
+  isLoadingMore: boolean;
   loadMore: () => void;
 }
 
@@ -39,14 +40,15 @@ export function usePagedQuery<E extends Endpoint>(
   );
   const { data: pages, ...query } = useFreshQuery(response, options);
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
+  const isLoadingMore = hasMore && pages?.length !== response.size && !query.error;
 
   return {
     ...query,
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     hasMore,
+    isLoadingMore,
     loadMore() {
-      if (hasMore && pages && (pages.length === response.size || query.error))
-        void response.setSize(pages.length + 1);
+      if (hasMore && pages && !isLoadingMore) void response.setSize(pages.length + 1);
     },
   };
 }

@@ -4,7 +4,6 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, use, useEffect, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StoreContext } from '../data/current-store';
@@ -20,12 +19,12 @@ import { NavBar } from './NavBar';
 import { loadScreen, ScreenHost } from './ScreenHost';
 import { Tabs } from './Tabs';
 
-const Pages = createNativeStackNavigator();
 const PRELOAD_AFTER_MS = 2000;
 
 /** Without `startScreen`, the first screen is the one that the URL names. */
 export function Navigator({ startScreen }: { startScreen?: StartScreen | undefined }): ReactElement {
-  const { serverUrl } = usePorts();
+  const { serverUrl, navigators } = usePorts();
+  const { Pages } = navigators;
   const current = use(StoreContext);
   const { dark, background } = useTheme();
   const isTablet = useIsTablet();
@@ -56,7 +55,6 @@ export function Navigator({ startScreen }: { startScreen?: StartScreen | undefin
         }}
       >
         <Pages.Navigator
-          screenOptions={{ headerShown: false, statusBarStyle: dark ? 'light' : 'dark' }}
           layout={({ state, navigation, children }) => (
             <Row
               fill

@@ -1,19 +1,16 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { usePorts } from '../ports/ports';
 import { useIsTablet } from '../ui/theme';
 import { useDestinations } from './destinations';
-import { MountOnFocus } from './MountOnFocus';
 import { NavBar } from './NavBar';
 import { ScreenHost } from './ScreenHost';
 
-const Tab = createBottomTabNavigator();
-
 export function Tabs(): ReactElement {
+  const { Tab } = usePorts().navigators;
   const isTablet = useIsTablet();
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
-      screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) =>
         isTablet ? null : (
           <NavBar
@@ -26,11 +23,7 @@ export function Tabs(): ReactElement {
     >
       {useDestinations().tabs.map((tab) => (
         <Tab.Screen key={tab.name} name={tab.name} options={{ title: tab.title }}>
-          {({ route }) => (
-            <MountOnFocus>
-              <ScreenHost definition={tab} params={route.params} />
-            </MountOnFocus>
-          )}
+          {({ route }) => <ScreenHost definition={tab} params={route.params} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -8,6 +8,7 @@ import type { DateTimeInputProps } from './date-time-input';
 import type { LocationPort } from './location';
 import type { MapSurfaceProps } from './map';
 import type { StartMonitor } from './monitor';
+import type { Navigators } from './navigators';
 import type { PickFile } from './pick-file';
 import type { PickImage, TakePhoto } from './pick-image';
 import type { PrintHtml } from './print-html';
@@ -46,6 +47,7 @@ export interface AppPorts {
   /** May suspend while its code loads, and throws if the map cannot start. Use it through `MapView`. */
   MapSurface: ComponentType<MapSurfaceProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  navigators: Navigators;
   /** Further ways to sign in, shown under the form. */
   OtherSignIn?: ComponentType<{ onSession: (session: Session) => Promise<void> }>;
 }

@@ -3,9 +3,8 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator, ScrollView, View, type ViewProps } from 'react-native';
 import type { PagedQuery } from '../data/use-paged-query';
 import { Loaded } from './Loaded';
-import { PauseWhileHidden } from './PauseWhileHidden';
 import { themedStyles } from './theme';
-import { radius, space } from './tokens';
+import { radius, size, space } from './tokens';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -50,27 +49,28 @@ export function PagedList<Item extends { id: string }>({
       ? [styles.row, index === 0 && styles.firstRow, index === lastIndex && styles.lastRow]
       : [styles.cell, styles.grow];
   return (
-    <PauseWhileHidden>
-      <FlashList
-        ref={listRef}
-        data={query.data}
-        numColumns={columns}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => <View style={getItemStyle(index)}>{renderItem(item)}</View>}
-        ListHeaderComponent={top}
-        ListFooterComponent={
-          query.hasMore && !query.error ? (
-            <ActivityIndicator aria-label="Loading more" style={styles.more} />
-          ) : null
-        }
-        onEndReached={query.loadMore}
-        onEndReachedThreshold={2}
-        // Otherwise a new first item would arrive out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </PauseWhileHidden>
+    <FlashList
+      ref={listRef}
+      data={query.data}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => <View style={getItemStyle(index)}>{renderItem(item)}</View>}
+      ListHeaderComponent={top}
+      ListFooterComponent={
+        query.hasMore && !query.error ? (
+          // A spinner costs time on every frame, even out of sight.
+          <View style={styles.more}>
+            {query.isLoadingMore && <ActivityIndicator aria-label="Loading more" />}
+          </View>
+        ) : null
+      }
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={2}
+      // Otherwise a new first item would arrive out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
   );
 }
 
@@ -78,7 +78,7 @@ const useStyles = themedStyles((theme) => ({
   content: { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.xl },
   cell: { padding: space.xs },
   grow: { flexGrow: 1 },
-  more: { padding: space.lg },
+  more: { height: size.largeTarget, justifyContent: 'center' },
   row: {
     marginHorizontal: space.xs,
     borderWidth: 1,

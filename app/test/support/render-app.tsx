@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage/je
 import { act, render } from '@testing-library/react-native/pure';
 import { randomUUID } from 'node:crypto';
 import { Linking, View } from 'react-native';
+import { phoneNavigators } from '../../adapters/phone/navigators';
 import { PhoneDateTimeInput } from '../../adapters/phone/PhoneDateTimeInput';
 import { App, type AppPorts } from '../../src';
 
@@ -39,6 +40,7 @@ export function createTestPorts(person: Person | null): AppPorts {
         </View>
       )),
     DateTimeInput: PhoneDateTimeInput,
+    navigators: phoneNavigators,
     startMonitor: () => Promise.reject(new Error('Monitoring is not configured')),
   };
 }

@@ -7,7 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useMemberStore } from '../../data/current-store';
 import { Badge } from '../../ui/Badge';
-import { Row } from '../../ui/Stack';
+import { Row, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -55,7 +55,11 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
             ),
           }}
         >
-          {() => children(status)}
+          {() => (
+            <Stack fill role="tabpanel">
+              {children(status)}
+            </Stack>
+          )}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -62,7 +62,7 @@ function CollectionScreen({ name, title, empty }: CollectionScreenProps): ReactE
   return (
     <ShopScreen title={title} scroll={false}>
       <ProductList
-        query={{ ...query, hasMore: false, loadMore: () => undefined }}
+        query={{ ...query, hasMore: false, isLoadingMore: false, loadMore: () => undefined }}
         header={
           <Row>
             <AllergenFilter />
