@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { getSurfaceStyle } from './memoize-style';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -23,7 +24,7 @@ export const Badge = memo(function Badge({
   const { ink, tint } = useTheme().tones[tone];
   const [color, backgroundColor] = solid ? [tint, ink] : [ink, tint];
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+    <Row gap="xs" style={[styles.badge, getSurfaceStyle(backgroundColor)]}>
       {Icon && <Icon size={14} color={color} />}
       <Text size="caption" bold color={color}>
         {label}

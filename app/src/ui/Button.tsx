@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useConnection } from '../data/connection';
 import { Icon } from './Icon';
+import { getSurfaceStyle } from './memoize-style';
 import { Text } from './Text';
 import { type Theme, useTheme } from './theme';
 import { radius, size, space } from './tokens';
@@ -36,7 +37,7 @@ export function Button({
   opensSheet,
   ...state
 }: ButtonProps): ReactElement {
-  const { color, ...surface } = colorsOf(kind, useTheme());
+  const { color, backgroundColor, borderColor } = colorsOf(kind, useTheme());
   const { online } = useConnection();
   const [press, running] = useTask(onPress);
   const busy = running || state.busy;
@@ -48,7 +49,12 @@ export function Button({
       opensSheet={opensSheet}
       disabled={state.disabled || (state.writes && !online)}
       onPress={() => press()}
-      style={[styles.button, large && styles.large, iconOnly && styles.iconOnly, surface]}
+      style={[
+        styles.button,
+        large && styles.large,
+        iconOnly && styles.iconOnly,
+        getSurfaceStyle(backgroundColor, borderColor),
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
@@ -89,7 +95,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: 'transparent',
   },
   large: { minHeight: size.largeTarget, minWidth: size.largeTarget },
   iconOnly: { paddingHorizontal: space.none },

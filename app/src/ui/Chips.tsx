@@ -1,6 +1,7 @@
 import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 import { ChipScroller } from './ChipScroller';
+import { getSurfaceStyle } from './memoize-style';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -35,8 +36,8 @@ interface ChipProps {
 export function Chip({ label, selected, onPress, role = 'checkbox', large }: ChipProps): ReactElement {
   const theme = useTheme();
   const colors = selected
-    ? { backgroundColor: theme.primary, borderColor: theme.primary }
-    : { backgroundColor: theme.surface, borderColor: theme.border };
+    ? getSurfaceStyle(theme.primary, theme.primary)
+    : getSurfaceStyle(theme.surface, theme.border);
   return (
     <Touchable
       role={role}

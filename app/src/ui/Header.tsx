@@ -1,5 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { SplitRow } from './SplitRow';
 import { Row } from './Stack';
@@ -23,7 +24,7 @@ export function Header({
   isSecondPane,
 }: HeaderProps & { isSecondPane?: boolean | undefined }): ReactElement {
   return (
-    <Row gap="md" style={{ minHeight: size.largeTarget, paddingVertical: space.xs }}>
+    <Row gap="md" style={styles.header}>
       {onBack && <Button label="Back" kind="secondary" icon={ArrowLeft} iconOnly onPress={onBack} />}
       {leading}
       <SplitRow fill trailing={actions ? <Row>{actions}</Row> : null}>
@@ -39,3 +40,7 @@ export function Header({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: size.largeTarget, paddingVertical: space.xs },
+});

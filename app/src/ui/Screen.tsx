@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConnection } from '../data/connection';
 import { Banner } from './Banner';
@@ -19,7 +19,11 @@ export interface Surroundings {
 
 export const SurroundingsContext = createContext<Surroundings>({});
 
-const WIDTHS = { form: size.formWidth, page: size.pageWidth, full: undefined };
+const widthStyles = StyleSheet.create({
+  form: { maxWidth: size.formWidth },
+  page: { maxWidth: size.pageWidth },
+  full: {},
+});
 
 interface ScreenProps extends HeaderProps {
   /** Stays under the title while the rest scrolls: a search box, filters. */
@@ -28,7 +32,7 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode;
   /** Creates an item of the screen's list: in the footer on a phone, and beside the title on a tablet. */
   addButton?: ReactNode;
-  width?: keyof typeof WIDTHS;
+  width?: keyof typeof widthStyles;
   /** False when the content scrolls by itself, as a list does, or fills the screen, as a map does. */
   scroll?: boolean;
   children?: ReactNode;
@@ -60,7 +64,7 @@ export function Screen({
     ) : (
       actions
     );
-  const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  const column = [styles.column, widthStyles[width]];
   const paddingBottom = aboveTabBar ? 0 : insets.bottom;
 
   return (

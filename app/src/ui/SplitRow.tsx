@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { memoizeStyle } from './memoize-style';
 import { space } from './tokens';
 
 /** About one long word, at a font scale of 1. */
@@ -16,11 +17,17 @@ export function SplitRow({ trailing, fill, children, style, ...props }: SplitRow
   const { fontScale } = useWindowDimensions();
   return (
     <View {...props} style={[styles.row, fill && styles.fill, style]}>
-      <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>{children}</View>
+      <View style={getContentStyle(fontScale)}>{children}</View>
       {trailing}
     </View>
   );
 }
+
+const getContentStyle = memoizeStyle((fontScale: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: MIN_TEXT_WIDTH * fontScale,
+}));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -32,5 +39,4 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  content: { flexGrow: 1, flexShrink: 1 },
 });

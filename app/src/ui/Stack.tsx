@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { memoizeStyle } from './memoize-style';
 import { type Space, space } from './tokens';
 
 export interface StackProps extends ViewProps {
@@ -20,18 +21,21 @@ export function Stack({
   style,
   ...props
 }: StackProps): ReactElement {
-  const layout = { gap: space[gap], alignItems: align, justifyContent: justify };
-  return (
-    <View
-      {...props}
-      style={[layout, pad !== 'none' && { padding: space[pad] }, fill && styles.fill, style]}
-    />
-  );
+  return <View {...props} style={[getLayoutStyle(gap, pad, align, justify), fill && styles.fill, style]} />;
 }
 
 export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactElement {
   return <Stack gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const getLayoutStyle = memoizeStyle(
+  (gap: Space, pad: Space, alignItems: StackProps['align'], justifyContent: StackProps['justify']) => ({
+    gap: space[gap],
+    padding: pad === 'none' ? undefined : space[pad],
+    alignItems,
+    justifyContent,
+  }),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

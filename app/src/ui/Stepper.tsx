@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { getSurfaceStyle } from './memoize-style';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { size, space } from './tokens';
@@ -41,13 +42,13 @@ export function Stepper({
   const theme = useTheme();
   const isCollapsed = collapsible && value === 0;
   const isLastStep = collapsible && value <= step;
-  const { color, ...surface } =
+  const { color, backgroundColor, borderColor } =
     filled && !isCollapsed
       ? { color: theme.onPrimary, backgroundColor: theme.primary, borderColor: theme.primary }
       : { color: theme.accent, backgroundColor: theme.surface, borderColor: theme.border };
 
   return (
-    <View style={[styles.stepper, surface]}>
+    <View style={[styles.stepper, getSurfaceStyle(backgroundColor, borderColor)]}>
       {!isCollapsed && (
         <>
           <Touchable

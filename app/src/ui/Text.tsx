@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { memoizeStyle } from './memoize-style';
 import { useTheme } from './theme';
 import { fontFamily, textSizes, maxFontScales } from './tokens';
 
@@ -33,16 +34,21 @@ export function Text({
         styles[size],
         bold && styles.bold,
         figures && styles.figures,
-        { color: color ?? (muted ? theme.muted : theme.text), textAlign: align },
+        align && styles[align],
+        getColorStyle(color ?? (muted ? theme.muted : theme.text)),
         style,
       ]}
     />
   );
 }
 
+const getColorStyle = memoizeStyle((color: string) => ({ color }));
+
 const styles = StyleSheet.create({
   ...textSizes,
   base: { fontFamily, flexShrink: 1, maxWidth: '100%' },
   bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   figures: { fontVariant: ['tabular-nums'], flexShrink: 0 },
 });

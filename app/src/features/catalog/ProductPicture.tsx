@@ -3,6 +3,7 @@ import type { ImageSize } from '@grocer/core/images/image-url';
 import { memo, type ReactElement, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePorts } from '../../ports/ports';
+import { memoizeStyle } from '../../ui/memoize-style';
 import { useTheme } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 import { CATEGORY_LOOKS } from './category-looks';
@@ -27,7 +28,7 @@ export const ProductPicture = memo(function ProductPicture({
   const { ink, tint } = useTheme().tones[tone];
 
   return (
-    <View aria-hidden style={[styles.frame, { width, backgroundColor: tint }]}>
+    <View aria-hidden style={[styles.frame, getTileStyle(width, tint)]}>
       {image && image !== broken ? (
         <Image
           source={{ uri: `${serverUrl}${image}?size=${size}` }}
@@ -40,6 +41,11 @@ export const ProductPicture = memo(function ProductPicture({
     </View>
   );
 });
+
+const getTileStyle = memoizeStyle((width: number | '100%', backgroundColor: string) => ({
+  width,
+  backgroundColor,
+}));
 
 const styles = StyleSheet.create({
   frame: {
