@@ -5,6 +5,8 @@ import { FormatContext, useFormatFor } from '../data/use-format';
 import { useQuery } from '../data/use-query';
 import { CartPricingProvider } from '../features/cart/CartPricingProvider';
 import { CartProvider } from '../features/cart/CartProvider';
+import { CartSummaryProvider } from '../features/cart/CartSummaryProvider';
+import { DeliveryAreaProvider } from '../features/cart/DeliveryAreaProvider';
 import { RunningOffersProvider } from '../features/offers/RunningOffersProvider';
 import { BrandColorContext } from '../ui/theme';
 import { Opening } from './Opening';
@@ -29,7 +31,11 @@ export function StoreProvider({ store, role, userId, children }: StoreProps): Re
         <BrandColorContext value={store.primaryColor}>
           <RunningOffersProvider>
             <CartProvider>
-              <CartPricingProvider>{children}</CartPricingProvider>
+              <CartPricingProvider>
+                <DeliveryAreaProvider>
+                  <CartSummaryProvider>{children}</CartSummaryProvider>
+                </DeliveryAreaProvider>
+              </CartPricingProvider>
             </CartProvider>
           </RunningOffersProvider>
         </BrandColorContext>

@@ -8,22 +8,20 @@ import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { radius, size, space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { useCartItemCount } from './cart-store';
-import { useCurrentDeliveryArea } from './use-delivery-area';
-import { usePricedCart } from './use-priced-cart';
+import { useCartSummary } from './CartSummaryProvider';
 
 export function CartBar(): ReactElement {
   const styles = useStyles();
   const { onPrimary } = useTheme();
   const go = useGo();
   const format = useFormat();
-  const itemsLabel = plural(useCartItemCount(), 'item');
-  const cart = usePricedCart(useCurrentDeliveryArea()).data;
-  const subtotal = cart ? format.money(cart.subtotal) : '';
+  const { itemCount, subtotal } = useCartSummary();
+  const itemsLabel = plural(itemCount, 'item');
+  const subtotalLabel = subtotal === undefined ? '' : format.money(subtotal);
 
   return (
     <Touchable
-      aria-label={`View cart: ${itemsLabel}, ${subtotal}`}
+      aria-label={`View cart: ${itemsLabel}, ${subtotalLabel}`}
       onPress={() => go.toTab('Cart')}
       style={styles.bar}
     >
@@ -32,7 +30,7 @@ export function CartBar(): ReactElement {
         View cart · {itemsLabel}
       </Text>
       <Text bold figures color={onPrimary}>
-        {subtotal}
+        {subtotalLabel}
       </Text>
     </Touchable>
   );

@@ -9,7 +9,7 @@ import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { AddToOrderBanner } from './AddToOrderBanner';
-import { useCart } from './cart-store';
+import { useCart, useCartItemCount } from './cart-store';
 import { CartLines } from './CartLines';
 import { CartProblems } from './CartProblems';
 import { CartTotals } from './CartTotals';
@@ -18,17 +18,17 @@ import { EmptyCart } from './EmptyCart';
 import { EmptyCartButton } from './EmptyCartButton';
 import { RefusalNotices } from './RuleNotices';
 import { SummaryScreen } from './SummaryScreen';
-import { useCurrentDeliveryArea } from './use-delivery-area';
+import { useCurrentDeliveryArea } from './DeliveryAreaProvider';
 import { usePricedCart } from './use-priced-cart';
 
 export function CartScreen(): ReactElement {
   const isSignedIn = useStore().userId !== null;
   const area = useCurrentDeliveryArea();
   const query = usePricedCart(area);
-  const items = useCart((state) => state.items);
+  const itemCount = useCartItemCount();
   const cart = query.data;
 
-  if (!cart || items.length === 0) {
+  if (!cart || itemCount === 0) {
     return (
       <Screen title="Cart" width="page">
         <Loaded query={query}>{() => <EmptyCart />}</Loaded>
@@ -38,7 +38,7 @@ export function CartScreen(): ReactElement {
   return (
     <SummaryScreen
       title="Cart"
-      subtitle={plural(items.length, 'item')}
+      subtitle={plural(itemCount, 'item')}
       actions={<EmptyCartButton />}
       summary={<CartTotals cart={cart} area={area} />}
       mainAction={

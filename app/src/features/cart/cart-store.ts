@@ -12,7 +12,7 @@ import { requiredContext } from '../../required-context';
 /** A null value marks a product that is no longer on sale. */
 export type ProductsById = Record<string, ShopProduct | null | undefined>;
 
-interface CartState extends LocalCart {
+export interface CartState extends LocalCart {
   /** The last known details of each item's product, so that the cart can be priced offline. */
   products: ProductsById;
   /** The `Idempotency-Key` of this cart's order. It is persisted, so that a retry after a restart reuses it. */

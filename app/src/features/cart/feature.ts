@@ -1,6 +1,6 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { Feature } from '../../navigation/routes';
-import { useCartItemCount } from './cart-store';
+import { useCartSummary } from './CartSummaryProvider';
 import { CartSync } from './CartSync';
 
 declare module '../../navigation/routes' {
@@ -19,7 +19,7 @@ export const cart: Feature = {
       position: 3,
       guestAccess: 'allowed',
       icon: ShoppingCart,
-      useBadge: useCartItemCount,
+      useBadge: () => useCartSummary().itemCount,
       load: async () => (await import('./CartScreen')).CartScreen,
     },
   ],

@@ -5,7 +5,6 @@ import type { Fulfilment } from '@grocer/core/orders/fulfilment';
 import { Refusal } from '@grocer/core/refusal';
 import { type DeliverySummary, shopApi } from '@grocer/core/shop/api';
 import { type Query, useQuery } from '../../data/use-query';
-import { useDestination } from '../address-book/use-destination';
 import { useZoneAt } from '../delivery/queries';
 
 /** What follows from a destination: the branch whose stock and slots apply, and the fee and minimum order. */
@@ -44,13 +43,6 @@ export function useDeliveryArea(
     nextSlot: summary?.nextSlot,
     refusalMessage: zoneQuery.error instanceof Refusal ? zoneQuery.error.message : undefined,
   };
-}
-
-/** The area of the shopper's current destination. */
-export function useCurrentDeliveryArea(): DeliveryArea {
-  const destination = useDestination();
-  const area = useDeliveryArea(destination?.address, destination?.collectionBranch?.id);
-  return destination ? area : { ...area, branchArgs: null };
 }
 
 function isLoading({ data, error }: Query<unknown>): boolean {

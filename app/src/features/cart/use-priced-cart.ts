@@ -7,8 +7,9 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from '../../data/current-store';
 import { useLiveMessages } from '../../data/live';
 import { type Query, useQuery } from '../../data/use-query';
-import { type ProductsById, useCart } from './cart-store';
+import type { ProductsById } from './cart-store';
 import { useCartPricing } from './CartPricingProvider';
+import { useDeferredCart } from './use-deferred-cart';
 import type { DeliveryArea } from './use-delivery-area';
 
 /** The cart at current prices and stock. Offline, it falls back to the product details saved with it. */
@@ -18,12 +19,12 @@ export function usePricedCart(
 ): Query<PricedCart> {
   const { billing } = useStore().store;
   const { quoteContext } = useCartPricing();
-  const { items, products: cachedProducts, cacheProducts } = useCart((state) => state);
+  const { items, products: cachedProducts, cacheProducts } = useDeferredCart();
   const productIds = items.map((item) => item.productId).sort();
   const lookup = useQuery(
     shopApi.lookUpProducts,
     branchArgs && productIds.length > 0 ? { ...branchArgs, productIds } : null,
-    { refetchOn: ['catalog'], keepPrevious: true },
+    { refetchOn: ['catalog', 'pricing'], keepPrevious: true },
   );
   const fetchedProducts = useMemo(() => lookup.data && indexProducts(lookup.data), [lookup.data]);
   useEffect(() => {

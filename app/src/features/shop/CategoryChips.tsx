@@ -1,5 +1,5 @@
 import type { ShopCategory } from '@grocer/core/shop/api';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useGo } from '../../navigation/use-go';
 import { Chips } from '../../ui/Chips';
 
@@ -9,7 +9,11 @@ interface CategoryChipsProps {
   selectedId: string | undefined;
 }
 
-export function CategoryChips({ categories, selectedId }: CategoryChipsProps): ReactElement {
+/** Memoized, because its screen re-renders for each page of products. */
+export const CategoryChips = memo(function CategoryChips({
+  categories,
+  selectedId,
+}: CategoryChipsProps): ReactElement {
   const go = useGo();
   const options = [
     { value: undefined, label: 'All' },
@@ -24,4 +28,4 @@ export function CategoryChips({ categories, selectedId }: CategoryChipsProps): R
       onChange={(categoryId) => go.setParams({ categoryId })}
     />
   );
-}
+});

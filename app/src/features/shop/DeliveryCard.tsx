@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -6,6 +7,7 @@ import Store from 'lucide-react-native/icons/store';
 import { type ReactElement, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useStore } from '../../data/current-store';
+import { markStale } from '../../data/live';
 import { type Format, useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -17,7 +19,8 @@ import { themedStyles, useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { type Destination, useCollectionBranches, useDestination } from '../address-book/use-destination';
-import { type DeliveryArea, useCurrentDeliveryArea } from '../cart/use-delivery-area';
+import { useCurrentDeliveryArea } from '../cart/DeliveryAreaProvider';
+import type { DeliveryArea } from '../cart/use-delivery-area';
 
 const CurrentAddressSheet = createLazyComponent(
   'CurrentAddressSheet',
@@ -31,6 +34,9 @@ const GuestAddressSheet = createLazyComponent(
 /** With less room than this for the address, at a font scale of 1, the next slot wraps below it. */
 const MIN_COLUMN_WIDTH = 110;
 
+// No live event reports a passed cut-off or another customer's booking.
+const refetchNextSlot = (): void => markStale('delivery');
+
 export function DeliveryCard(): ReactElement {
   const styles = useStyles();
   const format = useFormat();
@@ -42,6 +48,7 @@ export function DeliveryCard(): ReactElement {
   const DestinationSheet = useStore().userId === null ? GuestAddressSheet : CurrentAddressSheet;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = (): void => setIsSheetOpen(true);
+  useFocusEffect(refetchNextSlot);
 
   return (
     <Stack gap="sm">

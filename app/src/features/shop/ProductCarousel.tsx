@@ -13,6 +13,7 @@ import { useProductColumnCount } from './use-shop-layout';
 
 const MAX_SCROLLING_CARDS = 12;
 const CARDS_PER_BATCH = 3;
+const MOUNTED_SCREEN_WIDTHS = 3;
 const ROW_COUNTS = { grid: 1, list: 3 };
 
 interface ProductCarouselProps {
@@ -43,6 +44,7 @@ export function ProductCarousel({ title, query, onSeeAll }: ProductCarouselProps
           )}
           initialNumToRender={CARDS_PER_BATCH}
           maxToRenderPerBatch={CARDS_PER_BATCH}
+          windowSize={MOUNTED_SCREEN_WIDTHS}
           showsHorizontalScrollIndicator={false}
           style={styles.fullBleed}
           contentContainerStyle={styles.content}

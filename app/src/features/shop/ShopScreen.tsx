@@ -5,8 +5,8 @@ import { createLazyComponent } from '../../ui/lazy-component';
 import { Screen, SurroundingsContext } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/Stack';
 import { themedStyles, useIsTablet } from '../../ui/theme';
-import { useCart } from '../cart/cart-store';
 import { CartBar } from '../cart/CartBar';
+import { useCartSummary } from '../cart/CartSummaryProvider';
 import { CART_PANEL_WIDTH, useHasCartPanel } from './use-shop-layout';
 
 const CartScreen = createLazyComponent(
@@ -23,7 +23,7 @@ export function ShopScreen({
 }: Omit<ComponentProps<typeof Screen>, 'footer'>): ReactElement {
   const isTablet = useIsTablet();
   const hasCartPanel = useHasCartPanel();
-  const hasItems = useCart((cart) => cart.items.length > 0);
+  const hasItems = useCartSummary().itemCount > 0;
   const cartBar = hasItems && !hasCartPanel && <CartBar />;
 
   return (

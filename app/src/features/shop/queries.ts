@@ -5,7 +5,7 @@ import type { ShopProduct } from '@grocer/core/shop/shop-product';
 import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 import { useSaved } from '../../data/use-saved';
-import { useCurrentDeliveryArea } from '../cart/use-delivery-area';
+import { useCurrentDeliveryArea } from '../cart/DeliveryAreaProvider';
 import { useOpenedProduct } from '../catalog/use-open-product';
 
 export type ProductFilters = Pick<

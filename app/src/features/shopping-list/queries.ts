@@ -3,7 +3,7 @@ import { type ListMatch, shoppingListApi } from '@grocer/core/shopping-list/api'
 import { useStore } from '../../data/current-store';
 import { type Query, useQuery } from '../../data/use-query';
 import { useSaved } from '../../data/use-saved';
-import { useCurrentDeliveryArea } from '../cart/use-delivery-area';
+import { useCurrentDeliveryArea } from '../cart/DeliveryAreaProvider';
 import { useExcludedAllergens } from '../shop/queries';
 
 /** The text is kept on the device until its entries are in the cart. */
