@@ -63,5 +63,6 @@ export function ProductCarousel({ title, query, onSeeAll }: ProductCarouselProps
 const styles = StyleSheet.create({
   fullBleed: { marginHorizontal: -space.lg },
   content: { paddingHorizontal: space.md },
-  card: { width: 168, paddingHorizontal: space.xs },
+  // As high as a card with a two-line name, so that the row does not grow when scrolling mounts one.
+  card: { width: 168, minHeight: 258, paddingHorizontal: space.xs },
 });
