@@ -23,7 +23,7 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 const env = readEnvironment();
 const settings = getSettings(env);
 const log = createLog(env.LOG_LEVEL);
-const metrics = createPrometheusMetrics();
+const metrics = env.METRICS_PORT === undefined ? undefined : createPrometheusMetrics();
 
 const ports: Ports = {
   log,
@@ -59,7 +59,7 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: log }, async ({ err, signal
   await server.close();
 });
 
-if (env.METRICS_PORT !== undefined) {
+if (metrics && env.METRICS_PORT !== undefined) {
   const metricsServer = metrics.createHttpServer(server.services.db.$client);
   log.info({ port: await listen(metricsServer, env.METRICS_PORT, env.METRICS_HOST) }, 'Serving metrics');
 }

@@ -7,13 +7,13 @@ import { DateTime } from 'luxon';
 import type { MemberContext } from './context';
 
 // Time zones are applied here and never in SQL, because PostgreSQL lacks or misreads some names that `Intl` accepts.
+// Resolving an offset is slow, and every checkout resolves the same few times, so both directions are cached.
 
 interface LocalTime {
   readonly date: string;
   readonly hour: number;
 }
 
-/** Resolving a time zone offset is slow, and every checkout resolves the current minute. */
 const localTimeCache = new LRUCache<string, LocalTime, { instant: Date; zone: string }>({
   max: 1000,
   memoMethod(_key, _stale, { context: { instant, zone } }) {
@@ -25,6 +25,16 @@ const localTimeCache = new LRUCache<string, LocalTime, { instant: Date; zone: st
 export function getLocalTime(instant: Date, zone: string): LocalTime {
   const epochMinute = Math.floor(instant.getTime() / MINUTE);
   return localTimeCache.memo(`${epochMinute} ${zone}`, { context: { instant, zone } });
+}
+
+const instantCache = new LRUCache<string, Date, { localTime: string; zone: string }>({
+  max: 10_000,
+  memoMethod: (_key, _stale, { context }) => DateTime.fromISO(context.localTime, context).toJSDate(),
+});
+
+/** Returns the instant of an ISO date and time in `zone`. A date alone means the start of that day. */
+export function resolveLocalTime(localTime: string, zone: string): Date {
+  return instantCache.memo(`${localTime} ${zone}`, { context: { localTime, zone } });
 }
 
 /** Returns today's date in the store's time zone, as YYYY-MM-DD. */
@@ -44,17 +54,13 @@ export function isWithinDates(
   timeZone: string,
 ): SQL | undefined {
   return and(
-    gte(instantColumn, getDayStart(range.from, timeZone)),
-    lt(instantColumn, getDayStart(addDays(range.to, 1), timeZone)),
+    gte(instantColumn, resolveLocalTime(range.from, timeZone)),
+    lt(instantColumn, resolveLocalTime(addDays(range.to, 1), timeZone)),
   );
 }
 
 /** Selects the date of `instantColumn` in `timeZone`, for rows that match `isWithinDates`. */
 export function selectLocalDate(instantColumn: AnyPgColumn, range: DateRange, timeZone: string): SQL<string> {
-  const dayStarts = listDates(range).map((date) => getDayStart(date, timeZone));
+  const dayStarts = listDates(range).map((date) => resolveLocalTime(date, timeZone));
   return sql`${range.from}::date + width_bucket(${instantColumn}, ${sql.param(dayStarts)}::timestamptz[]) - 1`;
-}
-
-function getDayStart(date: string, timeZone: string): Date {
-  return DateTime.fromISO(date, { zone: timeZone }).toJSDate();
 }

@@ -3,7 +3,8 @@ import { signIn } from '@grocer/dev/fixtures/person';
 import { FAR_AWAY, SHOP, squareAround } from '@grocer/dev/fixtures/places';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { joinAsCustomer } from '@grocer/dev/fixtures/team';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { waitForBlockedConnections } from './support/locks';
 import { site } from './support/site';
 
 const ordersIn = async (shop) => (await shop.owner.call(api.orders.list, {})).items;
@@ -86,6 +87,23 @@ describe('stock', () => {
     await shop.placeOrder([[pair, 1]]);
 
     expect([await shop.stockOf(milk), await shop.stockOf(pair)]).toEqual([2, 1]);
+  });
+
+  test('a bundle that is edited during checkout is ordered with its new components', async () => {
+    const shop = await openShop(site);
+    const bundleItems = [{ productId: (await shop.addProduct()).id, qty: 2 }];
+    const bundle = await shop.addProduct({ typeId: shop.types.bundle, price: 200, bundleItems });
+    const editor = await site.server.services.db.$client.connect();
+    onTestFinished(() => editor.release(true));
+    await editor.query('begin');
+    await editor.query('update products set price = 300 where id = $1', [bundle.id]);
+    await editor.query('update bundle_items set qty = 3 where bundle_id = $1', [bundle.id]);
+
+    const order = shop.placeOrder([[bundle, 1]]);
+    await waitForBlockedConnections(1);
+    await editor.query('commit');
+
+    expect((await order).items).toMatchObject([{ price: 300, components: [{ qty: 3 }] }]);
   });
 
   test('only goods sold by weight come in fractions', async () => {

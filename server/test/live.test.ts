@@ -7,7 +7,7 @@ import { joinAsCustomer } from '@grocer/dev/fixtures/team';
 import { startSite } from '@grocer/dev/server/start-site';
 import { expect, onTestFinished, test } from 'vitest';
 import { queriesOn } from '../src/db/connect';
-import { writeOutbox } from '../src/live/outbox';
+import { buildOutboxInsert } from '../src/live/outbox';
 import { MAX_SOCKETS_PER_USER, registerSocket } from '../src/live/socket-limit';
 import { connect, listen } from './support/listen';
 import { site } from './support/site';
@@ -80,7 +80,8 @@ test('a slow transaction neither holds up later events nor loses its own', async
   onTestFinished(() => slow.release());
   const message = { type: 'changed', topic: 'store' } as const;
   await slow.query('begin');
-  await writeOutbox(queriesOn(slow), [{ audience: { storeId: shop.store.id, roles: ['staff'] }, message }]);
+  const audience = { storeId: shop.store.id, roles: ['staff'] } as const;
+  await slow.query(buildOutboxInsert(queriesOn(slow), [{ audience, messages: [message] }]));
 
   await shop.addProduct();
   await expect.poll(() => staff.from('products')).toHaveLength(1);
@@ -97,11 +98,12 @@ test('a socket that stops reading is dropped, while the others receive every mes
   // In total, more than the server's limit plus the kernel's socket buffers.
   const messageCount = 12;
   const message = { type: 'changed', topic: 'store', padding: 'x'.repeat(2_000_000) } as const;
-  const event = { audience: { storeId: shop.store.id, roles: ['staff'] }, message } as const;
+  const { db } = site.server.services;
+  const audience = { storeId: shop.store.id, roles: ['staff'] } as const;
 
   stalled.socket.pause();
   for (let sentCount = 1; sentCount <= messageCount; sentCount++) {
-    await writeOutbox(site.server.services.db, [event]);
+    await db.$client.query(buildOutboxInsert(db, [{ audience, messages: [message] }]));
     await expect.poll(() => reading.messages.filter(({ padding }) => padding).length).toBe(sentCount);
   }
 

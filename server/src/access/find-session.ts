@@ -1,8 +1,7 @@
 import type { Role } from '@grocer/core/team/roles';
-import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
 import type { BranchState } from '../context';
-import type { Database } from '../db/connect';
+import { createBatchLoader } from '../db/batch-loader';
 import { createOpaquePlaceholder, preparedTuples } from '../db/prepared';
 import { sessions } from '../db/tables/auth';
 import { branches, stores } from '../db/tables/stores';
@@ -17,8 +16,6 @@ interface SessionKey {
 export type SessionAccess = { expiresAt: string } & (
   { role: null } | { role: Role; storeVersion: string; branches: BranchState[] }
 );
-
-const MAX_BATCH_SIZE = 100;
 
 const branchStates = sql`(
   select json_agg(branch order by id) from (select id, open from ${branches} where store_id = ${stores.id}) branch)`;
@@ -47,22 +44,9 @@ const selectSessions = preparedTuples<[SessionAccess | null]>((db) => {
     .orderBy(sql`keys.index`);
 });
 
-const loadersByDatabase = new WeakMap<Database, DataLoader<SessionKey, SessionAccess | null>>();
-
-/** Requests that arrive in one turn of the event loop share a query. Nothing is cached. */
-export function findSession(db: Database, key: SessionKey): Promise<SessionAccess | null> {
-  const loader = loadersByDatabase.get(db) ?? createLoader(db);
-  loadersByDatabase.set(db, loader);
-  return loader.load(key);
-}
-
-function createLoader(db: Database): DataLoader<SessionKey, SessionAccess | null> {
-  return new DataLoader(
-    async (keys) => {
-      const sessionIds = keys.map(({ sessionId }) => sessionId);
-      const storeIds = keys.map(({ storeId }) => storeId);
-      return (await selectSessions(db, { sessionIds, storeIds })).map(([session]) => session);
-    },
-    { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
-  );
-}
+/** Requests that arrive together share a query. */
+export const findSession = createBatchLoader<SessionKey, SessionAccess | null>(async (db, keys) => {
+  const sessionIds = keys.map(({ sessionId }) => sessionId);
+  const storeIds = keys.map(({ storeId }) => storeId);
+  return (await selectSessions(db, { sessionIds, storeIds })).map(([session]) => session);
+});

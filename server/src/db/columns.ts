@@ -1,13 +1,9 @@
 /* oxlint-disable typescript/explicit-function-return-type -- Drizzle's column types exist only by inference. */
 import { type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, bigint, customType, numeric, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { uuidv7 as newId } from 'uuidv7';
+import { createId } from './create-id';
 
-/** Time-ordered, so that new rows land together in an index and sort as they were made. */
-export const idColumn = () =>
-  uuid()
-    .notNull()
-    .$defaultFn(() => newId());
+export const idColumn = () => uuid().notNull().$defaultFn(createId);
 export const moneyColumn = () => bigint({ mode: 'number' });
 export const quantityColumn = () => numeric({ precision: 15, scale: 3, mode: 'number' });
 export const percentColumn = () => numeric({ precision: 6, scale: 3, mode: 'number' });

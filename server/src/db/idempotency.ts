@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, like, lt, sql } from 'drizzle-orm';
+import type { QueryConfig } from 'pg';
 import type { Db } from './connect';
-import { prepared } from './prepared';
+import { createStatementBinder } from './prepared';
 import { idempotencyKeys } from './tables/system';
 import { containing } from './text-match';
 
@@ -23,7 +24,7 @@ export function getKeyLockStatement({ callerId, key }: IdempotentRequest): strin
   return `select pg_advisory_xact_lock(${lockId})`;
 }
 
-const insertAnswer = prepared((db) =>
+const bindInsert = createStatementBinder((db) =>
   db.insert(idempotencyKeys).values({
     callerId: sql.placeholder('callerId'),
     key: sql.placeholder('key'),
@@ -32,8 +33,8 @@ const insertAnswer = prepared((db) =>
   }),
 );
 
-export async function keepAnswer(tx: Db, request: IdempotentRequest, answer: unknown): Promise<void> {
-  await insertAnswer(tx, { ...request, answer });
+export function buildAnswerInsert(tx: Db, request: IdempotentRequest, answer: unknown): QueryConfig {
+  return bindInsert(tx, { ...request, answer });
 }
 
 export async function findAnswer(

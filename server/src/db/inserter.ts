@@ -2,7 +2,7 @@ import { getTableColumns, is, SQL, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 import type { Db } from './connect';
-import { prepared } from './prepared';
+import { preparedTuples } from './prepared';
 
 type Row = Record<string, unknown>;
 type RowsByTable<Tables extends Record<string, PgTable>, Model extends '$inferInsert' | '$inferSelect'> = {
@@ -26,7 +26,7 @@ export function createMultiTableInserter<Tables extends Record<string, PgTable>>
   tables: Tables,
 ): (db: Db, rows: RowsByTable<Tables, '$inferInsert'>) => Promise<RowsByTable<Tables, '$inferSelect'>> {
   const rowBuilders = mapValues(tables, createRowBuilder);
-  const insertRows = prepared((db) => {
+  const insertRows = preparedTuples((db) => {
     const inserts = Object.entries(tables).map(([name, table]) =>
       db.$with(`insert_${name}`).as(db.insert(table).select(selectFromJson(table, name))),
     );

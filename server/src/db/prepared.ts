@@ -1,4 +1,5 @@
 import { fillPlaceholders, type Query, type SQL, sql } from 'drizzle-orm';
+import type { QueryArrayConfig } from 'pg';
 import type { Db } from './connect';
 
 interface Statement<Result> {
@@ -23,25 +24,37 @@ export function prepared<Result>(
   };
 }
 
-/**
- * Like `prepared`, but returns each row as an array of the driver's values, in which `numeric` and `bigint`
- * are strings. For a page of narrow rows, Drizzle's own row mapping takes longer than the rest of the query.
- */
-export function preparedTuples<Tuple extends unknown[]>(
-  build: (db: Db) => { toSQL: () => Query },
+type QueryBuilder = (db: Db) => { toSQL: () => Query };
+
+/** Like `prepared`, but returns the statement with its serialized values, for the caller to send. */
+export function createStatementBinder(
+  build: QueryBuilder,
   { cachePlan = true } = {},
-): (db: Db, values: Record<string, unknown>) => Promise<Tuple[]> {
+): (db: Db, values: Record<string, unknown>) => QueryArrayConfig {
   const name = cachePlan ? `statement_${++statementCount}` : undefined;
   let query: Query | undefined;
 
-  return async (db, values) => {
+  return (db, values) => {
     query ??= build(db).toSQL();
-    const { rows } = await db.$client.query<Tuple>(
-      { name, text: query.sql, rowMode: 'array' },
-      fillPlaceholders(query.params, values),
-    );
-    return rows;
+    return { name, text: query.sql, values: fillPlaceholders(query.params, values), rowMode: 'array' };
   };
+}
+
+/**
+ * Like `prepared`, but returns each row as an array of the driver's values, in which `numeric` and `bigint`
+ * are strings. Drizzle's own row mapping takes longer than the rest of a small query.
+ */
+export function preparedTuples<Tuple extends unknown[]>(
+  build: QueryBuilder,
+  options?: { cachePlan: boolean },
+): (db: Db, values: Record<string, unknown>) => Promise<Tuple[]> {
+  const bindStatement = createStatementBinder(build, options);
+  return async (db, values) => (await db.$client.query<Tuple>(bindStatement(db, values))).rows;
+}
+
+/** For an array parameter of ids or numbers, which need none of the escaping that the driver would run. */
+export function toArrayLiteral(values: Iterable<string | number>): string {
+  return `{${[...values].join()}}`;
 }
 
 /**

@@ -1,9 +1,10 @@
 import type { PoolClient } from 'pg';
-import { type LiveEvent, writeOutbox } from '../live/outbox';
+import { buildOutboxInsert, type LiveEvent } from '../live/outbox';
 import { type Database, type Db, queriesOn } from './connect';
-import { findAnswer, getKeyLockStatement, type IdempotentRequest, keepAnswer } from './idempotency';
+import { buildAnswerInsert, findAnswer, getKeyLockStatement, type IdempotentRequest } from './idempotency';
+import { runPipelined } from './pipeline';
 
-export type Tx = Db & { outbox: LiveEvent[] };
+export type Tx = Db<PoolClient> & { outbox: LiveEvent[] };
 
 interface Scope {
   db: Database;
@@ -20,14 +21,8 @@ interface Scope {
  */
 export async function transact<Result>(scope: Scope, work: (tx: Tx) => Promise<Result>): Promise<Result> {
   const { db, idempotent } = scope;
-  const beginStatement = idempotent ? `begin; ${getKeyLockStatement(idempotent)}` : 'begin';
   try {
-    return await inTransaction(db, beginStatement, async (tx) => {
-      const result = await work(tx);
-      if (idempotent) await keepAnswer(tx, idempotent, result);
-      await writeOutbox(tx, tx.outbox);
-      return result;
-    });
+    return await runTransaction(scope, work);
   } catch (error) {
     const earlier = idempotent && (await findAnswer(db, idempotent));
     if (earlier) return earlier.answer as Result;
@@ -36,20 +31,20 @@ export async function transact<Result>(scope: Scope, work: (tx: Tx) => Promise<R
 }
 
 // Drizzle's own `transaction` makes a new handle each time, which would lose the prepared statements.
-const handles = new WeakMap<PoolClient, Db>();
+const handles = new WeakMap<PoolClient, Db<PoolClient>>();
 
-async function inTransaction<Result>(
-  db: Database,
-  beginStatement: string,
+async function runTransaction<Result>(
+  { db, idempotent }: Scope,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Result> {
   const client = await db.$client.connect();
   const handle = handles.get(client) ?? queriesOn(client);
   handles.set(client, handle);
+  const tx: Tx = Object.assign(handle, { outbox: [] });
   try {
-    await client.query(beginStatement);
-    const result = await work(Object.assign(handle, { outbox: [] }));
-    await client.query('commit');
+    await client.query(idempotent ? `begin; ${getKeyLockStatement(idempotent)}` : 'begin');
+    const result = await work(tx);
+    await commitTransaction(tx, idempotent, result);
     return result;
   } catch (error) {
     await client.query('rollback');
@@ -57,4 +52,17 @@ async function inTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** Takes one round trip, because all locks are held. If an insert fails, PostgreSQL rolls back at `commit`. */
+async function commitTransaction(tx: Tx, idempotent: Scope['idempotent'], result: unknown): Promise<void> {
+  const statements = [
+    ...(idempotent ? [buildAnswerInsert(tx, idempotent, result)] : []),
+    ...(tx.outbox.length > 0 ? [buildOutboxInsert(tx, tx.outbox)] : []),
+    'commit',
+  ];
+  await runPipelined(
+    tx,
+    statements.map((statement) => () => tx.$client.query(statement)),
+  );
 }

@@ -11,11 +11,11 @@ interface Member {
 
 /** Returns the JSON array of the messages that `member` may see, or undefined if there are none. */
 type FrameEncoder = (member: Member) => Buffer | undefined;
-type MessageEvent = Extract<LiveEvent, { message: unknown }>;
+type MessageEvent = Extract<LiveEvent, { messages: unknown }>;
 
 export function createFrameEncoder(events: LiveEvent[]): FrameEncoder {
   const eventsByStore = groupBy(
-    events.filter((event) => 'message' in event),
+    events.filter((event) => 'messages' in event),
     ({ audience }) => audience.storeId,
   );
   const encodersByStore = mapValues(eventsByStore, createStoreEncoder);
@@ -25,12 +25,14 @@ export function createFrameEncoder(events: LiveEvent[]): FrameEncoder {
 /** Members of one role share one buffer, except those whom an audience names in its `userIds`. */
 function createStoreEncoder(events: MessageEvent[]): FrameEncoder {
   const namedUserIds = new Set(events.flatMap(({ audience }) => audience.userIds ?? []));
-  const serializeEvent = memoize(({ message }: MessageEvent) => JSON.stringify(message));
+  const serializeMessages = memoize(({ messages }: MessageEvent) =>
+    messages.map((message) => JSON.stringify(message)),
+  );
   return memoize(
     (member: Member) => {
       const visibleEvents = events.filter(({ audience }) => isInAudience(audience, member));
-      if (visibleEvents.length === 0) return undefined;
-      return Buffer.from(`[${visibleEvents.map((event) => serializeEvent(event)).join()}]`);
+      const messages = visibleEvents.flatMap((event) => serializeMessages(event));
+      return messages.length > 0 ? Buffer.from(`[${messages.join()}]`) : undefined;
     },
     { getCacheKey: ({ userId, role }) => (namedUserIds.has(userId) ? `${role} ${userId}` : role) },
   );

@@ -1,7 +1,8 @@
 import type { LiveMessage } from '@grocer/core/live/messages';
 import { lt, sql } from 'drizzle-orm';
+import type { QueryConfig } from 'pg';
 import type { Db } from '../db/connect';
-import { prepared } from '../db/prepared';
+import { createStatementBinder } from '../db/prepared';
 import { one } from '../db/rows';
 import { currentSnapshot, isWrittenSince } from '../db/snapshots';
 import { liveEvents } from '../db/tables/system';
@@ -14,13 +15,15 @@ export interface Disconnection {
   sessionId?: string;
 }
 
-export type LiveEvent = { audience: Audience; message: LiveMessage } | { disconnect: Disconnection };
+export type LiveEvent = { audience: Audience; messages: LiveMessage[] } | { disconnect: Disconnection };
 
-const insertEvents = prepared((db) => db.insert(liveEvents).values({ events: sql.placeholder('events') }));
+const bindInsert = createStatementBinder((db) =>
+  db.insert(liveEvents).values({ events: sql.placeholder('events') }),
+);
 
-/** Comes last in a transaction, under its locks, so that ids follow the order of changes to any one row. */
-export async function writeOutbox(tx: Db, events: LiveEvent[]): Promise<void> {
-  if (events.length > 0) await insertEvents(tx, { events });
+/** Send it last in a transaction, under its locks, so that ids follow the order of changes to any one row. */
+export function buildOutboxInsert(tx: Db, events: LiveEvent[]): QueryConfig {
+  return bindInsert(tx, { events });
 }
 
 /**

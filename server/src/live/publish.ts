@@ -4,9 +4,9 @@ import type { Tx } from '../db/transact';
 import type { Audience } from './audience';
 import type { Disconnection } from './outbox';
 
-/** Sends a message to the audience's open sockets, on every server, if the transaction commits. */
-export function publish(tx: Tx, audience: Audience, message: LiveMessage): void {
-  tx.outbox.push({ audience, message });
+/** Sends messages to the audience's open sockets, on every server, if the transaction commits. */
+export function publish(tx: Tx, audience: Audience, messages: LiveMessage | LiveMessage[]): void {
+  tx.outbox.push({ audience, messages: [messages].flat() });
 }
 
 /** Tells everyone in a store to fetch something again. */

@@ -1,4 +1,5 @@
 import { api } from '@grocer/core/api';
+import { SHOP } from '@grocer/dev/fixtures/places';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { describe, expect, test } from 'vitest';
 import { site } from '../support/site';
@@ -17,6 +18,35 @@ test('saving a form opened at stock 10 keeps the 7 left after 3 sell', async () 
   await shop.placeOrder([[form, 3]]);
   await call(api.catalog.updateProduct, { ...form, productId: form.id, name: 'Whole milk' });
   expect(await getProduct(form)).toMatchObject({ name: 'Whole milk', stock: 7 });
+});
+
+describe('requests for products that arrive together', () => {
+  const repeatRequests = (sendRequests) => Promise.all(Array.from({ length: 8 }, sendRequests).flat());
+
+  test('each get the stock of their own branch', async () => {
+    const { owner, addProduct, branchId } = await openShop(site);
+    const { id: productId } = await addProduct({ stock: 7 });
+    const emptyBranch = await owner.call(api.stores.createBranch, { name: 'Station Road', ...SHOP });
+
+    const products = await repeatRequests(() => [
+      owner.call(api.catalog.getProduct, { productId, branchId }),
+      owner.call(api.catalog.getProduct, { productId, branchId: emptyBranch.id }),
+    ]);
+
+    expect(products.map(({ stock }) => stock)).toEqual(Array(8).fill([7, 0]).flat());
+  });
+
+  test("do not get another store's product", async () => {
+    const otherShop = await openShop(site);
+    const { id: productId } = await shop.addProduct();
+
+    const responses = await repeatRequests(() => [
+      shop.staff.send(api.catalog.getProduct, { productId }),
+      otherShop.staff.send(api.catalog.getProduct, { productId }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual(Array(8).fill([200, 404]).flat());
+  });
 });
 
 test('a SKU is unique whatever its letter case', async () => {

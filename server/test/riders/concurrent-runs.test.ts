@@ -3,7 +3,8 @@ import { creditWallet } from '@grocer/dev/fixtures/payments';
 import { pickProduct } from '@grocer/dev/fixtures/picking';
 import { openShop } from '@grocer/dev/fixtures/shop';
 import { expect, onTestFinished, test } from 'vitest';
-import { query, site } from '../support/site';
+import { waitForBlockedConnections } from '../support/locks';
+import { site } from '../support/site';
 
 /** Packs a wallet order that is one item short, so that its departure refunds the wallet. */
 async function packShortOrder(shop, customer, rider) {
@@ -16,12 +17,6 @@ async function packShortOrder(shop, customer, rider) {
   await pickProduct(shop.staff, order, [product, 1]);
   await shop.staff.call(api.picking.pack, { orderId: order.id, bagCount: 1 });
   await shop.staff.call(api.orders.assignRider, { orderId: order.id, riderId: rider.id });
-}
-
-function listBlockedConnections() {
-  return query(
-    "select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-  );
 }
 
 test('two runs that settle the same two wallets start together without a deadlock', async () => {
@@ -37,7 +32,7 @@ test('two runs that settle the same two wallets start together without a deadloc
   await lockHolder.query('begin');
   await lockHolder.query('select from wallets where store_id = $1 for update', [shop.store.id]);
   const responses = Promise.all([rider.send(api.riders.startRun, {}), staff.send(api.riders.startRun, {})]);
-  await expect.poll(listBlockedConnections).toHaveLength(2);
+  await waitForBlockedConnections(2);
   await lockHolder.query('commit');
 
   expect((await responses).map(({ status }) => status)).toEqual([200, 200]);

@@ -46,7 +46,7 @@ export async function priceAddition(
   if (savedItems.length + items.length > MAX_ORDER_LINES)
     throw new Refusal('limit_reached', `An order holds at most ${MAX_ORDER_LINES} products.`, 'items');
 
-  const frozenLines = await freezeLines(tx, { storeId: order.storeId, branchId: order.branchId }, items);
+  const frozenLines = await freezeLines(tx, order.storeId, items);
   const lines = await discountAddedLines(tx, ctx, frozenLines, savedItems);
   const { restrictions, minimumAge, addedSurcharges } = await compareRuleOutcomes(
     tx,

@@ -6,8 +6,9 @@ import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import type { Db } from '../../db/connect';
+import { preparedJson } from '../../db/json-rows';
 import { INLINE_PAGE_LIMIT } from '../../db/paging';
-import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
+import { createOpaquePlaceholder, toArrayLiteral } from '../../db/prepared';
 import { products, productTypes } from '../../db/tables/catalog';
 import { parseJson } from '../../json';
 import { loadProducts, PRODUCT_VIEWS, type ProductVersion } from './load-products';
@@ -41,14 +42,6 @@ interface QueryShape {
 }
 
 type FilterName = keyof typeof FILTERS;
-
-type VersionTuple = [
-  id: string,
-  version: string | null,
-  stock: string,
-  stockVersion: number,
-  sortValue: string,
-];
 
 const { placeholder } = sql;
 
@@ -105,7 +98,7 @@ function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: Query
 
 const getStatement = memoize(
   (shape: QueryShape) =>
-    preparedTuples<VersionTuple>((db) => buildQuery(db, shape), {
+    preparedJson((db) => buildQuery(db, shape), {
       // These can match a few products or most of them, so no one cached plan suits all their values.
       cachePlan: !shape.filterNames.includes('kind') && !shape.filterNames.includes('selection'),
     }),
@@ -118,7 +111,7 @@ export async function findProductVersions(
   filters: ProductFilters,
   paging?: { sort: ProductSort; lastKey: SortKey | undefined },
 ): Promise<(ProductVersion & { sortValue: string })[]> {
-  const { storeId, kind, selection, stockStatus } = filters;
+  const { storeId, productIds, kind, selection, stockStatus } = filters;
   const shape: QueryShape = {
     filterNames: FILTER_NAMES.filter((name) => filters[name] !== undefined),
     stockStatus,
@@ -128,20 +121,14 @@ export async function findProductVersions(
   const [lastValue, lastId] = paging?.lastKey ?? [];
   const values = {
     ...filters,
+    productIds: productIds && toArrayLiteral(productIds),
     lastValue,
     lastId,
     typeIds: kind && (await listTypeIds(db, storeId, kind)),
     selectedProductIds: selection?.productIds,
     selectedCategoryIds: selection?.categoryIds,
   };
-  const rows = await getStatement(shape)(db, values);
-  return rows.map(([id, version, stock, stockVersion, sortValue]) => ({
-    id,
-    version,
-    stock: Number(stock),
-    stockVersion,
-    sortValue,
-  }));
+  return getStatement(shape)(db, values);
 }
 
 /** The planner can estimate how many products have given type ids, but not how many join to a kind. */

@@ -1,12 +1,9 @@
 import { type Product, product } from '@grocer/core/catalog/product';
 import { shopProduct } from '@grocer/core/shop/shop-product';
-import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { prepared } from '../../db/prepared';
 import { createRowCache, type RowVersion } from '../../db/row-cache';
-import { products } from '../../db/tables/catalog';
 import { createStringifier, type Json } from '../../json';
-import { selectProducts, STAFF_ONLY_FIELDS } from './select-products';
+import { selectProductsById, STAFF_ONLY_FIELDS } from './select-products';
 
 type Stock = Pick<Product, keyof typeof STOCK_FIELDS>;
 
@@ -30,10 +27,6 @@ export const PRODUCT_VIEWS = {
 };
 
 const productCache = createRowCache<string>({ maxBytes: 40e6, estimateBytes: (json) => json.length });
-
-const selectProductsById = prepared((db) =>
-  selectProducts(db, sql`${products.id} = any(${sql.placeholder('productIds')})`),
-);
 
 /** Completes `versions` to products, in order. Stock always comes from `versions`, never from the cache. */
 export async function loadProducts<Fields extends object>(

@@ -4,6 +4,8 @@ import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import { mapValues, omit } from 'es-toolkit';
 import type { Db } from '../../db/connect';
+import { preparedJson } from '../../db/json-rows';
+import { createOpaquePlaceholder } from '../../db/prepared';
 import { bundleItems, categories, products, productTypes } from '../../db/tables/catalog';
 import { stockLevels } from '../../db/tables/stock';
 import { stores } from '../../db/tables/stores';
@@ -58,7 +60,7 @@ export const PRODUCT_VERSION_FIELDS = {
   stockVersion: sql<number>`coalesce(${stockLevels.version}, 0)`,
 };
 
-export const PRODUCT_FIELDS = {
+const PRODUCT_FIELDS = {
   ...omit(getTableColumns(products), ['storeId', 'sortName', 'archived', 'updatedAt', 'writer']),
   ...PRODUCT_VERSION_FIELDS,
   baseKind: productTypes.baseKind,
@@ -73,12 +75,19 @@ export const PRODUCT_FIELDS = {
 /** A store's products with their stock at one branch. Fill the placeholders `storeId` and `branchId`. */
 // oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
 export function selectProducts(db: Db, ...conditions: (SQL | undefined)[]) {
-  return joinProductTables(db.select(PRODUCT_FIELDS).from(products).$dynamic(), conditions);
+  return joinTypesAndCategories(
+    joinStockLevels(db.select(PRODUCT_FIELDS).from(products).$dynamic(), conditions),
+  );
 }
 
+/** Like `selectProducts`, for those in the placeholder `productIds`. */
+export const selectProductsById = preparedJson((db) =>
+  selectProducts(db, sql`${products.id} = any(${createOpaquePlaceholder('productIds', 'uuid[]')}::uuid[])`),
+);
+
 // oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
-export function joinProductTables<Query extends PgSelect>(query: Query, conditions: (SQL | undefined)[]) {
-  return joinStockLevels(query, conditions)
+export function joinTypesAndCategories<Query extends PgSelect>(query: Query) {
+  return query
     .innerJoin(
       productTypes,
       and(eq(productTypes.storeId, products.storeId), eq(productTypes.id, products.typeId)),

@@ -1,3 +1,4 @@
+import { isBundle } from '@grocer/core/catalog/kinds';
 import type { ProductQuantity } from '@grocer/core/catalog/product';
 import type { QuotableLine } from '@grocer/core/checkout/quote-order';
 import type { ItemPreferences } from '@grocer/core/orders/item-preferences';
@@ -5,35 +6,40 @@ import type { OrderItem } from '@grocer/core/orders/order';
 import { refuseFraction } from '@grocer/core/quantity';
 import { Refusal } from '@grocer/core/refusal';
 import { sumByProduct } from '@grocer/core/stock/demand';
-import { sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
-import { prepared } from '../../db/prepared';
-import { products } from '../../db/tables/catalog';
+import { and, eq, not, sql } from 'drizzle-orm';
+import { preparedJson } from '../../db/json-rows';
+import { toArrayLiteral } from '../../db/prepared';
+import { categories, products, productTypes } from '../../db/tables/catalog';
 import type { Tx } from '../../db/transact';
-import { joinProductTables, PRODUCT_FIELDS } from '../catalog/select-products';
+import { joinTypesAndCategories, selectProductsById } from '../catalog/select-products';
 
 export type FrozenLine = QuotableLine &
   Partial<ItemPreferences> &
   Pick<OrderItem, 'image' | 'categoryIcon' | 'components'>;
 
-const LINE_FIELDS = pick(PRODUCT_FIELDS, [
-  'id',
-  'active',
-  'name',
-  'unit',
-  'sellByWeight',
-  'categoryId',
-  'categoryIcon',
-  'price',
-  'taxRate',
-  'images',
-  'bundleItems',
-]);
+const LINE_FIELDS = {
+  id: products.id,
+  active: products.active,
+  baseKind: productTypes.baseKind,
+  name: products.name,
+  unit: products.unit,
+  sellByWeight: productTypes.sellByWeight,
+  categoryId: products.categoryId,
+  categoryIcon: categories.icon,
+  price: products.price,
+  taxRate: products.taxRate,
+  images: products.images,
+};
 
-const lockProducts = prepared((db) =>
-  joinProductTables(db.select(LINE_FIELDS).from(products).$dynamic(), [
-    sql`${products.id} = any(${sql.placeholder('productIds')})`,
-  ])
+const lockProducts = preparedJson((db) =>
+  joinTypesAndCategories(db.select(LINE_FIELDS).from(products).$dynamic())
+    .where(
+      and(
+        eq(products.storeId, sql.placeholder('storeId')),
+        sql`${products.id} = any(${sql.placeholder('productIds')})`,
+        not(products.archived),
+      ),
+    )
     .orderBy(products.id)
     .for('share', { of: products }),
 );
@@ -41,11 +47,16 @@ const lockProducts = prepared((db) =>
 /** Turns a cart into order lines, one to a product, at prices that cannot change before the commit. */
 export async function freezeLines(
   tx: Tx,
-  branch: { storeId: string; branchId: string },
+  storeId: string,
   items: (ProductQuantity & Partial<ItemPreferences>)[],
 ): Promise<FrozenLine[]> {
   const quantities = sumByProduct(items);
-  const locked = await lockProducts(tx, { ...branch, productIds: [...quantities.keys()] });
+  const locked = await lockProducts(tx, { storeId, productIds: toArrayLiteral(quantities.keys()) });
+  const componentsById = await loadComponents(
+    tx,
+    storeId,
+    locked.filter(isBundle).map(({ id }) => id),
+  );
   const byId = new Map(locked.map((product) => [product.id, product]));
   const itemsByProductId = new Map(items.map((item) => [item.productId, item]));
 
@@ -56,11 +67,7 @@ export async function freezeLines(
       throw new Refusal('product_unavailable', `${product.name} is not on sale right now.`, 'items');
     refuseFraction(qty, product, 'items');
 
-    const { name, unit, sellByWeight, categoryId, categoryIcon, price, taxRate, images, bundleItems } =
-      product;
-    const components = bundleItems.map(
-      ({ stock: _stock, stockVersion: _version, ...component }) => component,
-    );
+    const { name, unit, sellByWeight, categoryId, categoryIcon, price, taxRate, images } = product;
     const { allowSubstitute, pickerNote } = itemsByProductId.get(productId) ?? {};
     return {
       productId,
@@ -72,10 +79,26 @@ export async function freezeLines(
       price,
       taxRate,
       qty,
-      components,
+      components: componentsById.get(productId) ?? [],
       allowSubstitute,
       pickerNote,
       image: images[0] ?? null,
     };
   });
+}
+
+/** A statement of its own, so that it sees the edit of a bundle whose lock `lockProducts` had to wait for. */
+async function loadComponents(
+  tx: Tx,
+  storeId: string,
+  bundleIds: string[],
+): Promise<Map<string, FrozenLine['components']>> {
+  if (bundleIds.length === 0) return new Map();
+  const bundles = await selectProductsById(tx, { storeId, branchId: null, productIds: bundleIds });
+  return new Map(
+    bundles.map(({ id, bundleItems }) => [
+      id,
+      bundleItems.map(({ stock: _stock, stockVersion: _version, ...component }) => component),
+    ]),
+  );
 }

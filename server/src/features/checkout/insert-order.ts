@@ -1,6 +1,6 @@
 import type { LinePrice } from '@grocer/core/checkout/price-order';
-import { uuidv7 as createId } from 'uuidv7';
 import type { Actor } from '../../context';
+import { createId } from '../../db/create-id';
 import { createMultiTableInserter, inserter } from '../../db/inserter';
 import { one } from '../../db/rows';
 import { orderEvents } from '../../db/tables/order-events';

@@ -4,10 +4,11 @@ import type { Input } from '@grocer/core/endpoint';
 import type { Order } from '@grocer/core/orders/order';
 import { isAwaitingCardPayment } from '@grocer/core/payments/payment-state';
 import type { MemberContext } from '../../context';
+import { runPipelined } from '../../db/pipeline';
 import { transact } from '../../db/transact';
 import { createPaymentPage } from '../cards/create-charge';
 import { findOrderCharge } from '../cards/get-charge';
-import { bookSlot, getOfferedWindow } from '../delivery/book-slot';
+import { bookSlot, getOfferedWindow, lockSlot } from '../delivery/book-slot';
 import { getSlotColumns } from '../delivery/move-slot-booking';
 import { limitCodeGuesses } from '../offers/check-code';
 import { redeemCode } from '../offers/code-uses';
@@ -17,6 +18,7 @@ import { checkRestrictions } from './check-restrictions';
 import { checkTotals } from './check-totals';
 import { freezeLines } from './freeze-lines';
 import { insertOrder } from './insert-order';
+import { checkUnpaidOrderLimit, countUnpaidOrders } from './limit-unpaid-orders';
 import { loadQuoteContext } from './load-quote-context';
 import { resolveDestination } from './resolve-destination';
 import { selectPaymentMethod } from './select-payment-method';
@@ -46,12 +48,20 @@ async function createOrder(ctx: MemberContext, input: OrderInput, customerId: st
 
   return transact(ctx, async (tx) => {
     const now = ctx.clock.now();
-    const { columns: destination, terms } = await resolveDestination(tx, storeId, input);
-    const { branchId, zoneId, fulfilment } = destination;
-    const method = await selectPaymentMethod(tx, ctx, paymentMethodId, customerId);
     const quoteContext = await loadQuoteContext(tx, ctx, { customerId, discountCode });
-    const frozenLines = await freezeLines(tx, { storeId, branchId }, input.items);
-    const window = await getOfferedWindow(tx, store, { ...input, branchId }, now);
+    const [{ columns: destination, terms }, method, unpaidOrders, frozenLines, lockedSlot, number] =
+      await runPipelined(tx, [
+        () => resolveDestination(tx, storeId, input),
+        () => selectPaymentMethod(tx, ctx, paymentMethodId, customerId),
+        () => countUnpaidOrders(tx, ctx),
+        () => freezeLines(tx, storeId, input.items),
+        () => lockSlot(tx, storeId, input),
+        () => nextOrderNumber(tx, storeId),
+      ]);
+    checkUnpaidOrderLimit(unpaidOrders, method.kind);
+
+    const { branchId, zoneId, fulfilment } = destination;
+    const window = getOfferedWindow(lockedSlot, store, branchId, now);
     const slot = { date: window.date, start: window.slot.start };
     const facts = { ...quoteContext.facts, branchId, zoneId, slot, paymentMethodId };
     const { lines, ...totals } = quoteOrder(frozenLines, terms, store.billing, { ...quoteContext, facts });
@@ -70,7 +80,7 @@ async function createOrder(ctx: MemberContext, input: OrderInput, customerId: st
       ...getInitialPaymentColumns(method, totals.total, fulfilment),
       estimatedTotal: totals.total,
       storeId,
-      number: await nextOrderNumber(tx, storeId),
+      number,
       customerId,
       createdAt: now,
     };
@@ -78,8 +88,7 @@ async function createOrder(ctx: MemberContext, input: OrderInput, customerId: st
     await startPayment(tx, ctx, order, input.returnTo);
 
     // What other shoppers also want is locked last, so that it is held for the shortest time.
-    await takeStock(tx, ctx, order, lines);
-    await bookSlot(tx, window);
+    await runPipelined(tx, [() => takeStock(tx, ctx, order, lines), () => bookSlot(tx, window)]);
     if (quoteContext.code) await redeemCode(tx, order, quoteContext.code.id);
     return orderAsSeenBy(ctx, order, items);
   });

@@ -2,14 +2,13 @@ import { isAccountRequired } from '@grocer/core/payments/method-rules';
 import { Refusal } from '@grocer/core/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context';
-import { prepared } from '../../db/prepared';
+import { preparedJson } from '../../db/json-rows';
 import { found } from '../../db/rows';
 import { type PaymentMethodRow, paymentMethods } from '../../db/tables/payment-methods';
 import type { Tx } from '../../db/transact';
 import { createCardUnavailableRefusal, isMethodAvailable } from '../cards/gateway-health';
-import { limitUnpaidOrders } from './limit-unpaid-orders';
 
-const selectMethod = prepared((db) =>
+const selectMethod = preparedJson((db) =>
   db
     .select()
     .from(paymentMethods)
@@ -37,6 +36,5 @@ export async function selectPaymentMethod(
     );
   }
   if (!isMethodAvailable(ctx, method)) throw createCardUnavailableRefusal();
-  if (customerId !== null) await limitUnpaidOrders(tx, ctx, method.kind);
   return method;
 }

@@ -1,37 +1,49 @@
+import type { ClosurePeriod } from '@grocer/core/delivery/closure';
 import { Refusal } from '@grocer/core/refusal';
-import { and, eq, gte, lt, lte, sql } from 'drizzle-orm';
-import { prepared } from '../../db/prepared';
+import { and, eq, getTableColumns, gte, lt, lte, sql } from 'drizzle-orm';
+import { aggregateRows, preparedJson } from '../../db/json-rows';
+import { preparedTuples } from '../../db/prepared';
 import { found } from '../../db/rows';
-import { closures, slotBookings, slots } from '../../db/tables/delivery';
+import { closures, slotBookings, type SlotRow, slots } from '../../db/tables/delivery';
 import type { StoreRow } from '../../db/tables/stores';
 import type { Tx } from '../../db/transact';
-import { findOpenWindow, listBookableDates, type SlotWindow } from './slot-calendar';
+import { findOpenWindow, getBookableRange, type SlotWindow } from './slot-calendar';
 
 interface SlotChoice {
   slotId: string;
   slotDate: string;
 }
 
+interface LockedSlot {
+  slot: SlotRow;
+  date: string;
+  dateClosures: ClosurePeriod[];
+}
+
 const { placeholder } = sql;
 
-/** One row for each closure on `slotDate`, or one row with a null closure. The join saves a round trip. */
-const lockSlotWithClosures = prepared((db) =>
-  db
-    .select({ slot: slots, closure: closures })
-    .from(slots)
-    .leftJoin(
-      closures,
+const lockSlotWithClosures = preparedJson((db) => {
+  const dateClosures = db
+    .select()
+    .from(closures)
+    .where(
       and(
-        eq(closures.storeId, slots.storeId),
+        eq(closures.storeId, placeholder('storeId')),
         lte(closures.startDate, placeholder('slotDate')),
         gte(closures.endDate, placeholder('slotDate')),
       ),
-    )
+    );
+  return db
+    .select({
+      ...getTableColumns(slots),
+      dateClosures: sql<ClosurePeriod[]>`${aggregateRows(db, dateClosures)}`,
+    })
+    .from(slots)
     .where(and(eq(slots.storeId, placeholder('storeId')), eq(slots.id, placeholder('slotId'))))
-    .for('share', { of: slots }),
-);
+    .for('share');
+});
 
-const addBooking = prepared((db) =>
+const addBooking = preparedTuples((db) =>
   db
     .insert(slotBookings)
     .values({
@@ -51,19 +63,26 @@ const addBooking = prepared((db) =>
     .returning({ booked: slotBookings.booked }),
 );
 
-/** Share-locks the slot, and refuses it unless `branchId` still offers it on `slotDate`. */
-export async function getOfferedWindow(
+export async function lockSlot(
   tx: Tx,
+  storeId: string,
+  { slotId, slotDate }: SlotChoice,
+): Promise<LockedSlot> {
+  const rows = await lockSlotWithClosures(tx, { storeId, slotId, slotDate });
+  const { dateClosures, ...slot } = found(rows, 'slot');
+  return { slot, date: slotDate, dateClosures };
+}
+
+/** Refuses the slot unless `branchId` still offers it on its date. */
+export function getOfferedWindow(
+  { slot, date, dateClosures }: LockedSlot,
   store: StoreRow,
-  { slotId, slotDate, branchId }: SlotChoice & { branchId: string },
+  branchId: string,
   now: Date,
-): Promise<SlotWindow> {
-  const rows = await lockSlotWithClosures(tx, { storeId: store.id, slotId, slotDate });
-  const { slot } = found(rows, 'slot');
-  const dateClosures = rows.flatMap(({ closure }) => closure ?? []);
-  const isOffered =
-    !slot.archived && slot.branchId === branchId && listBookableDates(store, now).includes(slotDate);
-  const window = isOffered && findOpenWindow(slot, slotDate, { store, closures: dateClosures, now });
+): SlotWindow {
+  const { from, to } = getBookableRange(store, now);
+  const isOffered = !slot.archived && slot.branchId === branchId && from <= date && date <= to;
+  const window = isOffered && findOpenWindow(slot, date, { store, closures: dateClosures, now });
   if (!window)
     throw new Refusal('slot_unavailable', 'That time is no longer available. Choose another.', 'slotId');
   return window;

@@ -6,7 +6,7 @@ import { Refusal } from '@grocer/core/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../../db/connect';
-import { prepared } from '../../db/prepared';
+import { preparedJson } from '../../db/json-rows';
 import { one } from '../../db/rows';
 import { zones } from '../../db/tables/delivery';
 import { branches } from '../../db/tables/stores';
@@ -17,9 +17,9 @@ const { placeholder } = sql;
 /** Saves reading and parsing a large polygon on each checkout. Keyed by content hash, so it is never stale. */
 const polygonCache = new LRUCache<string, ZoneShape>({ maxSize: 3 * MAX_VERTICES_PER_STORE });
 
-const selectCandidateZones = prepared((db) =>
+const selectCandidateZones = preparedJson((db) =>
   db
-    .select({ zone: ZONE_TERMS_COLUMNS, polygonHash: zones.polygonHash, isBranchOpen: branches.open })
+    .select({ ...ZONE_TERMS_COLUMNS, polygonHash: zones.polygonHash, isBranchOpen: branches.open })
     .from(zones)
     .innerJoin(branches, and(eq(branches.storeId, zones.storeId), eq(branches.id, zones.branchId)))
     .where(
@@ -36,7 +36,8 @@ const selectCandidateZones = prepared((db) =>
 /** The active zone with the lowest fee that contains the point and whose branch is open. */
 export async function findZone(db: Db, storeId: string, { lat, lng }: Point): Promise<ZoneTerms> {
   let isInClosedBranchZone = false;
-  for (const { zone, polygonHash, isBranchOpen } of await selectCandidateZones(db, { storeId, lat, lng })) {
+  const candidates = await selectCandidateZones(db, { storeId, lat, lng });
+  for (const { polygonHash, isBranchOpen, ...zone } of candidates) {
     const polygon = polygonCache.get(polygonHash) ?? (await loadPolygon(db, storeId, zone.id));
     if (!shapeContains(polygon, { lat, lng })) continue;
     if (isBranchOpen) return zone;

@@ -1,3 +1,4 @@
+import { listDates } from '@grocer/core/date-range';
 import type { AvailableSlot, deliveryApi } from '@grocer/core/delivery/api';
 import { getEffectiveCapacity } from '@grocer/core/delivery/slot';
 import type { Input } from '@grocer/core/endpoint';
@@ -5,7 +6,7 @@ import { type Page, wholeList } from '@grocer/core/page';
 import type { MemberContext } from '../../context';
 import { branchToShow } from '../stores/branches';
 import { selectUpcomingClosures } from './list-closures';
-import { findOpenWindow, listBookableDates } from './slot-calendar';
+import { findOpenWindow, getBookableRange } from './slot-calendar';
 import { selectSlotUsage } from './slot-usage';
 
 export async function listAvailableSlots(
@@ -17,7 +18,7 @@ export async function listAvailableSlots(
 
   const now = clock.now();
   const closures = await selectUpcomingClosures(db, store, now);
-  const datedSlots = await selectSlotUsage(db, branch, listBookableDates(store, now));
+  const datedSlots = await selectSlotUsage(db, branch, listDates(getBookableRange(store, now)));
 
   return wholeList(
     datedSlots.flatMap((slot) => {

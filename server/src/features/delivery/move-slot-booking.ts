@@ -1,7 +1,7 @@
 import type { MemberContext } from '../../context';
 import type { OrderRow } from '../../db/tables/orders';
 import type { Tx } from '../../db/transact';
-import { bookSlot, getOfferedWindow, releaseSlot } from './book-slot';
+import { bookSlot, getOfferedWindow, lockSlot, releaseSlot } from './book-slot';
 import type { SlotWindow } from './slot-calendar';
 
 type SlotChoice = Pick<OrderRow, 'slotId' | 'slotDate'>;
@@ -17,7 +17,7 @@ export async function moveSlotBooking(
   order: OrderRow,
   choice: SlotChoice,
 ): Promise<SlotColumns> {
-  const window = await getOfferedWindow(tx, store, { ...choice, branchId: order.branchId }, clock.now());
+  const window = getOfferedWindow(await lockSlot(tx, store.id, choice), store, order.branchId, clock.now());
   // Bookings are locked in key order, so that two orders that swap slots cannot deadlock.
   if (getBookingKey(order) <= getBookingKey(choice)) {
     await releaseSlot(tx, order);

@@ -1,10 +1,8 @@
 import { after, MINUTE } from '@grocer/core/clock';
-import { addDays, getWeekday, listDates } from '@grocer/core/date-range';
+import { addDays, type DateRange, getWeekday } from '@grocer/core/date-range';
 import { type ClosurePeriod, overlapsClosure } from '@grocer/core/delivery/closure';
 import type { BookingRules } from '@grocer/core/delivery/slot';
-import { LRUCache } from 'lru-cache';
-import { DateTime } from 'luxon';
-import { getLocalTime } from '../../calendar';
+import { getLocalTime, resolveLocalTime } from '../../calendar';
 import type { SlotRow } from '../../db/tables/delivery';
 
 type StoreCalendar = BookingRules & { timeZone: string };
@@ -23,20 +21,10 @@ interface BookingContext {
   now: Date;
 }
 
-/** Resolving a time zone offset is slow, and every checkout and slot list resolves the same few times. */
-const instantCache = new LRUCache<string, Date, { localTime: string; zone: string }>({
-  max: 10_000,
-  memoMethod: (_key, _stale, { context }) => DateTime.fromISO(context.localTime, context).toJSDate(),
-});
-
-function resolveLocalTime(localTime: string, zone: string): Date {
-  return instantCache.memo(`${localTime} ${zone}`, { context: { localTime, zone } });
-}
-
 /** The store's local date and the `bookingDaysAhead` dates after it. */
-export function listBookableDates({ timeZone, bookingDaysAhead }: StoreCalendar, now: Date): string[] {
+export function getBookableRange({ timeZone, bookingDaysAhead }: StoreCalendar, now: Date): DateRange {
   const today = getLocalTime(now, timeZone).date;
-  return listDates({ from: today, to: addDays(today, bookingDaysAhead) });
+  return { from: today, to: addDays(today, bookingDaysAhead) };
 }
 
 /** Undefined if `date` is another weekday, a closure overlaps the slot, or its cut-off has passed. */

@@ -1,5 +1,6 @@
 import { type Order, type OrderItem, type OrderSummary, orderSummary } from '@grocer/core/orders/order';
 import { isStaff } from '@grocer/core/team/roles';
+import { z } from 'zod';
 import type { Member, MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { attachItems, listOrderItems } from '../../db/order-items';
@@ -17,8 +18,10 @@ const NO_CONTACT_DETAILS = {
 
 const NO_PICKER_DETAILS = { pickerId: null, pickerName: null };
 
+const compiledSummary = z.compile(orderSummary);
+
 export function summarise(row: OrderRow): OrderSummary {
-  return orderSummary.parse({ ...row, ...instantsOf(row) });
+  return compiledSummary.parse({ ...row, ...instantsOf(row) });
 }
 
 export function orderAsSeenBy(member: Member, row: OrderRow, items: OrderItem[]): Order {

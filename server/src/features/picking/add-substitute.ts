@@ -66,7 +66,7 @@ async function insertSubstitute(
 ): Promise<OrderItemRow> {
   const { order, item, productId, qty, replacesAll } = substitution;
   const newAllergens = await checkNewAllergens(tx, substitution);
-  const frozenLine = one(await freezeLines(tx, order, [{ productId, qty }]));
+  const frozenLine = one(await freezeLines(tx, order.storeId, [{ productId, qty }]));
   const line = await priceSubstitute(tx, ctx, { order, item, line: frozenLine, replacesAll });
   const values = {
     ...line,

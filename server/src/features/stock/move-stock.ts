@@ -2,7 +2,7 @@ import { addQuantities, type Quantity } from '@grocer/core/quantity';
 import type { MoveReason } from '@grocer/core/stock/move-reasons';
 import { MEMBERS } from '@grocer/core/team/roles';
 import { sql } from 'drizzle-orm';
-import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
+import { createOpaquePlaceholder, preparedTuples, toArrayLiteral } from '../../db/prepared';
 import { products } from '../../db/tables/catalog';
 import { stockLevels, stockMoves } from '../../db/tables/stock';
 import type { Tx } from '../../db/transact';
@@ -75,8 +75,8 @@ export async function moveStock(tx: Tx, movement: Movement): Promise<Map<string,
     ...movement,
     note,
     orderId,
-    productIds: [...deltas.keys()],
-    deltas: [...deltas.values()],
+    productIds: toArrayLiteral(deltas.keys()),
+    deltas: toArrayLiteral(deltas.values()),
   });
   const moves = rows.map(([id, delta, stock, stockVersion]) => ({
     id,
@@ -85,16 +85,16 @@ export async function moveStock(tx: Tx, movement: Movement): Promise<Map<string,
     stockVersion,
   }));
 
-  for (const { id, delta, stock, stockVersion } of movement.skipLiveEvents ? [] : moves) {
+  if (!movement.skipLiveEvents) {
     publish(
       tx,
       { storeId, roles: MEMBERS },
-      {
+      moves.map(({ id, delta, stock, stockVersion }) => ({
         table: 'products',
         eventType: 'UPDATE',
         new: { id, branchId, stock, stockVersion },
         old: { id, branchId, stock: addQuantities(stock, -delta), stockVersion: stockVersion - 1 },
-      },
+      })),
     );
   }
   return new Map(moves.map(({ id, stock }) => [id, stock]));

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { prepared } from '../../db/prepared';
+import { preparedTuples } from '../../db/prepared';
 import { one } from '../../db/rows';
 import { orderNumbers } from '../../db/tables/stores';
 
@@ -13,12 +13,10 @@ export async function startOrderNumbers(tx: Db, storeId: string): Promise<void> 
   await tx.execute(sql`create sequence ${sql.raw(getSequenceName(storeId))} as integer start 1001`);
 }
 
-const selectNext = prepared((db) =>
-  db
-    .select({ number: sql<number>`next::integer` })
-    .from(sql`nextval(${sql.placeholder('name')}::text) as next`),
+const selectNext = preparedTuples<[number]>((db) =>
+  db.select({ number: sql`next::integer` }).from(sql`nextval(${sql.placeholder('name')}::text) as next`),
 );
 
 export async function nextOrderNumber(tx: Db, storeId: string): Promise<number> {
-  return one(await selectNext(tx, { name: getSequenceName(storeId) })).number;
+  return one(await selectNext(tx, { name: getSequenceName(storeId) }))[0];
 }
