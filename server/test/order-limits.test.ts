@@ -18,3 +18,12 @@ test('a listed order reflects a change at once', async () => {
   await shop.staff.call(api.orders.advance, { orderId, status: 'preparing' });
   expect((await shop.staff.call(api.orders.list, {})).items).toMatchObject([{ status: 'preparing' }]);
 });
+
+test('omit=items empties the items of a listed order, and keeps their count', async () => {
+  const shop = await openShop(site);
+  await shop.placeOrder([[await shop.addProduct(), 2]]);
+  const fullPage = await shop.staff.call(api.orders.list, {});
+  const pageWithoutItems = await shop.staff.call(api.orders.list, { omit: 'items' });
+  expect(fullPage.items).toMatchObject([{ items: [{ qty: 2 }], itemCount: 1 }]);
+  expect(pageWithoutItems.items).toEqual([{ ...fullPage.items[0], items: [] }]);
+});

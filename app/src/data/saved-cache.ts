@@ -6,7 +6,7 @@ const MAX_ENTRIES_PER_ENDPOINT = 30;
 // A list is rewritten whole on every change, and Android cannot read a row larger than 2 MB.
 const MAX_PAGES_PER_ENTRY = 4;
 // Increment it when a response gains a required field. Screens would otherwise render older entries that lack it.
-const CACHE_VERSION = 2;
+const CACHE_VERSION = 3;
 
 interface CacheEntry {
   version: number;

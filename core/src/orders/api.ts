@@ -32,6 +32,8 @@ export const ordersApi = {
       customerId: id.optional(),
       /** Only the orders that the caller placed, or is to deliver. */
       mine: z.enum(['placed', 'assigned']).optional(),
+      /** Leaves each order's `items` empty. They are about two thirds of a page. */
+      omit: z.literal('items').optional(),
     }),
     output: pageOf(listedOrder),
   }),

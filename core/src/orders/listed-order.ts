@@ -20,8 +20,9 @@ export const listedOrder = orderSummary.extend({
     failedAttemptReason: true,
     cancelReason: true,
   }).shape,
-  /** As ordered, without substitutes. */
+  /** As ordered, without substitutes. Empty with `omit=items`. */
   items: z.array(orderItem.pick({ id: true, productId: true, qty: true })),
+  itemCount: z.int(),
   pickedCount: z.int(),
   hasItemsToUnpack: z.boolean(),
   /** Of the first items. Empty unless the caller placed the order. */
@@ -37,7 +38,7 @@ export function toListedOrder(fullOrder: Order): ListedOrder {
   return listedOrder.parse({
     ...fullOrder,
     items: getOrderedItems(fullOrder.items),
-    pickedCount: countPickedItems(fullOrder.items).pickedCount,
+    ...countPickedItems(fullOrder.items),
     hasItemsToUnpack: listItemsToUnpack(fullOrder).length > 0,
     thumbnails: fullOrder.items.slice(0, MAX_THUMBNAILS),
   } satisfies ListedOrder);

@@ -16,7 +16,7 @@ export function useCustomer(userId: string): Query<Customer> {
 }
 
 export function useCustomerOrders(customerId: string): PagedQuery<ListedOrder> {
-  return usePagedQuery(ordersApi.list, { customerId }, { refetchOn: ['orders'] });
+  return usePagedQuery(ordersApi.list, { customerId, omit: 'items' }, { refetchOn: ['orders'] });
 }
 
 export function useSetBlocked(): Action<typeof customersApi.setBlocked> {

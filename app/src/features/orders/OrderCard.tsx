@@ -69,7 +69,7 @@ const OrderSummary = memo(function OrderSummary({ order }: { order: ListedOrder 
         </Text>
       </SplitRow>
       <Text size="small" muted>
-        {format.slot(order)} · {plural(order.items.length, 'item')}
+        {format.slot(order)} · {plural(order.itemCount, 'item')}
       </Text>
       <Text size="small" muted numberOfLines={1}>
         {order.cancelReason ?? order.address ?? branch?.name}

@@ -10,7 +10,7 @@ import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
 const LIVE: QueryOptions = { refetchOn: ['orders', 'assignments'] };
 
 export function useOrders(args: Args<typeof ordersApi.list>): PagedQuery<ListedOrder> {
-  return usePagedQuery(ordersApi.list, args, LIVE);
+  return usePagedQuery(ordersApi.list, { ...args, omit: 'items' }, LIVE);
 }
 
 export function useOrderCounts(filters: OrderFilters): Query<Output<typeof ordersApi.count>> {

@@ -19,7 +19,7 @@ export function useRefundableLines(orderId: string): Query<Page<BillLine>> {
 }
 
 export function useUnsettledOrders(): PagedQuery<ListedOrder> {
-  return usePagedQuery(ordersApi.list, { payment: 'unsettled' }, REFETCH_ON_ORDERS);
+  return usePagedQuery(ordersApi.list, { payment: 'unsettled', omit: 'items' }, REFETCH_ON_ORDERS);
 }
 
 export function useRecordPayment(): Action<typeof paymentsApi.recordPayment> {

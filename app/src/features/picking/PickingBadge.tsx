@@ -11,10 +11,10 @@ import { Badge } from '../../ui/Badge';
 import { describeProgress } from './describe-progress';
 
 export function PickingBadge({ order }: { order: Order | ListedOrder }): ReactElement | null {
-  const { items, pickedCount, hasItemsToUnpack } = isListedOrder(order) ? order : toListedOrder(order);
+  const { itemCount, pickedCount, hasItemsToUnpack } = isListedOrder(order) ? order : toListedOrder(order);
   if (hasItemsToUnpack) return <Badge label="Substitute declined" tone="red" icon={PackageMinus} />;
   if (isClaimed(order))
-    return <Badge label={describeProgress({ itemCount: items.length, pickedCount })} icon={ShoppingBasket} />;
+    return <Badge label={describeProgress({ itemCount, pickedCount })} icon={ShoppingBasket} />;
   if (order.bagCount === null || !isOpen(order.status)) return null;
   return <Badge label={plural(order.bagCount, 'bag')} icon={ShoppingBag} />;
 }

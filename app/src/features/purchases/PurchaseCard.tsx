@@ -48,7 +48,7 @@ export function PurchaseCard({ order, isSelected, onOpen }: PurchaseCardProps): 
                   {format.money(order.total)}
                 </Text>
                 <Text size="small" muted>
-                  {plural(order.items.length, 'item')}
+                  {plural(order.itemCount, 'item')}
                 </Text>
               </Stack>
             }

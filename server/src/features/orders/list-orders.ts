@@ -8,6 +8,7 @@ import type { Page } from '@grocer/core/page';
 import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context';
+import { selectAsJson } from '../../db/json-rows';
 import { PAGE_LIMIT, readCursor, toPage } from '../../db/paging';
 import { orders } from '../../db/tables/orders';
 import type { Json } from '../../json';
@@ -18,7 +19,7 @@ const sortKey = z.object({ slotStartsAt: instant, number: z.int32() });
 
 export async function listOrders(
   ctx: MemberContext,
-  { status, customerId, mine, cursor, ...filters }: Input<typeof ordersApi.list>,
+  { status, customerId, mine, omit, cursor, ...filters }: Input<typeof ordersApi.list>,
 ): Promise<Page<Json<ListedOrder>>> {
   const last = readCursor(cursor, sortKey);
   const sort =
@@ -30,11 +31,11 @@ export async function listOrders(
         }
       : { by: [desc(orders.number)], rest: last && lt(orders.number, last.number) };
 
-  const rows = await ctx.db
+  const query = ctx.db
     .select({
       id: orders.id,
       version: orderRowVersion,
-      slotStartsAt: orders.slotStartsAt,
+      slotStartsAt: sql<string>`${orders.slotStartsAt}`,
       number: orders.number,
     })
     .from(orders)
@@ -49,6 +50,9 @@ export async function listOrders(
     )
     .orderBy(...sort.by)
     .limit(PAGE_LIMIT);
-  const page = toPage(rows, ({ slotStartsAt, number }) => ({ slotStartsAt, number }));
-  return { ...page, items: await loadListedOrders(ctx, page.items) };
+  const page = toPage(await selectAsJson(ctx.db, query), ({ slotStartsAt, number }) => ({
+    slotStartsAt: new Date(slotStartsAt),
+    number,
+  }));
+  return { ...page, items: await loadListedOrders(ctx, page.items, { omitItems: omit === 'items' }) };
 }

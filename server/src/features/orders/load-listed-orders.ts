@@ -8,6 +8,10 @@ import { createStringifier, type Json } from '../../json';
 import { orderAsSeenBy } from './present-order';
 import { visibleOrders } from './visibility';
 
+interface ListOptions {
+  omitItems: boolean;
+}
+
 const orderCache = createRowCache<Json<ListedOrder>>({
   maxBytes: 10e6,
   estimateBytes: (json) => json.length,
@@ -21,9 +25,10 @@ export const orderRowVersion = sql<string>`${orders}.xmin`;
 export async function loadListedOrders(
   ctx: MemberContext,
   versions: RowVersion[],
+  options: ListOptions,
 ): Promise<Json<ListedOrder>[]> {
   const values = await orderCache.getValues(versions, {
-    keyPrefix: `${ctx.role}:${ctx.userId}`,
+    keyPrefix: `${ctx.role}:${ctx.userId}:${options.omitItems}`,
     async loadRows(orderIds) {
       const rows = await ctx.db
         .select({ ...getTableColumns(orders), rowVersion: orderRowVersion })
@@ -32,14 +37,22 @@ export async function loadListedOrders(
       return (await attachItems(ctx.db, ctx.store.id, rows)).map((row) => ({
         id: row.id,
         version: row.rowVersion,
-        value: stringifyOrder(presentListedOrder(ctx, row, row.items)),
+        value: stringifyOrder(presentListedOrder(ctx, row, options)),
       }));
     },
   });
   return values.filter((json) => json !== undefined);
 }
 
-function presentListedOrder(ctx: MemberContext, row: OrderRow, items: OrderItemRow[]): ListedOrder {
-  const order = toListedOrder(orderAsSeenBy(ctx, row, items));
-  return row.customerId === ctx.userId ? order : { ...order, thumbnails: [] };
+function presentListedOrder(
+  ctx: MemberContext,
+  row: OrderRow & { items: OrderItemRow[] },
+  { omitItems }: ListOptions,
+): ListedOrder {
+  const order = toListedOrder(orderAsSeenBy(ctx, row, row.items));
+  return {
+    ...order,
+    items: omitItems ? [] : order.items,
+    thumbnails: row.customerId === ctx.userId ? order.thumbnails : [],
+  };
 }
