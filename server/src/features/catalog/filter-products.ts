@@ -78,7 +78,7 @@ function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: Query
     createOpaquePlaceholder('lastValue', column.getSQLType()),
     createOpaquePlaceholder('lastId', 'uuid'),
   ];
-  const fields = { ...PRODUCT_VERSION_FIELDS, sortValue: column };
+  const fields = { ...PRODUCT_VERSION_FIELDS, sortValue: sql<string>`${column}::text` };
   const query = joinStockLevels(db.select(fields).from(products).$dynamic(), [
     ...filterNames.map((name) => FILTERS[name]),
     stockStatus && STOCK_FILTERS[stockStatus],
