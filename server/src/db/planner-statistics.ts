@@ -1,5 +1,5 @@
 import { type Client, escapeIdentifier } from 'pg';
-import type { Database } from './connect';
+import type { Database, Db } from './connect';
 
 const ORDER_TABLES = ['orders', 'order_items'];
 /** Tables that prepared statements read, and in which one store can have far more rows than the average. */
@@ -36,4 +36,21 @@ export async function analyzeGrownTables({ $client: pool }: Database): Promise<v
   );
   for (const { tableName } of rows)
     await pool.query(`analyze (skip_locked) ${escapeIdentifier(tableName)} (store_id)`);
+}
+
+/**
+ * While the statistics show no products for a store, every index that starts with `store_id` looks equally
+ * cheap to the planner, and a lookup by SKU or id may scan the whole store. Autovacuum is too late for an import.
+ */
+export async function analyzeStoreColumns(db: Db): Promise<void> {
+  await db.execute(
+    'analyze (skip_locked) products (store_id), product_barcodes (store_id), stock_levels (store_id, branch_id)',
+  );
+}
+
+/** Gives the queries after a large import current statistics, without waiting for autovacuum. */
+export async function analyzeCatalogTables(db: Db): Promise<void> {
+  await db.execute(
+    'analyze (skip_locked) products, product_types, categories, product_barcodes, stock_levels, stock_moves',
+  );
 }

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { ParsedRow } from '../../catalog-file/parsed-file';
 import { decodeBatch } from '../../catalog-file/row-batches';
 import type { Services } from '../../context';
+import { analyzeCatalogTables, analyzeStoreColumns } from '../../db/planner-statistics';
 import {
   type CatalogImportRow,
   catalogImports,
@@ -12,6 +13,7 @@ import { transact, type Tx } from '../../db/transact';
 import type { Job } from '../../jobs/job';
 import { announceChange } from '../../live/publish';
 import { recordPriceChanges } from '../audit/record-price-changes';
+import { preloadSearchIndex } from '../search/load-index';
 import { lockStore } from '../stores/lock-store';
 import { enqueueImageFetches } from './fetch-images';
 import { type ImportKey, isImport, isInImport, lockImport, publishImportChange } from './import-storage';
@@ -22,18 +24,22 @@ import { createPendingCatalog } from './resolve-values';
 import { writeSaleOffers } from './sale-offers';
 import { insertCategories, writeProducts } from './write-products';
 
+type JobStep = 'apply_batch' | 'analyze' | 'exit';
+
 /** After this many batches the job enqueues its successor, so that other stores' imports get a turn. */
 const BATCHES_PER_JOB = 20;
-const MIN_ROWS_FOR_ANALYZE = 1000;
+const MIN_LARGE_IMPORT_ROWS = 1000;
 const MAX_FAILURE_COUNT = 5;
 
 export const applyImport: Job<ImportKey> = {
   name: 'apply-import',
   async run(services, key) {
     try {
-      let shouldContinue = true;
-      while (shouldContinue)
-        shouldContinue = await transact(services, (tx) => applyNextBatch(tx, services, key));
+      let nextStep: JobStep = 'apply_batch';
+      while (nextStep === 'apply_batch')
+        nextStep = await transact(services, (tx) => applyNextBatch(tx, services, key));
+      // After the commit, so that the owner does not wait for it.
+      if (nextStep === 'analyze') await analyzeCatalogTables(services.db);
     } catch (error) {
       await transact(services, (tx) => recordFailure(tx, key));
       throw error;
@@ -43,13 +49,12 @@ export const applyImport: Job<ImportKey> = {
 
 /**
  * Applies and deletes one batch under the import's lock, so each is applied once, whichever server runs
- * the job and wherever it is interrupted. Returns whether this job should apply another.
+ * the job and wherever it is interrupted. Returns this job's next step.
  */
-async function applyNextBatch(tx: Tx, services: Services, key: ImportKey): Promise<boolean> {
+async function applyNextBatch(tx: Tx, services: Services, key: ImportKey): Promise<JobStep> {
   const catalogImport = await lockImport(tx, key);
-  if (catalogImport.state !== 'running') return false;
+  if (catalogImport.state !== 'running') return 'exit';
   publishImportChange(tx, key.storeId);
-  const shouldAnalyze = catalogImport.layout.rowCount >= MIN_ROWS_FOR_ANALYZE;
   const isBatchOfImport = isInImport(importBatches, key);
   const [batch] = await tx
     .select()
@@ -63,16 +68,15 @@ async function applyNextBatch(tx: Tx, services: Services, key: ImportKey): Promi
     await tx
       .delete(importBatches)
       .where(and(isBatchOfImport, eq(importBatches.batchIndex, batch.batchIndex)));
-    if (shouldAnalyze && batch.batchIndex === 0) await analyzeStoreColumns(tx);
-    if ((batch.batchIndex + 1) % BATCHES_PER_JOB !== 0) return true;
+    if (isLargeImport(catalogImport) && batch.batchIndex === 0) await analyzeStoreColumns(tx);
+    if ((batch.batchIndex + 1) % BATCHES_PER_JOB !== 0) return 'apply_batch';
     await services.jobs.enqueue(tx, applyImport, key);
   } else {
-    if (shouldAnalyze) await analyzeCatalogTables(tx);
     await tx.update(catalogImports).set({ state: 'done' }).where(isImport(key));
   }
   // Once per job, because every open app refetches its products.
   announceChange(tx, key.storeId, 'catalog');
-  return false;
+  return !batch && isLargeImport(catalogImport) ? 'analyze' : 'exit';
 }
 
 /** Plans `rows` again, because the catalog may have changed since the preview, and writes them. */
@@ -101,6 +105,8 @@ async function applyRows(
     note: `Imported from ${fileName}`,
     at: services.clock.now(),
   };
+  // The earlier batches are indexed while PostgreSQL writes this one.
+  if (isLargeImport(catalogImport)) preloadSearchIndex(services, storeId);
   await writeProducts(tx, source, productPlans);
   await writeSaleOffers(tx, storeId, productPlans);
   // One timestamp for every batch makes the import a single entry in the audit log.
@@ -129,21 +135,8 @@ async function applyRows(
     .where(isImport(key));
 }
 
-/**
- * While the statistics show no products for a store, every index that starts with `store_id` looks equally
- * cheap to the planner, and a lookup by SKU or id may scan the whole store. Autovacuum is too late to help.
- */
-async function analyzeStoreColumns(tx: Tx): Promise<void> {
-  await tx.execute(
-    sql`analyze (skip_locked) products (store_id), product_barcodes (store_id), stock_levels (store_id, branch_id)`,
-  );
-}
-
-/** Gives the first queries after a large import current statistics, without waiting for autovacuum. */
-async function analyzeCatalogTables(tx: Tx): Promise<void> {
-  await tx.execute(
-    sql`analyze (skip_locked) products, product_types, categories, product_barcodes, stock_levels, stock_moves`,
-  );
+function isLargeImport({ layout }: CatalogImportRow): boolean {
+  return layout.rowCount >= MIN_LARGE_IMPORT_ROWS;
 }
 
 async function recordFailure(tx: Tx, key: ImportKey): Promise<void> {

@@ -71,15 +71,18 @@ export async function loadCatalogSlice(
     .from(productTypes)
     .where(and(eq(productTypes.storeId, storeId), not(productTypes.archived)))
     .orderBy(productTypes.sort, productTypes.id);
-  const candidates = await (shouldLock ? productQuery.for('no key update') : productQuery);
-  const categoryRows = await tx
-    .select({ id: categories.id, name: categories.name })
-    .from(categories)
-    .where(eq(categories.storeId, storeId));
-  const saleOffers = await tx
+  const offerQuery = tx
     .select()
     .from(offers)
     .where(and(eq(offers.storeId, storeId), sql`${offers.id} = any(${sql.param(productIds)})`));
+  const hasCandidates = productIds.length > 0;
+  const candidates = hasCandidates
+    ? await (shouldLock ? productQuery.for('no key update') : productQuery)
+    : [];
+  const saleOffers = hasCandidates ? await offerQuery : [];
+  const { rows: categoryRows } = await tx.execute<{ id: string; name: string }>(
+    sql`select id, name from ${categories} where store_id = ${storeId}`,
+  );
 
   return {
     types: await (shouldLock ? typeQuery.for('share') : typeQuery),
@@ -91,7 +94,7 @@ export async function loadCatalogSlice(
         product.barcodes.map((barcode) => [normalizeBarcode(barcode), product] as const),
       ),
     ),
-    bundleItems: await listBundleItemSkus(tx, storeId, productIds),
+    bundleItems: hasCandidates ? await listBundleItemSkus(tx, storeId, productIds) : [],
     shelfQuantities: settings.isCount
       ? await getShelfQuantities(tx, { storeId, branchId: settings.branchId }, productIds)
       : undefined,

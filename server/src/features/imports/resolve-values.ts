@@ -62,7 +62,9 @@ export function resolveType({ values, existing, catalog, warnings }: RowContext)
     throw createBundleError("A product can't become a bundle. Give the bundle a new SKU.");
 
   const isNamed = (type: ProductType): boolean => type.name.toLowerCase() === values.typeName?.toLowerCase();
-  const types = [currentType ?? [], catalog.types].flat().filter((type) => isBundle(type) === isBundleRow);
+  const types = (currentType ? [currentType, ...catalog.types] : catalog.types).filter(
+    (type) => isBundle(type) === isBundleRow,
+  );
   const sellByWeight =
     !isBundleRow && (values.sellByWeight ?? (types.find(isNamed) ?? currentType)?.sellByWeight ?? false);
   const candidates = types.filter((type) => type.sellByWeight === sellByWeight);

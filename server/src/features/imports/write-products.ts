@@ -1,7 +1,7 @@
 import { normalizeBarcode } from '@grocer/core/catalog/barcode';
 import { guessCategoryIcon } from '@grocer/core/imports/guess-category-icon';
 import type { Quantity } from '@grocer/core/quantity';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, bindIfParam, eq, getTableColumns, inArray, type SQL, sql, type SQLChunk } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { inserter } from '../../db/inserter';
 import { productBarcodes } from '../../db/tables/barcodes';
@@ -15,7 +15,8 @@ import { moveStock } from '../stock/move-stock';
 import type { MovementSource } from '../stock/record-movement';
 import { type ProductPlan, UPDATABLE_COLUMNS } from './plan-rows';
 
-const insertProducts = inserter(products);
+const PRODUCT_COLUMNS = Object.entries(getTableColumns(products));
+
 const insertBarcodes = inserter(productBarcodes);
 
 export async function insertCategories(
@@ -35,18 +36,12 @@ export async function insertCategories(
 }
 
 export async function writeProducts(tx: Tx, source: MovementSource, plans: ProductPlan[]): Promise<void> {
-  const { storeId, at: updatedAt } = source;
+  const { storeId } = source;
   const created = plans.filter(({ outcome }) => outcome === 'created');
   const updated = plans.filter(({ outcome }) => outcome === 'updated');
-  const toRow = ({ product }: ProductPlan): typeof products.$inferInsert => ({
-    ...product,
-    storeId,
-    sortName: fold(product.name),
-    updatedAt,
-  });
 
-  if (created.length > 0) await insertProducts(tx, created.map(toRow));
-  if (updated.length > 0) await updateProducts(tx, storeId, updated.map(toRow));
+  if (created.length > 0) await insertProducts(tx, source, created);
+  if (updated.length > 0) await updateProducts(tx, source, updated);
   await replaceBarcodes(
     tx,
     storeId,
@@ -63,23 +58,34 @@ export async function writeProducts(tx: Tx, source: MovementSource, plans: Produ
   if (counts.size > 0) await applyCount(tx, source, counts);
 }
 
-/** Updates all `rows` with one statement. An undefined property keeps its column's value. */
-async function updateProducts(
-  tx: Tx,
-  storeId: string,
-  rows: (typeof products.$inferInsert)[],
-): Promise<void> {
-  const keys = [...UPDATABLE_COLUMNS, 'sortName', 'updatedAt'] as const;
-  const recordType = keys.map((key) => `"${key}" ${products[key].getSQLType()}`).join(', ');
+/** An undefined property takes its column's default. `inserter` would send that with each row, at twice the size. */
+async function insertProducts(tx: Tx, { storeId, at }: MovementSource, plans: ProductPlan[]): Promise<void> {
+  const sharedValues: Record<string, unknown> = { storeId, updatedAt: at };
+  const selectList = PRODUCT_COLUMNS.map(([key, column]) =>
+    selectInput(key, bindIfParam(sharedValues[key] ?? column.default ?? null, column)),
+  );
+  await tx.insert(products).select(sql`select ${sql.join(selectList, sql`, `)} from ${toInputTable(plans)}`);
+}
+
+/** An undefined property keeps its column's value. */
+async function updateProducts(tx: Tx, { storeId, at }: MovementSource, plans: ProductPlan[]): Promise<void> {
+  const keys = [...UPDATABLE_COLUMNS, 'sortName'] as const;
   await tx
     .update(products)
-    .set(
-      Object.fromEntries(
-        keys.map((key) => [key, sql`coalesce(input.${sql.identifier(key)}, ${products[key]})`]),
-      ),
-    )
-    .from(sql`json_to_recordset(${JSON.stringify(rows)}) as input (id uuid, ${sql.raw(recordType)})`)
+    .set({ ...Object.fromEntries(keys.map((key) => [key, selectInput(key, products[key])])), updatedAt: at })
+    .from(toInputTable(plans))
     .where(and(eq(products.storeId, storeId), eq(products.id, sql`input.id`)));
+}
+
+/** The products of `plans`, as a table named `input`. */
+function toInputTable(plans: ProductPlan[]): SQL {
+  const rows = plans.map(({ product }) => ({ ...product, sortName: fold(product.name) }));
+  const recordType = PRODUCT_COLUMNS.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as input (${sql.raw(recordType)})`;
+}
+
+function selectInput(key: string, fallback: SQLChunk): SQL {
+  return sql`coalesce(input.${sql.identifier(key)}, ${fallback})`;
 }
 
 async function replaceBarcodes(tx: Tx, storeId: string, plans: ProductPlan[]): Promise<void> {

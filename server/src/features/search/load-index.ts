@@ -50,6 +50,13 @@ export async function loadSearchIndex(services: Services, storeId: string): Prom
   return cached.index;
 }
 
+/** Updates the store's index in the background, so that its next search need not wait for a bulk change. */
+export function preloadSearchIndex(services: Services, storeId: string): void {
+  loadSearchIndex(services, storeId).catch((err: unknown) =>
+    services.log.warn({ err }, 'Could not preload a search index'),
+  );
+}
+
 async function refreshIndex({ db, clock }: Services, storeId: string, cached: CachedIndex): Promise<void> {
   if (cached.index.needsRebuild) Object.assign(cached, createEmptyState());
   await applyCatalogChanges(db, storeId, cached);

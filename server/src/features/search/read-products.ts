@@ -1,6 +1,6 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { preparedTuples } from '../../db/prepared';
+import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
 import { isWrittenSince } from '../../db/snapshots';
 import { categories, products } from '../../db/tables/catalog';
 import type { IndexableProduct } from './search-index';
@@ -21,15 +21,15 @@ const BATCH_SIZE = 1000;
 const selectProducts = preparedTuples<ProductTuple>(
   (db) => {
     const { storeId, id, name, sku, brand, barcodes, archived } = products;
+    // If the planner could count the ids, it would scan the table for each full batch.
+    const productIds = createOpaquePlaceholder('productIds', 'uuid[]');
     return db
       .select({ id, name, sku, brand, barcodes, categoryName: categories.name, archived })
       .from(products)
       .leftJoin(categories, and(eq(categories.storeId, storeId), eq(categories.id, products.categoryId)))
-      .where(
-        and(eq(storeId, sql.placeholder('storeId')), sql`${id} = any(${sql.placeholder('productIds')})`),
-      );
+      .where(and(eq(storeId, sql.placeholder('storeId')), sql`${id} = any(${productIds}::uuid[])`));
   },
-  // A batch can be one product or a thousand.
+  // So would a plan that was cached while the table was small.
   { cachePlan: false },
 );
 
