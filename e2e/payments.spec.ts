@@ -68,11 +68,25 @@ test('staff refund one item in cash, which gets a credit note and leaves the dra
   await expect(page.getByRole('group', { name: 'Added to the drawer: £5.40' })).toBeVisible();
 });
 
-test('staff write off the cash that was short at the door', async ({ shop, open }) => {
+/** Delivers an order with 0.20 still due, and returns its id. */
+async function deliverUnderpaidOrder(shop): Promise<string> {
   const { id: orderId } = await shop.placeOrder([[await shop.addProduct(), 3]]);
   for (const status of ['preparing', 'ready', 'out'] as const)
     await shop.staff.call(api.orders.advance, { orderId, status });
   await shop.staff.call(api.orders.advance, { orderId, status: 'delivered', cashCollected: 640 });
+  return orderId;
+}
+
+test('staff are not offered a write-off above their refund limit', async ({ shop, open }) => {
+  await shop.owner.call(api.payments.setRefundLimit, { staffRefundLimit: 19 });
+  const page = await open(shop.staff, `/orders/${await deliverUnderpaidOrder(shop)}`);
+
+  await expect(text(page, 'Only an owner can write off this much.')).toBeVisible();
+  await expect(button(page, 'Write off')).toBeHidden();
+});
+
+test('staff write off the cash that was short at the door', async ({ shop, open }) => {
+  const orderId = await deliverUnderpaidOrder(shop);
   const page = await open(shop.staff, `/orders/${orderId}`);
 
   await button(page, 'Write off').click();

@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { useRecordPayment, useRecordRepayment } from './queries';
 import { RefundSheet } from './RefundSheet';
 import { SettlementSheet } from './SettlementSheet';
+import { WriteOffButton } from './WriteOffButton';
 import { WriteOffSheet } from './WriteOffSheet';
 
 /** What staff can do with an order's money. */
@@ -23,9 +24,7 @@ export function PaymentActions({ order }: { order: Order }): ReactElement {
       {due > 0 && (
         <Button label="Mark paid" kind="soft" writes opensSheet onPress={() => setSheet('payment')} />
       )}
-      {getWriteOffAmount(order) > 0 && (
-        <Button label="Write off" kind="secondary" writes opensSheet onPress={() => setSheet('writeOff')} />
-      )}
+      {getWriteOffAmount(order) > 0 && <WriteOffButton order={order} onPress={() => setSheet('writeOff')} />}
       {toRepay > 0 && (
         <Button label="Mark repaid" kind="soft" writes opensSheet onPress={() => setSheet('repayment')} />
       )}

@@ -4,11 +4,9 @@ import type { Order } from '@grocer/core/orders/order';
 import { paymentsApi } from '@grocer/core/payments/api';
 import { isRefundedAutomatically } from '@grocer/core/payments/method-rules';
 import { getRefundableAmount } from '@grocer/core/payments/payment-state';
-import { getRefundAllowance } from '@grocer/core/payments/refund-limit';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { useStore } from '../../data/current-store';
 import { showDone } from '../../data/toast';
 import { useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/Banner';
@@ -21,7 +19,7 @@ import { useForm } from '../../ui/form/use-form';
 import { Loaded } from '../../ui/Loaded';
 import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
-import { useRefundableLines, useRefundLimit, useRefundOrder } from './queries';
+import { useRefundableLines, useRefundAllowance, useRefundOrder } from './queries';
 import { RefundLinesField, type RefundValues } from './RefundLinesField';
 
 const MODES = [
@@ -34,9 +32,7 @@ export function RefundSheet({ order, onClose }: { order: Order; onClose: () => v
   const refundOrder = useRefundOrder();
   const linesQuery = useRefundableLines(order.id);
   const [mode, setMode] = useState<(typeof MODES)[number]['value']>('lines');
-  const { role } = useStore();
-  const limit = useRefundLimit().data;
-  const allowance = limit ? getRefundAllowance(role, limit, order) : Infinity;
+  const allowance = useRefundAllowance(order) ?? Infinity;
   const refundableAmount = getRefundableAmount(order);
   const maxAmount = Math.min(refundableAmount, allowance);
   const form = useForm({

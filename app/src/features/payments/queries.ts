@@ -1,9 +1,11 @@
 import type { BillLine } from '@grocer/core/billing/bill-line';
+import type { Money } from '@grocer/core/money';
 import { ordersApi } from '@grocer/core/orders/api';
 import type { ListedOrder } from '@grocer/core/orders/listed-order';
 import type { Page } from '@grocer/core/page';
 import { type LedgerEntry, paymentsApi } from '@grocer/core/payments/api';
-import type { RefundLimit } from '@grocer/core/payments/refund-limit';
+import { getRefundAllowance, type RefundLimit } from '@grocer/core/payments/refund-limit';
+import { useStore } from '../../data/current-store';
 import { type Action, useAction } from '../../data/use-action';
 import { type PagedQuery, usePagedQuery } from '../../data/use-paged-query';
 import { type Query, type QueryOptions, useQuery } from '../../data/use-query';
@@ -36,6 +38,13 @@ export function useWriteOffOrder(): Action<typeof paymentsApi.writeOff> {
 
 export function useRefundLimit(): Query<RefundLimit> {
   return useQuery(paymentsApi.getRefundLimit, {}, { refetchOn: ['store'] });
+}
+
+/** How much more the current user may refund or write off on `order`. Undefined while the limit loads. */
+export function useRefundAllowance(order: { refunded: Money }): Money | undefined {
+  const { role } = useStore();
+  const limit = useRefundLimit().data;
+  return limit && getRefundAllowance(role, limit, order);
 }
 
 export function useSetRefundLimit(): Action<typeof paymentsApi.setRefundLimit> {
