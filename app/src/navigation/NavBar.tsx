@@ -17,7 +17,7 @@ interface NavBarProps {
 }
 
 /** The tabs of the workspace in use: along the bottom of a phone, down the side of a tablet. */
-export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElement {
+export const NavBar = memo(function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { tabs } = useDestinations();
@@ -45,9 +45,8 @@ export function NavBar({ layout, activeName, onOpen }: NavBarProps): ReactElemen
         ))}
     </View>
   );
-}
+});
 
-/** Memoized, because the bar re-renders on every navigation. */
 const TabLabel = memo(function TabLabel({
   tab,
   isActive,

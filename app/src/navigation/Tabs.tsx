@@ -13,11 +13,7 @@ export function Tabs(): ReactElement {
       backBehavior="fullHistory"
       tabBar={({ state, navigation }) =>
         isTablet ? null : (
-          <NavBar
-            layout="bar"
-            activeName={state.routes[state.index]?.name}
-            onOpen={(name) => navigation.navigate(name)}
-          />
+          <NavBar layout="bar" activeName={state.routes[state.index]?.name} onOpen={navigation.navigate} />
         )
       }
     >

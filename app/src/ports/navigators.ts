@@ -10,7 +10,7 @@ type ScreenProps = RouteConfig<ParamListBase, string, NavigationState, { title?:
 
 interface NavigatorState {
   state: NavigationState;
-  navigation: Pick<NavigationHelpers<ParamListBase>, 'navigate'>;
+  navigation: { navigate: NavigationHelpers<ParamListBase>['navigate'] };
 }
 
 export interface StackNavigatorProps {

@@ -30,14 +30,15 @@ export { useCartPricing };
 export function CartPricingProvider({ isPhoneOrder, children }: CartPricingProviderProps): ReactElement {
   const isMember = useStore().userId !== null;
   const discountCode = useCart((cart) => cart.discountCode);
-  const hasItems = useCart((cart) => cart.items.length > 0);
   const offers = useRunningOffers();
   const rulesQuery = useQuery(rulesApi.listActive, {}, { refetchOn: ['pricing'] });
   const rules = rulesQuery.data?.items ?? [];
 
   const codeArgs = isMember && discountCode ? { discountCode, isPhoneOrder } : null;
   const codeQuery = useQuery(offersApi.checkCode, codeArgs, { refetchOn: ['pricing'] });
-  const factsArgs = isMember && !isPhoneOrder && hasItems && rules.some(hasFirstOrderCondition) ? {} : null;
+  // The selector has the whole condition, so that most stores do not re-render this when the first item is added.
+  const needsFacts = useCart((cart) => cart.items.length > 0 && rules.some(hasFirstOrderCondition));
+  const factsArgs = isMember && !isPhoneOrder && needsFacts ? {} : null;
   const facts = useQuery(rulesApi.getCustomerFacts, factsArgs, { refetchOn: ['orders'] }).data ?? {};
 
   const isLoading = offers.isLoading || (!rulesQuery.data && !rulesQuery.error);

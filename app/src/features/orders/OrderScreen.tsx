@@ -58,8 +58,8 @@ function OrderDetails({ order }: { order: Order }): ReactElement {
       )}
       <OrderMap order={order} />
       <DeliveryDetails order={order} />
-      <DeliveryProof orderId={order.id} />
       <Deferred>
+        <DeliveryProof orderId={order.id} />
         <PickingSection order={order} />
         <OrderChanges order={order} />
         <OrderItems order={order} />
