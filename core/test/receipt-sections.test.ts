@@ -17,6 +17,7 @@ test('tax that is added to prices is listed between the items and the total', ()
   expect(listAmountRows(false)).toEqual([
     '1 × Cola (10% tax): $6.00',
     '1 × Flour: $4.00',
+    'Before tax: $10.00',
     '10% tax on $6.00: $0.60',
     'Total: $10.60',
   ]);

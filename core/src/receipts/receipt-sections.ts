@@ -1,5 +1,6 @@
 import { type BillLine, sumByTaxRate } from '../billing/bill-line';
 import { mergeSavings } from '../checkout/discounts';
+import { sum } from '../decimal';
 import type { Money } from '../money';
 import { formatReceiptNumber, type Receipt } from './receipt';
 
@@ -64,7 +65,9 @@ function getItemRows(
     label: `${taxRate}% tax on ${formatMoney(total - tax)}`,
     value: formatMoney(tax),
   }));
-  return [...lineRows, ...taxRows];
+  if (taxRows.length === 0) return lineRows;
+  const subtotal = sum(lines.map((line) => line.total - line.tax));
+  return [...lineRows, { label: 'Before tax', value: formatMoney(subtotal), bold: true }, ...taxRows];
 }
 
 function getLineLabel({ isFee, name, qty, unit, sellByWeight, taxRate }: BillLine): string {

@@ -61,7 +61,7 @@ export function DeliveryDetails({ order }: { order: Order }): ReactElement {
         )}
         {isDelivery && (
           <ListRow
-            title={order.riderName ?? 'No rider yet'}
+            title={order.riderName ?? (isOpen(order.status) ? 'No rider yet' : 'No rider')}
             leading={<IconTile icon={Bike} />}
             trailing={isUnseen && <UnseenBadge />}
           />

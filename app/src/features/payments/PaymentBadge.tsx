@@ -18,9 +18,13 @@ const STATE_BADGES: Record<PaymentState, { label: string; tone: Tone }> = {
 export function PaymentBadge({ order }: { order: OrderSummary }): ReactElement {
   const format = useFormat();
   const { due, toRepay } = getManualSettlement(order);
+  // Neither "Refunded" before the money is repaid, nor "Paid" after the bank took it back.
+  const isStateMisleading =
+    (order.paymentState === 'refunded' && toRepay > 0) ||
+    (order.paymentState === 'paid' && order.chargedBack > 0);
   return (
     <>
-      {!(order.paymentState === 'refunded' && toRepay > 0) && <Badge {...STATE_BADGES[order.paymentState]} />}
+      {!isStateMisleading && <Badge {...STATE_BADGES[order.paymentState]} />}
       {order.chargedBack > 0 && <Badge label="Disputed" tone="red" />}
       {order.writtenOff > 0 && (
         <Badge label={`${format.money(order.writtenOff)} written off`} tone="neutral" />

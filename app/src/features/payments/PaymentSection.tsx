@@ -38,7 +38,7 @@ export function PaymentSection({ order, children }: { order: Order; children?: R
         <Banner
           tone="red"
           title="This card payment was disputed"
-          detail={`The bank took back ${format.money(chargedBack)}, so the order can't be refunded.`}
+          detail={`The bank took ${format.money(chargedBack)} back from the shop, so the order can't be refunded.`}
         />
       )}
       <Loaded query={useLedger(order.id)} skeleton={<Skeleton rows={1} />}>
