@@ -4,7 +4,7 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
 } from '@react-navigation/native';
-import { type ReactElement, use, useEffect, useMemo } from 'react';
+import { type ReactElement, use, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StoreContext } from '../data/current-store';
 import { WelcomeScreen } from '../features/stores/WelcomeScreen';
@@ -16,10 +16,9 @@ import { features } from './features';
 import { getInitialState, type StartScreen } from './initial-state';
 import { createLinkingOptions } from './linking';
 import { NavBar } from './NavBar';
-import { loadScreen, ScreenHost } from './ScreenHost';
+import { ScreenHost } from './ScreenHost';
 import { Tabs } from './Tabs';
-
-const PRELOAD_AFTER_MS = 2000;
+import { usePreloadScreens } from './use-preload-screens';
 
 /** Without `startScreen`, the first screen is the one that the URL names. */
 export function Navigator({ startScreen }: { startScreen?: StartScreen | undefined }): ReactElement {
@@ -35,13 +34,7 @@ export function Navigator({ startScreen }: { startScreen?: StartScreen | undefin
   const destinations = useMemo(() => getDestinations(features, { role, isGuest }), [role, isGuest]);
   const linking = useMemo(() => createLinkingOptions(destinations, serverUrl), [destinations, serverUrl]);
   const base = dark ? DarkTheme : DefaultTheme;
-
-  // Once the first screen is up, the rest load, so that they open at once and without a network.
-  useEffect(() => {
-    const all = [...destinations.tabs, ...destinations.screens];
-    const timer = setTimeout(() => void Promise.allSettled(all.map(loadScreen)), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [destinations]);
+  usePreloadScreens(destinations);
 
   return (
     <DestinationsContext value={destinations}>

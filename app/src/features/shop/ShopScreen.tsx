@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { createLazyComponent } from '../../ui/lazy-component';
 import { Screen, SurroundingsContext } from '../../ui/Screen';
-import { Row, Stack } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { themedStyles, useIsTablet } from '../../ui/theme';
 import { CartBar } from '../cart/CartBar';
 import { useCartSummary } from '../cart/CartSummaryProvider';
@@ -28,19 +28,17 @@ export function ShopScreen({
 
   return (
     <Row fill gap="none" align="stretch">
-      <Stack fill>
-        <Screen
-          width="page"
-          {...screen}
-          actions={
-            <>
-              {actions}
-              {isTablet && cartBar}
-            </>
-          }
-          footer={!isTablet && cartBar}
-        />
-      </Stack>
+      <Screen
+        width="page"
+        {...screen}
+        actions={
+          <>
+            {actions}
+            {isTablet && cartBar}
+          </>
+        }
+        footer={!isTablet && cartBar}
+      />
       {hasCartPanel && <CartPanel />}
     </Row>
   );
