@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { Int32List } from './int32-list';
+import { ProductIdList } from './product-id-list';
 import type { DocumentId, TermId, TermTable } from './term-table';
 
 export type CategoryId = number;
@@ -45,20 +46,23 @@ const NO_HEAD = -1;
 export class DocumentTable {
   readonly termTable: TermTable;
   readonly #records = new Int32List();
-  readonly #productIds: string[] = [];
-  readonly #documentsByProductId = new Map<string, DocumentId>();
+  readonly #productIds = new ProductIdList();
+  /** Each product's latest document, in the order of `#productIds`. */
+  readonly #latestDocuments = new Int32List();
   readonly #categories: IndexedCategory[] = [];
+  #recordCount = 0;
+  #removedCount = 0;
 
   constructor(termTable: TermTable) {
     this.termTable = termTable;
   }
 
   get recordCount(): number {
-    return this.#productIds.length;
+    return this.#recordCount;
   }
 
   get removedCount(): number {
-    return this.recordCount - this.#documentsByProductId.size;
+    return this.#removedCount;
   }
 
   createCategory(terms: TermId[]): CategoryId {
@@ -66,18 +70,22 @@ export class DocumentTable {
   }
 
   getCategory(categoryId: CategoryId): IndexedCategory {
-    return getElement(this.#categories, categoryId);
+    const category = this.#categories[categoryId];
+    if (!category) throw new RangeError(`Unknown categoryId ${categoryId}`);
+    return category;
   }
 
   /** Replaces the product's previous document, and keeps its order count. */
   setDocument({ productId, sku, nameTerms, head, attributeTerms, categoryId }: NewDocument): void {
-    const previous = this.#documentsByProductId.get(productId);
-    if (previous !== undefined) this.removeDocument(productId);
+    const previous = this.#findLatestDocument(productId);
+    if (previous !== undefined) this.#markRemoved(previous);
+    const productIndex =
+      previous === undefined ? this.#appendProduct(productId) : this.#getProductIndex(previous);
 
-    const terms = nameTerms.concat(attributeTerms, this.getCategory(categoryId).terms);
+    const terms = [...nameTerms, ...attributeTerms, ...this.getCategory(categoryId).terms];
     const records = this.#records;
     const document = records.extend(FIELDS.terms + terms.length);
-    records.set(document + FIELDS.productIndex, this.#productIds.length);
+    records.set(document + FIELDS.productIndex, productIndex);
     records.set(document + FIELDS.skuHash, hashSku(sku));
     records.set(document + FIELDS.orderCount, previous === undefined ? 0 : this.getOrderCount(previous));
     records.set(document + FIELDS.categoryId, categoryId);
@@ -85,8 +93,8 @@ export class DocumentTable {
     records.set(document + FIELDS.nameLength, nameTerms.length);
     records.set(document + FIELDS.termCount, terms.length);
     terms.forEach((term, position) => records.set(document + FIELDS.terms + position, term));
-    this.#productIds.push(productId);
-    this.#documentsByProductId.set(productId, document);
+    this.#latestDocuments.set(productIndex, document);
+    this.#recordCount++;
 
     const distinctTerms = this.#listDistinctTerms(document);
     for (const term of distinctTerms) this.termTable.addPosting(term, document);
@@ -94,19 +102,17 @@ export class DocumentTable {
   }
 
   removeDocument(productId: string): void {
-    const document = this.#documentsByProductId.get(productId);
-    if (document === undefined) return;
-    this.#documentsByProductId.delete(productId);
-    this.#records.set(document + FIELDS.state, STATES.removed);
-    this.#updateStatistics(document, this.#listDistinctTerms(document), -1);
+    const document = this.#findLatestDocument(productId);
+    if (document !== undefined) this.#markRemoved(document);
   }
 
   /** `orderCounts` maps a product id to the number of recent orders that contain it. */
   setOrderCounts(orderCounts: Map<string, number>): void {
-    for (const document of this.#documentsByProductId.values())
-      this.#records.set(document + FIELDS.orderCount, 0);
+    for (let productIndex = 0; productIndex < this.#productIds.length; productIndex++) {
+      this.#records.set(this.#latestDocuments.get(productIndex) + FIELDS.orderCount, 0);
+    }
     for (const [productId, orderCount] of orderCounts) {
-      const document = this.#documentsByProductId.get(productId);
+      const document = this.#findLatestDocument(productId);
       if (document !== undefined) this.#records.set(document + FIELDS.orderCount, orderCount);
     }
   }
@@ -130,7 +136,7 @@ export class DocumentTable {
   }
 
   getProductId(document: DocumentId): string {
-    return getElement(this.#productIds, this.#records.get(document + FIELDS.productIndex));
+    return this.#productIds.getId(this.#getProductIndex(document));
   }
 
   getOrderCount(document: DocumentId): number {
@@ -160,6 +166,28 @@ export class DocumentTable {
     return this.#records.get(document + FIELDS.terms + position);
   }
 
+  #getProductIndex(document: DocumentId): number {
+    return this.#records.get(document + FIELDS.productIndex);
+  }
+
+  /** Returns the product's index. */
+  #appendProduct(productId: string): number {
+    this.#productIds.appendId(productId);
+    return this.#latestDocuments.extend(1);
+  }
+
+  #findLatestDocument(productId: string): DocumentId | undefined {
+    const productIndex = this.#productIds.findIndex(productId);
+    return productIndex === undefined ? undefined : this.#latestDocuments.get(productIndex);
+  }
+
+  #markRemoved(document: DocumentId): void {
+    if (this.#records.get(document + FIELDS.state) === STATES.removed) return;
+    this.#records.set(document + FIELDS.state, STATES.removed);
+    this.#removedCount++;
+    this.#updateStatistics(document, this.#listDistinctTerms(document), -1);
+  }
+
   #listDistinctTerms(document: DocumentId): TermId[] {
     const terms: TermId[] = [];
     for (let position = 0; position < this.getTermCount(document); position++) {
@@ -182,10 +210,4 @@ export class DocumentTable {
 /** A tenth of the string's size. A collision only moves another of a query's matches to the top. */
 export function hashSku(sku: string): number {
   return crc32(sku.toLowerCase()) | 0;
-}
-
-function getElement<Value>(values: Value[], index: number): Value {
-  const value = values[index];
-  if (value === undefined) throw new RangeError(`Expected an index below ${values.length}, got ${index}`);
-  return value;
 }

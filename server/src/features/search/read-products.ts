@@ -1,9 +1,14 @@
+import { Readable } from 'node:stream';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
 import { isWrittenSince } from '../../db/snapshots';
 import { categories, products } from '../../db/tables/catalog';
 import type { IndexableProduct } from './search-index';
+
+interface ChangedProduct extends IndexableProduct {
+  archived: boolean;
+}
 
 type ProductTuple = [
   id: string,
@@ -16,7 +21,7 @@ type ProductTuple = [
 ];
 
 /** Other requests wait while one batch is indexed. */
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 500;
 
 const selectProducts = preparedTuples<ProductTuple>(
   (db) => {
@@ -27,7 +32,8 @@ const selectProducts = preparedTuples<ProductTuple>(
       .select({ id, name, sku, brand, barcodes, categoryName: categories.name, archived })
       .from(products)
       .leftJoin(categories, and(eq(categories.storeId, storeId), eq(categories.id, products.categoryId)))
-      .where(and(eq(storeId, sql.placeholder('storeId')), sql`${id} = any(${productIds}::uuid[])`));
+      .where(and(eq(storeId, sql.placeholder('storeId')), sql`${id} = any(${productIds}::uuid[])`))
+      .orderBy(id);
   },
   // So would a plan that was cached while the table was small.
   { cachePlan: false },
@@ -38,19 +44,25 @@ export async function* readProductBatches(
   db: Db,
   storeId: string,
   snapshot: string | null,
-): AsyncGenerator<(IndexableProduct & { archived: boolean })[]> {
-  for (const productIds of await listIdBatches(db, storeId, snapshot)) {
-    const rows = await selectProducts(db, { storeId, productIds });
-    yield rows.map(([id, name, sku, brand, barcodes, categoryName, archived]) => ({
-      id,
-      name,
-      sku,
-      brand,
-      barcodes,
-      categoryName,
-      archived,
-    }));
-  }
+): AsyncGenerator<ChangedProduct[]> {
+  // PostgreSQL reads the next batch while the caller indexes this one.
+  yield* Readable.from(await listIdBatches(db, storeId, snapshot)).map(
+    (productIds: string) => readProductBatch(db, storeId, productIds),
+    { concurrency: 2 },
+  );
+}
+
+async function readProductBatch(db: Db, storeId: string, productIds: string): Promise<ChangedProduct[]> {
+  const rows = await selectProducts(db, { storeId, productIds });
+  return rows.map(([id, name, sku, brand, barcodes, categoryName, archived]) => ({
+    id,
+    name,
+    sku,
+    brand,
+    barcodes,
+    categoryName,
+    archived,
+  }));
 }
 
 /**

@@ -14,7 +14,7 @@ const BARCODE_PADDING = /\b(?=\d{8})0+(?=\d)/g;
 export function tokenize(text: string): string[] {
   const unaccented = NON_ASCII.test(text) ? deburr(text.replaceAll('™', ' ').normalize('NFKC')) : text;
   const normalized = unaccented.toLowerCase();
-  return normalized.replaceAll(IGNORED_CHARACTERS, '').replaceAll(BARCODE_PADDING, '').match(TOKEN) ?? [];
+  return normalized.replace(IGNORED_CHARACTERS, '').replace(BARCODE_PADDING, '').match(TOKEN) ?? [];
 }
 
 /** A token with a digit is a code or a size. It has no plural, and a near match is a wrong match. */

@@ -17,7 +17,9 @@ const TRUSTED_DOCUMENT_COUNT = 25;
 /** Every token in a catalog, searchable by singular form, prefix and edit distance. */
 export class Vocabulary {
   readonly #termTable: TermTable;
-  readonly #termsByToken = new Map<string, TermId>();
+  /** Words are few and looked up often, so they stay in the CPU cache if codes have a map of their own. */
+  readonly #termsByWord = new Map<string, TermId>();
+  readonly #termsByCode = new Map<string, TermId>();
   readonly #termsBySingular = new Map<string, TermId[]>();
   readonly #prefixIndex = new PrefixIndex();
   readonly #spellChecker = new SpellChecker();
@@ -27,17 +29,19 @@ export class Vocabulary {
   }
 
   get size(): number {
-    return this.#termsByToken.size;
+    return this.#termsByWord.size + this.#termsByCode.size;
   }
 
   getOrCreateTerm(token: string): TermId {
-    const existing = this.#termsByToken.get(token);
+    const existing = this.#findTerm(token);
     if (existing !== undefined) return existing;
 
     const term = this.#termTable.createTerm();
-    this.#termsByToken.set(token, term);
     this.#prefixIndex.addToken(token);
-    if (!isCode(token)) {
+    if (isCode(token)) {
+      this.#termsByCode.set(token, term);
+    } else {
+      this.#termsByWord.set(token, term);
       const singular = pluralize.singular(token);
       this.#termsBySingular.set(singular, this.#getInflections(singular).concat(term));
       this.#spellChecker.addWord({ spelling: token, singular, term });
@@ -48,7 +52,7 @@ export class Vocabulary {
   expandToken(token: string, { forceCorrections }: { forceCorrections: boolean }): Expansion {
     const expansion = new Expansion(this.#termTable);
     const addToken = (knownToken: string, penalty: number): void => {
-      const term = this.#termsByToken.get(knownToken);
+      const term = this.#findTerm(knownToken);
       if (term !== undefined) expansion.addTerm(term, penalty);
     };
 
@@ -65,6 +69,10 @@ export class Vocabulary {
       }
     }
     return expansion;
+  }
+
+  #findTerm(token: string): TermId | undefined {
+    return this.#termsByWord.get(token) ?? this.#termsByCode.get(token);
   }
 
   #getInflections(singular: string): TermId[] {
