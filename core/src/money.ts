@@ -1,4 +1,4 @@
-import { code as findCurrency } from 'currency-codes';
+import { data as currencies } from 'currency-codes';
 import { z } from 'zod';
 import { parseScaled } from './decimal';
 
@@ -6,6 +6,8 @@ import { parseScaled } from './decimal';
 export type Money = number;
 
 export const MAX_MONEY = 1_000_000_000_000;
+
+const DIGITS_BY_CURRENCY = new Map(currencies.map(({ code, digits }) => [code, digits]));
 
 export const money = z
   .int('Enter an amount.')
@@ -17,13 +19,13 @@ export const positiveMoney = money.min(1, 'Enter an amount above 0.');
 export const currencyCode = z
   .string('Choose a currency.')
   .toUpperCase()
-  .refine((code) => findCurrency(code) !== undefined, 'Choose a currency.');
+  .refine((code) => DIGITS_BY_CURRENCY.has(code), 'Choose a currency.');
 
 /** By ISO 4217. `Intl` disagrees for several currencies, HUF and IDR among them. */
 export function minorDigits(currency: string): number {
-  const known = findCurrency(currency);
-  if (!known) throw new RangeError(`Unknown currency: ${currency}`);
-  return known.digits;
+  const digits = DIGITS_BY_CURRENCY.get(currency);
+  if (digits === undefined) throw new RangeError(`Unknown currency: ${currency}`);
+  return digits;
 }
 
 /** Reads "1.29" or "1,29". Gives NaN when the text is not an amount in this currency. */
