@@ -13,8 +13,8 @@ interface Scope {
 
 /**
  * Runs an action's one transaction. Locks are taken in this order, and within a table by id:
- * idempotency key, import, store, membership, order, product, slot, card charge, receipt counter, wallet,
- * stock level, slot booking, discount code, run.
+ * idempotency key, import, store, membership, customer's checkouts, order, product, slot, card charge,
+ * receipt counter, wallet, stock level, slot booking, discount code, run.
  *
  * A repeated idempotent request waits for the first one, fails, at the latest on its key, and then gets the
  * first result. So the result must be plain JSON, and the usual request pays for no look-up.
