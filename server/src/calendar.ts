@@ -42,9 +42,15 @@ export function getStoreDate({ clock, store }: Pick<MemberContext, 'clock' | 'st
   return getLocalTime(clock.now(), store.timeZone).date;
 }
 
-/** Formats instants as `2027-01-31 14:05:09`, which spreadsheets read as a time. */
-export function createTimestampFormat(timeZone: string): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+/** The formatter turns an ISO instant into `2027-01-31 14:05:09`, which spreadsheets read as a time. */
+export function createTimestampFormatter(timeZone: string): (instant: string) => string {
+  const format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+  // Consecutive rows, such as an order's lines, often share an instant.
+  const lastTimestamp = new LRUCache<string, string>({
+    max: 1,
+    memoMethod: (instant) => format.format(Date.parse(instant)),
+  });
+  return (instant) => lastTimestamp.memo(instant);
 }
 
 /** Matches rows whose `instantColumn` falls on a date of `range` in `timeZone`. */

@@ -5,8 +5,9 @@ import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { createTimestampFormat } from '../../calendar';
+import { createTimestampFormatter } from '../../calendar';
 import type { MemberContext } from '../../context';
+import { type JsonRow, selectAsJson } from '../../db/json-rows';
 import { products } from '../../db/tables/catalog';
 import { type OrderItemRow, orderItems, type OrderRow, orders } from '../../db/tables/orders';
 import { matchPlacedOrders } from './match-placed-orders';
@@ -27,18 +28,18 @@ const ITEM_COLUMNS = [
 ] as const;
 
 type ExportedItem = Pick<OrderItemRow, (typeof ITEM_COLUMNS)[number]> &
-  Pick<OrderRow, 'number' | 'status' | 'fulfilment' | 'createdAt'> & { sku: string };
+  Pick<JsonRow<OrderRow>, 'number' | 'status' | 'fulfilment' | 'createdAt'> & { sku: string };
 
 export async function exportOrderItems(ctx: MemberContext, range: DateRange): Promise<Download> {
   const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
-  const timestampFormat = createTimestampFormat(timeZone);
+  const formatTimestamp = createTimestampFormatter(timeZone);
   const isExported = await matchPlacedOrders(ctx, range);
   return streamCsv<ExportedItem>(ctx, {
     fileName: `order-items-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Order', ({ number }) => number],
-      ['Placed', ({ createdAt }) => timestampFormat.format(createdAt)],
+      ['Placed', ({ createdAt }) => formatTimestamp(createdAt)],
       ['Status', getStatusLabel],
       ['SKU', ({ sku }) => sku],
       ['Product', ({ name }) => name],
@@ -63,7 +64,7 @@ export async function exportOrderItems(ctx: MemberContext, range: DateRange): Pr
         .orderBy(number)
         .limit(ORDERS_PER_PAGE)
         .as('page');
-      return db
+      const query = db
         .select({
           ...pick(getTableColumns(orderItems), ITEM_COLUMNS),
           number: page.number,
@@ -76,6 +77,7 @@ export async function exportOrderItems(ctx: MemberContext, range: DateRange): Pr
         .innerJoin(orderItems, and(eq(orderItems.storeId, storeId), eq(orderItems.orderId, page.id)))
         .innerJoin(products, and(eq(products.storeId, storeId), eq(products.id, orderItems.productId)))
         .orderBy(page.number, orderItems.id);
+      return selectAsJson(db, query);
     },
   });
 }

@@ -5,27 +5,28 @@ import { moneyFigure } from '@grocer/core/money';
 import { getStatusLabel } from '@grocer/core/orders/status';
 import { getRefundTotal } from '@grocer/core/payments/payment-state';
 import { and, eq, getTableColumns, gt } from 'drizzle-orm';
-import { createTimestampFormat } from '../../calendar';
+import { createTimestampFormatter } from '../../calendar';
 import type { MemberContext } from '../../context';
+import { type JsonRow, selectAsJson } from '../../db/json-rows';
 import { type OrderRow, orders } from '../../db/tables/orders';
 import { branches } from '../../db/tables/stores';
 import { matchPlacedOrders } from './match-placed-orders';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
-interface ExportedOrder extends OrderRow {
+interface ExportedOrder extends JsonRow<OrderRow> {
   branchName: string;
 }
 
 export async function exportOrders(ctx: MemberContext, range: DateRange): Promise<Download> {
   const { db, store } = ctx;
   const { id: storeId, timeZone, currency } = store;
-  const timestampFormat = createTimestampFormat(timeZone);
+  const formatTimestamp = createTimestampFormatter(timeZone);
   const isExported = await matchPlacedOrders(ctx, range);
   return streamCsv<ExportedOrder>(ctx, {
     fileName: `orders-${range.from}-to-${range.to}.csv`,
     columns: [
       ['Order', ({ number }) => number],
-      ['Placed', ({ createdAt }) => timestampFormat.format(createdAt)],
+      ['Placed', ({ createdAt }) => formatTimestamp(createdAt)],
       ['Status', getStatusLabel],
       ['Branch', ({ branchName }) => branchName],
       ['For collection', ({ fulfilment }) => fulfilment === 'collection'],
@@ -37,7 +38,7 @@ export async function exportOrders(ctx: MemberContext, range: DateRange): Promis
       ['Slot', ({ slotStart, slotEnd }) => `${slotStart}-${slotEnd}`],
       ['Picker', ({ pickerName }) => pickerName],
       ['Rider', ({ riderName }) => riderName],
-      ['Delivered', ({ deliveredAt }) => deliveredAt && timestampFormat.format(deliveredAt)],
+      ['Delivered', ({ deliveredAt }) => deliveredAt && formatTimestamp(deliveredAt)],
       ['Subtotal', ({ subtotal }) => moneyFigure(subtotal, currency)],
       ['Fees', ({ fee }) => moneyFigure(fee, currency)],
       ['Tax', ({ tax }) => moneyFigure(tax, currency)],
@@ -52,8 +53,8 @@ export async function exportOrders(ctx: MemberContext, range: DateRange): Promis
       ['Receipt', ({ receiptNumber }) => receiptNumber],
       ['Reason for cancelling', ({ cancelReason }) => cancelReason],
     ],
-    readPage: (last) =>
-      db
+    readPage(last) {
+      const query = db
         .select({
           ...getTableColumns(orders),
           branchName: branches.name,
@@ -62,6 +63,8 @@ export async function exportOrders(ctx: MemberContext, range: DateRange): Promis
         .innerJoin(branches, and(eq(branches.storeId, storeId), eq(branches.id, orders.branchId)))
         .where(and(isExported, last && gt(orders.number, last.number)))
         .orderBy(orders.number)
-        .limit(EXPORT_PAGE_SIZE),
+        .limit(EXPORT_PAGE_SIZE);
+      return selectAsJson(db, query);
+    },
   });
 }

@@ -9,13 +9,14 @@ import { groupBy } from 'es-toolkit';
 import { getStoreDate } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { type JsonRow, selectAsJson } from '../../db/json-rows';
 import { categories, type ProductRow, products, productTypes } from '../../db/tables/catalog';
 import type { BranchKey } from '../stock/move-stock';
 import { branchToShow } from '../stores/branches';
 import { type BundleItemSku, getShelfQuantities, listBundleItemSkus } from './product-details';
 import { EXPORT_PAGE_SIZE, streamCsv } from './stream-csv';
 
-interface ExportedProduct extends ProductRow {
+interface ExportedProduct extends JsonRow<ProductRow> {
   category: string | null;
   typeName: string;
   sellByWeight: boolean;
@@ -67,10 +68,10 @@ export async function exportProducts(
 async function readProducts(
   db: Db,
   branch: BranchKey,
-  last: ProductRow | undefined,
+  last: ExportedProduct | undefined,
 ): Promise<ExportedProduct[]> {
   const { storeId } = branch;
-  const rows = await db
+  const query = db
     .select({
       ...getTableColumns(products),
       category: categories.name,
@@ -89,6 +90,7 @@ async function readProducts(
     )
     .orderBy(products.sortName, products.id)
     .limit(EXPORT_PAGE_SIZE);
+  const rows = await selectAsJson(db, query);
   const productIds = rows.map(({ id }) => id);
   const shelfQuantities = await getShelfQuantities(db, branch, productIds);
   const itemsByBundle = groupBy(

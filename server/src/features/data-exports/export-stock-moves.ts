@@ -2,7 +2,7 @@ import type { DateRange } from '@grocer/core/date-range';
 import type { Download } from '@grocer/core/endpoint';
 import { moneyFigure } from '@grocer/core/money';
 import { MOVE_REASON_LABELS } from '@grocer/core/stock/move-reasons';
-import { createTimestampFormat } from '../../calendar';
+import { createTimestampFormatter } from '../../calendar';
 import type { MemberContext } from '../../context';
 import { type ExportedMove, readStockMoves } from './read-stock-moves';
 import { streamCsv } from './stream-csv';
@@ -10,11 +10,11 @@ import { streamCsv } from './stream-csv';
 export async function exportStockMoves(ctx: MemberContext, range: DateRange): Promise<Download> {
   const { timeZone, currency } = ctx.store;
   const pages = readStockMoves(ctx, range);
-  const timestampFormat = createTimestampFormat(timeZone);
+  const formatTimestamp = createTimestampFormatter(timeZone);
   return streamCsv<ExportedMove>(ctx, {
     fileName: `stock-movements-${range.from}-to-${range.to}.csv`,
     columns: [
-      ['Time', ({ at }) => timestampFormat.format(at)],
+      ['Time', ({ at }) => formatTimestamp(at)],
       ['Branch', ({ branchName }) => branchName],
       ['SKU', ({ sku }) => sku],
       ['Product', ({ name }) => name],

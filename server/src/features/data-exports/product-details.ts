@@ -2,6 +2,7 @@ import type { ProductQuantity } from '@grocer/core/catalog/product';
 import { addQuantities, type Quantity } from '@grocer/core/quantity';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
+import { toArrayLiteral } from '../../db/prepared';
 import { bundleItems, products } from '../../db/tables/catalog';
 import { stockLevels } from '../../db/tables/stock';
 import { getUnpickedDemand } from '../stock/get-unpicked-demand';
@@ -18,7 +19,7 @@ export function listBundleItemSkus(db: Db, storeId: string, bundleIds: string[])
     .select({ bundleId, productId, qty, sku: products.sku })
     .from(bundleItems)
     .innerJoin(products, and(eq(products.storeId, storeId), eq(products.id, productId)))
-    .where(and(eq(bundleItems.storeId, storeId), sql`${bundleId} = any(${sql.param(bundleIds)})`))
+    .where(and(eq(bundleItems.storeId, storeId), sql`${bundleId} = any(${toArrayLiteral(bundleIds)})`))
     .orderBy(productId);
 }
 
@@ -35,7 +36,7 @@ export async function getShelfQuantities(
       and(
         eq(stockLevels.storeId, branch.storeId),
         eq(stockLevels.branchId, branch.branchId),
-        sql`${stockLevels.productId} = any(${sql.param(productIds)})`,
+        sql`${stockLevels.productId} = any(${toArrayLiteral(productIds)})`,
       ),
     );
   const stockByProduct = new Map(levels.map(({ productId, stock }) => [productId, stock]));

@@ -4,6 +4,7 @@ import { pick } from 'es-toolkit';
 import { isWithinDates } from '../../calendar';
 import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
+import { type JsonRow, selectAsJson } from '../../db/json-rows';
 import { users } from '../../db/tables/auth';
 import { type ProductRow, products } from '../../db/tables/catalog';
 import { orders } from '../../db/tables/orders';
@@ -17,7 +18,7 @@ type MoveRow = typeof stockMoves.$inferSelect;
 type MoveKey = Pick<MoveRow, 'branchId' | 'productId' | 'version'>;
 type VersionRange = Omit<MoveKey, 'version'> & { firstVersion: number; lastVersion: number };
 
-export type ExportedMove = Pick<MoveRow, (typeof MOVE_COLUMNS)[number]> &
+export type ExportedMove = Pick<JsonRow<MoveRow>, (typeof MOVE_COLUMNS)[number]> &
   Pick<ProductRow, 'sku' | 'name' | 'unit'> & {
     branchName: string;
     orderNumber: number | null;
@@ -35,7 +36,7 @@ export async function* readStockMoves(
   const { branchId, productId, version } = stockMoves;
   const consecutiveVersions = sql`unnest(range_agg(int4range(${version}, ${version} + 1)))`;
   const firstVersion = sql<number>`lower(${consecutiveVersions})`;
-  const versionRanges = await db
+  const versionRanges = db
     .select({
       branchId,
       productId,
@@ -47,7 +48,8 @@ export async function* readStockMoves(
     .groupBy(branchId, productId)
     .orderBy(branchId, productId, firstVersion);
 
-  for (const keys of paginateKeys(versionRanges)) yield selectMoves(db, store.id, keys);
+  for (const keys of paginateKeys(await selectAsJson(db, versionRanges)))
+    yield selectMoves(db, store.id, keys);
 }
 
 function* paginateKeys(versionRanges: VersionRange[]): Generator<MoveKey[]> {
@@ -65,7 +67,7 @@ function selectMoves(db: Db, storeId: string, keys: MoveKey[]): Promise<Exported
   const { branchId, productId, version } = stockMoves;
   const hasKey = sql`(${branchId}, ${productId}, ${version}) in (
     select * from json_to_recordset(${JSON.stringify(keys)}) as key ("branchId" uuid, "productId" uuid, version int))`;
-  return db
+  const query = db
     .select({
       ...pick(getTableColumns(stockMoves), MOVE_COLUMNS),
       branchName: branches.name,
@@ -82,4 +84,5 @@ function selectMoves(db: Db, storeId: string, keys: MoveKey[]): Promise<Exported
     .leftJoin(users, eq(users.id, stockMoves.userId))
     .where(and(eq(stockMoves.storeId, storeId), hasKey))
     .orderBy(branchId, productId, version);
+  return selectAsJson(db, query);
 }

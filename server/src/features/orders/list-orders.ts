@@ -35,7 +35,7 @@ export async function listOrders(
     .select({
       id: orders.id,
       version: orderRowVersion,
-      slotStartsAt: sql<string>`${orders.slotStartsAt}`,
+      slotStartsAt: orders.slotStartsAt,
       number: orders.number,
     })
     .from(orders)

@@ -1,8 +1,9 @@
 import { getSuppliedDemand } from '@grocer/core/orders/supply';
 import type { Quantity } from '@grocer/core/quantity';
-import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
 import { isAwaitingPacking } from '../../db/order-conditions';
+import { toArrayLiteral } from '../../db/prepared';
 import { orderItems, orders } from '../../db/tables/orders';
 import type { BranchKey } from './move-stock';
 
@@ -26,7 +27,10 @@ export async function getUnpickedDemand(
         eq(orders.branchId, branchId),
         isAwaitingPacking,
         isNull(orderItems.pickedQty),
-        or(inArray(orderItems.productId, productIds), sql`${orderItems.components} <> '[]'`),
+        or(
+          sql`${orderItems.productId} = any(${toArrayLiteral(productIds)})`,
+          sql`${orderItems.components} <> '[]'`,
+        ),
       ),
     );
   const demand = getSuppliedDemand(lines);
