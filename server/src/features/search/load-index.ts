@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MINUTE } from '@grocer/core/clock';
 import { Mutex } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
@@ -90,6 +91,8 @@ async function applyCatalogChanges(db: Db, storeId: string, cached: CachedIndex)
       if (product.archived) cached.index.removeProduct(product.id);
       else cached.index.setProduct(product);
     }
+    // The next batch may already have arrived, so this yields to other requests.
+    await setImmediate();
   }
   cached.index.setSynonyms(await readSynonyms(db, storeId));
   cached.snapshot = snapshot;

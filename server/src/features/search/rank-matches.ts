@@ -29,6 +29,7 @@ export function rankMatches(documents: DocumentTable, matches: Match[], expansio
 /**
  * Estimates which category the query means: one that is named after it, holds its best matches,
  * consists largely of matches, and has the short names of unprocessed goods.
+ * Returns a sparse array, indexed by category id.
  */
 function scoreCategories(documents: DocumentTable, matches: Match[], expansions: Expansion[]): number[] {
   const tallies: CategoryTally[] = [];
