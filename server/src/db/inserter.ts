@@ -1,4 +1,4 @@
-import { getTableColumns, is, SQL, sql } from 'drizzle-orm';
+import { bindIfParam, getTableColumns, is, type Placeholder, SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 import type { Db } from './connect';
@@ -8,6 +8,12 @@ type Row = Record<string, unknown>;
 type RowsByTable<Tables extends Record<string, PgTable>, Model extends '$inferInsert' | '$inferSelect'> = {
   [Name in keyof Tables]: Tables[Name][Model][];
 };
+
+interface RowBuilder {
+  /** Keeps only the table's columns, and generates the ids that `values` lacks. */
+  buildRow: (values: Row) => Row;
+  assignDefaults: (row: Row) => Row;
+}
 
 /**
  * Inserts any number of rows with one prepared statement, by sending them as JSON. Drizzle's `values`
@@ -37,38 +43,56 @@ export function createMultiTableInserter<Tables extends Record<string, PgTable>>
   });
 
   return async (db, inputRows) => {
-    const rows = mapValues(rowBuilders, (buildRow, name) => inputRows[name].map(buildRow));
+    const rows = mapValues(rowBuilders, ({ buildRow }, name) => inputRows[name].map(buildRow));
     await insertRows(
       db,
       mapValues(rows, (tableRows) => JSON.stringify(tableRows)),
     );
-    return rows;
+    // Only now, because sending the defaults with every row could double the size of the JSON.
+    return mapValues(rowBuilders, ({ assignDefaults }, name) => rows[name].map(assignDefaults));
   };
 }
 
-/** The builder keeps only the table's columns, and fills in their defaults. */
-function createRowBuilder(table: PgTable): (values: Row) => Row {
+/** The rows of `json`, whose keys are those of `table`, as a table named `input`. */
+export function toInputTable(table: PgTable, json: string | Placeholder): SQL {
+  const columns = Object.entries(getTableColumns(table));
+  const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
+  return sql`jsonb_to_recordset(${json}) as input (${sql.raw(recordType)})`;
+}
+
+/** Selects `key` from `toInputTable`, or `fallback` for a row that does not have it. */
+export function selectInput(key: string, fallback: SQLWrapper): SQL {
+  return sql`coalesce(input.${sql.identifier(key)}, ${fallback})`;
+}
+
+function createRowBuilder(table: PgTable): RowBuilder {
   const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !is(column.default, SQL));
   // V8 would turn an object that gains this many keys one by one into a slow hash table.
-  const defaultRow = Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null]));
-  const fields = columns.map(([key, { defaultFn }]) => ({ key, defaultFn }));
+  const emptyRow = Object.fromEntries(columns.map(([key]) => [key, undefined]));
+  const fields = columns.map(([key, column]) => ({
+    key,
+    defaultFn: column.defaultFn,
+    defaultValue: column.default ?? null,
+  }));
 
-  return (values) => {
-    const row: Row = { ...defaultRow };
-    for (const { key, defaultFn } of fields) {
-      const value = values[key] ?? defaultFn?.();
-      if (value !== undefined) row[key] = value;
-    }
-    return row;
+  return {
+    buildRow(values) {
+      const row: Row = { ...emptyRow };
+      for (const { key, defaultFn } of fields) row[key] = values[key] ?? defaultFn?.();
+      return row;
+    },
+    assignDefaults(row) {
+      for (const { key, defaultValue } of fields) row[key] ??= defaultValue;
+      return row;
+    },
   };
 }
 
 function selectFromJson(table: PgTable, placeholderName: string): SQL {
-  const columns = Object.entries(getTableColumns(table));
-  const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
-  const selectList = columns.map(([key, column]) =>
-    is(column.default, SQL) ? column.default : sql.identifier(key),
+  const selectList = Object.entries(getTableColumns(table)).map(([key, column]) =>
+    column.default === undefined
+      ? sql.identifier(key)
+      : selectInput(key, sql`${bindIfParam(column.default, column)}`.inlineParams()),
   );
-  return sql`select ${sql.join(selectList, sql`, `)}
-    from jsonb_to_recordset(${sql.placeholder(placeholderName)}) as input (${sql.raw(recordType)})`;
+  return sql`select ${sql.join(selectList, sql`, `)} from ${toInputTable(table, sql.placeholder(placeholderName))}`;
 }

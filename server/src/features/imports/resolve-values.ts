@@ -6,10 +6,10 @@ import type { ProductType } from '@grocer/core/catalog/product-type';
 import type { Quantity } from '@grocer/core/quantity';
 import { sumByProduct } from '@grocer/core/stock/demand';
 import { isEqual } from 'es-toolkit';
-import { uuidv7 as createId } from 'uuidv7';
 import { getCaseKey } from '../../catalog-file/case-key';
 import type { ProductValues } from '../../catalog-file/parsed-file';
 import { type Problem, quoteCell, RowError } from '../../catalog-file/problem';
+import { createId } from '../../db/create-id';
 import type { ProductRow } from '../../db/tables/catalog';
 import type { CatalogSlice } from './load-catalog';
 

@@ -1,9 +1,9 @@
 import { normalizeBarcode } from '@grocer/core/catalog/barcode';
 import { guessCategoryIcon } from '@grocer/core/imports/guess-category-icon';
 import type { Quantity } from '@grocer/core/quantity';
-import { and, bindIfParam, eq, getTableColumns, inArray, type SQL, sql, type SQLChunk } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { inserter } from '../../db/inserter';
+import { inserter, selectInput, toInputTable } from '../../db/inserter';
 import { productBarcodes } from '../../db/tables/barcodes';
 import { categories, products } from '../../db/tables/catalog';
 import { fold } from '../../db/text-match';
@@ -15,8 +15,9 @@ import { moveStock } from '../stock/move-stock';
 import type { MovementSource } from '../stock/record-movement';
 import { type ProductPlan, UPDATABLE_COLUMNS } from './plan-rows';
 
-const PRODUCT_COLUMNS = Object.entries(getTableColumns(products));
+type ProductValues = typeof products.$inferInsert;
 
+const insertProducts = inserter(products);
 const insertBarcodes = inserter(productBarcodes);
 
 export async function insertCategories(
@@ -36,12 +37,18 @@ export async function insertCategories(
 }
 
 export async function writeProducts(tx: Tx, source: MovementSource, plans: ProductPlan[]): Promise<void> {
-  const { storeId } = source;
+  const { storeId, at: updatedAt } = source;
   const created = plans.filter(({ outcome }) => outcome === 'created');
   const updated = plans.filter(({ outcome }) => outcome === 'updated');
+  const toRow = ({ product }: ProductPlan): ProductValues => ({
+    ...product,
+    storeId,
+    sortName: fold(product.name),
+    updatedAt,
+  });
 
-  if (created.length > 0) await insertProducts(tx, source, created);
-  if (updated.length > 0) await updateProducts(tx, source, updated);
+  if (created.length > 0) await insertProducts(tx, created.map(toRow));
+  if (updated.length > 0) await updateProducts(tx, storeId, updated.map(toRow));
   await replaceBarcodes(
     tx,
     storeId,
@@ -58,34 +65,14 @@ export async function writeProducts(tx: Tx, source: MovementSource, plans: Produ
   if (counts.size > 0) await applyCount(tx, source, counts);
 }
 
-/** An undefined property takes its column's default. `inserter` would send that with each row, at twice the size. */
-async function insertProducts(tx: Tx, { storeId, at }: MovementSource, plans: ProductPlan[]): Promise<void> {
-  const sharedValues: Record<string, unknown> = { storeId, updatedAt: at };
-  const selectList = PRODUCT_COLUMNS.map(([key, column]) =>
-    selectInput(key, bindIfParam(sharedValues[key] ?? column.default ?? null, column)),
-  );
-  await tx.insert(products).select(sql`select ${sql.join(selectList, sql`, `)} from ${toInputTable(plans)}`);
-}
-
-/** An undefined property keeps its column's value. */
-async function updateProducts(tx: Tx, { storeId, at }: MovementSource, plans: ProductPlan[]): Promise<void> {
-  const keys = [...UPDATABLE_COLUMNS, 'sortName'] as const;
+/** Updates all `rows` with one statement. An undefined property keeps its column's value. */
+async function updateProducts(tx: Tx, storeId: string, rows: ProductValues[]): Promise<void> {
+  const keys = [...UPDATABLE_COLUMNS, 'sortName', 'updatedAt'] as const;
   await tx
     .update(products)
-    .set({ ...Object.fromEntries(keys.map((key) => [key, selectInput(key, products[key])])), updatedAt: at })
-    .from(toInputTable(plans))
+    .set(Object.fromEntries(keys.map((key) => [key, selectInput(key, products[key])])))
+    .from(toInputTable(products, JSON.stringify(rows)))
     .where(and(eq(products.storeId, storeId), eq(products.id, sql`input.id`)));
-}
-
-/** The products of `plans`, as a table named `input`. */
-function toInputTable(plans: ProductPlan[]): SQL {
-  const rows = plans.map(({ product }) => ({ ...product, sortName: fold(product.name) }));
-  const recordType = PRODUCT_COLUMNS.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
-  return sql`json_to_recordset(${JSON.stringify(rows)}) as input (${sql.raw(recordType)})`;
-}
-
-function selectInput(key: string, fallback: SQLChunk): SQL {
-  return sql`coalesce(input.${sql.identifier(key)}, ${fallback})`;
 }
 
 async function replaceBarcodes(tx: Tx, storeId: string, plans: ProductPlan[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { and, count, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { createOpaquePlaceholder, prepared } from '../../db/prepared';
+import { preparedJson } from '../../db/json-rows';
+import { createOpaquePlaceholder } from '../../db/prepared';
 import { one } from '../../db/rows';
 import { currentSnapshot, isWrittenSince } from '../../db/snapshots';
 import { categories, products } from '../../db/tables/catalog';
@@ -14,7 +15,7 @@ interface CatalogState {
 
 const RECENT_ORDER_COUNT = 2000;
 
-const selectCatalogState = prepared((db) => {
+const selectCatalogState = preparedJson((db) => {
   const snapshot = createOpaquePlaceholder('snapshot', 'pg_snapshot');
   // `exists` would be planned as a sequential scan, on the assumption that a match comes early.
   const changeChecks = [products, categories, searchSynonyms].map(

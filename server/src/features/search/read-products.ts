@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/connect';
-import { createOpaquePlaceholder, preparedTuples } from '../../db/prepared';
+import { preparedJson } from '../../db/json-rows';
+import { createOpaquePlaceholder } from '../../db/prepared';
 import { isWrittenSince } from '../../db/snapshots';
 import { categories, products } from '../../db/tables/catalog';
 import type { IndexableProduct } from './search-index';
@@ -10,20 +11,10 @@ interface ChangedProduct extends IndexableProduct {
   archived: boolean;
 }
 
-type ProductTuple = [
-  id: string,
-  name: string,
-  sku: string,
-  brand: string,
-  barcodes: string[],
-  categoryName: string | null,
-  archived: boolean,
-];
-
 /** Other requests wait while one batch is indexed. */
 const BATCH_SIZE = 500;
 
-const selectProducts = preparedTuples<ProductTuple>(
+const selectProducts = preparedJson(
   (db) => {
     const { storeId, id, name, sku, brand, barcodes, archived } = products;
     // If the planner could count the ids, it would scan the table for each full batch.
@@ -47,22 +38,9 @@ export async function* readProductBatches(
 ): AsyncGenerator<ChangedProduct[]> {
   // PostgreSQL reads the next batch while the caller indexes this one.
   yield* Readable.from(await listIdBatches(db, storeId, snapshot)).map(
-    (productIds: string) => readProductBatch(db, storeId, productIds),
+    (productIds: string) => selectProducts(db, { storeId, productIds }),
     { concurrency: 2 },
   );
-}
-
-async function readProductBatch(db: Db, storeId: string, productIds: string): Promise<ChangedProduct[]> {
-  const rows = await selectProducts(db, { storeId, productIds });
-  return rows.map(([id, name, sku, brand, barcodes, categoryName, archived]) => ({
-    id,
-    name,
-    sku,
-    brand,
-    barcodes,
-    categoryName,
-    archived,
-  }));
 }
 
 /**
