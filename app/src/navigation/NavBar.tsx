@@ -47,6 +47,7 @@ export const NavBar = memo(function NavBar({ layout, activeName, onOpen }: NavBa
   );
 });
 
+/** Memoized, because a switch changes only two of the tabs. */
 const TabLabel = memo(function TabLabel({
   tab,
   isActive,

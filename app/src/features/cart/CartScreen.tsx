@@ -9,23 +9,24 @@ import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { AddToOrderBanner } from './AddToOrderBanner';
-import { useCart, useCartItemCount } from './cart-store';
+import { useCart } from './cart-store';
 import { CartLines } from './CartLines';
 import { CartProblems } from './CartProblems';
 import { CartTotals } from './CartTotals';
+import { useCurrentDeliveryArea } from './DeliveryAreaProvider';
 import { DeliveryProgress } from './DeliveryProgress';
 import { EmptyCart } from './EmptyCart';
 import { EmptyCartButton } from './EmptyCartButton';
 import { RefusalNotices } from './RuleNotices';
 import { SummaryScreen } from './SummaryScreen';
-import { useCurrentDeliveryArea } from './DeliveryAreaProvider';
+import { useDeferredCart } from './use-deferred-cart';
 import { usePricedCart } from './use-priced-cart';
 
 export function CartScreen(): ReactElement {
   const isSignedIn = useStore().userId !== null;
   const area = useCurrentDeliveryArea();
   const query = usePricedCart(area);
-  const itemCount = useCartItemCount();
+  const itemCount = useDeferredCart().items.length;
   const cart = query.data;
 
   if (!cart || itemCount === 0) {

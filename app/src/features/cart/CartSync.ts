@@ -5,7 +5,8 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useConnection } from '../../data/connection';
 import { useWhenStale } from '../../data/live';
 import { useApi } from '../../data/use-api';
-import { useCart, useCartStore } from './cart-store';
+import { useCartStore } from './cart-store';
+import { useDeferredCart } from './use-deferred-cart';
 
 const DEBOUNCE_MS = 400;
 const RETRY_INTERVAL_MS = 15_000;
@@ -14,7 +15,7 @@ const RETRY_INTERVAL_MS = 15_000;
 export function CartSync(): null {
   const call = useApi();
   const cartStore = useCartStore();
-  const pendingChanges = useCart((cart) => cart.pendingChanges);
+  const { pendingChanges } = useDeferredCart();
   const { online } = useConnection();
   const isMounted = useRef(false);
   // Requests run one at a time, so that an older response never replaces a newer one.

@@ -10,8 +10,9 @@ export function useDeferredCart(): CartState {
     // The cart can change between the first render and this effect.
     startTransition(() => setCart(cartStore.getState()));
     return cartStore.subscribe((nextCart, previousCart) => {
-      // A removed line would otherwise stay for a frame, with a quantity of zero.
-      if (nextCart.items.length < previousCart.items.length) setCart(nextCart);
+      const addedCount = nextCart.items.length - previousCart.items.length;
+      // Otherwise a removed line would stay for a frame, and a repeated order would open an empty cart.
+      if (addedCount < 0 || addedCount > 1) setCart(nextCart);
       else startTransition(() => setCart(nextCart));
     });
   }, [cartStore]);

@@ -36,6 +36,7 @@ export function StatusTabs({ filters, children }: StatusTabsProps): ReactElement
       {statuses.map((status) => (
         <Tab.Screen key={status} name={status} options={{ title: 'Orders' }}>
           {() => (
+            // On the web, `navigators.css` hides an unfocused panel by its role.
             <Stack fill role="tabpanel">
               {children(status)}
             </Stack>
