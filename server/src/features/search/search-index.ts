@@ -108,7 +108,7 @@ export class SearchIndex {
   }
 
   #matchTokens(tokens: string[], options = { forceCorrections: false }): Match[] {
-    const expansions = tokens.map((token) => this.#vocabulary.expandToken(token, options));
+    const expansions = uniq(tokens).map((token) => this.#vocabulary.expandToken(token, options));
     const matches = matchDocuments(this.#documents, expansions);
     if (matches.length === 0 && !options.forceCorrections)
       return this.#matchTokens(tokens, { forceCorrections: true });
