@@ -15,8 +15,8 @@ export function usePreloadScreens({ tabs, screens }: Destinations): void {
       for (const definition of [...tabs, ...screens]) {
         await waitUntilIdle();
         if (isCancelled) return;
-        // A screen that fails here is loaded again when it is opened.
-        loadScreen(definition).catch(() => undefined);
+        // One at a time, so that a tap waits for one at most. A screen that fails loads again when opened.
+        await loadScreen(definition).catch(() => undefined);
       }
     }
     const timer = setTimeout(() => void preloadScreens(), START_DELAY_MS);
