@@ -26,10 +26,41 @@ export function preparedJson<Row>(
   return async (db, values) => one(await selectRows(db, values))[0];
 }
 
+/** Like `preparedJson`, but PostgreSQL sends an array for each field. That is cheaper for many narrow rows. */
+export function preparedColumnarJson<Row>(
+  build: (db: Db) => SelectQuery<Row>,
+  options?: { cachePlan: boolean },
+): (db: Db, values: Record<string, unknown>) => Promise<JsonRow<Row>[]> {
+  let fieldNames: string[] = [];
+  const selectColumns = preparedTuples<unknown[][]>((db) => {
+    const query = build(db);
+    fieldNames = Object.keys(query._.selectedFields);
+    const columns = fieldNames.map((name) => [name, aggregateValues(sql.identifier(name))]);
+    return db.select(Object.fromEntries(columns)).from(aliasAsRow(query));
+  }, options);
+
+  return async (db, values) => {
+    const columns = one(await selectColumns(db, values));
+    return one(columns).map((_, rowIndex) => {
+      const row: Record<string, unknown> = {};
+      fieldNames.forEach((name, columnIndex) => (row[name] = columns[columnIndex]?.[rowIndex]));
+      return row as JsonRow<Row>;
+    });
+  };
+}
+
 /** Selects the rows of `query`, in their order, as one JSON array. */
 // oxlint-disable-next-line typescript/explicit-function-return-type -- A query's type exists only by inference.
 export function aggregateRows<Row>(db: Db, query: SelectQuery<Row>) {
+  return db.select({ rows: aggregateValues<JsonRow<Row>>(sql`row`) }).from(aliasAsRow(query));
+}
+
+function aggregateValues<Value>(value: SQLWrapper): SQL<Value[]> {
+  return sql`coalesce(json_agg(${value}), '[]')`;
+}
+
+/** Names the subquery `row`, and its columns after its fields. */
+function aliasAsRow(query: SelectQuery<unknown>): SQL {
   const fieldNames = Object.keys(query._.selectedFields).map((name) => sql.identifier(name));
-  const rows: SQL<JsonRow<Row>[]> = sql`coalesce(json_agg(row), '[]')`;
-  return db.select({ rows }).from(sql`${query} as row ${fieldNames}`);
+  return sql`${query} as row ${fieldNames}`;
 }

@@ -7,6 +7,8 @@ import type { Json } from '../json';
 export type SerializedPage<Output> =
   Output extends Page<infer Item extends object> ? Page<Json<Item>> : never;
 
+const COMMA_BYTE = ','.charCodeAt(0);
+
 /** The serializer validates a value against `schema`, and returns the JSON of its declared fields. */
 export function createSerializer(schema: z.ZodType): (output: unknown) => string | Buffer<ArrayBuffer> {
   const compiledSchema = z.compile(schema);
@@ -19,14 +21,20 @@ function isSerializedPage(output: unknown): output is Page<Json<object>> {
   return nextCursor !== undefined && typeof items?.[0] === 'string';
 }
 
-/** Writes the parts one by one, because joining them first would copy a large string twice more. */
+/** Writes the items one by one, because joining them first would copy a large string twice more. */
 function encodePage({ items, nextCursor }: Page<Json<object>>): Buffer<ArrayBuffer> {
-  const parts = ['{"items":['];
-  for (const [index, item] of items.entries()) parts.push(index === 0 ? '' : ',', item);
-  parts.push(`],"nextCursor":${JSON.stringify(nextCursor)}}`);
+  const prefix = '{"items":[';
+  const suffix = `],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const commaCount = items.length - 1;
+  const buffer = Buffer.allocUnsafe(
+    prefix.length + sumBy(items, (item) => item.length) + commaCount + suffix.length,
+  );
 
-  const buffer = Buffer.allocUnsafe(sumBy(parts, (part) => part.length));
-  let offset = 0;
-  for (const part of parts) offset += buffer.write(part, offset, 'latin1');
+  let offset = buffer.write(prefix);
+  for (const [index, item] of items.entries()) {
+    if (index > 0) buffer[offset++] = COMMA_BYTE;
+    offset += buffer.write(item, offset, 'latin1');
+  }
+  buffer.write(suffix, offset);
   return buffer;
 }

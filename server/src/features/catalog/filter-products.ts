@@ -6,7 +6,7 @@ import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { memoize } from 'es-toolkit';
 import type { Db } from '../../db/connect';
-import { preparedJson } from '../../db/json-rows';
+import { preparedColumnarJson } from '../../db/json-rows';
 import { INLINE_PAGE_LIMIT } from '../../db/paging';
 import { createOpaquePlaceholder, toArrayLiteral } from '../../db/prepared';
 import { products, productTypes } from '../../db/tables/catalog';
@@ -98,7 +98,7 @@ function buildQuery(db: Db, { filterNames, stockStatus, sort, hasCursor }: Query
 
 const getStatement = memoize(
   (shape: QueryShape) =>
-    preparedJson((db) => buildQuery(db, shape), {
+    preparedColumnarJson((db) => buildQuery(db, shape), {
       // These can match a few products or most of them, so no one cached plan suits all their values.
       cachePlan: !shape.filterNames.includes('kind') && !shape.filterNames.includes('selection'),
     }),

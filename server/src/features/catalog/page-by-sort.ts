@@ -7,13 +7,13 @@ import { readCursor, toPage } from '../../db/paging';
 import { findProductVersions, type ProductFilters, type SortKey } from './filter-products';
 import type { ProductVersion } from './load-products';
 
-const priceKey = z.tuple([z.string().regex(/^\d{1,15}$/), id]);
+const priceKey = z.compile(z.tuple([z.string().regex(/^\d{1,15}$/), id]));
 
 const SORT_KEY_SCHEMAS: Record<ProductSort, z.ZodType<SortKey>> = {
-  name: z.tuple([text(4000), id]),
+  name: z.compile(z.tuple([text(4000), id])),
   'price-low': priceKey,
   'price-high': priceKey,
-  newest: z.tuple([id, id]),
+  newest: z.compile(z.tuple([id, id])),
 };
 
 export async function pageBySort(
