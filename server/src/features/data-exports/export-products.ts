@@ -11,6 +11,7 @@ import type { MemberContext } from '../../context';
 import type { Db } from '../../db/connect';
 import { type JsonRow, selectAsJson } from '../../db/json-rows';
 import { categories, type ProductRow, products, productTypes } from '../../db/tables/catalog';
+import { joinTypesAndCategories } from '../catalog/select-products';
 import type { BranchKey } from '../stock/move-stock';
 import { branchToShow } from '../stores/branches';
 import { type BundleItemSku, getShelfQuantities, listBundleItemSkus } from './product-details';
@@ -71,7 +72,7 @@ async function readProducts(
   last: ExportedProduct | undefined,
 ): Promise<ExportedProduct[]> {
   const { storeId } = branch;
-  const query = db
+  const selection = db
     .select({
       ...getTableColumns(products),
       category: categories.name,
@@ -79,8 +80,8 @@ async function readProducts(
       sellByWeight: productTypes.sellByWeight,
     })
     .from(products)
-    .innerJoin(productTypes, and(eq(productTypes.storeId, storeId), eq(productTypes.id, products.typeId)))
-    .leftJoin(categories, and(eq(categories.storeId, storeId), eq(categories.id, products.categoryId)))
+    .$dynamic();
+  const query = joinTypesAndCategories(selection)
     .where(
       and(
         eq(products.storeId, storeId),
